@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+export const ROLES = ['owner', 'manager', 'field', 'tech', 'finance'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const MODULES = ['herd', 'field', 'finance', 'reports', 'members'] as const;
+export type Module = (typeof MODULES)[number];
+
+export const PERMISSION_LEVELS = ['none', 'view', 'edit'] as const;
+export type PermissionLevel = (typeof PERMISSION_LEVELS)[number];
+
+export const permissionsSchema = z.record(z.enum(MODULES), z.enum(PERMISSION_LEVELS));
+export type Permissions = z.infer<typeof permissionsSchema>;
+
+export const DEFAULT_PERMISSIONS: Record<Role, Permissions> = {
+  owner: { herd: 'edit', field: 'edit', finance: 'edit', reports: 'view', members: 'edit' },
+  manager: { herd: 'edit', field: 'edit', finance: 'none', reports: 'view', members: 'none' },
+  field: { herd: 'none', field: 'edit', finance: 'none', reports: 'none', members: 'none' },
+  tech: { herd: 'view', field: 'edit', finance: 'none', reports: 'view', members: 'none' },
+  finance: { herd: 'none', field: 'none', finance: 'edit', reports: 'view', members: 'none' },
+};
+
+/** Returns true when at least one of `modules` may be viewed. */
+export function canView(permissions: Permissions, ...modules: Module[]): boolean {
+  return modules.some((module) => permissions[module] !== 'none');
+}
+
+/** Returns true when at least one of `modules` may be edited. */
+export function canEdit(permissions: Permissions, ...modules: Module[]): boolean {
+  return modules.some((module) => permissions[module] === 'edit');
+}

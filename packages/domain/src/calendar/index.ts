@@ -1,0 +1,2 @@
+export * from './calendarDate.ts';
+export * from './timeZone.ts';

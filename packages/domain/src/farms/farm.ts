@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import { permissionsSchema, ROLES, subscriptionSchema } from '../access/index.ts';
+import { instantSchema } from '../calendar/index.ts';
+import { idSchema, nameSchema } from '../text/index.ts';
+import { STATE_CODES, TIME_ZONES } from './states.ts';
+
+export const DEFAULT_CARCASS_YIELD_PERCENT = 50;
+export const MAX_AREA_HA = 5_000_000;
+
+export const areaHaSchema = z
+  .number('number_invalid')
+  .positive('area_out_of_range')
+  .max(MAX_AREA_HA, 'area_out_of_range');
+
+export const farmSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  city: nameSchema,
+  state: z.enum(STATE_CODES, 'required'),
+  areaHa: areaHaSchema,
+  timeZone: z.enum(TIME_ZONES, 'required'),
+  carcassYieldPercent: z
+    .number('number_invalid')
+    .min(35, 'yield_out_of_range')
+    .max(70, 'yield_out_of_range'),
+  ownerId: idSchema,
+  createdAt: instantSchema,
+});
+export type Farm = z.infer<typeof farmSchema>;
+
+/** A farm as one of its members sees it. `coverage` is the owner's subscription. */
+export const memberFarmSchema = farmSchema.extend({
+  role: z.enum(ROLES),
+  permissions: permissionsSchema,
+  coverage: subscriptionSchema,
+});
+export type MemberFarm = z.infer<typeof memberFarmSchema>;
+
+/** The phone generates `id`, so repeating a request whose response was lost creates one farm. */
+export const createFarmRequestSchema = farmSchema.pick({
+  id: true,
+  name: true,
+  city: true,
+  state: true,
+  areaHa: true,
+});
+export type CreateFarmRequest = z.infer<typeof createFarmRequestSchema>;
+
+export const farmListResponseSchema = z.object({
+  farms: z.array(memberFarmSchema),
+  subscription: subscriptionSchema,
+});
+export type FarmListResponse = z.infer<typeof farmListResponseSchema>;

@@ -1,0 +1,2 @@
+export * from './farm.ts';
+export * from './states.ts';

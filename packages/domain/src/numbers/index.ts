@@ -1,0 +1,2 @@
+export * from './parseDecimal.ts';
+export * from './roundToDecimals.ts';

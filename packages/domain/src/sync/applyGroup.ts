@@ -1,0 +1,146 @@
+import { pick } from 'es-toolkit';
+
+import type { Permissions } from '../access/index.ts';
+import {
+  createRecord,
+  describeConflict,
+  mergeOperation,
+  type ServerRecord,
+} from './mergeOperation.ts';
+import { getWriteKind, listReferences, type SyncOperation } from './operation.ts';
+import type { OperationResult } from './protocol.ts';
+import { findTable } from './registry.ts';
+import type { ConflictFields } from './serverTables.ts';
+import { parsePayload } from './validation.ts';
+
+export interface PushAuthor {
+  userId: string;
+  deviceId: string;
+  permissions: Permissions;
+}
+
+interface GroupContext {
+  author: PushAuthor;
+  records: ReadonlyMap<string, ServerRecord>;
+  allocateVersion: () => number;
+}
+
+interface GroupOutcome {
+  results: OperationResult[];
+  records: ServerRecord[];
+  conflicts: ConflictFields[];
+}
+
+type RecordFinder = (rowId: string) => ServerRecord | undefined;
+
+type OperationErrorCode =
+  'table_unknown' | 'payload_invalid' | 'forbidden' | 'row_not_found' | 'reference_not_found';
+
+/** Applies one group whole or not at all. Does not modify `context.records`. */
+export function applyGroup(group: readonly SyncOperation[], context: GroupContext): GroupOutcome {
+  const { userId, deviceId, permissions } = context.author;
+  const stagedRecords = new Map<string, ServerRecord>();
+  const findRecord: RecordFinder = (rowId) =>
+    stagedRecords.get(rowId) ?? context.records.get(rowId);
+  const validOperations: SyncOperation[] = [];
+  const results: OperationResult[] = [];
+  const conflicts: ConflictFields[] = [];
+  let duplicatedRecord: ServerRecord | undefined;
+
+  for (const receivedOperation of group) {
+    const operation = checkOperation(receivedOperation, permissions, findRecord);
+    if (typeof operation === 'string') {
+      return refuseGroup(group, operation);
+    }
+    validOperations.push(operation);
+
+    const stored = findRecord(operation.rowId);
+    if (stored && getWriteKind(operation) === 'create') {
+      duplicatedRecord = stored;
+      continue;
+    }
+    const stamp = {
+      updatedAt: operation.updatedAt,
+      version: context.allocateVersion(),
+      deviceId,
+      userId,
+    };
+    const merged = stored
+      ? mergeOperation(stored, operation, stamp)
+      : { record: createRecord(operation, stamp), conflicts: [] };
+    stagedRecords.set(operation.rowId, merged.record);
+    conflicts.push(...merged.conflicts);
+    results.push({ id: operation.id, status: merged.conflicts.length > 0 ? 'conflict' : 'ok' });
+  }
+
+  if (!validOperations.every((operation) => hasValidReferences(operation, findRecord))) {
+    return refuseGroup(group, 'reference_not_found');
+  }
+  if (duplicatedRecord) {
+    return skipDuplicateGroup(validOperations, duplicatedRecord, context);
+  }
+  return { results, records: [...stagedRecords.values()], conflicts };
+}
+
+/** Returns the op with a normalized payload, or the code that refuses it. */
+function checkOperation(
+  operation: SyncOperation,
+  permissions: Permissions,
+  findRecord: RecordFinder,
+): SyncOperation | OperationErrorCode {
+  const table = findTable(operation.table);
+  if (!table) {
+    return 'table_unknown';
+  }
+  if (!table.canRead(permissions)) {
+    return 'forbidden';
+  }
+  const kind = getWriteKind(operation);
+  const parsed = parsePayload(table, kind, operation.payload);
+  const stored = findRecord(operation.rowId);
+  if (!parsed.isValid || (stored && stored.tableName !== table.name)) {
+    return 'payload_invalid';
+  }
+  const storedRow = kind === 'create' ? null : stored?.row;
+  if (storedRow === undefined) {
+    return 'row_not_found';
+  }
+  if (!table.canWrite(permissions, { kind, storedRow, payload: parsed.payload })) {
+    return 'forbidden';
+  }
+  return { ...operation, payload: parsed.payload };
+}
+
+function hasValidReferences(operation: SyncOperation, findRecord: RecordFinder): boolean {
+  return listReferences(operation).every(({ rowId, tableNames }) => {
+    const record = findRecord(rowId);
+    return record !== undefined && tableNames.includes(record.tableName);
+  });
+}
+
+function refuseGroup(group: readonly SyncOperation[], code: OperationErrorCode): GroupOutcome {
+  return {
+    results: group.map(({ id }) => ({ id, status: 'error', code })),
+    records: [],
+    conflicts: [],
+  };
+}
+
+/** Lists every op of the group as a conflict, so that no skipped value disappears unseen. */
+function skipDuplicateGroup(
+  group: readonly SyncOperation[],
+  duplicatedRecord: ServerRecord,
+  { author, records }: GroupContext,
+): GroupOutcome {
+  const conflicts = group.map((operation) => {
+    const storedRow = records.get(operation.rowId)?.row;
+    const keptValues = storedRow ? pick(storedRow, Object.keys(operation.payload)) : {};
+    return describeConflict(
+      'duplicate',
+      operation,
+      { values: keptValues, userId: duplicatedRecord.row.createdBy },
+      { values: operation.payload, userId: author.userId },
+    );
+  });
+  return { results: group.map(({ id }) => ({ id, status: 'conflict' })), records: [], conflicts };
+}

@@ -1,0 +1,138 @@
+import { groupBy, mapValues, uniq, uniqBy } from 'es-toolkit';
+import { v7 as createId } from 'uuid';
+
+import type { Permissions } from '../access/index.ts';
+import type { Instant } from '../calendar/index.ts';
+import type { Fields } from '../tables/index.ts';
+import { idSchema } from '../text/index.ts';
+import { applyGroup } from './applyGroup.ts';
+import { correctClockSkew } from './clockSkew.ts';
+import type { ServerRecord } from './mergeOperation.ts';
+import { groupOperations, listUsedRowIds, type SyncOperation } from './operation.ts';
+import type { OperationResult, PushRequest, RowsByTable } from './protocol.ts';
+import { findTable } from './registry.ts';
+import { conflictTable } from './serverTables.ts';
+
+/** What the server reads, under the farm's lock, before it applies a push. */
+export interface PushState {
+  userId: string;
+  permissions: Permissions;
+  serverTime: Instant;
+  /** The farm's change counter. */
+  lastVersion: number;
+  /** The farm's records among `listRowIdsToLoad(operations)`. */
+  records: readonly ServerRecord[];
+  /** The stored results of those ops in the request that were applied before. */
+  storedResults: readonly OperationResult[];
+}
+
+export interface PushOutcome {
+  results: OperationResult[];
+  rows: RowsByTable;
+  /** The server stores the remaining properties in one transaction. */
+  changedRecords: ServerRecord[];
+  newResults: OperationResult[];
+  lastVersion: number;
+}
+
+export interface ServerWrite {
+  tableName: string;
+  id: string;
+  fields: Fields;
+  version: number;
+  userId: string;
+  serverTime: Instant;
+}
+
+/** Payloads are not validated yet, so a referenced value may not be a UUID. */
+export function listRowIdsToLoad(operations: readonly SyncOperation[]): string[] {
+  return uniq(operations.flatMap(listUsedRowIds)).filter((id) => idSchema.safeParse(id).success);
+}
+
+/** Builds a row that the server writes by itself, with no op. */
+export function createServerWrittenRecord({
+  tableName,
+  id,
+  fields,
+  version,
+  userId,
+  serverTime,
+}: ServerWrite): ServerRecord {
+  return {
+    tableName,
+    accessTableName: tableName,
+    row: {
+      ...fields,
+      id,
+      version,
+      createdAt: serverTime,
+      createdBy: userId,
+      updatedAt: serverTime,
+      updatedBy: userId,
+      deletedAt: null,
+    },
+    stamps: {},
+  };
+}
+
+export function groupRowsByTable(
+  records: readonly Pick<ServerRecord, 'tableName' | 'row'>[],
+): RowsByTable {
+  const recordsByTable = groupBy(records, (record) => record.tableName);
+  return mapValues(recordsByTable, (tableRecords) => tableRecords.map((record) => record.row));
+}
+
+/** Validates, authorizes and merges a whole push in memory. */
+export function applyPush(request: PushRequest, state: PushState): PushOutcome {
+  const { userId, permissions, serverTime } = state;
+  const author = { userId, permissions, deviceId: request.deviceId };
+  const records = new Map(state.records.map((record) => [record.row.id, record]));
+  const replayedIds = new Set(state.storedResults.map((result) => result.id));
+  const operations = uniqBy(request.operations, (operation) => operation.id);
+  let lastVersion = state.lastVersion;
+  const allocateVersion = (): number => (lastVersion += 1);
+
+  const newOperations = operations
+    .filter((operation) => !replayedIds.has(operation.id))
+    .map((operation) => ({
+      ...operation,
+      updatedAt: correctClockSkew(operation.updatedAt, request.deviceTime, serverTime),
+    }));
+
+  const groupResults: OperationResult[] = [];
+  for (const group of groupOperations(newOperations)) {
+    const outcome = applyGroup(group, { author, records, allocateVersion });
+    const conflictRecords = outcome.conflicts.map((fields) => ({
+      ...createServerWrittenRecord({
+        tableName: conflictTable.name,
+        id: createId(),
+        fields,
+        version: allocateVersion(),
+        userId,
+        serverTime,
+      }),
+      accessTableName: fields.tableName,
+    }));
+    for (const record of [...outcome.records, ...conflictRecords]) {
+      records.set(record.row.id, record);
+    }
+    groupResults.push(...outcome.results);
+  }
+
+  const resultsById = new Map(
+    [...state.storedResults, ...groupResults].map((result) => [result.id, result]),
+  );
+  // After a conflict or a replay, the phone cannot compute the server's row from its own op.
+  const divergentRecords = operations
+    .filter(({ id }) => replayedIds.has(id) || resultsById.get(id)?.status === 'conflict')
+    .flatMap(({ rowId }) => records.get(rowId) ?? [])
+    .filter((record) => findTable(record.accessTableName)?.canRead(permissions));
+
+  return {
+    results: operations.flatMap(({ id }) => resultsById.get(id) ?? []),
+    rows: groupRowsByTable(uniq(divergentRecords)),
+    changedRecords: [...records.values()].filter(({ row }) => row.version > state.lastVersion),
+    newResults: groupResults.filter((result) => result.status !== 'error'),
+    lastVersion,
+  };
+}

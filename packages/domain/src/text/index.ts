@@ -1,0 +1,2 @@
+export * from './normalization.ts';
+export * from './schemas.ts';

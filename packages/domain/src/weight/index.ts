@@ -1,0 +1,3 @@
+export * from './averageDailyGain.ts';
+export * from './units.ts';
+export * from './weighing.ts';
