@@ -37,14 +37,10 @@ export const memberFarmSchema = farmSchema.extend({
 });
 export type MemberFarm = z.infer<typeof memberFarmSchema>;
 
-/** The phone generates `id`, so repeating a request whose response was lost creates one farm. */
-export const createFarmRequestSchema = farmSchema.pick({
-  id: true,
-  name: true,
-  city: true,
-  state: true,
-  areaHa: true,
-});
+/** With an `id` from the phone, repeating a request whose response was lost creates one farm. */
+export const createFarmRequestSchema = farmSchema
+  .pick({ id: true, name: true, city: true, state: true, areaHa: true })
+  .partial({ id: true });
 export type CreateFarmRequest = z.infer<typeof createFarmRequestSchema>;
 
 export const farmListResponseSchema = z.object({

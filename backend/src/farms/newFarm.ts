@@ -1,0 +1,30 @@
+import type { User } from '@aboio/domain/auth';
+import {
+  type CreateFarmRequest,
+  DEFAULT_CARCASS_YIELD_PERCENT,
+  type Farm,
+  STATES,
+} from '@aboio/domain/farms';
+import { SYNCED_TABLES } from '@aboio/domain/sync';
+import { v7 as createId } from 'uuid';
+
+import { createAuthorWrite, type RowWrite } from '../sync/rowWrite.ts';
+
+export function buildFarm(request: CreateFarmRequest, ownerId: string, now: Date): Farm {
+  return {
+    ...request,
+    id: request.id ?? createId(),
+    timeZone: STATES[request.state].timeZone,
+    carcassYieldPercent: DEFAULT_CARCASS_YIELD_PERCENT,
+    ownerId,
+    createdAt: now.toISOString(),
+  };
+}
+
+export function listInitialWrites(owner: Pick<User, 'id' | 'name'>): RowWrite[] {
+  const tableWrites = SYNCED_TABLES.flatMap((table) => {
+    const rows = table.createInitialRows?.(createId) ?? [];
+    return rows.map((row) => ({ tableName: table.name, ...row }));
+  });
+  return [createAuthorWrite(owner), ...tableWrites];
+}
