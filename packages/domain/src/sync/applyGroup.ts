@@ -63,6 +63,7 @@ export function applyGroup(group: readonly SyncOperation[], context: GroupContex
       updatedAt: operation.updatedAt,
       version: context.allocateVersion(),
       deviceId,
+      sequence: operation.sequence,
       userId,
     };
     const merged = stored

@@ -10,6 +10,7 @@ export interface FieldStamp {
   updatedAt: Instant;
   version: number;
   deviceId: string;
+  sequence: number;
   userId: string;
 }
 
@@ -136,20 +137,25 @@ function mergeUpdate(
   return { record: { ...record, row, stamps }, conflicts };
 }
 
-/** Returns the fields that another device changed after the version that the op is based on. */
+/** Returns the fields whose current value the op's author had not seen when making the op. */
 function listUnseenStamps(
   record: ServerRecord,
   operation: SyncOperation,
   stamp: FieldStamp,
 ): [string, FieldStamp][] {
-  return Object.entries(record.stamps).filter(
-    ([, { version, deviceId }]) =>
-      version > (operation.baseVersion ?? 0) && deviceId !== stamp.deviceId,
+  return Object.entries(record.stamps).filter(([, stored]) =>
+    // A failed op that is retried arrives after later ops of the same device.
+    stored.deviceId === stamp.deviceId
+      ? stored.sequence > stamp.sequence
+      : stored.version > (operation.baseVersion ?? 0),
   );
 }
 
 /** The device id breaks a tie, so the winner does not depend on the order of arrival. */
 function isLater(stamp: FieldStamp, other: FieldStamp): boolean {
+  if (stamp.deviceId === other.deviceId) {
+    return stamp.sequence > other.sequence;
+  }
   if (stamp.updatedAt === other.updatedAt) {
     return stamp.deviceId > other.deviceId;
   }

@@ -10,6 +10,8 @@ export const syncOperationSchema = z.object({
   id: idSchema,
   /** Shared by the ops of one user action. A group is applied whole or not at all. */
   operationGroupId: idSchema,
+  /** The order of the ops of one device, which its clock cannot be trusted to give. */
+  sequence: z.int().nonnegative(),
   table: z.string().max(64),
   rowId: idSchema,
   op: z.enum(['upsert', 'delete']),
