@@ -4,7 +4,7 @@ import { farmListResponseSchema } from '../farms/index.ts';
 import { idSchema, nameSchema } from '../text/index.ts';
 
 export const MIN_PASSWORD_LENGTH = 8;
-const MAX_PASSWORD_LENGTH = 200;
+export const MAX_PASSWORD_LENGTH = 200;
 const MAX_EMAIL_LENGTH = 254;
 
 export const emailSchema = z

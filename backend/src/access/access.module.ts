@@ -1,0 +1,16 @@
+import { Module } from '@nestjs/common';
+import { APP_GUARD } from '@nestjs/core';
+
+import { AccessGuard } from './access.guard.ts';
+import { AccessTokensService } from './accessTokens.service.ts';
+import { MembershipsRepository } from './memberships.repository.ts';
+
+@Module({
+  providers: [
+    AccessTokensService,
+    MembershipsRepository,
+    { provide: APP_GUARD, useClass: AccessGuard },
+  ],
+  exports: [AccessTokensService, MembershipsRepository],
+})
+export class AccessModule {}

@@ -1,0 +1,55 @@
+import 'reflect-metadata';
+
+import { StandardSchemaValidationPipe } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import compression from 'compression';
+import helmet from 'helmet';
+import type { DestinationStream } from 'pino';
+
+import { AppModule } from './app.module.ts';
+import type { ServerConfig } from './config/config.ts';
+import { migrateDatabase } from './database/migrateDatabase.ts';
+import { ApiErrorFilter } from './http/apiError.filter.ts';
+import { forbidCaching } from './http/caching.ts';
+import { registerJsonParser } from './http/jsonBody.ts';
+import { registerOpenApiDocument } from './http/openApi.ts';
+import { checkProtocolVersion } from './http/protocolVersion.ts';
+import { createValidationError } from './http/requestValidation.ts';
+import { createLogger, createRequestLogger } from './logging/logger.ts';
+
+/** What an entry point can hand in. Production uses the defaults. */
+interface AppOptions {
+  /** Allows every browser origin. Phones send no origin and do not need it. */
+  allowsCrossOrigin?: boolean;
+  logDestination?: DestinationStream;
+}
+
+/** Migrates the database and builds the server. The caller starts it with `listen`. */
+export async function createApp(
+  config: ServerConfig,
+  options: AppOptions = {},
+): Promise<NestExpressApplication> {
+  const logger = createLogger(config.logLevel, options.logDestination);
+  const appliedMigrations = await migrateDatabase(config.databaseUrl);
+  logger.info({ appliedMigrations, port: config.port }, 'server starting');
+
+  const app = await NestFactory.create<NestExpressApplication>(AppModule.forRoot(config, logger), {
+    abortOnError: false,
+    bodyParser: false,
+    rawBody: true,
+    logger: ['fatal', 'error', 'warn'],
+  });
+  app.set('trust proxy', config.trustedProxyCount);
+  app.set('etag', false);
+  app.use(createRequestLogger(logger), helmet(), forbidCaching, compression());
+  if (options.allowsCrossOrigin) {
+    app.enableCors();
+  }
+  app.use(checkProtocolVersion);
+  registerJsonParser(app);
+  app.useGlobalPipes(new StandardSchemaValidationPipe({ exceptionFactory: createValidationError }));
+  app.useGlobalFilters(new ApiErrorFilter());
+  registerOpenApiDocument(app);
+  return app;
+}

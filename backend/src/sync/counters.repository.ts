@@ -1,0 +1,54 @@
+import { Injectable } from '@nestjs/common';
+
+import type { SqlExecutor } from '../database/database.service.ts';
+
+interface Counter {
+  epoch: string;
+  lastVersion: number;
+}
+
+/** Each farm's change counter, and the server epoch within which its values are comparable. */
+@Injectable()
+export class CountersRepository {
+  /**
+   * Blocks the farm's other writers until `transaction` ends. Versions therefore commit in
+   * ascending order, and a cursor never passes a row that is still uncommitted.
+   */
+  async lockCounter(transaction: SqlExecutor, farmId: string): Promise<void> {
+    await transaction.query('SELECT FROM farms WHERE id = $1 FOR NO KEY UPDATE', [farmId]);
+  }
+
+  async getCounter(executor: SqlExecutor, farmId: string): Promise<Counter> {
+    const { rows } = await executor.query<{ epoch: string; lastVersion: string }>(
+      `SELECT server_epoch.epoch, farms.last_version AS "lastVersion"
+       FROM farms CROSS JOIN server_epoch
+       WHERE farms.id = $1`,
+      [farmId],
+    );
+    const [row] = rows;
+    if (!row) {
+      throw new Error(`farmId must name a stored farm, received ${farmId}`);
+    }
+    return { epoch: row.epoch, lastVersion: Number(row.lastVersion) };
+  }
+
+  async updateCounter(
+    transaction: SqlExecutor,
+    farmId: string,
+    lastVersion: number,
+  ): Promise<void> {
+    await transaction.query(
+      `UPDATE farms
+       SET last_version = $2
+       WHERE id = $1 AND last_version < $2`,
+      [farmId, lastVersion],
+    );
+  }
+
+  async startEpoch(transaction: SqlExecutor, epoch: string, startVersion: number): Promise<void> {
+    await transaction.query('UPDATE farms SET last_version = greatest(last_version, $1)', [
+      startVersion,
+    ]);
+    await transaction.query('UPDATE server_epoch SET epoch = $1, started_at = now()', [epoch]);
+  }
+}

@@ -1,0 +1,23 @@
+import { Module } from '@nestjs/common';
+
+import { AccessModule } from '../access/access.module.ts';
+import { AppliedOperationsRepository } from './appliedOperations.repository.ts';
+import { CountersRepository } from './counters.repository.ts';
+import { ServerRowsService } from './serverRows.service.ts';
+import { SyncController } from './sync.controller.ts';
+import { SyncService } from './sync.service.ts';
+import { SyncedRowsRepository } from './syncedRows.repository.ts';
+
+@Module({
+  imports: [AccessModule],
+  controllers: [SyncController],
+  providers: [
+    SyncService,
+    ServerRowsService,
+    CountersRepository,
+    SyncedRowsRepository,
+    AppliedOperationsRepository,
+  ],
+  exports: [ServerRowsService],
+})
+export class SyncModule {}
