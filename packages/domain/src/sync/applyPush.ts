@@ -8,7 +8,7 @@ import { idSchema } from '../text/index.ts';
 import { applyGroup } from './applyGroup.ts';
 import { correctClockSkew } from './clockSkew.ts';
 import type { ServerRecord } from './mergeOperation.ts';
-import { groupOperations, listUsedRowIds, type SyncOperation } from './operation.ts';
+import { groupOperations, listUsedRowIds, type SyncOperation, type TableRow } from './operation.ts';
 import type { OperationResult, PushRequest, RowsByTable } from './protocol.ts';
 import { findTable } from './registry.ts';
 import { conflictTable } from './serverTables.ts';
@@ -75,9 +75,7 @@ export function createServerWrittenRecord({
   };
 }
 
-export function groupRowsByTable(
-  records: readonly Pick<ServerRecord, 'tableName' | 'row'>[],
-): RowsByTable {
+export function groupRowsByTable(records: readonly TableRow[]): RowsByTable {
   const recordsByTable = groupBy(records, (record) => record.tableName);
   return mapValues(recordsByTable, (tableRecords) => tableRecords.map((record) => record.row));
 }

@@ -23,6 +23,14 @@ export const syncOperationSchema = z.object({
 });
 export type SyncOperation = z.infer<typeof syncOperationSchema>;
 
+/** An op before the phone's log assigns its sequence number. */
+export type NewOperation = Omit<SyncOperation, 'sequence'>;
+
+export interface TableRow {
+  tableName: string;
+  row: SyncedRow;
+}
+
 export interface RowReference {
   rowId: string;
   tableNames: readonly string[];
@@ -58,7 +66,7 @@ export function groupOperations<Operation extends SyncOperation>(
   return Object.values(groupBy(operations, (operation) => operation.operationGroupId));
 }
 
-export function createRowFromOperation(operation: SyncOperation, userId: string): SyncedRow {
+export function createRowFromOperation(operation: NewOperation, userId: string): SyncedRow {
   return {
     ...operation.payload,
     id: operation.rowId,
@@ -74,7 +82,7 @@ export function createRowFromOperation(operation: SyncOperation, userId: string)
 /** Returns `row` with an update or a delete on top. The version is unchanged. */
 export function applyOperationToRow(
   row: SyncedRow,
-  operation: SyncOperation,
+  operation: NewOperation,
   userId: string,
 ): SyncedRow {
   return {

@@ -41,6 +41,7 @@ export type OperationResult = z.infer<typeof operationResultSchema>;
 
 export const pushResponseSchema = z.object({
   epoch: z.string(),
+  serverTime: instantSchema,
   results: z.array(operationResultSchema),
   /** The current row of each op that conflicted or had been applied before. */
   rows: rowsByTableSchema,

@@ -1,0 +1,74 @@
+import { createTagKey } from '@aboio/domain/herd';
+import { createNaturalSortKey, normalizeText } from '@aboio/domain/text';
+import { compact, uniq } from 'es-toolkit';
+
+import { updateMany } from '../bulkWrite';
+import type { FarmTransaction } from '../farmTransaction';
+
+interface IdentityRow {
+  id: string;
+  tag: string;
+  eid: string | null;
+  name: string | null;
+  survivorId: string;
+  previousSurvivorId: string | null;
+}
+
+/**
+ * Refreshes the search keys and `survivorId`: the end of an animal's chain of merges, or its own
+ * id. Returns the ids of the animals whose history must be recomputed.
+ */
+export async function refreshAnimalIdentities(
+  { database }: FarmTransaction,
+  animalIds: string[],
+): Promise<string[]> {
+  if (animalIds.length === 0) {
+    return [];
+  }
+  const rows = await database.getAll<IdentityRow>(
+    `WITH RECURSIVE
+       affected (id) AS (
+         SELECT value FROM json_each(:animalIds)
+         UNION
+         SELECT animals.id FROM affected JOIN animals ON animals.mergedIntoId = affected.id
+       ),
+       chain (id, targetId) AS (
+         SELECT id, id FROM affected
+         UNION ALL
+         SELECT chain.id, animals.mergedIntoId
+         FROM chain CROSS JOIN animals ON animals.id = chain.targetId
+         WHERE animals.mergedIntoId < animals.id
+       )
+     SELECT animals.id, tag, eid, name, MIN(targetId) AS survivorId,
+       animals.survivorId AS previousSurvivorId
+     FROM chain CROSS JOIN animals ON animals.id = chain.id
+     GROUP BY chain.id`,
+    { animalIds: JSON.stringify(animalIds) },
+  );
+
+  await updateMany(database, {
+    tableName: 'animals',
+    columns: ['survivorId', 'tagKey', 'tagSortKey', 'searchText'],
+    rows: rows.map(({ id, survivorId, tag, eid, name }) => ({
+      id,
+      survivorId,
+      tagKey: createTagKey(tag),
+      tagSortKey: createNaturalSortKey(tag),
+      searchText: normalizeText(compact([tag, name, eid]).join('|')),
+    })),
+  });
+
+  const relatedIds = rows.flatMap((row) => [row.id, row.survivorId, row.previousSurvivorId]);
+  return uniq([...animalIds, ...compact(relatedIds)]);
+}
+
+export async function getSurvivorIdsOfMergedAnimals({
+  database,
+}: FarmTransaction): Promise<Map<string, string>> {
+  const rows = await database.getAll<{ id: string; survivorId: string }>(
+    `SELECT id, survivorId
+     FROM animals INDEXED BY animalsByMergeTarget
+     WHERE mergedIntoId IS NOT NULL`,
+  );
+  return new Map(rows.map((row) => [row.id, row.survivorId]));
+}

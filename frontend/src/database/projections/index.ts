@@ -1,0 +1,12 @@
+import type { RowsByTable } from '@aboio/domain/sync';
+
+import type { FarmTransaction } from '../farmTransaction';
+import { refreshAnimalState } from './animalState';
+
+/** Recomputes derived state in the transaction that wrote or removed `changedRows`. */
+export async function refreshProjections(
+  scope: FarmTransaction,
+  changedRows: RowsByTable,
+): Promise<void> {
+  await refreshAnimalState(scope, changedRows);
+}

@@ -1,0 +1,62 @@
+import { groupOperations } from '@aboio/domain/sync';
+
+import type { FarmContext, FarmScope } from '@/database/context';
+import { transactFarm } from '@/database/farmTransaction';
+import { selectOperations, type StoredOperation } from '@/database/operationLog';
+
+import { BlockedRows } from './BlockedRows';
+import { deleteOperations, markPending } from './outbox';
+import { rebuildRows } from './rebuildRows';
+
+export async function listFailedGroups(scope: FarmScope): Promise<StoredOperation[][]> {
+  const operations = await selectOperations(
+    scope,
+    "WHERE farmId = :farmId AND acknowledgedAt IS NULL AND state = 'failed' ORDER BY sequence",
+  );
+  return groupOperations(operations);
+}
+
+/** Retries `operationGroupId`, or every failed group of the farm when it is omitted. */
+export function retryFailedGroups(context: FarmContext, operationGroupId?: string): Promise<void> {
+  return transactFarm(context, async (scope) => {
+    const operations = (await listFailedGroups(scope))
+      .flat()
+      .filter(
+        (operation) =>
+          operationGroupId === undefined || operation.operationGroupId === operationGroupId,
+      );
+    await markPending(scope, operations);
+  });
+}
+
+/** Returns the failed group followed by every unsent group that needs a row that it creates. */
+export async function listGroupsToDiscard(
+  scope: FarmScope,
+  operationGroupId: string,
+): Promise<StoredOperation[][]> {
+  const operations = await selectOperations(
+    scope,
+    'WHERE farmId = :farmId AND acknowledgedAt IS NULL ORDER BY sequence',
+  );
+  const blockedRows = new BlockedRows();
+  const groups: StoredOperation[][] = [];
+  for (const group of groupOperations(operations)) {
+    const isTarget = group.some(
+      (operation) =>
+        operation.operationGroupId === operationGroupId && operation.state === 'failed',
+    );
+    if (isTarget || blockedRows.areUsedBy(group)) {
+      blockedRows.addRowsCreatedBy(group);
+      groups.push(group);
+    }
+  }
+  return groups;
+}
+
+export function discardFailedGroup(context: FarmContext, operationGroupId: string): Promise<void> {
+  return transactFarm(context, async (scope) => {
+    const operations = (await listGroupsToDiscard(scope, operationGroupId)).flat();
+    await deleteOperations(scope, operations);
+    await rebuildRows(scope, operations);
+  });
+}

@@ -1,0 +1,36 @@
+import { ApiError } from '@aboio/domain/errors';
+import type { SyncTransport } from '@aboio/domain/sync';
+
+import type { FarmContext } from '@/database/context';
+
+import { prepareForNewEpoch } from './epochChange';
+import { lockFarm, wipeFarm } from './farmAccess';
+import { type ProgressListener, pullChanges } from './pull';
+import { pushOperations } from './push';
+
+/** Pushes and then pulls one farm. Rejects, with every op still stored, when a request fails. */
+export async function syncFarm(
+  context: FarmContext,
+  transport: SyncTransport,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  try {
+    await pushOperations(context, transport);
+    await pullChanges(context, transport, onProgress);
+  } catch (error) {
+    if (isRefusal(error, 403, 'membership_revoked') && error.body.farmId === context.farmId) {
+      await wipeFarm(context);
+    } else if (isRefusal(error, 402, 'subscription_locked')) {
+      await lockFarm(context);
+    } else if (isRefusal(error, 409, 'epoch_changed')) {
+      await prepareForNewEpoch(context);
+      await syncFarm(context, transport, onProgress);
+    } else {
+      throw error;
+    }
+  }
+}
+
+function isRefusal(error: unknown, status: number, code: string): error is ApiError {
+  return error instanceof ApiError && error.status === status && error.body.code === code;
+}

@@ -1,0 +1,81 @@
+import type { Instant } from '@aboio/domain/calendar';
+import type { PullResponse } from '@aboio/domain/sync';
+import { v4 as createRandomId } from 'uuid';
+
+import type { FarmScope } from '@/database/context';
+import type { Database } from '@/database/Database';
+import type { FarmTransaction } from '@/database/farmTransaction';
+
+export interface SyncState {
+  cursor: string | null;
+  epoch: string | null;
+  /** When a pull last reached the end, by the phone's clock. Null until the first one does. */
+  lastSyncedAt: Instant | null;
+}
+
+export function getSyncState({ database, farmId }: FarmScope): Promise<SyncState> {
+  return database.getOne<SyncState>(
+    'SELECT cursor, epoch, lastSyncedAt FROM syncStates WHERE farmId = :farmId',
+    { farmId },
+  );
+}
+
+export function saveEpoch(
+  { database, farmId }: FarmTransaction,
+  epoch: string | null,
+): Promise<void> {
+  return database.write(
+    'syncStates',
+    'UPDATE syncStates SET epoch = :epoch WHERE farmId = :farmId',
+    { farmId, epoch },
+  );
+}
+
+export function resetCursor({ database, farmId }: FarmTransaction): Promise<void> {
+  return database.write(
+    'syncStates',
+    'UPDATE syncStates SET cursor = NULL WHERE farmId = :farmId',
+    { farmId },
+  );
+}
+
+export function savePullPosition(
+  { database, farmId, clock }: FarmTransaction,
+  page: PullResponse,
+): Promise<void> {
+  const now = clock.now();
+  return database.write(
+    'syncStates',
+    `UPDATE syncStates
+     SET cursor = :cursor, epoch = :epoch, lastSyncedAt = COALESCE(:syncedAt, lastSyncedAt),
+       clockOffsetMs = :serverTimeMs - :nowMs, latestTimeMs = :serverTimeMs
+     WHERE farmId = :farmId`,
+    {
+      farmId,
+      cursor: page.cursor,
+      epoch: page.epoch,
+      syncedAt: page.hasMore ? null : now.toISOString(),
+      serverTimeMs: Date.parse(page.serverTime),
+      nowMs: now.getTime(),
+    },
+  );
+}
+
+/** The id belongs to the database file, whose op sequence numbers it qualifies. */
+export function getOrCreateDeviceId(database: Database): Promise<string> {
+  return database.transact(async (transaction) => {
+    const row = await transaction.getFirst<{ deviceId: string }>(
+      'SELECT deviceId FROM installation',
+    );
+    if (row) {
+      return row.deviceId;
+    }
+    const deviceId = createRandomId();
+    await transaction.write(
+      'installation',
+      'INSERT INTO installation (deviceId) VALUES (:deviceId)',
+      { deviceId },
+    );
+    return deviceId;
+  });
+}
