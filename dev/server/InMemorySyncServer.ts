@@ -141,10 +141,11 @@ export class InMemorySyncServer {
     const { permissions } = this.getMemberFarm(request.farmId, userId);
     assertCurrentEpoch(request.epoch, this.state.epoch);
     const stored = this.getStoredFarm(request.farmId);
+    const serverTime = this.getNow().toISOString();
     const outcome = applyPush(request, {
       userId,
       permissions,
-      serverTime: this.getNow().toISOString(),
+      serverTime,
       lastVersion: stored.lastVersion,
       records: listRowIdsToLoad(request.operations).flatMap((id) => stored.records.get(id) ?? []),
       storedResults: request.operations.flatMap(({ id }) => stored.results.get(id) ?? []),
@@ -152,7 +153,7 @@ export class InMemorySyncServer {
     outcome.changedRecords.forEach((record) => stored.records.set(record.row.id, record));
     outcome.newResults.forEach((result) => stored.results.set(result.id, result));
     stored.lastVersion = outcome.lastVersion;
-    return { epoch: this.state.epoch, results: outcome.results, rows: outcome.rows };
+    return { epoch: this.state.epoch, serverTime, results: outcome.results, rows: outcome.rows };
   }
 
   private pull(userId: string, request: PullRequest): PullResponse {

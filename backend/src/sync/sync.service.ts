@@ -49,7 +49,7 @@ export class SyncService {
       await this.appliedOperations.insertResults(transaction, farmId, outcome.newResults);
       await this.counters.updateCounter(transaction, farmId, outcome.lastVersion);
       await this.memberships.recordSyncTime(transaction, farmId, userId);
-      return { epoch, results: outcome.results, rows: outcome.rows };
+      return { epoch, serverTime, results: outcome.results, rows: outcome.rows };
     });
   }
 
