@@ -38,3 +38,13 @@ export async function getFarmToday(scope: FarmScope): Promise<CalendarDate> {
   const farm = await getFarm(scope);
   return getDateInTimeZone(scope.clock.now(), farm.timeZone);
 }
+
+export async function assertNotFutureDate(
+  scope: FarmScope,
+  date: CalendarDate,
+  field = 'date',
+): Promise<void> {
+  if (date > (await getFarmToday(scope))) {
+    throw new RuleError('date_in_future', { field, date });
+  }
+}

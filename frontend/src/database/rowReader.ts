@@ -32,13 +32,13 @@ export async function listRows<Table extends TableDefinition>(
   table: Table,
   { where = 'true', orderBy = 'id', limit = NO_LIMIT, parameters, includeDeleted }: RowQuery = {},
 ): Promise<RowOf<Table>[]> {
-  // `likely` stops the planner from choosing an index for farmId alone, which matches most rows.
+  // The unary plus stops the planner from choosing an index on farmId, which matches most rows.
   const storedRows = await database.getAll<Record<string, SqlValue>>(
     `SELECT ${listSyncedColumns(table)
       .map((column) => `"${column}"`)
       .join(', ')}
      FROM ${table.name}
-     WHERE likely(farmId = :farmId) ${includeDeleted ? '' : 'AND deletedAt IS NULL'} AND (${where})
+     WHERE +farmId = :farmId ${includeDeleted ? '' : 'AND deletedAt IS NULL'} AND (${where})
      ORDER BY ${orderBy}
      LIMIT :limit`,
     { ...parameters, farmId, limit },
