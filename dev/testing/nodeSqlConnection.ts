@@ -1,0 +1,27 @@
+import SqliteDatabase from 'better-sqlite3-multiple-ciphers';
+
+import { CONNECTION_PRAGMAS } from '@/database/connectionPragmas';
+import type { SqlConnection, SqlParameters } from '@/platform/database';
+
+const HEX_KEY = '5a'.repeat(32);
+
+function runAsync<Result>(work: () => Result): Promise<Result> {
+  return Promise.resolve().then(work);
+}
+
+/** Opens SQLite in Node: in memory, or as a SQLCipher file with the phone's settings. */
+export function openNodeSqlConnection(filePath?: string): SqlConnection {
+  const database = new SqliteDatabase(filePath ?? ':memory:');
+  if (filePath) {
+    database.exec(`PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; PRAGMA key = "x'${HEX_KEY}'";`);
+    database.exec(CONNECTION_PRAGMAS);
+  }
+  return {
+    execute: (sql) => runAsync(() => void database.exec(sql)),
+    run: (sql, parameters) => runAsync(() => void database.prepare(sql).run(parameters)),
+    getAll: <Row>(sql: string, parameters: SqlParameters) =>
+      runAsync(() => database.prepare<SqlParameters, Row>(sql).all(parameters)),
+    isInTransaction: () => runAsync(() => database.inTransaction),
+    close: () => runAsync(() => void database.close()),
+  };
+}

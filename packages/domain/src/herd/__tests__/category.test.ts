@@ -1,0 +1,17 @@
+import { describe, expect, it } from 'vitest';
+
+import { suggestCategory } from '../index.ts';
+
+describe('suggestCategory', () => {
+  it.each([
+    ['M', 12, 'bezerro'],
+    ['M', 13, 'garrote'],
+    ['M', 24, 'garrote'],
+    ['M', 90, 'boi'],
+    ['F', 12, 'bezerro'],
+    ['F', 36, 'novilha'],
+    ['F', 37, 'vaca'],
+  ])('gives sex %s at %d months the category %s', (sex, ageMonths, expected) => {
+    expect(suggestCategory(sex, ageMonths)).toBe(expected);
+  });
+});
