@@ -1,0 +1,17 @@
+import type { CreateFarmRequest } from '@aboio/domain/farms';
+
+import { seedHerd } from './herd/seedHerd.ts';
+import type { SeedPlan } from './seedStep.ts';
+
+interface DemoFarm extends SeedPlan {
+  details: CreateFarmRequest;
+}
+
+export const DEMO_FARMS: readonly DemoFarm[] = [
+  {
+    details: { name: 'Fazenda Boa Vista', city: 'Ribas do Rio Pardo', state: 'MS', areaHa: 980 },
+    steps: [seedHerd],
+    headCount: 1200,
+    seed: 2027,
+  },
+];
