@@ -8,8 +8,9 @@ import { DatabaseModule } from './database/database.module.ts';
 import { FarmsModule } from './farms/farms.module.ts';
 import { HealthModule } from './health/health.module.ts';
 import { SyncModule } from './sync/sync.module.ts';
+import { VoiceModule } from './voice/voice.module.ts';
 
-@Module({ imports: [AuthModule, FarmsModule, HealthModule, SyncModule] })
+@Module({ imports: [AuthModule, FarmsModule, HealthModule, SyncModule, VoiceModule] })
 export class AppModule {
   static forRoot(config: ServerConfig, logger: Logger): DynamicModule {
     return {
