@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { VoiceController } from './voice.controller.ts';
+
+@Module({ controllers: [VoiceController] })
 export class VoiceModule {}

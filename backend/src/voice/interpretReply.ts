@@ -1,0 +1,94 @@
+import type { VoiceCommand } from '@aboio/domain/voice';
+
+import { isNonCommand } from './interpretCommand.ts';
+import type { FarmNames } from './segments/FarmNames.ts';
+import { hasKind, isKind, type Segment } from './segments/segment.ts';
+import { applySelfCorrections } from './segments/selfCorrection.ts';
+import { amendCommand } from './slots/amendCommand.ts';
+import { hasConflictingValues } from './slots/names.ts';
+
+/** Interprets `phrase` as a correction of `pending` or as the answer to a missing value. */
+export function interpretReply(
+  phrase: Segment[],
+  pending: VoiceCommand,
+  names: FarmNames,
+): VoiceCommand | undefined {
+  const segments = applySelfCorrections(removeRejectedValues(phrase, pending), names);
+  // Talk near the phone must not change a value, so a reply may have no unknown word.
+  if (
+    isNonCommand(segments) ||
+    hasKind(segments, 'word') ||
+    hasConflictingValues(segments, 'sex', 'category')
+  )
+    return undefined;
+  return amendCommand(pending, segments);
+}
+
+/** Tells whether `spoken`, the interpretation of `phrase` alone, replaces `pending` as a whole. */
+export function isNewCommand(
+  spoken: VoiceCommand,
+  pending: VoiceCommand,
+  phrase: Segment[],
+): boolean {
+  const target = getTarget(spoken);
+  if (spoken.action !== pending.action) {
+    const hasVerb = hasKind(
+      phrase,
+      'weighVerb',
+      'weightCue',
+      'moveVerb',
+      'addVerb',
+      'recordVerb',
+      'to',
+    );
+    const completesRegistration =
+      pending.action === 'register' &&
+      pending.tag === undefined &&
+      !hasKind(phrase, 'weighVerb', 'moveVerb');
+    if (spoken.action === 'reading' || hasKind(phrase, 'registerVerb')) return true;
+    if (hasVerb && target !== undefined && !completesRegistration) return true;
+  }
+  const pendingTarget = getTarget(pending);
+  const hasOtherTarget =
+    target !== undefined && pendingTarget !== undefined && target !== pendingTarget;
+  return hasOtherTarget && !isCorrection(phrase);
+}
+
+function isCorrection(phrase: Segment[]): boolean {
+  return hasKind(phrase, 'no', 'correction');
+}
+
+function getTarget(command: VoiceCommand): string | undefined {
+  if (command.action === 'reading') return command.tag ?? command.lotName ?? command.paddockName;
+  return command.action === 'move' ? (command.tag ?? command.lotName) : command.tag;
+}
+
+/**
+ * Removes 412 from "não é 412, é 421". Dictation often omits the comma of "não, é 421", so a value
+ * after "não" is rejected only if it is the pending one or another of its kind follows.
+ */
+function removeRejectedValues(phrase: Segment[], pending: VoiceCommand): Segment[] {
+  const pendingValues = Object.values(pending).map(String);
+  return phrase.filter((segment, index) => {
+    const introducer = phrase
+      .slice(0, index)
+      .findLast(
+        (previous) =>
+          !isKind(previous, 'filler', 'article', 'to', 'in', 'tagCue', 'weightCue', 'scoreCue'),
+      );
+    if (
+      !isKind(introducer, 'no') ||
+      !isKind(segment, 'number', 'lot', 'paddock', 'breed', 'sex', 'category', 'condition')
+    )
+      return true;
+    // "Bezerra" and "bezerro" are one category.
+    const isPending =
+      pendingValues.includes(segment.value) &&
+      (segment.kind !== 'category' || pendingValues.includes(segment.sex));
+    return !isPending && !hasReplacement(segment, phrase.slice(index + 1));
+  });
+}
+
+function hasReplacement(segment: Segment, rest: Segment[]): boolean {
+  return segment.kind !== 'number' && !hasKind(rest, 'to') && hasKind(rest, segment.kind);
+}

@@ -1,0 +1,55 @@
+import { isCategoryOfSex } from '@aboio/domain/herd';
+import type { RegisterAction } from '@aboio/domain/voice';
+
+import { hasKind, isKind, type Segment } from '../segments/segment.ts';
+import { assignNumbers, listAnimalNumbers } from './animalNumbers.ts';
+import { findName, hasConflictingValues } from './names.ts';
+
+const PARENT_WORDS = new Set(['mae', 'pai', 'filho', 'filha', 'cria']);
+
+export function extractRegistration(phrase: Segment[]): RegisterAction | undefined {
+  const segments = removeParents(phrase);
+  const numbers = assignNumbers(listAnimalNumbers(segments));
+  if (!numbers || hasConflictingValues(segments, 'category', 'sex', 'lot')) return undefined;
+
+  const namesAnimal = numbers.tag !== undefined || hasKind(segments, 'category', 'sex', 'animal');
+  const hasVerb = hasKind(segments, 'registerVerb', 'addVerb', 'recordVerb');
+  const describesAnimal = numbers.tag !== undefined && hasKind(segments, 'breed', 'sex');
+  const isVerbOnly = !hasKind(segments, 'word', 'lot', 'paddock', 'herd', 'number', 'filler');
+  const isRegistration = namesAnimal
+    ? hasVerb || describesAnimal
+    : hasKind(segments, 'registerVerb') && isVerbOnly;
+  return isRegistration
+    ? { action: 'register', ...numbers, ...extractTraits(segments) }
+    : undefined;
+}
+
+/** A category implies its sex. When the two contradict each other, both are left to be asked. */
+export function extractTraits(segments: Segment[]): Omit<RegisterAction, 'action'> {
+  const category = segments.find((segment) => segment.kind === 'category');
+  const sex = segments.find((segment) => segment.kind === 'sex')?.value ?? category?.sex;
+  const isContradictory = category && sex && !isCategoryOfSex(category.value, sex);
+  return {
+    ...(isContradictory ? {} : { sex, category: category?.value }),
+    breedName: hasConflictingValues(segments, 'breed') ? undefined : findName(segments, 'breed'),
+    lotName: findName(segments, 'lot'),
+  };
+}
+
+/** Removes "da vaca 12" from "nasceu um bezerro da vaca 12", whose tag is not the calf's. */
+function removeParents(segments: Segment[]): Segment[] {
+  const isCalf = segments.some(({ value }) => value === 'bezerro' || value.startsWith('nasc'));
+  for (const [index, { value }] of segments.entries()) {
+    if (!PARENT_WORDS.has(value) && !(isCalf && value === 'da')) continue;
+    const rest = segments.slice(index + 1);
+    const endIndex = rest.findIndex(
+      (segment) =>
+        segment.value === 'bezerro' ||
+        !isKind(segment, 'from', 'of', 'category', 'tagCue', 'filler', 'article'),
+    );
+    if (isKind(rest[endIndex], 'number')) {
+      return removeParents([...segments.slice(0, index), ...rest.slice(endIndex + 1)]);
+    }
+  }
+  return segments;
+}

@@ -1,0 +1,21 @@
+import type { WeighAction } from '@aboio/domain/voice';
+
+import { hasKind, listNumbers, type Segment } from '../segments/segment.ts';
+import { assignWeighingNumbers, listAnimalNumbers } from './animalNumbers.ts';
+
+export function extractWeighing(segments: Segment[]): WeighAction | undefined {
+  const numbers = assignWeighingNumbers(listAnimalNumbers(segments));
+  if (!numbers || hasKind(segments, 'subject')) return undefined;
+
+  const isOrder =
+    hasKind(segments, 'weighVerb', 'weightCue') && !hasKind(segments, 'intention', 'word');
+  if (numbers.weightKg === undefined && !isOrder) return undefined;
+
+  const hasOtherSubject =
+    hasKind(segments, 'word', 'herd', 'lot') ||
+    segments.some(({ value }) => value === 'eu') ||
+    listNumbers(segments, 'quantity').length > 0;
+  if (numbers.tag === undefined && hasOtherSubject) return undefined;
+
+  return { action: 'weigh', ...numbers };
+}

@@ -1,0 +1,42 @@
+import { normalizeText } from '../text/index.ts';
+
+export type ReplyKind = 'confirm' | 'cancel' | 'other';
+
+const SAVE_VERBS =
+  'confirm(?:ar?|o|e|ado)|salv(?:ar?|e)|grav(?:ar?|e)|lanc(?:ar?|e)|anotar?|registrar?';
+const AGREEMENTS =
+  'sim|isso|certo|certinho|correto|exato|exatamente|positivo|ok|okay|beleza|perfeito|fechado|fechou|claro|com certeza|pode(?: ser)?|(?:es)?ta bom|uhum|aham|mandar?(?: ver)?';
+const REFUSALS = 'nao|negativo|errado|errei|nada disso';
+const CANCEL_VERBS =
+  'cancel(?:ar?|e|o|ado)|descart(?:ar?|e)|esquec[ea]|apagar?|deixa (?:pra la|para la|quieto)';
+const FILLERS = 'e|ta|esta|tudo|mesmo|ai|entao|ja|por favor|obrigad[oa]|senhora?';
+
+function createPhrasePattern(...alternatives: string[]): RegExp {
+  return new RegExp(`\\b(?:${alternatives.join('|')})\\b`, 'g');
+}
+
+const CONFIRMATION_PATTERN = createPhrasePattern(SAVE_VERBS, AGREEMENTS);
+const CANCELLATION_PATTERN = createPhrasePattern(REFUSALS, CANCEL_VERBS);
+const FILLER_PATTERN = createPhrasePattern(FILLERS);
+const NEGATED_CANCELLATION_PATTERN = new RegExp(
+  `\\bnao (?:${CANCEL_VERBS}|(?:es)?ta errado)|(?:${CANCEL_VERBS}) nao\\b`,
+);
+
+/**
+ * Classifies the answer to "confirmar?". It confirms only when every word agrees. `other` may hold
+ * a correction, such as "não, 421", and goes to the interpreter with the pending action.
+ */
+export function classifyReply(text: string): ReplyKind {
+  const reply = normalizeText(text);
+  const remainder = reply
+    .replace(CANCELLATION_PATTERN, '')
+    .replace(CONFIRMATION_PATTERN, '')
+    .replace(FILLER_PATTERN, '');
+  if (/[\p{L}\d?]/u.test(remainder) || NEGATED_CANCELLATION_PATTERN.test(reply)) {
+    return 'other';
+  }
+  if (reply.match(CANCELLATION_PATTERN)) {
+    return 'cancel';
+  }
+  return reply.match(CONFIRMATION_PATTERN) ? 'confirm' : 'other';
+}
