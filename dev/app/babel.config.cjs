@@ -1,0 +1,1 @@
+module.exports = require('@aboio/frontend/babel.config.cjs');

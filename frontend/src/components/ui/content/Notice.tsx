@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { colors, type Tone } from '@/theme';
+
+import { Touchable } from '../buttons/Touchable';
+import { type LabeledAction, useGuardedPress } from '../buttons/useGuardedPress';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const DEFAULT_ICONS: Record<Tone, IconName> = {
+  success: 'checkmark-circle-outline',
+  warning: 'warning-outline',
+  error: 'alert-circle-outline',
+  info: 'information-circle-outline',
+  neutral: 'information-circle-outline',
+};
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: LabeledAction;
+}
+
+function NoticeAction({ label, onPress, tone }: LabeledAction & { tone: Tone }): ReactNode {
+  const { handlePress, isLocked } = useGuardedPress(onPress);
+  return (
+    <Touchable
+      onPress={handlePress}
+      disabled={isLocked}
+      className="-mb-3 -mt-1.5 min-h-touch justify-center self-start"
+    >
+      <Text variant="label" color={tone} className="underline">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function Notice({ message, title, tone = 'info', icon, action }: NoticeProps): ReactNode {
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : undefined}
+      aria-live="polite"
+      className="flex-row gap-3 rounded-control border px-3.5 py-3"
+      style={{ backgroundColor: colors[tone].tint, borderColor: colors[tone].border }}
+    >
+      <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={tone} />
+      <View className="flex-1">
+        {title !== undefined && (
+          <Text variant="label" color={tone}>
+            {title}
+          </Text>
+        )}
+        <Text variant="helper" color={tone === 'info' ? 'secondary' : tone}>
+          {message}
+        </Text>
+        {action && <NoticeAction tone={tone} {...action} />}
+      </View>
+    </View>
+  );
+}

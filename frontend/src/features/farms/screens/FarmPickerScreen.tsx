@@ -1,0 +1,126 @@
+import { type ReactNode, useContext, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ActionBar,
+  Button,
+  CardList,
+  EmptyView,
+  HeaderAction,
+  ListRow,
+  ListSkeleton,
+  QueryErrorView,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+  StatusPill,
+  Text,
+  TitleHeader,
+  useToast,
+} from '@/components/ui';
+import { useSignOut } from '@/features/auth/hooks/useSignOut';
+import { formatHectares, joinDetails } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
+import type { SessionFarm } from '@/session/sessionSnapshot';
+import { openFarm, useAccount, useAppDispatch, useFarms } from '@/store';
+import { ActiveFarmContext } from '@/store/sessionContexts';
+
+import { useRefreshFarmsMutation } from '../store/farmsApi';
+
+function FarmRow({ farm }: { farm: SessionFarm }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const { showError } = useToast();
+  const isActive = useContext(ActiveFarmContext)?.id === farm.id;
+
+  return (
+    <ListRow
+      icon="barn"
+      title={farm.name}
+      subtitle={joinDetails(
+        t('farms.location', { city: farm.city, state: farm.state }),
+        formatHectares(farm.areaHa),
+      )}
+      trailing={
+        isActive ? <StatusPill tone="success" label={t('farms.picker.current')} /> : undefined
+      }
+      onPress={() =>
+        isActive ? navigation.goBack() : dispatch(openFarm(farm.id)).catch(showError)
+      }
+    >
+      <Text variant="caption" color="brand">
+        {t(`common.roles.${farm.role}`)}
+      </Text>
+    </ListRow>
+  );
+}
+
+/** Stored farms show at once, also offline. Only the server can confirm that there are none. */
+function FarmList(): ReactNode {
+  const { t } = useTranslation();
+  const { subscription } = useAccount();
+  const farms = useFarms();
+  const [refreshFarms, { error, isSuccess }] = useRefreshFarmsMutation();
+
+  useEffect(() => void refreshFarms(), [refreshFarms]);
+
+  function handleRefresh(): Promise<void> {
+    return refreshFarms().unwrap();
+  }
+
+  if (farms.length > 0) {
+    return (
+      <CardList
+        items={farms}
+        getKey={(farm) => farm.id}
+        renderItem={(farm) => <FarmRow farm={farm} />}
+        onRefresh={handleRefresh}
+      />
+    );
+  }
+  if (error) return <QueryErrorView error={error} onRetry={refreshFarms} />;
+  if (!isSuccess) return <ListSkeleton rowCount={2} />;
+
+  const textKey = subscription.active ? 'empty' : 'noMembership';
+  return (
+    <ScrollBody onRefresh={handleRefresh}>
+      <EmptyView
+        title={t(`farms.picker.${textKey}Title`)}
+        message={t(`farms.picker.${textKey}Message`)}
+      />
+    </ScrollBody>
+  );
+}
+
+export function FarmPickerScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { user, subscription } = useAccount();
+  const hasActiveFarm = useContext(ActiveFarmContext) !== null;
+  const signOut = useSignOut();
+
+  return (
+    <Screen>
+      {hasActiveFarm ? (
+        <ScreenHeader title={t('farms.picker.title')} />
+      ) : (
+        <TitleHeader
+          title={t('farms.picker.title')}
+          caption={user.name}
+          actions={<HeaderAction label={t('auth.signOut.action')} onPress={signOut} />}
+        />
+      )}
+      <FarmList />
+      {subscription.active && (
+        <ActionBar>
+          <Button
+            icon="add"
+            label={t('farms.newFarm')}
+            onPress={() => navigation.navigate('NewFarm')}
+          />
+        </ActionBar>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+import type { Feature } from '@/registry/feature';
+
+import { WEIGHING_DESCRIBERS } from './describers';
+
+export const weighingFeature: Feature = {
+  tableDescribers: WEIGHING_DESCRIBERS,
+};

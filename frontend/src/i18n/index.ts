@@ -1,0 +1,4 @@
+export * from './errors';
+export * from './formatDates';
+export * from './formatNumbers';
+export * from './instance';

@@ -1,0 +1,30 @@
+export const farms = {
+  switch: 'Trocar de fazenda',
+  switchDescription: 'Abra ou crie outra fazenda',
+  switchFrom: 'Fazenda aberta: {{name}}',
+  newFarm: 'Nova fazenda',
+  location: '{{city}}, {{state}}',
+  picker: {
+    title: 'Suas fazendas',
+    current: 'Aberta',
+    emptyTitle: 'Nenhuma fazenda — crie a primeira',
+    emptyMessage: 'Leva menos de um minuto. Depois, tudo funciona sem internet.',
+    noMembershipTitle: 'Nenhuma fazenda',
+    noMembershipMessage: 'Peça um convite ao responsável pela fazenda.',
+  },
+  form: {
+    name: 'Nome da fazenda',
+    namePlaceholder: 'Ex.: Fazenda Boa Vista',
+    city: 'Cidade',
+    state: 'Estado',
+    area: 'Área total',
+    connectionNote: 'Criar a fazenda precisa de internet. O resto funciona sem sinal.',
+    create: 'Criar fazenda',
+  },
+  errors: {
+    area_out_of_range: 'Informe uma área maior que zero, de até 5 milhões de hectares.',
+    farm_not_found: 'Esta fazenda não foi encontrada. Fale com o suporte.',
+    subscription_required: 'Só quem tem assinatura ativa pode criar fazendas.',
+    subscription_locked: 'A assinatura desta fazenda venceu. Renove no site.',
+  },
+} as const;

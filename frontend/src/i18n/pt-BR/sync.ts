@@ -1,0 +1,83 @@
+export const sync = {
+  title: 'Sincronização',
+  description: 'Pendências, falhas e conflitos',
+  syncNow: 'Sincronizar agora',
+  lastSync: 'Última sincronização',
+  badge: {
+    label: 'Sincronização: {{status}}',
+    synced: 'Em dia',
+    offline: 'offline',
+    interrupted: 'Parada',
+    downloading: 'Baixando',
+    pending_one: '1 pendente',
+    pending_other: '{{count, number}} pendentes',
+    failed_one: '1 falha',
+    failed_other: '{{count, number}} falhas',
+  },
+  conditions: {
+    synced: { title: 'Tudo em dia', message: 'O que você registrou já está no servidor.' },
+    pending: { title: 'Enviando registros', message: 'Pode continuar trabalhando.' },
+    downloading: { title: 'Baixando novidades', message: 'Pode continuar trabalhando.' },
+    offline: {
+      title: 'Sem conexão',
+      message: 'Tudo fica salvo neste celular e é enviado quando o sinal voltar.',
+    },
+    interrupted: {
+      title: 'Sincronização parada',
+      message: 'Seus registros continuam salvos neste celular.',
+    },
+    failed: {
+      title: 'Há registros recusados',
+      message: 'Eles continuam neste celular até você tentar de novo ou descartar.',
+    },
+  },
+  download: {
+    title: 'Baixando a fazenda',
+    message: 'É só desta vez. Depois, tudo funciona sem internet.',
+    stoppedTitle: 'Falta baixar a fazenda',
+    progress: 'Dados baixados',
+    skip: 'Abrir com dados incompletos',
+  },
+  pending: {
+    title: 'Aguardando envio',
+    remaining_one: 'E mais 1 item.',
+    remaining_other: 'E mais {{count, number}} itens.',
+  },
+  failed: {
+    title: 'Não enviados',
+    retryAll: 'Tentar todos de novo',
+    discard: 'Descartar',
+    discardTitle: 'Descartar este registro?',
+    discardMessage_zero: 'Ele será apagado deste celular, e não dá para desfazer.',
+    discardMessage_one:
+      'Ele e mais 1 registro que depende dele serão apagados deste celular, e não dá para desfazer.',
+    discardMessage_other:
+      'Ele e mais {{count, number}} registros que dependem dele serão apagados deste celular, e não dá para desfazer.',
+  },
+  conflicts: {
+    title: 'Conflitos',
+    concurrentEdit: 'Foi alterado em dois celulares. Valeu a alteração mais recente.',
+    deleted: 'Foi excluído por {{author}}, por isso esta alteração não valeu.',
+    duplicate: 'Foi registrado em dois celulares. Valeu só o registro de {{author}}.',
+    kept: 'Ficou',
+    discarded: 'Não valeu',
+    dismiss: 'Entendi',
+    dismissAll: 'Dispensar todos',
+  },
+  changes: { create: '{{label}}', update: '{{label}} · alteração', delete: '{{label}} · exclusão' },
+  values: {
+    record: 'Registro',
+    otherField: 'Outra informação',
+    otherRecord: 'Outro registro',
+    otherAuthor: 'outra pessoa',
+    empty: 'Em branco',
+    itemCount_zero: 'Nenhum item',
+    itemCount_one: '1 item',
+    itemCount_other: '{{count, number}} itens',
+  },
+  errors: {
+    table_unknown: 'O servidor ainda não aceita este tipo de registro. Fale com o suporte.',
+    payload_invalid: 'O servidor não aceitou os dados deste registro.',
+    reference_not_found: 'Este registro depende de outro que não chegou ao servidor.',
+  },
+} as const;

@@ -1,0 +1,142 @@
+import {
+  type FarmListResponse,
+  farmListResponseSchema,
+  type MemberFarm,
+} from '@aboio/domain/farms';
+
+import { AuthenticatedClient } from '@/api/AuthenticatedClient';
+import type { ApiClient } from '@/api/HttpClient';
+import { createSyncTransport } from '@/api/syncTransport';
+import { TokenStore } from '@/api/TokenStore';
+import type { UserContext } from '@/database/context';
+import type { CommitListener } from '@/database/Database';
+import type { PlatformServices } from '@/platform';
+import { storeFarms } from '@/sync/farmAccess';
+import type { ProgressListener } from '@/sync/pull';
+import { syncFarm } from '@/sync/syncFarm';
+import { SyncScheduler, type SyncStatus } from '@/sync/SyncScheduler';
+
+import { type Account, AccountStore } from './AccountStore';
+import { getUnsentCounts, listSessionFarms, type SessionSnapshot } from './sessionSnapshot';
+import type { SyncTask } from './syncTask';
+
+export interface SessionListeners {
+  onCommit: CommitListener;
+  onAccountChange: () => void;
+  onSyncStatusChange: (status: SyncStatus) => void;
+  onUnexpectedError: (error: unknown) => void;
+}
+
+export interface SessionOptions {
+  services: PlatformServices;
+  /** Calls the API with no credentials. */
+  httpClient: ApiClient;
+  syncTasks: readonly SyncTask[];
+  listeners: SessionListeners;
+}
+
+/** One user's open database, API client and sync. */
+export class UserSession {
+  readonly client: ApiClient;
+  readonly tokenStore: TokenStore;
+  private readonly scheduler: SyncScheduler;
+  private readonly abortController = new AbortController();
+  private unsubscribers: (() => void)[] = [];
+
+  constructor(
+    readonly context: UserContext,
+    private account: Account,
+    private readonly options: SessionOptions,
+  ) {
+    const { services, httpClient, listeners } = options;
+    this.tokenStore = new TokenStore(services.secureStorage, context.userId);
+    this.client = new AuthenticatedClient(httpClient, this.tokenStore, (response) =>
+      this.storeFarmList(response),
+    );
+    this.scheduler = new SyncScheduler({
+      database: context.database,
+      network: services.network,
+      syncFarm: (farmId, onProgress) => this.syncFarm(farmId, onProgress),
+      onStatusChange: listeners.onSyncStatusChange,
+      onUnexpectedError: listeners.onUnexpectedError,
+    });
+  }
+
+  start(): void {
+    this.unsubscribers = [
+      this.context.database.subscribe(this.options.listeners.onCommit),
+      this.options.services.lifecycle.subscribe((state) => {
+        if (state === 'foreground') {
+          void this.syncNow();
+        }
+      }),
+    ];
+    this.scheduler.start();
+  }
+
+  /** Aborts the sync under way. The database stays open. */
+  async stop(): Promise<void> {
+    this.unsubscribers.forEach((unsubscribe) => unsubscribe());
+    this.abortController.abort();
+    await this.scheduler.stop();
+  }
+
+  syncNow(): Promise<void> {
+    return this.scheduler.syncNow();
+  }
+
+  async getSnapshot(): Promise<SessionSnapshot> {
+    const farms = await listSessionFarms(this.context);
+    const unsentCounts = await getUnsentCounts(this.context, this.options.syncTasks);
+    return { account: this.account, farms, unsentCounts };
+  }
+
+  async hasUnsentWork(): Promise<boolean> {
+    const counts = await getUnsentCounts(this.context, this.options.syncTasks);
+    return counts.pendingCount + counts.failedCount > 0;
+  }
+
+  async refreshFarms(): Promise<void> {
+    const request = { url: '/farms', signal: this.abortController.signal };
+    await this.storeFarmList(await this.client.request(request, farmListResponseSchema));
+    // Downloads any farm that is new to this phone.
+    void this.syncNow();
+  }
+
+  storeFarms(farms: readonly MemberFarm[]): Promise<void> {
+    const { subscriptionStatus } = this.options.services;
+    return storeFarms(
+      this.context,
+      farms.map((farm) => ({ ...farm, coverage: subscriptionStatus.getStatus(farm.coverage) })),
+    );
+  }
+
+  private async storeFarmList({ farms, subscription }: FarmListResponse): Promise<void> {
+    // A response that arrives after sign-out must not store the account again.
+    if (this.abortController.signal.aborted) {
+      return;
+    }
+    const { services, listeners } = this.options;
+    this.account = {
+      ...this.account,
+      subscription: services.subscriptionStatus.getStatus(subscription),
+    };
+    await new AccountStore(services).saveAccount(this.account);
+    await this.storeFarms(farms);
+    listeners.onAccountChange();
+  }
+
+  private async syncFarm(farmId: string, onProgress: ProgressListener): Promise<void> {
+    const { services, syncTasks } = this.options;
+    const { signal } = this.abortController;
+    const context = { ...this.context, farmId };
+    const transport = createSyncTransport(this.client, {
+      subscriptionStatus: services.subscriptionStatus,
+      signal,
+    });
+    await syncFarm(context, transport, onProgress);
+    for (const task of syncTasks) {
+      await task.run({ ...context, client: this.client, services }, signal);
+    }
+  }
+}

@@ -1,0 +1,89 @@
+import type { LoginRequest, SessionResponse } from '@aboio/domain/auth';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
+
+import { convertToAppError } from '@/i18n';
+
+import { appApi } from './appApi';
+import type { AppThunk } from './rootReducer';
+import { setActiveFarmId, setSessionState, setSnapshot } from './sessionSlice';
+
+export function restoreSession(): AppThunk {
+  return async (dispatch, _getState, { sessionManager }) => {
+    try {
+      const session = await sessionManager.restoreSession();
+      if (!session) {
+        dispatch(setSessionState({ phase: 'signedOut' }));
+        return;
+      }
+      const activeFarmId = await sessionManager.accountStore.getActiveFarmId();
+      dispatch(
+        setSessionState({ phase: 'signedIn', snapshot: await session.getSnapshot(), activeFarmId }),
+      );
+    } catch (error) {
+      console.error(error);
+      dispatch(setSessionState({ phase: 'failed', error: convertToAppError(error) }));
+    }
+  };
+}
+
+/** Signs in with any response that carries tokens. Nobody may be signed in already. */
+export function startSession(response: SessionResponse): AppThunk {
+  return async (dispatch, _getState, { sessionManager }) => {
+    const session = await sessionManager.startSession(response);
+    dispatch(
+      setSessionState({
+        phase: 'signedIn',
+        snapshot: await session.getSnapshot(),
+        activeFarmId: null,
+      }),
+    );
+  };
+}
+
+export function signIn(credentials: LoginRequest): AppThunk {
+  return async (dispatch, _getState, { sessionManager }) =>
+    dispatch(startSession(await sessionManager.requestSession(credentials)));
+}
+
+/** An expired session keeps the local data, and the sign-in screen says why it is showing. */
+export function signOut({ isExpired } = { isExpired: false }): AppThunk {
+  return async (dispatch, getState, { sessionManager }) => {
+    const { session } = getState();
+    if (session.phase !== 'signedIn') {
+      return;
+    }
+    const expiredEmail = isExpired ? session.snapshot.account.user.email : undefined;
+    dispatch(setSessionState({ phase: 'signedOut', expiredEmail }));
+    try {
+      await sessionManager.endSession({ keepsData: isExpired });
+    } finally {
+      dispatch(appApi.util.resetApiState());
+    }
+  };
+}
+
+/** Keeps the identity of each unchanged part, so that only the affected components render. */
+export function refreshSnapshot(): AppThunk {
+  return async (dispatch, getState, { sessionManager }) => {
+    const snapshot = await sessionManager.findSession()?.getSnapshot();
+    const { session } = getState();
+    if (snapshot && session.phase === 'signedIn') {
+      dispatch(setSnapshot(copyWithStructuralSharing(session.snapshot, snapshot)));
+    }
+  };
+}
+
+export function openFarm(farmId: string): AppThunk {
+  return async (dispatch, _getState, { sessionManager }) => {
+    await sessionManager.accountStore.saveActiveFarmId(farmId);
+    await dispatch(refreshSnapshot());
+    dispatch(setActiveFarmId(farmId));
+    void dispatch(syncNow());
+  };
+}
+
+/** Never rejects: the sync status holds the failures. */
+export function syncNow(): AppThunk {
+  return async (_dispatch, _getState, { sessionManager }) =>
+    sessionManager.findSession()?.syncNow();
+}

@@ -1,0 +1,67 @@
+import { execFileSync } from 'node:child_process';
+
+import { defineConfig } from '@playwright/test';
+
+import {
+  API_PORT,
+  API_URL,
+  PHONE_VIEWPORT,
+  PREVIEW_PORT,
+  PREVIEW_URL,
+} from './e2e/support/environment.ts';
+
+const GRACEFUL_SHUTDOWN = { signal: 'SIGTERM', timeout: 10_000 } as const;
+
+function findChromium(): string {
+  const command = 'command -v chromium || command -v chromium-browser || true';
+  const path =
+    process.env.CHROMIUM_PATH ?? execFileSync('sh', ['-c', command], { encoding: 'utf8' }).trim();
+  if (path === '') {
+    throw new Error('chromium is not on PATH: install it, or set CHROMIUM_PATH to its executable');
+  }
+  return path;
+}
+
+export default defineConfig({
+  testDir: 'e2e',
+  tsconfig: 'e2e/tsconfig.json',
+  globalSetup: './e2e/support/buildPreview.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    viewport: PHONE_VIEWPORT,
+    locale: 'pt-BR',
+    timezoneId: 'America/Sao_Paulo',
+    contextOptions: { reducedMotion: 'reduce' },
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-background-networking', '--disable-gpu'],
+    },
+  },
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: '*.screenshots.ts' },
+  ],
+  webServer: [
+    {
+      command: 'npm run --silent node:source -- dev/server/e2eServer.ts',
+      env: { PORT: String(API_PORT) },
+      url: `${API_URL}/health`,
+      reuseExistingServer: !process.env.CI,
+      gracefulShutdown: GRACEFUL_SHUTDOWN,
+    },
+    {
+      command: `npm start --workspace dev/app -- --port ${PREVIEW_PORT}`,
+      // Stops Expo from downloading the desktop debugger.
+      env: { EXPO_UNSTABLE_HEADLESS: '1' },
+      url: `${PREVIEW_URL}/status`,
+      reuseExistingServer: !process.env.CI,
+      gracefulShutdown: GRACEFUL_SHUTDOWN,
+    },
+  ],
+});
