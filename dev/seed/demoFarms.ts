@@ -1,6 +1,9 @@
 import type { CreateFarmRequest } from '@aboio/domain/farms';
 
 import { seedHerd } from './herd/seedHerd.ts';
+import { seedWeighingSessions } from './weighingSessions/seedWeighingSessions.ts';
+import { seedReadings } from './readings/seedReadings.ts';
+import { seedFinance } from './finance/seedFinance.ts';
 import type { SeedPlan } from './seedStep.ts';
 
 interface DemoFarm extends SeedPlan {
@@ -10,7 +13,7 @@ interface DemoFarm extends SeedPlan {
 export const DEMO_FARMS: readonly DemoFarm[] = [
   {
     details: { name: 'Fazenda Boa Vista', city: 'Ribas do Rio Pardo', state: 'MS', areaHa: 980 },
-    steps: [seedHerd],
+    steps: [seedHerd, seedWeighingSessions, seedReadings, seedFinance],
     headCount: 1200,
     seed: 2027,
   },

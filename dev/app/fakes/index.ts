@@ -3,34 +3,60 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { PlatformComponents, PlatformServices } from '@/platform';
 
 import type { DevControlGroup } from '../controls/devControl';
+import { fakeBiometrics, biometricsControls } from './fakeBiometrics';
+import { fakeCamera, cameraControls } from './fakeCamera';
 import { fakeConfig } from './fakeConfig';
 import { databaseControls, fakeDatabaseFiles } from './fakeDatabaseFiles';
 import { FakeDatePicker } from './FakeDatePicker';
+import { fakeDeviceGateway, deviceGatewayControls } from './fakeDeviceGateway';
 import { fakeFiles } from './fakeFiles';
+import { fakeHaptics } from './fakeHaptics';
+import { fakeKeepAwake } from './fakeKeepAwake';
 import { fakeLifecycle, lifecycleControls } from './fakeLifecycle';
+import { fakeLocationProvider, locationProviderControls } from './fakeLocationProvider';
 import { fakeNetwork, networkControls } from './fakeNetwork';
+import { fakeNotifications, notificationsControls } from './fakeNotifications';
+import { fakePhotoStorage } from './fakePhotoStorage';
+import { FakeSatelliteMap } from './FakeSatelliteMap';
 import { fakeSecureStorage } from './fakeSecureStorage';
+import { fakeSpeechSynthesizer, speechSynthesizerControls } from './fakeSpeechSynthesizer';
 import { fakeSubscriptionStatus, subscriptionControls } from './fakeSubscriptionStatus';
 import { fakeSystemLinks, systemLinkControls } from './fakeSystemLinks';
 
 export const fakeServices: PlatformServices = {
+  biometrics: fakeBiometrics,
+  camera: fakeCamera,
   config: fakeConfig,
   databaseFiles: fakeDatabaseFiles,
+  deviceGateway: fakeDeviceGateway,
   files: fakeFiles,
+  haptics: fakeHaptics,
+  keepAwake: fakeKeepAwake,
   lifecycle: fakeLifecycle,
+  locationProvider: fakeLocationProvider,
   network: fakeNetwork,
+  notifications: fakeNotifications,
+  photoStorage: fakePhotoStorage,
   preferences: AsyncStorage,
   secureStorage: fakeSecureStorage,
+  speechSynthesizer: fakeSpeechSynthesizer,
   subscriptionStatus: fakeSubscriptionStatus,
   systemLinks: fakeSystemLinks,
 };
 
 export const fakeComponents: PlatformComponents = {
   DatePicker: FakeDatePicker,
+  SatelliteMap: FakeSatelliteMap,
 };
 
 export const CONTROL_GROUPS: readonly DevControlGroup[] = [
   networkControls,
+  ...biometricsControls,
+  ...cameraControls,
+  ...deviceGatewayControls,
+  ...locationProviderControls,
+  ...notificationsControls,
+  ...speechSynthesizerControls,
   lifecycleControls,
   subscriptionControls,
   databaseControls,

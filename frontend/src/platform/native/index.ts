@@ -4,22 +4,41 @@ import type { PlatformComponents, PlatformServices } from '..';
 import { reportedSubscriptionStatus } from '../subscriptionStatus';
 import { createEncryptedDatabaseFiles } from './encryptedDatabaseFiles';
 import { readAppConfig } from './nativeAppConfig';
+import { nativeBiometrics } from './nativeBiometrics';
+import { nativeCamera } from './nativeCamera';
 import { NativeDatePicker } from './NativeDatePicker';
+import { nativeDeviceGateway } from './nativeDeviceGateway';
 import { nativeFiles } from './nativeFiles';
+import { nativeHaptics } from './nativeHaptics';
+import { nativeKeepAwake } from './nativeKeepAwake';
 import { nativeLifecycle } from './nativeLifecycle';
+import { nativeLocationProvider } from './nativeLocationProvider';
 import { nativeNetwork } from './nativeNetwork';
+import { nativeNotifications } from './nativeNotifications';
+import { nativePhotoStorage } from './nativePhotoStorage';
+import { NativeSatelliteMap } from './NativeSatelliteMap';
 import { nativeSecureStorage } from './nativeSecureStorage';
+import { nativeSpeechSynthesizer } from './nativeSpeechSynthesizer';
 import { nativeSystemLinks } from './nativeSystemLinks';
 
 export function createNativeServices(): PlatformServices {
   return {
+    biometrics: nativeBiometrics,
+    camera: nativeCamera,
     config: readAppConfig(),
     databaseFiles: createEncryptedDatabaseFiles(nativeSecureStorage),
+    deviceGateway: nativeDeviceGateway,
     files: nativeFiles,
+    haptics: nativeHaptics,
+    keepAwake: nativeKeepAwake,
     lifecycle: nativeLifecycle,
+    locationProvider: nativeLocationProvider,
     network: nativeNetwork,
+    notifications: nativeNotifications,
+    photoStorage: nativePhotoStorage,
     preferences: AsyncStorage,
     secureStorage: nativeSecureStorage,
+    speechSynthesizer: nativeSpeechSynthesizer,
     subscriptionStatus: reportedSubscriptionStatus,
     systemLinks: nativeSystemLinks,
   };
@@ -27,4 +46,5 @@ export function createNativeServices(): PlatformServices {
 
 export const nativeComponents: PlatformComponents = {
   DatePicker: NativeDatePicker,
+  SatelliteMap: NativeSatelliteMap,
 };

@@ -1,5 +1,8 @@
 import type { Permissions } from '../access/index.ts';
 import { animalTable, breedTable, lotTable, movementTable, paddockTable } from '../herd/index.ts';
+import { WEIGHING_SESSION_TABLES } from '../weighingSessions/index.ts';
+import { READING_TABLES } from '../readings/index.ts';
+import { FINANCE_TABLES } from '../finance/index.ts';
 import type { TableDefinition } from '../tables/index.ts';
 import { weighingTable } from '../weight/index.ts';
 import { authorTable, conflictTable } from './serverTables.ts';
@@ -16,6 +19,9 @@ export const SYNCED_TABLES: readonly TableDefinition[] = [
   animalTable,
   movementTable,
   weighingTable,
+  ...WEIGHING_SESSION_TABLES,
+  ...READING_TABLES,
+  ...FINANCE_TABLES,
 ];
 
 const TABLES_BY_NAME = new Map(SYNCED_TABLES.map((table) => [table.name, table]));

@@ -1,0 +1,7 @@
+import type { Camera } from '@/platform/camera';
+
+import type { DevControlGroup } from '../controls/devControl';
+
+export const fakeCamera: Camera = {};
+
+export const cameraControls: DevControlGroup[] = [];

@@ -1,0 +1,3 @@
+import type { Haptics } from '@/platform/haptics';
+
+export const fakeHaptics: Haptics = {};

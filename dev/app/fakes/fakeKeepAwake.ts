@@ -1,0 +1,3 @@
+import type { KeepAwake } from '@/platform/keepAwake';
+
+export const fakeKeepAwake: KeepAwake = {};

@@ -1,0 +1,3 @@
+import type { PhotoStorage } from '@/platform/photoStorage';
+
+export const fakePhotoStorage: PhotoStorage = {};

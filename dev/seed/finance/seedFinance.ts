@@ -1,0 +1,5 @@
+import type { Change } from '@/database/changes';
+
+export function seedFinance(): Promise<Change[]> {
+  return Promise.resolve([]);
+}

@@ -1,0 +1,1 @@
+export const WEIGHING_SESSIONS_MIGRATION = ``;

@@ -1,0 +1,10 @@
+import type { Feature } from '@/registry/feature';
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    PaddockDetail: { paddockId: string };
+    PaddockMap: undefined;
+  }
+}
+
+export const paddocksFeature: Feature = {};

@@ -1,0 +1,3 @@
+import type { DeviceGateway } from '../deviceGateway';
+
+export const nativeDeviceGateway: DeviceGateway = {};

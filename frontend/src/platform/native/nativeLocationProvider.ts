@@ -1,0 +1,3 @@
+import type { LocationProvider } from '../locationProvider';
+
+export const nativeLocationProvider: LocationProvider = {};

@@ -1,0 +1,3 @@
+import type { PhotoStorage } from '../photoStorage';
+
+export const nativePhotoStorage: PhotoStorage = {};

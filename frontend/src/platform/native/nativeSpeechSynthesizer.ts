@@ -1,0 +1,3 @@
+import type { SpeechSynthesizer } from '../speechSynthesizer';
+
+export const nativeSpeechSynthesizer: SpeechSynthesizer = {};

@@ -1,0 +1,3 @@
+import type { TableDefinition } from '../tables/index.ts';
+
+export const WEIGHING_SESSION_TABLES: readonly TableDefinition[] = [];
