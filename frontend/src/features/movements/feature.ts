@@ -1,10 +1,25 @@
 import type { Feature } from '@/registry/feature';
 
+import type { MovementDraft } from './movementDraft';
+
 declare module '@/navigation/routes' {
   interface RouteParams {
-    MovementForm: { animalIds?: string[]; lotId?: string } | undefined;
+    MovementForm:
+      | {
+          animalIds?: string[];
+          /** Moves the whole lot. */
+          lotId?: string;
+          reason?: MovementDraft['reason'];
+          toLotId?: string;
+          toPaddockId?: string;
+          /** Set by `useFinishMovementPricing`. */
+          savedMovementIds?: string[];
+        }
+      | undefined;
+    /** Registered by the feature that saves a purchase or sale together with its price. */
+    MovementPricing: { draft: MovementDraft };
     MovementDetail: { movementId: string };
-    MovementHistory: undefined;
+    MovementHistory: { lotId?: string; paddockId?: string } | undefined;
   }
 }
 

@@ -1,0 +1,75 @@
+import type { LocationFix, LocationProvider } from '@/platform/locationProvider';
+
+export const MAX_ACCURACY_M = 100;
+export const FIX_TIMEOUT_MS = 15_000;
+/** Accurate enough to tell neighboring paddocks apart and to mark a fence corner. */
+export const TARGET_ACCURACY_M = 25;
+const MAX_FIX_AGE_MS = 15_000;
+
+export type LocationFailure = 'denied' | 'disabled' | 'timeout' | 'inaccurate';
+export type FixResult = { status: 'located'; fix: LocationFix } | { status: LocationFailure };
+
+export function isFreshFix(fix: LocationFix): boolean {
+  return Date.now() - fix.timestampMs <= MAX_FIX_AGE_MS;
+}
+
+interface LocationListener {
+  onFix: (fix: LocationFix) => void;
+  onUnavailable: (reason: 'denied' | 'disabled') => void;
+}
+
+/** Asks for access, then reports each fix that is not stale. Returns a function that stops. */
+export function watchFreshFixes(
+  provider: LocationProvider,
+  { onFix, onUnavailable }: LocationListener,
+): () => void {
+  async function startWatching(): Promise<(() => void) | void> {
+    const access = await provider.requestAccess();
+    if (access !== 'granted') {
+      return onUnavailable(access);
+    }
+    return provider.watchFixes((fix) => {
+      if (isFreshFix(fix)) {
+        onFix(fix);
+      }
+    });
+  }
+
+  // Android rejects the watch when the user declines to enable high-accuracy location.
+  const subscription = startWatching().catch(() => onUnavailable('disabled'));
+  return () => void subscription.then((stopWatching) => stopWatching?.());
+}
+
+/**
+ * Resolves with the first fresh fix within `TARGET_ACCURACY_M`. After `FIX_TIMEOUT_MS`, resolves
+ * with the best one within `MAX_ACCURACY_M`, or with the reason that there is none. Never rejects.
+ */
+export function getFreshFix(provider: LocationProvider): Promise<FixResult> {
+  return new Promise((resolve) => {
+    let bestFix: LocationFix | null = null;
+    const timeout = setTimeout(() => resolveWith(evaluateFix(bestFix)), FIX_TIMEOUT_MS);
+    const stopWatching = watchFreshFixes(provider, {
+      onFix(fix) {
+        if (fix.accuracyM <= TARGET_ACCURACY_M) {
+          resolveWith({ status: 'located', fix });
+        } else if (bestFix === null || fix.accuracyM <= bestFix.accuracyM) {
+          bestFix = fix;
+        }
+      },
+      onUnavailable: (status) => resolveWith({ status }),
+    });
+
+    function resolveWith(result: FixResult): void {
+      clearTimeout(timeout);
+      stopWatching();
+      resolve(result);
+    }
+  });
+}
+
+function evaluateFix(fix: LocationFix | null): FixResult {
+  if (fix === null) {
+    return { status: 'timeout' };
+  }
+  return fix.accuracyM <= MAX_ACCURACY_M ? { status: 'located', fix } : { status: 'inaccurate' };
+}
