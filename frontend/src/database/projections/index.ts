@@ -2,6 +2,7 @@ import type { RowsByTable } from '@aboio/domain/sync';
 
 import type { FarmTransaction } from '../farmTransaction';
 import { refreshAnimalState } from './animalState';
+import { refreshEntryState } from './entryState';
 
 /** Recomputes derived state in the transaction that wrote or removed `changedRows`. */
 export async function refreshProjections(
@@ -9,4 +10,5 @@ export async function refreshProjections(
   changedRows: RowsByTable,
 ): Promise<void> {
   await refreshAnimalState(scope, changedRows);
+  await refreshEntryState(scope, changedRows);
 }
