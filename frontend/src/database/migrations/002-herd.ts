@@ -60,6 +60,8 @@ export const HERD_MIGRATION = `
   CREATE INDEX animalsBySurvivor ON animals (survivorId);
   CREATE INDEX animalsByMergeTarget ON animals (mergedIntoId) WHERE mergedIntoId IS NOT NULL;
   CREATE INDEX animalsInTagOrder ON animals (farmId, status, tagSortKey);
+  CREATE INDEX animalsByLot
+    ON animals (farmId, status, lotId, paddockId, lastWeightKg, lastGainKg, lastGainDayCount);
 
   CREATE TABLE movements (
     ${SYNCED_COLUMNS},
@@ -110,6 +112,8 @@ export const HERD_MIGRATION = `
     fromPaddockId TEXT,
     PRIMARY KEY (animalId, position)
   ) WITHOUT ROWID;
+  CREATE INDEX placementsByPaddock ON placements (paddockId, endDate, startDate)
+    WHERE status = 'active';
 
   -- Derived: each animal's last weighing of each date, and the interval that ends on that date.
   CREATE TABLE dailyWeights (

@@ -6,4 +6,18 @@ export const weighing = {
     source: 'Origem do peso',
     session: 'Sessão de pesagem',
   },
+  confirmation: {
+    title: 'Confirmar {{weight}}?',
+    increase:
+      'São {{percent}} a mais que o último peso, de {{lastWeight}}. Confira o animal e o valor.',
+    decrease:
+      'São {{percent}} a menos que o último peso, de {{lastWeight}}. Confira o animal e o valor.',
+    confirm: 'Confirmar peso',
+    cancel: 'Corrigir',
+  },
+  errors: {
+    weight_out_of_range: 'O peso deve ficar entre 20 e 1.500 kg.',
+    weight_change_unconfirmed: 'O peso mudou mais de 30% desde a última pesagem. Confira o valor.',
+    animal_left_herd: 'O animal de brinco {{tag}} já tinha saído do rebanho nessa data.',
+  },
 } as const;

@@ -6,3 +6,4 @@ export * from './lot.ts';
 export * from './movement.ts';
 export * from './paddock.ts';
 export * from './placement.ts';
+export * from './tagSequence.ts';

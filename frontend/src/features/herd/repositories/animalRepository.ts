@@ -41,12 +41,16 @@ export const SELECT_ANIMAL_SUMMARIES = `
   LEFT JOIN paddocks ON paddocks.id = animals.paddockId`;
 
 /** The id of a merged duplicate finds the animal that it was merged into. */
-export function findAnimal(scope: FarmScope, animalId: string): Promise<AnimalSummary | null> {
-  return findFirstAnimal(
+export async function findAnimal(
+  scope: FarmScope,
+  animalId: string,
+): Promise<AnimalSummary | null> {
+  const [animal] = await listAnimalsWhere(
     scope,
     'animals.id = (SELECT survivorId FROM animals WHERE id = :animalId)',
     { animalId },
   );
+  return animal ?? null;
 }
 
 export async function getAnimal(scope: FarmScope, animalId: string): Promise<AnimalSummary> {
@@ -57,26 +61,42 @@ export async function getAnimal(scope: FarmScope, animalId: string): Promise<Ani
   return animal;
 }
 
-export function findAnimalByTag(scope: FarmScope, tag: string): Promise<AnimalSummary | null> {
-  return findFirstAnimal(scope, 'tagKey = :tagKey', { tagKey: createTagKey(tag) });
+/** Returns more than one animal only for duplicates made offline. */
+export function listAnimalsByTag(scope: FarmScope, tag: string): Promise<AnimalSummary[]> {
+  return listAnimalsWhere(scope, 'tagKey = :tagKey', { tagKey: createTagKey(tag) });
 }
 
-export function findAnimalByEid(scope: FarmScope, eid: string): Promise<AnimalSummary | null> {
-  return findFirstAnimal(scope, 'eid = :eid', { eid });
+export function listAnimalsByEid(scope: FarmScope, eid: string): Promise<AnimalSummary[]> {
+  return listAnimalsWhere(scope, 'eid = :eid', { eid });
 }
 
-/** Sold and dead animals match too. Of duplicates made offline, the oldest active one is chosen. */
-function findFirstAnimal(
+export async function findAnimalByTag(
+  scope: FarmScope,
+  tag: string,
+): Promise<AnimalSummary | null> {
+  const [animal] = await listAnimalsByTag(scope, tag);
+  return animal ?? null;
+}
+
+export async function findAnimalByEid(
+  scope: FarmScope,
+  eid: string,
+): Promise<AnimalSummary | null> {
+  const [animal] = await listAnimalsByEid(scope, eid);
+  return animal ?? null;
+}
+
+/** Sold and dead animals match too. The oldest active animal comes first. */
+function listAnimalsWhere(
   { database, farmId }: FarmScope,
   condition: string,
   parameters: SqlParameters,
-): Promise<AnimalSummary | null> {
+): Promise<AnimalSummary[]> {
   // The unary plus stops the planner from choosing an index on farmId, which matches most rows.
-  return database.getFirst<AnimalSummary>(
+  return database.getAll<AnimalSummary>(
     `${SELECT_ANIMAL_SUMMARIES}
      WHERE ${condition} AND +animals.farmId = :farmId AND status <> 'deleted'
-     ORDER BY status <> 'active', animals.id
-     LIMIT 1`,
+     ORDER BY status <> 'active', animals.id`,
     { ...parameters, farmId },
   );
 }

@@ -1,48 +1,35 @@
-import type { CalendarDate } from '@aboio/domain/calendar';
-import { RuleError } from '@aboio/domain/errors';
-import { animalTable, isCategoryOfSex } from '@aboio/domain/herd';
+import { animalTable } from '@aboio/domain/herd';
 import type { FieldsInput } from '@aboio/domain/tables';
 
 import { buildCreate, type Change } from '@/database/changes';
 import type { FarmContext, FarmScope } from '@/database/context';
-import { assertNotFutureDate, getFarmToday } from '@/database/farms';
 import { saveChanges } from '@/database/saveChanges';
 
 import { assertUniqueIdentification } from './assertUniqueIdentification';
-import { buildMovements } from './recordMovement';
+import { assertValidTraits } from './assertValidTraits';
+import { buildHerdEntry, type HerdEntry, omitHerdEntry } from './buildHerdEntry';
+import { buildTagRelease } from './buildTagRelease';
 
-export interface AnimalRegistration extends FieldsInput<typeof animalTable> {
-  lotId?: string | null;
-  paddockId?: string | null;
-  /** How the animal entered the herd. The default means that it was already on the farm. */
-  entryReason?: 'registration' | 'birth' | 'purchase';
-  /** Defaults to today. */
-  entryDate?: CalendarDate;
+export interface AnimalRegistration extends FieldsInput<typeof animalTable>, HerdEntry {
+  /** Takes the tag from the sold or dead animal that holds it. */
+  reusesTag?: boolean;
 }
 
 /** Returns the animal, followed by the movement that enters it into the herd. */
 export async function buildAnimalRegistration(
   scope: FarmScope,
-  registration: AnimalRegistration,
+  { reusesTag, ...registration }: AnimalRegistration,
 ): Promise<[Change, ...Change[]]> {
-  const { lotId, paddockId, entryReason = 'registration', entryDate, ...fields } = registration;
-  if (!isCategoryOfSex(fields.category, fields.sex)) {
-    throw new RuleError('category_sex_mismatch', { field: 'category' });
-  }
-  if (fields.birthDate) {
-    await assertNotFutureDate(scope, fields.birthDate, 'birthDate');
-  }
-  await assertUniqueIdentification(scope, fields);
+  const fields = omitHerdEntry(registration);
+  await assertValidTraits(scope, fields);
+  await assertUniqueIdentification(scope, { ...fields, reusesTag });
 
   const animal = buildCreate(animalTable, fields);
-  const entryMovements = await buildMovements(scope, {
-    animalIds: [animal.rowId],
-    reason: entryReason,
-    date: entryDate ?? (await getFarmToday(scope)),
-    toLotId: lotId,
-    toPaddockId: paddockId,
-  });
-  return [animal, ...entryMovements];
+  return [
+    animal,
+    ...(await buildHerdEntry(scope, [animal.rowId], registration)),
+    ...(reusesTag ? await buildTagRelease(scope, animal.rowId, fields.tag) : []),
+  ];
 }
 
 /** Resolves with the id of the animal. */

@@ -1,0 +1,66 @@
+import { CATEGORIES, SEXES } from '@aboio/domain/herd';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FilterChip } from '@/components/ui';
+
+import type { AnimalFilter } from '../repositories/animalListRepository';
+import { NameFilterChip } from './NameFilterChip';
+
+interface AnimalFilterChipsProps {
+  filter: AnimalFilter;
+  onChange: (filter: AnimalFilter) => void;
+  /** A field that is set here gets no chip. */
+  fixedFilter?: AnimalFilter;
+}
+
+/** Goes inside a `ChipRow`. */
+export function AnimalFilterChips({
+  filter,
+  onChange,
+  fixedFilter = {},
+}: AnimalFilterChipsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      {!fixedFilter.lotId && (
+        <NameFilterChip
+          tableName="lots"
+          value={filter.lotId}
+          onChange={(lotId) => onChange({ ...filter, lotId })}
+        />
+      )}
+      {!fixedFilter.paddockId && (
+        <NameFilterChip
+          tableName="paddocks"
+          value={filter.paddockId}
+          onChange={(paddockId) => onChange({ ...filter, paddockId })}
+        />
+      )}
+      {!fixedFilter.category && (
+        <FilterChip
+          label={t('herd.labels.category')}
+          allLabel={t('herd.list.allCategories')}
+          options={CATEGORIES.map((value) => ({ value, label: t(`herd.categories.${value}`) }))}
+          value={filter.category ?? null}
+          onChange={(category) => onChange({ ...filter, category })}
+        />
+      )}
+      {!fixedFilter.breedId && (
+        <NameFilterChip
+          tableName="breeds"
+          value={filter.breedId}
+          onChange={(breedId) => onChange({ ...filter, breedId })}
+        />
+      )}
+      {!fixedFilter.sex && (
+        <FilterChip
+          label={t('herd.labels.sex')}
+          options={SEXES.map((value) => ({ value, label: t(`herd.sexes.${value}`) }))}
+          value={filter.sex ?? null}
+          onChange={(sex) => onChange({ ...filter, sex })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { calculateGainPerDay } from '@aboio/domain/weight';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  canPrintOnEarTag,
+  EarTag,
+  ListRow,
+  type ListRowProps,
+  StatusPill,
+  Text,
+} from '@/components/ui';
+import { formatAdg, formatKg, formatNumber, joinDetails, UNKNOWN_VALUE } from '@/i18n';
+import { useToday } from '@/store';
+
+import type { AnimalProps } from '../contributions';
+import { formatAge, formatAnimalLabel, formatCategory } from '../labels';
+
+function AnimalFigures({ animal }: AnimalProps): ReactNode {
+  const { t } = useTranslation();
+  if (animal.status !== 'active') {
+    return <StatusPill label={t(`herd.statuses.${animal.sex}.${animal.status}`)} />;
+  }
+  if (animal.lastWeightKg === null) {
+    return <Text color="muted">{UNKNOWN_VALUE}</Text>;
+  }
+  const gainKgPerDay = calculateGainPerDay(animal.lastGainKg, animal.lastGainDayCount);
+  return (
+    <>
+      <Text variant="bodyStrong" isTabular>
+        {formatNumber(animal.lastWeightKg)}
+        <Text variant="caption" color="muted">{` ${t('common.units.kg')}`}</Text>
+      </Text>
+      {gainKgPerDay !== null && (
+        <Text variant="caption" weight="semibold" color={gainKgPerDay < 0 ? 'danger' : 'brand'}>
+          {formatAdg(gainKgPerDay)}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** Any prop of `ListRow`, such as `trailing` or `subtitle`, replaces the default. */
+export function AnimalRow({ animal, ...rowProps }: AnimalProps & Partial<ListRowProps>): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const description = joinDetails(formatCategory(animal.category, animal.sex), animal.breedName);
+  const identity = joinDetails(!canPrintOnEarTag(animal.tag) && animal.tag, animal.name);
+  const details = joinDetails(formatAge(animal, today), animal.paddockName ?? animal.lotName);
+
+  return (
+    <ListRow
+      testID="animal-row"
+      accessibilityLabel={joinDetails(
+        formatAnimalLabel(animal),
+        description,
+        details,
+        animal.lastWeightKg !== null && formatKg(animal.lastWeightKg),
+        animal.status !== 'active' && t(`herd.statuses.${animal.sex}.${animal.status}`),
+      )}
+      leading={
+        <EarTag tag={animal.tag} size={rowProps.isChecked === undefined ? 'medium' : 'small'} />
+      }
+      title={identity || description}
+      subtitle={joinDetails(identity && description, details)}
+      trailing={<AnimalFigures animal={animal} />}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FilterChip } from '@/components/ui';
+
+import { useNameOptions } from '../hooks/useNameOptions';
+import type { NamedTableName } from '../repositories/nameRepository';
+import { UNASSIGNED } from '../unassigned';
+
+interface NameFilterChipProps {
+  tableName: NamedTableName;
+  value?: string | null;
+  onChange: (value: string | null) => void;
+}
+
+/** Filters animals by lot, paddock or breed, or by having none. */
+export function NameFilterChip({
+  tableName,
+  value = null,
+  onChange,
+}: NameFilterChipProps): ReactNode {
+  const { t } = useTranslation();
+  const options = useNameOptions(tableName, value);
+  return (
+    <FilterChip
+      label={t(`herd.named.${tableName}.label`)}
+      allLabel={t(`herd.named.${tableName}.all`)}
+      options={[...options, { value: UNASSIGNED, label: t(`herd.named.${tableName}.none`) }]}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import {
+  Icon,
+  type IconName,
+  type LabeledAction,
+  Text,
+  Touchable,
+  useGuardedPress,
+} from '@/components/ui';
+
+/** A line of `ToolbarButton` elements above a list. Their touch area overlaps the gaps around it. */
+export function Toolbar({ children }: PropsWithChildren): ReactNode {
+  return <View className="-my-2.5 flex-row justify-between gap-3">{children}</View>;
+}
+
+export function ToolbarButton({
+  label,
+  icon,
+  onPress,
+}: LabeledAction & { icon: IconName }): ReactNode {
+  const { handlePress, isLocked } = useGuardedPress(onPress);
+  return (
+    <Touchable
+      disabled={isLocked}
+      onPress={handlePress}
+      className="min-h-touch shrink flex-row items-center gap-1.5 px-1"
+    >
+      <Icon name={icon} size={18} color="brand" />
+      <Text variant="label" color="brand" className="shrink">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

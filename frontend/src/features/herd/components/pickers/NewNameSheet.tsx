@@ -1,0 +1,54 @@
+import { LOT_PURPOSES, lotTable } from '@aboio/domain/herd';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceField, TextField } from '@/components/ui';
+import { useActiveFarmId } from '@/store';
+
+import type { NamedTableName } from '../../repositories/nameRepository';
+import { useFindOrCreateNamedRowMutation } from '../../store/namesApi';
+import { FormSheet } from '../FormSheet';
+
+const formSchema = lotTable.fields.pick({ name: true, purpose: true });
+
+interface NewNameSheetProps {
+  tableName: NamedTableName;
+  onCreate: (rowId: string) => void;
+  onClose: () => void;
+}
+
+/** Creates a lot, paddock or breed without leaving the form that needs it. */
+export function NewNameSheet({ tableName, onCreate, onClose }: NewNameSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const farmId = useActiveFarmId();
+  const [findOrCreateRow] = useFindOrCreateNamedRowMutation();
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { name: '', purpose: 'outro' as const },
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={t(`herd.named.${tableName}.create`)}
+      onSubmit={(values) =>
+        findOrCreateRow({ farmId, tableName, ...values })
+          .unwrap()
+          .then(onCreate)
+      }
+      onClose={onClose}
+    >
+      <TextField control={form.control} name="name" label={t('herd.labels.name')} autoFocus />
+      {tableName === 'lots' && (
+        <ChoiceField
+          control={form.control}
+          name="purpose"
+          label={t('herd.labels.purpose')}
+          options={LOT_PURPOSES.map((value) => ({ value, label: t(`herd.lotPurposes.${value}`) }))}
+        />
+      )}
+    </FormSheet>
+  );
+}

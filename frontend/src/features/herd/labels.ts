@@ -1,0 +1,38 @@
+import { type CalendarDate, countCompletedMonths, countDaysBetween } from '@aboio/domain/calendar';
+import type { Category, Sex } from '@aboio/domain/herd';
+
+import { joinDetails, t } from '@/i18n';
+
+import type { AnimalSummary } from './repositories/animalRepository';
+
+const MIN_MONTH_COUNT_SHOWN_IN_YEARS = 48;
+
+/** A female `bezerro` is "Bezerra". */
+export function formatCategory(category: Category, sex?: Sex | null): string {
+  return category === 'bezerro' && sex === 'F'
+    ? t('herd.femaleCalf')
+    : t(`herd.categories.${category}`);
+}
+
+/** `12 dias`, `26 meses` or `7 anos`. The age of a sold or dead animal stops at its exit. */
+export function formatAge(
+  { birthDate, exitDate }: Pick<AnimalSummary, 'birthDate' | 'exitDate'>,
+  today: CalendarDate,
+): string | null {
+  if (birthDate === null) {
+    return null;
+  }
+  const endDate = exitDate ?? today;
+  const monthCount = countCompletedMonths(birthDate, endDate);
+  if (monthCount < 1) {
+    return t('herd.age.days', { count: Math.max(0, countDaysBetween(birthDate, endDate)) });
+  }
+  return monthCount < MIN_MONTH_COUNT_SHOWN_IN_YEARS
+    ? t('herd.age.months', { count: monthCount })
+    : t('herd.age.years', { count: Math.floor(monthCount / 12) });
+}
+
+/** `Brinco 1234` or `Brinco 1234 · Mimosa` */
+export function formatAnimalLabel({ tag, name }: Pick<AnimalSummary, 'tag' | 'name'>): string {
+  return joinDetails(t('herd.tagTitle', { tag }), name);
+}

@@ -1,0 +1,31 @@
+import { createTagKey, PROVISIONAL_TAG_PREFIX } from '@aboio/domain/herd';
+
+import type { FarmScope } from '@/database/context';
+
+/** Returns those of `tags` that an animal holds, as that animal spells them, in natural order. */
+export async function listTagsInUse(
+  { database, farmId }: FarmScope,
+  tags: readonly string[],
+): Promise<string[]> {
+  const rows = await database.getAll<{ tag: string }>(
+    `SELECT tag
+     FROM animals
+     WHERE tagKey IN (SELECT value FROM json_each(:tagKeys))
+       AND +farmId = :farmId AND status <> 'deleted'
+     ORDER BY tagSortKey`,
+    { farmId, tagKeys: JSON.stringify(tags.map(createTagKey)) },
+  );
+  return rows.map((row) => row.tag);
+}
+
+/** Returns 0 when no animal has a provisional tag. */
+export async function getLastProvisionalSerial({ database, farmId }: FarmScope): Promise<number> {
+  const prefix = createTagKey(PROVISIONAL_TAG_PREFIX);
+  const { serial } = await database.getOne<{ serial: number }>(
+    `SELECT ifnull(MAX(CAST(substr(tagKey, length(:prefix) + 1) AS INTEGER)), 0) AS serial
+     FROM animals
+     WHERE tagKey GLOB :pattern AND +farmId = :farmId`,
+    { farmId, prefix, pattern: `${prefix}[0-9]*` },
+  );
+  return serial;
+}
