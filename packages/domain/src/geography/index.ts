@@ -1,1 +1,3 @@
+export * from './labels.ts';
 export * from './polygon.ts';
+export * from './viewport.ts';

@@ -1,5 +1,5 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import { minBy } from 'es-toolkit';
+import { minBy, zip } from 'es-toolkit';
 import geographicLib from 'geographiclib-geodesic';
 
 import type { Polygon } from '../herd/index.ts';
@@ -46,4 +46,19 @@ export function findPaddockAt<Paddock extends { polygon: Polygon | null }>(
     ({ polygon }) => polygon !== null && isInsidePolygon(coordinates, polygon),
   );
   return minBy(candidates, ({ polygon }) => measurePolygon(polygon ?? []).areaHa) ?? null;
+}
+
+/** True when two edges cross, as they do when corners are marked out of order. */
+export function isSelfIntersecting(polygon: Polygon): boolean {
+  const edges = zip(polygon, [...polygon.slice(1), ...polygon.slice(0, 1)]);
+  return edges.some((edge, index) =>
+    edges.slice(index + 2).some((other) => isStraddling(edge, other) && isStraddling(other, edge)),
+  );
+}
+
+/** True when the ends of `edge` are on opposite sides of the line through `start` and `end`. */
+function isStraddling(edge: [Vertex, Vertex], [start, end]: [Vertex, Vertex]): boolean {
+  const getCrossProduct = (vertex: Vertex): number =>
+    (end[0] - start[0]) * (vertex[1] - start[1]) - (end[1] - start[1]) * (vertex[0] - start[0]);
+  return getCrossProduct(edge[0]) * getCrossProduct(edge[1]) < 0;
 }

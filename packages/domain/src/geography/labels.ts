@@ -1,0 +1,61 @@
+import { orderBy } from 'es-toolkit';
+import polylabel from 'polylabel';
+
+import type { Polygon } from '../herd/index.ts';
+import type { Coordinates } from './polygon.ts';
+import { type Pixel, projectCoordinates, type Size, type Viewport } from './viewport.ts';
+
+/** The center of the largest circle that fits in a polygon. */
+export interface LabelAnchor extends Coordinates {
+  radiusDegrees: number;
+}
+
+interface AnchoredLabel extends Size {
+  anchor: LabelAnchor;
+}
+
+/** About 5 m. */
+const ANCHOR_PRECISION_DEGREES = 0.00005;
+const LABEL_GAP = 4;
+/** A label that is much wider than its polygon would seem to name the neighbors. */
+const MAX_LABEL_WIDTH_IN_RADII = 4;
+
+export function findLabelAnchor(polygon: Polygon): LabelAnchor {
+  const pole = polylabel([polygon], ANCHOR_PRECISION_DEGREES);
+  const [latitude = 0, longitude = 0] = pole;
+  return { latitude, longitude, radiusDegrees: pole.distance };
+}
+
+/**
+ * Returns the labels that are readable in `viewport`, each with the pixel of its center. Of two
+ * that would overlap, the one of the larger polygon stays.
+ */
+export function layOutLabels<Label extends AnchoredLabel>(
+  labels: readonly Label[],
+  viewport: Viewport,
+): (Label & Pixel)[] {
+  const visibleLabels: (Label & Pixel)[] = [];
+  for (const label of orderBy(labels, [({ anchor }) => anchor.radiusDegrees], ['desc'])) {
+    const box = { ...label, ...projectCoordinates(viewport, label.anchor) };
+    const radius = label.anchor.radiusDegrees * viewport.pixelsPerDegreeLatitude;
+    if (
+      label.width <= radius * MAX_LABEL_WIDTH_IN_RADII &&
+      isOnScreen(box, viewport) &&
+      !visibleLabels.some((other) => isOverlapping(box, other))
+    ) {
+      visibleLabels.push(box);
+    }
+  }
+  return visibleLabels;
+}
+
+function isOnScreen({ x, y, width, height }: Pixel & Size, screen: Size): boolean {
+  return Math.min(x, screen.width - x) >= width / 2 && Math.min(y, screen.height - y) >= height / 2;
+}
+
+function isOverlapping(left: Pixel & Size, right: Pixel & Size): boolean {
+  return (
+    Math.abs(left.x - right.x) < (left.width + right.width) / 2 + LABEL_GAP &&
+    Math.abs(left.y - right.y) < (left.height + right.height) / 2 + LABEL_GAP
+  );
+}
