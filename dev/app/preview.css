@@ -12,3 +12,9 @@ textarea {
 div:has(+ input[role='switch']) {
   background-color: white !important;
 }
+
+/* A covered screen keeps its size, as on a phone. With rows of height 0, FlashList mounts them all. */
+main div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

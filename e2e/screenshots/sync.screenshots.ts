@@ -9,8 +9,9 @@ import {
 import { writeOffline } from '../support/writeOffline.ts';
 
 test('first download', async ({ launchDevice, owner, farm }) => {
-  const device = await launchDevice(owner);
+  const device = await launchDevice();
   const heldRoute = new Promise((resolve) => void device.page.route('**/sync/pull*', resolve));
+  await device.signIn(owner);
   await device.tap(farm.name);
   await expect(device.getText('Baixando a fazenda')).toBeVisible();
   await device.saveScreenshots('farm-download');

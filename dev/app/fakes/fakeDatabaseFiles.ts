@@ -1,6 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-import type { DatabaseFiles, SqlParameters } from '@/platform/database';
+import type { DatabaseFiles, SqlConnection, SqlParameters } from '@/platform/database';
 import { createExpoSqlConnection } from '@/platform/native/expoSqlConnection';
 
 import type { DevControlGroup } from '../controls/devControl';
@@ -10,6 +10,7 @@ type Fault = 'open' | 'read' | 'write';
 
 const activeFault = createStoredState<Fault | null>('databaseFault', null);
 let latestUserId = '';
+let controlConnection: SqlConnection | null = null;
 let pause = Promise.resolve();
 let resume: (() => void) | undefined;
 
@@ -53,8 +54,13 @@ export const fakeDatabaseFiles: DatabaseFiles = {
 /** `input` is a JSON array of a statement and its parameters. */
 async function runStatement(input: string): Promise<unknown[]> {
   const [sql, parameters = {}] = JSON.parse(input) as [string, SqlParameters?];
-  const database = await openDatabaseAsync(getFileName(latestUserId));
-  return createExpoSqlConnection(database).getAll(sql, parameters);
+  controlConnection ??= createExpoSqlConnection(await openDatabaseAsync(getFileName(latestUserId)));
+  const rows = await controlConnection.getAll(sql, parameters);
+  if (!(await controlConnection.isInTransaction())) {
+    await controlConnection.close();
+    controlConnection = null;
+  }
+  return rows;
 }
 
 function pauseDatabase(): void {

@@ -33,6 +33,13 @@ export function getErrorCode(error: unknown): string {
   return convertToAppError(error).code;
 }
 
+/** The user sees only a generic text for such an error, so its cause goes to the log. */
+export function logUnexpectedError(error: unknown): void {
+  if (error instanceof Error && getErrorCode(error) === 'unexpected') {
+    console.error(error);
+  }
+}
+
 /** Returns the text of `errors.<code>`, or that of `fallbackCode` when `code` has none. */
 export function translateErrorCode(
   code: string,

@@ -3,7 +3,7 @@ import type { BaseQueryApi } from '@reduxjs/toolkit/query/react';
 import { SessionExpiredError } from '@/api/errors';
 import type { ApiClient } from '@/api/HttpClient';
 import type { UserContext } from '@/database/context';
-import { type AppError, convertToAppError } from '@/i18n';
+import { type AppError, convertToAppError, logUnexpectedError } from '@/i18n';
 import type { PlatformServices } from '@/platform';
 import type { Feature } from '@/registry/feature';
 import type { UserSession } from '@/session/UserSession';
@@ -58,11 +58,8 @@ export function defineUserEndpoint<Result, Args = void>(
         // RTK Query rejects undefined data, which is what a `Promise<void>` resolves with.
         return { data: (result ?? null) as Result };
       } catch (error) {
-        const appError = convertToAppError(error);
-        if (appError.code === 'unexpected') {
-          console.error(error);
-        }
-        return { error: appError };
+        logUnexpectedError(error);
+        return { error: convertToAppError(error) };
       }
     },
   };

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
 import { createAxis, scaleValue } from './axis';
@@ -27,22 +28,25 @@ export function ColumnChart(chartProps: ChartProps): ReactNode {
         spacing: seriesIndex === series.length - 1 ? slotGap : 0,
       })),
     );
+    // gifted-charts applies `initialSpacing` twice, so a margin centers the bars.
     return (
-      <BarChart
-        {...PLOT_ONLY_PROPS}
-        disablePress
-        data={bars}
-        width={plot.width}
-        height={plot.height - zeroY}
-        maxValue={plot.height - zeroY}
-        mostNegativeValue={-zeroY}
-        noOfSections={axis.ticks.filter((tick) => tick > 0).length}
-        noOfSectionsBelowXAxis={axis.ticks.filter((tick) => tick < 0).length}
-        initialSpacing={slotGap / 2}
-        barWidth={barWidth}
-        barBorderTopLeftRadius={4}
-        barBorderTopRightRadius={4}
-      />
+      <View style={{ marginLeft: slotGap / 2 }}>
+        <BarChart
+          {...PLOT_ONLY_PROPS}
+          disablePress
+          data={bars}
+          width={plot.width}
+          height={plot.height - zeroY}
+          maxValue={plot.height - zeroY}
+          mostNegativeValue={-zeroY}
+          noOfSections={axis.ticks.filter((tick) => tick > 0).length}
+          noOfSectionsBelowXAxis={axis.ticks.filter((tick) => tick < 0).length}
+          initialSpacing={0}
+          barWidth={barWidth}
+          barBorderTopLeftRadius={4}
+          barBorderTopRightRadius={4}
+        />
+      </View>
     );
   }
 

@@ -12,6 +12,9 @@ const EDGE_PADDING = 14;
 const MARKER_SIZE = 10;
 const MAX_MARKER_COUNT = 14;
 
+/** gifted-charts clips at its baseline, which would cut a marker on the lowest rule in half. */
+const BOTTOM_PADDING = 6;
+
 interface TrendChartProps extends ChartProps {
   /** An ascending position for each label, such as a day number. The default is even spacing. */
   positions?: readonly number[];
@@ -37,28 +40,33 @@ export function TrendChart({ positions, ...chartProps }: TrendChartProps): React
     const points = line.values.flatMap((value, index) =>
       value === null ? [] : [{ x: getX(index, plot), y: scaleValue(value, axis, plot.height) }],
     );
-    if (!points[0]) {
+    const [firstPoint] = points;
+    const lastPoint = points.at(-1);
+    if (!firstPoint || !lastPoint) {
       return null;
     }
     return (
       <View key={lineIndex} className="absolute inset-x-0 top-0">
         <LineChart
           {...PLOT_ONLY_PROPS}
-          {...plot}
+          width={plot.width}
+          height={plot.height + BOTTOM_PADDING}
           data={points.map(({ x, y }, index) => ({
-            value: y,
+            value: y + BOTTOM_PADDING,
             spacing: (points[index + 1]?.x ?? plot.width) - x,
           }))}
-          initialSpacing={points[0].x}
-          maxValue={plot.height}
+          initialSpacing={firstPoint.x}
+          // The area's right edge is computed from this mean spacing.
+          spacing={(lastPoint.x - firstPoint.x) / Math.max(1, points.length - 1)}
+          maxValue={plot.height + BOTTOM_PADDING}
           color={color}
           thickness={2.5}
           strokeDashArray={line.isDashed ? [6, 5] : undefined}
           areaChart={series.length === 1}
           startFillColor={line.color ?? colors.brand.light}
           endFillColor={line.color ?? colors.brand.light}
-          startOpacity={0.2}
-          endOpacity={0.08}
+          startOpacity={0.26}
+          endOpacity={0.02}
           hideDataPoints={points.length > MAX_MARKER_COUNT}
           dataPointsWidth={MARKER_SIZE}
           dataPointsHeight={MARKER_SIZE}

@@ -7,7 +7,7 @@ import {
   useFormState,
 } from 'react-hook-form';
 
-import { getErrorCode, translateError, translateErrorCode } from '@/i18n';
+import { getErrorCode, logUnexpectedError, translateError, translateErrorCode } from '@/i18n';
 
 import { Notice } from '../content/Notice';
 import { TRANSLATED_ERROR_TYPE } from './Field';
@@ -28,6 +28,7 @@ export function createSubmitHandler<Values extends FieldValues, Output>(
     try {
       await form.handleSubmit((values) => onSubmit(values))();
     } catch (error) {
+      logUnexpectedError(error);
       const fieldError = { type: TRANSLATED_ERROR_TYPE, message: translateError(error) };
       form.setError(errorFields[getErrorCode(error)] ?? 'root', fieldError, { shouldFocus: true });
     }

@@ -5,7 +5,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { translateError } from '@/i18n';
+import { logUnexpectedError, translateError } from '@/i18n';
 import { shadows } from '@/theme';
 
 import { Touchable } from '../buttons/Touchable';
@@ -77,7 +77,10 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const toaster = useMemo<Toaster>(
     () => ({
       showToast: setToast,
-      showError: (error) => setToast({ message: translateError(error), tone: 'error' }),
+      showError: (error) => {
+        logUnexpectedError(error);
+        setToast({ message: translateError(error), tone: 'error' });
+      },
     }),
     [],
   );
