@@ -71,8 +71,8 @@ export class Device {
     await expect(this.syncBadge).toContainText('Em dia');
   }
 
-  async waitUntilSyncIsIdle() {
-    await expect(this.syncBadge).toHaveAttribute('aria-busy', 'false', { timeout: 45_000 });
+  async waitUntilSyncIsIdle(timeoutMs = 45_000) {
+    await expect(this.syncBadge).toHaveAttribute('aria-busy', 'false', { timeout: timeoutMs });
   }
 
   /** Taps the button or row whose name starts with `name`, preferring an exact match. */

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Permissions, Role } from '@aboio/domain/access';
+import type { LoginRequest } from '@aboio/domain/auth';
 import type { MemberFarm } from '@aboio/domain/farms';
 import { type BrowserContext, expect, test as base } from '@playwright/test';
 import pg from 'pg';
 
+import { TEST_LOGINS, TEST_PASSWORD } from '@dev/seed/testLogins.ts';
 import { getE2eDatabaseUrl } from '@dev/server/databaseUrls.ts';
 import { addMember, createAccount, type TestAccount } from '@dev/server/testAccounts.ts';
 import { signInToApi } from '@dev/testing/apiSession.ts';
@@ -14,6 +16,9 @@ import { t } from '@/i18n';
 
 import { Device } from './Device.ts';
 import { API_PORT, API_URL, PREVIEW_URL } from './environment.ts';
+import { seedDemoAccount } from './seedDemoAccount.ts';
+
+const DEMO_TEST_TIMEOUT_MS = 600_000;
 
 /** Chromium logs each refused request, and the app logs each fault that a test injects. */
 const EXPECTED_ERROR_PATTERN = /^Failed to load resource|Injected database fault/;
@@ -30,12 +35,14 @@ interface Fixtures {
   /** Opens `farm` on another device, as the owner by default, and waits for its first sync. */
   openDevice: (account?: TestAccount) => Promise<Device>;
   /** Opens a device on the sign-in screen, on the farm picker of `account`, or on `farmId`. */
-  launchDevice: (account?: TestAccount, farmId?: string) => Promise<Device>;
+  launchDevice: (account?: LoginRequest, farmId?: string) => Promise<Device>;
+  /** Opens a seeded demo farm. Every test shares it, so go offline before changing it. */
+  openDemoDevice: (role?: Role, farmName?: string) => Promise<Device>;
   createMember: (role: Role, permissions?: Permissions) => Promise<TestAccount>;
 }
 
 /** Returns what the fakes would have stored after a sign-in through the screen. */
-async function createStoredSession(account: TestAccount, farmId?: string) {
+async function createStoredSession(account: LoginRequest, farmId?: string) {
   const { user, subscription, accessToken, refreshToken } = await signInToApi(API_URL, account);
   return [
     { name: 'secure.account', value: JSON.stringify({ user, subscription }) },
@@ -127,6 +134,18 @@ export const test = base.extend<Fixtures, { databaseUrl: string; pool: pg.Pool }
     await use(async (account = owner) => {
       const device = await launchDevice(account, farm.id);
       await device.waitUntilSyncIsIdle();
+      return device;
+    });
+  },
+
+  openDemoDevice: async ({ launchDevice, databaseUrl }, use, testInfo) => {
+    testInfo.setTimeout(DEMO_TEST_TIMEOUT_MS);
+    await seedDemoAccount(databaseUrl);
+    await use(async (role = 'owner', farmName = 'Fazenda Boa Vista') => {
+      const { email } = TEST_LOGINS.find((login) => login.role === role);
+      const device = await launchDevice({ email, password: TEST_PASSWORD });
+      await device.tap(farmName);
+      await device.waitUntilSyncIsIdle(DEMO_TEST_TIMEOUT_MS);
       return device;
     });
   },
