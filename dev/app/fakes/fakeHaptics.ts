@@ -1,3 +1,5 @@
 import type { Haptics } from '@/platform/haptics';
 
-export const fakeHaptics: Haptics = {};
+export const fakeHaptics: Haptics = {
+  vibrate: (kind) => console.debug(`Vibration: ${kind}`),
+};

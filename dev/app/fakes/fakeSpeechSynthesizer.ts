@@ -2,6 +2,26 @@ import type { SpeechSynthesizer } from '@/platform/speechSynthesizer';
 
 import type { DevControlGroup } from '../controls/devControl';
 
-export const fakeSpeechSynthesizer: SpeechSynthesizer = {};
+const spokenTexts: string[] = [];
 
-export const speechSynthesizerControls: DevControlGroup[] = [];
+/** Records each text and ends its speech at once. */
+export const fakeSpeechSynthesizer: SpeechSynthesizer = {
+  speak(text) {
+    spokenTexts.push(text);
+    return Promise.resolve();
+  },
+  stop: () => Promise.resolve(),
+};
+
+export const speechSynthesizerControls: DevControlGroup[] = [
+  {
+    title: 'Spoken texts',
+    controls: [
+      {
+        id: 'speechSynthesizer.getLast',
+        label: 'Show the last one',
+        run: () => spokenTexts.at(-1) ?? null,
+      },
+    ],
+  },
+];

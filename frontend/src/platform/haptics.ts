@@ -1,1 +1,5 @@
-export type Haptics = object;
+export type VibrationKind = 'success' | 'warning' | 'error' | 'selection';
+
+export interface Haptics {
+  vibrate: (kind: VibrationKind) => void;
+}

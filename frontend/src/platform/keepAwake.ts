@@ -1,1 +1,4 @@
-export type KeepAwake = object;
+export interface KeepAwake {
+  /** Keeps the screen on until the returned function is called. */
+  acquireLock: () => () => void;
+}

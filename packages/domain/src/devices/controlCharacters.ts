@@ -1,0 +1,2 @@
+export const STX = '\x02';
+export const ETX = '\x03';
