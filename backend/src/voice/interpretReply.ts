@@ -30,6 +30,9 @@ export function isNewCommand(
   pending: VoiceCommand,
   phrase: Segment[],
 ): boolean {
+  // "Troca o brinco pra 55" reads as a move with no destination.
+  if (spoken.action === 'move' && hasKind(phrase, 'to') && !hasKind(phrase, 'lot', 'paddock'))
+    return false;
   const target = getTarget(spoken);
   if (spoken.action !== pending.action) {
     const hasVerb = hasKind(
@@ -81,6 +84,9 @@ function removeRejectedValues(phrase: Segment[], pending: VoiceCommand): Segment
       !isKind(segment, 'number', 'lot', 'paddock', 'breed', 'sex', 'category', 'condition')
     )
       return true;
+    // "Não tá vazando" must not become "vazando".
+    if (segment.kind === 'condition' && /^(es)?ta$/.test(phrase[index - 1]?.value ?? ''))
+      return false;
     // "Bezerra" and "bezerro" are one category.
     const isPending =
       pendingValues.includes(segment.value) &&

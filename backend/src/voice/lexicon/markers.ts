@@ -11,8 +11,13 @@ const VERBS = [
     nascida, nascimento, brincar, brinquei`,
     conjugateVerbs('cadastrar, cadastar'),
     combinePhrases('dar, da, dei', 'entrada'),
+    combinePhrases('nasceu, nascido, nascida', 'ontem'),
   ),
-  definePhrases('addVerb', 'novo, nova, chegou', conjugateVerbs('adicionar, acrescentar')),
+  definePhrases(
+    'addVerb',
+    'novo, nova, chegou, que comprei, que eu comprei',
+    conjugateVerbs('adicionar, acrescentar'),
+  ),
   definePhrases(
     'recordVerb',
     'registro, marca, marcar, marque',
@@ -24,8 +29,11 @@ const VERBS = [
     `mover, move, mova, movi, moveu, movemos, movendo, transferir, transfere, transfira,
     transferi, transferiu, transferimos, transferencia, mudanca, movimentacao, remanejo, troque,
     troquei, toque, toquei, coloque, coloquei, poe, ponha, pus, conduzir, conduz, devolve, devolver,
-    devolvi, recolhe, recolher, recolhi, traz, trazer, trouxe, desce, descer, desci, sobe, subir, subi`,
+    devolvi, recolhe, recolher, recolhi, traz, trazer, trouxe, descer, desci, sobe, subir, subi,
+    desceu, subiu, saiu`,
     inflectAdjectives('movido, transferido'),
+    // Alone, "solta" is an adjective and "desce" sounds like "desse".
+    combinePhrases('solta, desce', 'o, a, os, as'),
     conjugateVerbs(`mudar, passar, levar, mandar, trocar, tocar, botar, colocar, jogar, soltar, apartar,
       remanejar, movimentar, tirar, juntar, voltar, entrar, separar, deslocar, rodar, manejar`),
   ),
@@ -51,7 +59,11 @@ const NOUNS = [
 
 const FUNCTION_WORDS = [
   definePhrases('article', 'o, a, os, as, uma, esse, essa, este, esses, aquele, aquela'),
-  definePhrases('to', 'para, pra, pro, pras, pros, pa, ao, ate'),
+  definePhrases(
+    'to',
+    'para, pra, pro, pras, pros, pa, ao, ate',
+    combinePhrases('pra junto, para junto, pra dentro, para dentro', 'do, da, dos, das'),
+  ),
   definePhrases('from', 'do, da, dos, das, desse, dessa'),
   definePhrases('of', 'de'),
   definePhrases('in', 'no, na, nos, nas, em, dentro do, dentro da'),
@@ -64,7 +76,8 @@ const FUNCTION_WORDS = [
     uai, tche, bah, oxe, eita, sim, que, ele, ela, dele, dela, eu, me, mesmo, quero, fazer, faz, vi,
     achei, encontrei, favor, por favor, pra mim, para mim, pode, aboio, bom dia, boa tarde, de novo,
     de volta, outra vez, vivo, atual, certo, correto, sexo, categoria, raca, lote, pasto, piquete,
-    obrigado, patrao, no sistema, no aplicativo, acabei de, acabou de, junto, pela, pelo`,
+    obrigado, patrao, a gente, falei, disse, rapaz, pessoal, outro, outra, proximo, proxima,
+    no sistema, no aplicativo, acabei de, acabou de, junto, pela, pelo`,
   ),
   definePhrases('no', 'nao'),
   definePhrases(
@@ -93,7 +106,7 @@ const NON_COMMAND_WORDS = [
   ),
   definePhrases(
     'past',
-    'ontem, anteontem, pesava, tinha, esqueci, semana passada, mes passado, ano passado, ultima vez',
+    'ontem, anteontem, pesava, tinha, tava, estava, esqueci, semana passada, mes passado, ano passado, ultima vez',
   ),
   definePhrases(
     'future',
@@ -108,6 +121,8 @@ const NON_COMMAND_WORDS = [
     vendemos, vendido, vendida, paguei, pagar, pagamento, recebi, despesa, reais, preco, custa, custou,
     frigorifico, abate, leilao, morreu, morte, morto, morta, pariu, cio, ganhou, perdeu, engordou,
     excluir, exclui, remover, remove, desfazer, desfaz, esquece, limpei, lavei`,
+    combinePhrases('limpa, baixa, seca, cancela', 'o, a, esse, essa'),
+    ['solta a porteira'],
     conjugateVerbs('cancelar, apagar, vacinar, vermifugar, inseminar, castrar'),
     [
       'consertei',

@@ -17,10 +17,7 @@ export const SUBJECT_PHRASES = [
     'fence',
     'cerca, cercas, arame, aramado, alambrado, mourao, moirao, palanque, lasca, fio',
   ),
-  definePhrases(
-    'gate',
-    'porteira, portera, portao, cancela da, cancela do, a cancela, colchete, tronqueira',
-  ),
+  definePhrases('gate', 'porteira, portera, portao, cancela, colchete, tronqueira'),
   definePhrases(
     'structure',
     `estrutura, infraestrutura, brete, tronco, embarcador, embarcadouro, seringa, galpao,
@@ -38,13 +35,13 @@ export const CONDITION_PHRASES = [
   definePhrases('clean', 'limpinho, limpinha', inflectAdjectives('limpo')),
   definePhrases(
     'empty',
-    'acabou, nada, sem nada, nao tem nada, nao sobrou nada, sem sobra, comeram tudo, comeu tudo',
+    'acabou, nada, sem nada, nao tem nada, nao sobrou nada, sem sobra, comeram tudo, comeu tudo, lambeu, lamberam, raparam, zerou',
     inflectAdjectives('vazio, lambido, zerado, rapado, raspado'),
   ),
   definePhrases('noFeed', 'sem abastecer', combinePhrases(LACK_PREFIXES, FEEDS)),
   definePhrases(
     'scraps',
-    `resto, restos, restinho, sobras, farelo, migalha, finalzinho, no fim, quase vazio,
+    `resto, restos, restinho, com sobra, so sobra, sobras, farelo, migalha, finalzinho, no fim, quase vazio,
     quase vazia, quase nada, quase sem nada, quase acabando, quase no fim`,
     combinePhrases('quase sem', FEEDS),
   ),

@@ -72,6 +72,8 @@ function inferRole(previous: Segment[]): NumberRole {
   if (isKind(cue, 'tagCue')) return 'tag';
   if (isKind(cue, 'scoreCue')) return 'score';
   if (isKind(cue, 'weightCue', 'with')) return 'likelyWeight';
+  // The second number of "380 pro 120" is the tag.
+  if (isKind(previous.at(-2), 'number') && isKind(previous.at(-1), 'to', 'in')) return 'likelyTag';
   return isKind(previous.at(-1), 'article', 'from', 'animal', 'category', 'sex', 'breed')
     ? 'likelyTag'
     : 'bare';

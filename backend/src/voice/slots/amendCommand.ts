@@ -60,8 +60,9 @@ function isMeantAsWeight(number: NumberSegment, { tag, weightKg }: AnimalNumbers
   const spokenKg = convertToWeightKg(number);
   if (spokenKg === undefined) return false;
   if (convertToTag(number) === undefined) return true;
-  if (tag === undefined || !isPlausibleWeight(number)) return false;
+  if (tag === undefined) return false;
   if (weightKg === undefined || !requiresWeightConfirmation(weightKg, spokenKg)) return true;
+  if (!isPlausibleWeight(number)) return false;
   const digitCount = number.value.length;
   return digitCount !== tag.length || digitCount === String(Math.trunc(weightKg)).length;
 }
@@ -94,7 +95,9 @@ function amendRegistration(
 function amendReading(pending: ReadingAction, segments: Segment[]): ReadingAction {
   const spokenSubject = hasKind(segments, 'subject') ? listSubjects(segments)[0] : undefined;
   const { type, score, status } = extractOutcome(spokenSubject ?? getSubject(pending), segments);
-  const retained = type === pending.type ? pending : undefined;
+  const isSameSubject =
+    type === pending.type && (!spokenSubject || spokenSubject === getSubject(pending));
+  const retained = isSameSubject ? pending : undefined;
   const tag = convertToTag(listNumbers(segments, 'tag', 'likelyTag', 'bare')[0]);
   return {
     ...pending,

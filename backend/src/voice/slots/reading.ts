@@ -10,7 +10,9 @@ import { extractOutcome, listConditions, type ReadingSubject } from './readingOu
 export function extractReading(phrase: Segment[], text: string): ReadingAction | undefined {
   const segments = resolveLameHomophone(phrase);
   const [subject, ...otherSubjects] = listSubjects(segments);
-  if (!subject || otherSubjects.length > 0 || hasConflictingValues(segments, 'lot', 'paddock'))
+  // Only a fence can be in two locations: it divides them.
+  const hasTwoLocations = hasConflictingValues(segments, 'lot', 'paddock');
+  if (!subject || otherSubjects.length > 0 || (hasTwoLocations && subject !== 'fence'))
     return undefined;
 
   const tags =
@@ -19,12 +21,13 @@ export function extractReading(phrase: Segment[], text: string): ReadingAction |
       : [];
   if (tags.length > 1 || listNumbers(segments, 'weight').length > 0) return undefined;
 
+  const locations = hasTwoLocations ? [] : segments;
   const reading: ReadingAction = {
     action: 'reading',
     ...extractOutcome(subject, segments),
     tag: convertToTag(tags[0]),
-    lotName: findName(segments, 'lot'),
-    paddockName: findName(segments, 'paddock'),
+    lotName: findName(locations, 'lot'),
+    paddockName: findName(locations, 'paddock'),
   };
   if (!isObservation(reading, subject, segments)) return undefined;
   return { ...reading, notes: hasUncodedDetail(reading, segments) ? text : undefined };
@@ -75,6 +78,10 @@ function isObservation(
   subject: ReadingSubject,
   segments: Segment[],
 ): boolean {
+  const hasDestination = segments.some(
+    (segment) => segment.kind === 'paddock' && isKind(findIntroducer(segments, segment), 'to'),
+  );
+  if (hasDestination) return false;
   if ((reading.score ?? reading.status) === undefined) {
     const isUncodedProblem =
       subject === 'animal'

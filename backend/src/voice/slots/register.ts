@@ -10,7 +10,12 @@ const PARENT_WORDS = new Set(['mae', 'pai', 'filho', 'filha', 'cria']);
 export function extractRegistration(phrase: Segment[]): RegisterAction | undefined {
   const segments = removeParents(phrase);
   const numbers = assignNumbers(listAnimalNumbers(segments));
-  if (!numbers || hasConflictingValues(segments, 'category', 'sex', 'lot')) return undefined;
+  if (
+    !numbers ||
+    hasKind(segments, 'subject') ||
+    hasConflictingValues(segments, 'category', 'sex', 'lot')
+  )
+    return undefined;
 
   const namesAnimal = numbers.tag !== undefined || hasKind(segments, 'category', 'sex', 'animal');
   const hasVerb = hasKind(segments, 'registerVerb', 'addVerb', 'recordVerb');
