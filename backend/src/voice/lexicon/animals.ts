@@ -13,7 +13,7 @@ export const CATEGORY_PHRASES = [
   definePhrases({ value: 'boi', sex: 'M' }, 'boi, boizinho, boizao'),
   definePhrases({ value: 'touro', sex: 'M' }, 'touro, toro, tourinho, reprodutor, marrua'),
   definePhrases({ value: 'novilha', sex: 'F' }, 'novilha, novilia, novia, garrota, vaquilhona'),
-  definePhrases({ value: 'vaca', sex: 'F' }, 'vaca, vaquinha, matriz'),
+  definePhrases({ value: 'vaca', sex: 'F' }, 'vaca, vaca seca, vaquinha, matriz'),
 ];
 
 export const SEX_PHRASES = [

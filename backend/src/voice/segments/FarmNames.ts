@@ -21,6 +21,7 @@ const COMMON_BREED_NAMES = indexNames(COMMON_BREEDS.map(({ name }) => name)).map
 export class FarmNames {
   private readonly names: Record<NameKind, IndexedName[]>;
   private readonly lookupKeys: Set<string>;
+  private readonly firstTerms: Set<string | undefined>;
 
   constructor({
     lotNames = [],
@@ -36,9 +37,19 @@ export class FarmNames {
       paddock: indexNames(paddockNames),
       breed: [...farmBreeds, ...otherBreeds],
     };
+    this.firstTerms = new Set(
+      Object.values(this.names)
+        .flat()
+        .map(({ terms }) => terms[0]),
+    );
     this.lookupKeys = new Set(
       NAME_KINDS.flatMap((kind) => this.names[kind].map((name) => createLookupKey(kind, name))),
     );
+  }
+
+  canStartName(token: SpeechToken): boolean {
+    const key = createNameKey([token]);
+    return [key, removeGender(key)].some(({ terms }) => this.firstTerms.has(terms[0] ?? ''));
   }
 
   /** Returns the kinds that have a name which sounds exactly like `tokens`. */
@@ -77,6 +88,9 @@ function removeGender<Key extends NameKey>(key: Key): Key {
 
 function formatName(tokens: SpeechToken[]): string {
   const words = tokens.map(({ text, spoken }) => (/^\d/.test(text) ? text : spoken));
-  const name = words.join(' ').replace(/^(d[aeo]s?|n[uú]mero) /i, '');
+  const name = words
+    .join(' ')
+    .replace(/\b0 (?=\d)/g, '0')
+    .replace(/^(d[aeo]s?|n[uú]mero) /i, '');
   return name.slice(0, MAX_NAME_LENGTH).trim();
 }

@@ -21,7 +21,16 @@ export function countNameTokens(tokens: SpeechToken[]): number {
     const hasConnector = NAME_CONNECTORS.has(tokens[tokenCount]?.text ?? '');
     const wordIndex = hasConnector ? tokenCount + 1 : tokenCount;
     const rest = tokens.slice(wordIndex);
-    if (!isPlainWord(rest) && !(wordCount === 0 && isNamingKeyword(rest, hasConnector))) break;
+    const isHerdAdjective =
+      wordCount === 1 &&
+      isKind(findKeywordAt(tokens, wordIndex - 1), 'herd') &&
+      /^(secas|magr[ao]s|doentes)$/.test(rest[0]?.text ?? '');
+    if (
+      !isPlainWord(rest) &&
+      !isHerdAdjective &&
+      !(wordCount === 0 && isNamingKeyword(rest, hasConnector))
+    )
+      break;
     tokenCount = wordIndex + 1;
   }
   if (

@@ -34,6 +34,8 @@ export function isPlausibleWeight(number: NumberSegment | undefined): boolean {
 /** Splits a tag and a weight spoken with no word between them, or returns `number` alone. */
 export function splitTagAndWeight(number: NumberSegment): NumberSegment[] {
   const { groups, kgPerUnit } = number;
+  // "412 1234" could be in either order.
+  if (!kgPerUnit && /^\d{3} \d{4}$/.test(groups.join(' '))) return [number];
   const splits = [1, 2, 3]
     .filter((groupCount) => groupCount < groups.length)
     .map((groupCount) => ({

@@ -69,7 +69,7 @@ function readAfterNoun({ tokens }: Cursor, names: FarmNames): SegmentMatch | und
 }
 
 function readListedName({ previous, tokens }: Cursor, names: FarmNames): SegmentMatch | undefined {
-  if (NAME_CONNECTORS.has(tokens[0]?.text ?? '')) return undefined;
+  if (!tokens[0] || !names.canStartName(tokens[0])) return undefined;
   const name = listPrefixes(tokens).find((prefix) => names.listKinds(prefix).length > 0);
   if (!name || name.every(isIntegerToken)) return undefined;
 

@@ -8,6 +8,7 @@ import { type Numeral, readNumeral } from './readNumeral.ts';
 import {
   type Cursor,
   isKind,
+  listNumbers,
   type NumberRole,
   type NumberSegment,
   type Segment,
@@ -73,7 +74,11 @@ function inferRole(previous: Segment[]): NumberRole {
   if (isKind(cue, 'scoreCue')) return 'score';
   if (isKind(cue, 'weightCue', 'with')) return 'likelyWeight';
   // The second number of "380 pro 120" is the tag.
-  if (isKind(previous.at(-2), 'number') && isKind(previous.at(-1), 'to', 'in')) return 'likelyTag';
+  if (
+    listNumbers(previous.slice(-2, -1), 'bare', 'likelyWeight', 'weight').length > 0 &&
+    isKind(previous.at(-1), 'to', 'in')
+  )
+    return 'likelyTag';
   return isKind(previous.at(-1), 'article', 'from', 'animal', 'category', 'sex', 'breed')
     ? 'likelyTag'
     : 'bare';
@@ -82,7 +87,9 @@ function inferRole(previous: Segment[]): NumberRole {
 /** Recognizes the letters of "BR 123", "A12" and "brinco bê doze". */
 function isTagPrefix(token: SpeechToken, role: NumberRole): boolean {
   const followsTagCue = role === 'tag' || role === 'likelyTag';
-  if (token.touchesDigit && /^[a-z]{1,4}$/.test(token.text)) return true;
+  if (token.touchesDigit && /^[a-z]{1,4}$/.test(token.text)) {
+    return !isKind(findKeywordAt([token], 0), 'category', 'weightCue', 'scoreCue', 'with');
+  }
   if (token.text === 'a') return followsTagCue;
   if (findKeywordAt([token], 0)) return followsTagCue && token.spoken === 'N';
   const isSpelled =

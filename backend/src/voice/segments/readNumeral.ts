@@ -43,7 +43,7 @@ function readGroups(tokens: SpeechToken[]): Numeral {
       groups.push(text);
     } else if (index > 0 && ['/', 'barra'].includes(text) && isIntegerToken(next)) {
       groups.push('/');
-    } else if (index === 0 || text !== ',' || !isDigitList([...groups, next?.text ?? ''])) {
+    } else if (!isDigitList(tokens.slice(0, index + 2))) {
       break;
     }
     tokenCount += 1;
@@ -52,20 +52,21 @@ function readGroups(tokens: SpeechToken[]): Numeral {
 }
 
 /** Dictation puts commas in a tag that is spoken digit by digit. */
-function isDigitList(groups: string[]): boolean {
-  return groups.every((group) => /^\d$/.test(group));
+function isDigitList(tokens: SpeechToken[]): boolean {
+  return /^\d( , \d)+$/.test(tokens.map(({ text }) => text).join(' '));
 }
 
 /** Reads "e meio" or "vírgula cinco". */
-function readDecimals(numeral: Numeral, [first = '', second = '']: string[]): Numeral {
+function readDecimals(numeral: Numeral, [first = '', second = '', third = '']: string[]): Numeral {
   const isHalf = first === 'e' && ['meio', 'meia'].includes(second);
   const isDecimal = ['virgula', 'ponto'].includes(first) && /^(\d\d?|\d00)$/.test(second);
   if (!isHalf && !isDecimal) return numeral;
-  const lastGroup = `${numeral.groups.at(-1)},${isHalf ? '5' : second}`;
+  const digits = second === '0' && /^\d$/.test(third) ? [second, third] : [second];
+  const lastGroup = `${numeral.groups.at(-1)},${isHalf ? '5' : digits.join('')}`;
   return {
     ...numeral,
     groups: numeral.groups.with(-1, lastGroup),
-    tokenCount: numeral.tokenCount + 2,
+    tokenCount: numeral.tokenCount + 1 + digits.length,
   };
 }
 

@@ -24,6 +24,8 @@ export function listAnimalNumbers(segments: Segment[]): NumberSegment[] {
     'bare',
   ).filter((number) => {
     const index = segments.indexOf(number);
+    // "Mais um" announces the next animal.
+    if (segments[index - 1]?.value === 'mais' && number.value === '1') return false;
     const precedesNoun =
       isKind(segments[index + 1], 'word') && !isKind(segments[index + 2], 'number');
     // In "vaca pintada 19" the unknown word is an adjective.

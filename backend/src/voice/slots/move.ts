@@ -47,6 +47,13 @@ export function extractMoveSlots(segments: Segment[]): MoveAction | undefined {
   if (hasConflictingValues(destinations, 'lot', 'paddock') || hasConflictingValues(sources, 'lot'))
     return undefined;
 
+  // With a tag, a lot can only be where the animal comes from.
+  if (
+    tagNumber &&
+    sources.some((lot) => !isKind(findIntroducer(segments, lot), 'from', 'of', 'in', 'number'))
+  )
+    return undefined;
+
   const movedLot = tagNumber ? undefined : sources[0];
   if (movedLot && isPartOfLot(segments, movedLot)) return undefined;
   return {

@@ -85,7 +85,8 @@ function isObservation(
   if ((reading.score ?? reading.status) === undefined) {
     const isUncodedProblem =
       subject === 'animal'
-        ? reading.tag !== undefined && hasKind(segments, 'condition')
+        ? reading.tag !== undefined &&
+          segments.some(({ value }) => value === 'broken' || value === 'other')
         : hasKind(segments, 'condition');
     return isUncodedProblem || hasKind(segments, 'readVerb', 'scoreCue');
   }

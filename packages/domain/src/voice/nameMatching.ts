@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
 
 import { createPhoneticKey } from './phoneticKey.ts';
@@ -37,17 +38,30 @@ export function findMatchingNames(spokenName: string, names: readonly string[]):
 }
 
 export function indexNames(names: readonly string[]): IndexedName[] {
-  return [...new Set(names)].map((name) => ({ name, ...createNameKey(tokenizeSpeech(name)) }));
+  // A farm's names repeat a few words many times.
+  const createCachedTerm = memoize(createTerm);
+  return [...new Set(names)].map((name) => {
+    const { noun, words } = splitName(tokenizeSpeech(name));
+    return { name, noun, terms: words.map(createCachedTerm) };
+  });
 }
 
 export function createNameKey(tokens: SpeechToken[]): NameKey {
+  const { noun, words } = splitName(tokens);
+  return { noun, terms: words.map(createTerm) };
+}
+
+function splitName(tokens: SpeechToken[]): { noun: string | undefined; words: string[] } {
   const firstWord = tokens[0]?.text ?? '';
   const hasNoun = tokens.length > 1 && (LOT_NOUNS.has(firstWord) || PADDOCK_NOUNS.has(firstWord));
-  const terms = tokens
+  const words = tokens
     .slice(hasNoun ? 1 : 0)
     .filter(({ text }) => /\w/.test(text) && !NAME_CONNECTORS.has(text))
-    .map(createTerm);
-  return { noun: hasNoun ? firstWord : undefined, terms };
+
+    // "Zero três" is 3.
+    .filter(({ text }, index, kept) => text !== '0' || !isIntegerToken(kept[index + 1]))
+    .map(({ text }) => text);
+  return { noun: hasNoun ? firstWord : undefined, words };
 }
 
 /** Prefers equal terms, then misspelled ones, then a name of which only a part was spoken. */
@@ -55,8 +69,10 @@ export function findClosestNames(spoken: NameKey, names: readonly IndexedName[])
   if (spoken.terms.length === 0) {
     return [];
   }
+  // Short terms, such as numbers, reject most names with no edit distance to compute.
+  const spokenTerms = [...spoken.terms].sort((left, right) => left.length - right.length);
   const containing = names.filter(({ terms }) =>
-    spoken.terms.every((spokenTerm) => terms.some((term) => isSimilarTerm(spokenTerm, term))),
+    spokenTerms.every((spokenTerm) => terms.some((term) => isSimilarTerm(spokenTerm, term))),
   );
   const similar = containing.filter(({ terms }) => terms.length === spoken.terms.length);
   const equal = similar.filter(({ terms }) => terms.join() === spoken.terms.join());
@@ -65,16 +81,16 @@ export function findClosestNames(spoken: NameKey, names: readonly IndexedName[])
   return closest.map(({ name }) => name);
 }
 
-function createTerm(token: SpeechToken): string {
-  if (isIntegerToken(token)) {
-    return token.text.replace(/^0+(?=\d)/, '');
+function createTerm(word: string): string {
+  if (/^\d/.test(word)) {
+    return word.replace(/^0+(?=\d)/, '');
   }
-  const romanIndex = ROMAN_NUMERALS.indexOf(token.text);
+  const romanIndex = ROMAN_NUMERALS.indexOf(word);
   if (romanIndex >= 0) {
     return String(romanIndex + 1);
   }
-  const singular = token.text.replace(/(...)s$/, '$1');
-  return LETTERS_BY_NAME.get(token.text) ?? createPhoneticKey(singular);
+  const singular = word.replace(/(...)s$/, '$1');
+  return LETTERS_BY_NAME.get(word) ?? createPhoneticKey(singular);
 }
 
 /** A final "a" or "o" must agree, because it tells "bezerras" from "bezerros". */

@@ -87,10 +87,11 @@ function getAddendLimit(value: number): number {
   return [1000, 100, 10].find((magnitude) => value % magnitude === 0) ?? 0;
 }
 
-/** "Meia" is the digit six next to another digit. */
+/** "Meia" is the digit six after "brinco" or next to another digit. */
 function isSpokenSix(tokens: SpeechToken[], index: number): boolean {
   const next = tokens[index + 1];
   if (tokens[index]?.text !== 'meia' || HALVED_NOUNS.has(next?.text ?? '')) return false;
+  if (tokens[index - 1]?.text === 'brinco') return true;
   return [tokens[index - 1], next].some(
     (token) => token?.text === 'meia' || isIntegerToken(token) || getValue(token) !== undefined,
   );

@@ -19,6 +19,10 @@ export function tokenizeSpeech(transcript: string): SpeechToken[] {
 }
 
 function normalizeToken(spoken: string): string {
+  // Most tokens have no accent, and removing accents is the slowest step.
+  if (/^\w+$/.test(spoken)) {
+    return spoken.toLowerCase();
+  }
   if (THOUSANDS_PATTERN.test(spoken)) {
     return spoken.replaceAll('.', '');
   }

@@ -69,4 +69,9 @@ marca o 14 como doente
 curral quebrado
 rapaz o bebedouro lá do fundo tá seco
 a vaca 6 tá doente precisa de veterinário
+a chuva derrubou a ponte do pasto 3
+o raio queimou a bomba do poço
+o trator quebrou a porteira
+a enxurrada arrebentou a cerca
+um galho caiu no cocho do lote 4
 `;

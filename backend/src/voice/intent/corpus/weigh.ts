@@ -84,4 +84,5 @@ aquele pintado brinco 4 deu 410
 boi 26 castrado 480 quilos
 escreve aí brinco 93, 364 quilos
 brinco 10 20 três oitenta
+atualizar peso do 74 para 360
 `;
