@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Text as NativeText, useWindowDimensions, View } from 'react-native';
 
 import { UNKNOWN_VALUE } from '@/i18n';
-import { type ForegroundColor, typography } from '@/theme';
+import { fonts, type ForegroundColor, foregroundColors, typography } from '@/theme';
 
 import { Touchable } from '../buttons/Touchable';
 import { Card } from './Card';
@@ -44,14 +44,17 @@ export function MetricValue({
         style={{ fontSize, lineHeight: typography[variant].lineHeight * fontScale }}
       >
         {value}
-        <Text
-          variant="caption"
-          color={color === 'inverse' ? 'inverseMuted' : 'secondary'}
+        <NativeText
           allowFontScaling={false}
-          style={{ fontSize: fontSize * UNIT_FONT_RATIO, lineHeight: undefined, letterSpacing: 0 }}
+          style={{
+            fontFamily: fonts.medium,
+            fontSize: fontSize * UNIT_FONT_RATIO,
+            letterSpacing: 0,
+            color: foregroundColors[color === 'inverse' ? 'inverseMuted' : 'secondary'],
+          }}
         >
           {suffix}
-        </Text>
+        </NativeText>
       </Text>
     </View>
   );
