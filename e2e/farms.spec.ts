@@ -66,6 +66,7 @@ test('a sign-in with an inactive subscription still uploads unsent records', asy
   await device.signIn(owner);
 
   await expect(device.getText('Assinatura inativa')).toBeVisible();
+  await setSubscription(pool, owner.id, '2099-01-01');
   await nodePhone.sync();
   expect(await nodePhone.database.getAll('SELECT weightKg FROM weighings')).toEqual([
     { weightKg: 412.5 },

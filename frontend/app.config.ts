@@ -12,6 +12,7 @@ const PERMISSION_TEXTS = {
   bluetooth: 'O Aboio usa o Bluetooth para se conectar ao bastão de leitura e à balança.',
   camera: 'O Aboio usa a câmera para fotografar cochos, aguadas, animais e estruturas.',
   faceId: 'O Aboio usa o Face ID para proteger os dados da sua fazenda.',
+  localNetwork: 'O Aboio usa a rede local quando o servidor está na mesma rede do celular.',
   location: 'O Aboio usa a sua localização para marcar leituras de campo e desenhar piquetes.',
   microphone: 'O Aboio usa o microfone para você registrar pesagens e leituras por voz.',
   photos: 'O Aboio acessa as fotos que você escolher para anexar a uma leitura de campo.',
@@ -54,6 +55,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     infoPlist: {
       CFBundleDevelopmentRegion: 'pt-BR',
+      NSLocalNetworkUsageDescription: PERMISSION_TEXTS.localNetwork,
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
         NSAllowsLocalNetworking: isDevelopmentBuild,

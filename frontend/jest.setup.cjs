@@ -1,6 +1,12 @@
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock('./global.css', () => ({}));
+jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

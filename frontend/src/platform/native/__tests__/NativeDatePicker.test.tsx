@@ -6,11 +6,6 @@ import { renderWithProviders } from '@/components/ui/__tests__/renderWithProvide
 
 import { NativeDatePicker } from '../NativeDatePicker';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
-}));
 jest.useFakeTimers();
 
 function openPicker(onSelect) {
@@ -31,7 +26,7 @@ it('reports a date picked late in the evening as that date', async () => {
 
   await act(async () => onValueChange({}, new Date(2027, 1, 28, 23, 30)));
   if (Platform.OS === 'ios') {
-    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Confirmar' })));
+    await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Confirmar' })));
   }
 
   expect(onSelect).toHaveBeenCalledWith('2027-02-28');

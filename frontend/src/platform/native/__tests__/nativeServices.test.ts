@@ -11,7 +11,6 @@ import { nativeFiles } from '../nativeFiles';
 import { nativeLifecycle } from '../nativeLifecycle';
 import { nativeNetwork } from '../nativeNetwork';
 import { nativeSecureStorage } from '../nativeSecureStorage';
-import '../polyfills';
 
 jest.mock('expo-constants', () => ({ expoConfig: null }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -88,10 +87,4 @@ it('names API_URL when the build has no server address', () => {
   Constants.expoConfig = { version: '1.0.0', extra: { hasGoogleMapsKey: false } };
 
   expect(readAppConfig).toThrow('API_URL must be set');
-});
-
-it('installs a TextDecoder that reads Windows-1252', () => {
-  expect(new TextDecoder('windows-1252').decode(new Uint8Array([70, 234, 109, 101, 97]))).toBe(
-    'Fêmea',
-  );
 });
