@@ -7,7 +7,11 @@ CREATE TABLE users (
   password_hash text NOT NULL,
   -- Null for an account with no subscription of its own.
   subscription_expires_at timestamptz,
-  created_at timestamptz NOT NULL DEFAULT now()
+  -- False for an account made with an invite code, which the inviter also knows.
+  is_email_verified boolean NOT NULL DEFAULT true,
+  created_at timestamptz NOT NULL DEFAULT now(),
+  -- A deleted account keeps its id and its sessions, so that its phones learn of the deletion.
+  deleted_at timestamptz
 );
 
 -- One row per sign-in. Refreshing replaces the token in place.
@@ -21,12 +25,20 @@ CREATE TABLE sessions (
 );
 CREATE INDEX sessions_user_id_index ON sessions (user_id);
 
--- Sign-in attempts since the last success. The e-mail need not belong to an account.
-CREATE TABLE login_attempts (
+CREATE TABLE reset_codes (
+  user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+  code_hash text NOT NULL,
+  expires_at timestamptz NOT NULL
+);
+
+-- Rate limit counters. A column that the limit does not count by is empty, and the e-mail need not
+-- belong to an account.
+CREATE TABLE attempts (
+  limit_name text NOT NULL,
   email text NOT NULL,
   client_address text NOT NULL,
   attempt_count integer NOT NULL,
   expires_at timestamptz NOT NULL,
-  PRIMARY KEY (email, client_address)
+  PRIMARY KEY (email, client_address, limit_name)
 );
-CREATE INDEX login_attempts_expires_at_index ON login_attempts (expires_at);
+CREATE INDEX attempts_expires_at_index ON attempts (expires_at);

@@ -15,9 +15,10 @@ CREATE TABLE farms (
 );
 CREATE INDEX farms_owner_id_index ON farms (owner_id);
 
--- A revoked membership is kept: it is what tells the member's phones to wipe the farm.
+-- A revoked membership is kept, even after its farm is deleted: it is what tells the member's
+-- phones to wipe the farm.
 CREATE TABLE memberships (
-  farm_id uuid NOT NULL REFERENCES farms ON DELETE CASCADE,
+  farm_id uuid NOT NULL,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   role text NOT NULL CHECK (role IN ('owner', 'manager', 'field', 'tech', 'finance')),
   permissions jsonb NOT NULL,
@@ -27,3 +28,17 @@ CREATE TABLE memberships (
   PRIMARY KEY (farm_id, user_id)
 );
 CREATE INDEX memberships_user_id_index ON memberships (user_id);
+
+-- Redeeming or cancelling an invite deletes it.
+CREATE TABLE invites (
+  farm_id uuid NOT NULL REFERENCES farms ON DELETE CASCADE,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  email text NOT NULL,
+  role text NOT NULL CHECK (role IN ('manager', 'field', 'tech', 'finance')),
+  permissions jsonb NOT NULL,
+  inviter_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  code_hash bytea NOT NULL UNIQUE,
+  expires_at timestamptz NOT NULL,
+  PRIMARY KEY (farm_id, id),
+  UNIQUE (farm_id, email)
+);

@@ -17,12 +17,16 @@ import { registerOpenApiDocument } from './http/openApi.ts';
 import { checkProtocolVersion } from './http/protocolVersion.ts';
 import { createValidationError } from './http/requestValidation.ts';
 import { createLogger, createRequestLogger } from './logging/logger.ts';
+import type { Mailer } from './mail/mailer.ts';
+import { createSmtpMailer } from './mail/smtpMailer.ts';
 
 /** What an entry point can hand in. Production uses the defaults. */
 interface AppOptions {
   /** Allows every browser origin. Phones send no origin and do not need it. */
   allowsCrossOrigin?: boolean;
   logDestination?: DestinationStream;
+  /** Used when `config` names no SMTP server. */
+  mailer?: Mailer;
 }
 
 /** Migrates the database and builds the server. The caller starts it with `listen`. */
@@ -34,7 +38,9 @@ export async function createApp(
   const appliedMigrations = await migrateDatabase(config.databaseUrl);
   logger.info({ appliedMigrations, port: config.port }, 'server starting');
 
-  const app = await NestFactory.create<NestExpressApplication>(AppModule.forRoot(config, logger), {
+  const mailer = config.smtp ? createSmtpMailer(config.smtp) : options.mailer;
+  const rootModule = AppModule.forRoot(config, logger, mailer);
+  const app = await NestFactory.create<NestExpressApplication>(rootModule, {
     abortOnError: false,
     bodyParser: false,
     rawBody: true,

@@ -9,6 +9,7 @@ import pg from 'pg';
 
 import type { ServerConfig } from '@backend/config/config.ts';
 import { createApp } from '@backend/createApp.ts';
+import type { Mail, Mailer } from '@backend/mail/mailer.ts';
 
 import { createDatabaseIfAbsent, dropDatabase } from './databaseLifecycle.ts';
 import { getDatabaseUrl } from './databaseUrls.ts';
@@ -20,8 +21,10 @@ import {
 } from './testAccounts.ts';
 
 interface TestServerOptions extends Partial<
-  Pick<ServerConfig, 'port' | 'logLevel' | 'trustedProxyCount'>
+  Pick<ServerConfig, 'port' | 'logLevel' | 'trustedProxyCount' | 'smtp'>
 > {
+  /** False gives a server that sends no mail. */
+  hasMailer?: boolean;
   /** The server drops this database when it starts and when it stops. */
   throwawayDatabaseUrl?: string;
   logDestination?: { write: (line: string) => void };
@@ -30,6 +33,9 @@ interface TestServerOptions extends Partial<
 export interface TestServer {
   url: string;
   databaseUrl: string;
+  mediaDirectory: string;
+  /** What the server has mailed, oldest first. */
+  mails: Mail[];
   pool: pg.Pool;
   createAccount: (options?: TestAccountOptions) => Promise<TestAccount>;
   addMember: (
@@ -50,14 +56,23 @@ export async function startTestServer({
     `aboio_test_${randomBytes(8).toString('hex')}`,
   ),
   logDestination,
+  smtp,
+  hasMailer = true,
 }: TestServerOptions = {}): Promise<TestServer> {
   await dropDatabase(databaseUrl);
   await createDatabaseIfAbsent(databaseUrl);
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'aboio-media-'));
   const jwtSecret = randomBytes(32).toString('hex');
+  const mails: Mail[] = [];
+  const mailer: Mailer = {
+    sendMail(mail) {
+      mails.push(mail);
+      return Promise.resolve();
+    },
+  };
   const app = await createApp(
-    { databaseUrl, jwtSecret, mediaDirectory, port, trustedProxyCount, logLevel },
-    { allowsCrossOrigin: true, logDestination },
+    { databaseUrl, jwtSecret, mediaDirectory, port, trustedProxyCount, logLevel, smtp },
+    { allowsCrossOrigin: true, logDestination, mailer: hasMailer ? mailer : undefined },
   );
   await app.listen(port, '127.0.0.1');
 
@@ -68,6 +83,8 @@ export async function startTestServer({
   return {
     url: await app.getUrl(),
     databaseUrl,
+    mediaDirectory,
+    mails,
     pool,
     createAccount: (options) => createAccount(pool, options),
     addMember: (...membership) => addMember(pool, ...membership),

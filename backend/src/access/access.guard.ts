@@ -1,4 +1,3 @@
-import { canEdit, canView, type Module, type PermissionLevel } from '@aboio/domain/access';
 import { ApiError } from '@aboio/domain/errors';
 import { idSchema } from '@aboio/domain/text';
 import { type CanActivate, type ExecutionContext, Injectable } from '@nestjs/common';
@@ -6,12 +5,14 @@ import { Reflector } from '@nestjs/core';
 import type { Request } from 'express';
 import { z } from 'zod';
 
+import { createAccountDeletedError } from '../accounts/accountErrors.ts';
+import { type Session, SessionsRepository } from '../accounts/sessions.repository.ts';
 import { DatabaseService } from '../database/database.service.ts';
 import { parseRequest } from '../http/requestValidation.ts';
-import { DeclareAccessRule, type FarmRequirements } from './accessRule.ts';
+import { DeclareAccessRule } from './accessRule.ts';
 import { AccessTokensService } from './accessTokens.service.ts';
 import type { AuthenticatedRequest } from './currentUserId.ts';
-import { assertFarmUnlocked, requireActiveMembership } from './membership.ts';
+import { authorizeMembership } from './membership.ts';
 import { MembershipsRepository } from './memberships.repository.ts';
 
 const farmReferenceSchema = z.object({ farmId: idSchema });
@@ -24,6 +25,7 @@ export class AccessGuard implements CanActivate {
     private readonly database: DatabaseService,
     private readonly accessTokens: AccessTokensService,
     private readonly memberships: MembershipsRepository,
+    private readonly sessions: SessionsRepository,
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
@@ -35,29 +37,29 @@ export class AccessGuard implements CanActivate {
       return true;
     }
     const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
-    request.userId = this.accessTokens.verifyToken(getBearerToken(request));
+    request.session = await this.getSession(getBearerToken(request));
     if (rule.kind === 'farm') {
-      await this.authorizeMember(getFarmId(request), request.userId, rule);
+      const farmId = getFarmId(request);
+      const { userId } = request.session;
+      const membership = await this.memberships.findMembership(this.database, farmId, userId);
+      authorizeMembership(farmId, membership, rule);
     }
     return true;
   }
 
-  private async authorizeMember(
-    farmId: string,
-    userId: string,
-    { view, edit, ignoresSubscription }: FarmRequirements,
-  ): Promise<void> {
-    const membership = await this.memberships.findMembership(this.database, farmId, userId);
-    const farm = requireActiveMembership(farmId, membership);
-    if (!ignoresSubscription) {
-      assertFarmUnlocked(farm, new Date());
+  private async getSession(accessToken: string): Promise<Session> {
+    const sessionId = this.accessTokens.verifyToken(accessToken);
+    const session = await this.sessions.findSession(this.database, sessionId);
+    if (!session) {
+      throw new ApiError(401, {
+        code: 'access_token_invalid',
+        message: "The access token's session has ended",
+      });
     }
-    if (view && !canView(farm.permissions, ...view)) {
-      throw createForbiddenError('view', view);
+    if (session.isAccountDeleted) {
+      throw createAccountDeletedError();
     }
-    if (edit && !canEdit(farm.permissions, ...edit)) {
-      throw createForbiddenError('edit', edit);
-    }
+    return session;
   }
 }
 
@@ -80,11 +82,4 @@ function getFarmId(request: Request): string {
   // Express routes HEAD to the GET handler.
   const isRead = request.method === 'GET' || request.method === 'HEAD';
   return parseRequest(farmReferenceSchema, isRead ? request.query : request.body).farmId;
-}
-
-function createForbiddenError(level: PermissionLevel, modules: Module[]): ApiError {
-  return new ApiError(403, {
-    code: 'forbidden',
-    message: `The call requires ${level} permission on ${modules.join(' or ')}`,
-  });
 }

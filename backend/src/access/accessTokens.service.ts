@@ -5,19 +5,19 @@ import { JwtService, TokenExpiredError } from '@nestjs/jwt';
 const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 const ALGORITHM = 'HS256';
 
-/** A token names only the user. Memberships and subscriptions are read on every call. */
+/** A token names only its session, which is read on every call, so ending it stops the token. */
 @Injectable()
 export class AccessTokensService {
   constructor(private readonly jwt: JwtService) {}
 
-  issueToken(userId: string): string {
+  issueToken(sessionId: string): string {
     return this.jwt.sign(
-      { sub: userId },
+      { sub: sessionId },
       { algorithm: ALGORITHM, expiresIn: ACCESS_TOKEN_LIFETIME_SECONDS },
     );
   }
 
-  /** Returns the id of the user that `token` was issued to. */
+  /** Returns the id of the session that `token` was issued to. */
   verifyToken(token: string): string {
     try {
       return this.jwt.verify<{ sub: string }>(token, { algorithms: [ALGORITHM] }).sub;

@@ -1,10 +1,37 @@
-import { getSubscriptionAccess } from '@aboio/domain/access';
+import { canEdit, canView, getSubscriptionAccess } from '@aboio/domain/access';
 import { ApiError } from '@aboio/domain/errors';
 import type { MemberFarm } from '@aboio/domain/farms';
 
-export interface Membership {
-  status: 'active' | 'revoked';
-  farm: MemberFarm;
+import type { FarmRequirements } from './accessRule.ts';
+
+/** A revoked membership may outlive its farm. */
+export type Membership = { status: 'active'; farm: MemberFarm } | { status: 'revoked' };
+
+export interface MemberKey {
+  farmId: string;
+  userId: string;
+}
+
+export function createForbiddenError(message: string): ApiError {
+  return new ApiError(403, { code: 'forbidden', message });
+}
+
+export function authorizeMembership(
+  farmId: string,
+  membership: Membership | undefined,
+  { view, edit, ignoresSubscription }: FarmRequirements,
+): MemberFarm {
+  const farm = requireActiveMembership(farmId, membership);
+  if (!ignoresSubscription) {
+    assertFarmUnlocked(farm, new Date());
+  }
+  if (view && !canView(farm.permissions, ...view)) {
+    throw createForbiddenError(`The call requires view permission on ${view.join(' or ')}`);
+  }
+  if (edit && !canEdit(farm.permissions, ...edit)) {
+    throw createForbiddenError(`The call requires edit permission on ${edit.join(' or ')}`);
+  }
+  return farm;
 }
 
 /** A phone wipes the farm on `membership_revoked`, so only a stored revocation may produce it. */
@@ -26,6 +53,15 @@ export function requireActiveMembership(
     });
   }
   return membership.farm;
+}
+
+export function assertFarmWritable(farm: MemberFarm): void {
+  if (!farm.coverage.active) {
+    throw new ApiError(402, {
+      code: 'subscription_read_only',
+      message: `The subscription that covers farm ${farm.id} has expired`,
+    });
+  }
 }
 
 export function assertFarmUnlocked(farm: MemberFarm, now: Date): void {

@@ -4,7 +4,7 @@ import { Injectable } from '@nestjs/common';
 
 import { describeSubscription } from '../accounts/subscription.ts';
 import type { SqlExecutor } from '../database/database.service.ts';
-import type { Membership } from './membership.ts';
+import { type Membership, requireActiveMembership } from './membership.ts';
 
 const SYNC_TIME_RESOLUTION_MINUTES = 5;
 
@@ -28,8 +28,8 @@ const SELECT_MEMBERSHIPS = `
          memberships.role, memberships.permissions, memberships.status,
          owners.subscription_expires_at AS "coverageExpiresAt"
   FROM memberships
-  JOIN farms ON farms.id = memberships.farm_id
-  JOIN users AS owners ON owners.id = farms.owner_id`;
+  LEFT JOIN farms ON farms.id = memberships.farm_id
+  LEFT JOIN users AS owners ON owners.id = farms.owner_id`;
 
 function mapMembershipRow({
   status,
@@ -37,6 +37,9 @@ function mapMembershipRow({
   coverageExpiresAt,
   ...farm
 }: MembershipRow): Membership {
+  if (status === 'revoked') {
+    return { status };
+  }
   const coverage = describeSubscription(coverageExpiresAt);
   return { status, farm: { ...farm, createdAt: createdAt.toISOString(), coverage } };
 }
@@ -63,13 +66,16 @@ export class MembershipsRepository {
        ORDER BY farms.created_at, farms.id`,
       [userId],
     );
-    return rows.map((row) => mapMembershipRow(row).farm);
+    return rows.map((row) => requireActiveMembership(row.id, mapMembershipRow(row)));
   }
 
-  async insertMembership(executor: SqlExecutor, grant: MembershipGrant): Promise<void> {
+  /** Also reactivates a revoked membership. */
+  async upsertMembership(executor: SqlExecutor, grant: MembershipGrant): Promise<void> {
     await executor.query(
       `INSERT INTO memberships (farm_id, user_id, role, permissions)
-       VALUES ($1, $2, $3, $4)`,
+       VALUES ($1, $2, $3, $4)
+       ON CONFLICT (farm_id, user_id) DO UPDATE
+       SET role = excluded.role, permissions = excluded.permissions, status = 'active'`,
       [grant.farmId, grant.userId, grant.role, grant.permissions],
     );
   }

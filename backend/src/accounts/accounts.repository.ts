@@ -6,30 +6,33 @@ import type { SqlExecutor } from '../database/database.service.ts';
 export interface Account extends User {
   passwordHash: string;
   subscriptionExpiresAt: Date | null;
+  isEmailVerified: boolean;
 }
 
 const SELECT_ACCOUNTS = `
   SELECT id, email, name, password_hash AS "passwordHash",
-         subscription_expires_at AS "subscriptionExpiresAt"
-  FROM users`;
+         subscription_expires_at AS "subscriptionExpiresAt",
+         is_email_verified AS "isEmailVerified"
+  FROM users
+  WHERE deleted_at IS NULL`;
 
 @Injectable()
 export class AccountsRepository {
   async findById(executor: SqlExecutor, userId: string): Promise<Account | undefined> {
-    const { rows } = await executor.query<Account>(`${SELECT_ACCOUNTS} WHERE id = $1`, [userId]);
+    const { rows } = await executor.query<Account>(`${SELECT_ACCOUNTS} AND id = $1`, [userId]);
     return rows[0];
   }
 
   async findByEmail(executor: SqlExecutor, email: string): Promise<Account | undefined> {
-    const { rows } = await executor.query<Account>(`${SELECT_ACCOUNTS} WHERE email = $1`, [email]);
+    const { rows } = await executor.query<Account>(`${SELECT_ACCOUNTS} AND email = $1`, [email]);
     return rows[0];
   }
 
   /** Returns false when `account.email` is taken. */
   async insertAccount(executor: SqlExecutor, account: Account): Promise<boolean> {
     const { rowCount } = await executor.query(
-      `INSERT INTO users (id, email, name, password_hash, subscription_expires_at)
-       VALUES ($1, $2, $3, $4, $5)
+      `INSERT INTO users (id, email, name, password_hash, subscription_expires_at, is_email_verified)
+       VALUES ($1, $2, $3, $4, $5, $6)
        ON CONFLICT (email) DO NOTHING`,
       [
         account.id,
@@ -37,6 +40,7 @@ export class AccountsRepository {
         account.name,
         account.passwordHash,
         account.subscriptionExpiresAt,
+        account.isEmailVerified,
       ],
     );
     return rowCount === 1;
@@ -52,6 +56,28 @@ export class AccountsRepository {
        SET subscription_expires_at = $2
        WHERE id = $1`,
       [userId, expiresAt],
+    );
+  }
+
+  async updateEmail(
+    executor: SqlExecutor,
+    account: Pick<Account, 'id' | 'email' | 'isEmailVerified'>,
+  ): Promise<void> {
+    await executor.query('UPDATE users SET email = $2, is_email_verified = $3 WHERE id = $1', [
+      account.id,
+      account.email,
+      account.isEmailVerified,
+    ]);
+  }
+
+  /** Erases every personal value, and frees the e-mail for a new account. */
+  async anonymizeAccount(executor: SqlExecutor, userId: string): Promise<void> {
+    await executor.query(
+      `UPDATE users
+       SET email = id::text, name = '', password_hash = '', subscription_expires_at = NULL,
+           deleted_at = now()
+       WHERE id = $1`,
+      [userId],
     );
   }
 

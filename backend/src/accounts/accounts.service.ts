@@ -1,15 +1,17 @@
-import type { User } from '@aboio/domain/auth';
 import { ApiError } from '@aboio/domain/errors';
 import { Injectable } from '@nestjs/common';
 import { v7 as createId } from 'uuid';
 
-import { DatabaseService } from '../database/database.service.ts';
+import { DatabaseService, type SqlExecutor } from '../database/database.service.ts';
+import { createAccountDeletedError } from './accountErrors.ts';
 import { type Account, AccountsRepository } from './accounts.repository.ts';
-import { hashPassword } from './passwords.ts';
+import { ResetCodesRepository } from './resetCodes.repository.ts';
 import { SessionsRepository } from './sessions.repository.ts';
 
-interface NewAccount extends Pick<Account, 'email' | 'name' | 'subscriptionExpiresAt'> {
-  password: string;
+interface PasswordChange {
+  userId: string;
+  passwordHash: string;
+  keptSessionId?: string;
 }
 
 @Injectable()
@@ -17,57 +19,38 @@ export class AccountsService {
   constructor(
     private readonly database: DatabaseService,
     private readonly accounts: AccountsRepository,
+    private readonly resetCodes: ResetCodesRepository,
     private readonly sessions: SessionsRepository,
   ) {}
 
-  /** `userId` comes from a token, which can outlive its account. */
+  /** `userId` comes from a session, whose account may have been deleted during the request. */
   async getAuthenticatedAccount(userId: string): Promise<Account> {
     const account = await this.accounts.findById(this.database, userId);
     if (!account) {
-      throw new ApiError(401, {
-        code: 'access_token_invalid',
-        message: `User ${userId} no longer exists`,
-      });
+      throw createAccountDeletedError();
     }
     return account;
   }
 
-  async createAccount({ email, name, password, subscriptionExpiresAt }: NewAccount): Promise<User> {
-    const user = { id: createId(), email, name };
-    const account = { ...user, passwordHash: await hashPassword(password), subscriptionExpiresAt };
-    const isInserted = await this.accounts.insertAccount(this.database, account);
+  async createAccount(executor: SqlExecutor, fields: Omit<Account, 'id'>): Promise<Account> {
+    const account = { id: createId(), ...fields };
+    const isInserted = await this.accounts.insertAccount(executor, account);
     if (!isInserted) {
       throw new ApiError(409, {
         code: 'email_taken',
-        message: `An account with email ${email} already exists`,
-      });
-    }
-    return user;
-  }
-
-  async setSubscription(email: string, expiresAt: Date | null): Promise<void> {
-    const account = await this.getAccountByEmail(email);
-    await this.accounts.updateSubscription(this.database, account.id, expiresAt);
-  }
-
-  /** Also ends every session of the account. */
-  async resetPassword(email: string, password: string): Promise<void> {
-    const account = await this.getAccountByEmail(email);
-    const passwordHash = await hashPassword(password);
-    await this.database.runInTransaction(async (transaction) => {
-      await this.accounts.updatePasswordHash(transaction, account.id, passwordHash);
-      await this.sessions.deleteAllSessions(transaction, account.id);
-    });
-  }
-
-  private async getAccountByEmail(email: string): Promise<Account> {
-    const account = await this.accounts.findByEmail(this.database, email);
-    if (!account) {
-      throw new ApiError(404, {
-        code: 'account_not_found',
-        message: `No account has email ${email}`,
+        message: `An account with email ${account.email} already exists`,
       });
     }
     return account;
+  }
+
+  /** Also voids the account's reset code, and ends its sessions other than `keptSessionId`. */
+  async replacePassword(
+    transaction: SqlExecutor,
+    { userId, passwordHash, keptSessionId }: PasswordChange,
+  ): Promise<void> {
+    await this.resetCodes.deleteCode(transaction, userId);
+    await this.accounts.updatePasswordHash(transaction, userId, passwordHash);
+    await this.sessions.deleteSessions(transaction, userId, keptSessionId);
   }
 }

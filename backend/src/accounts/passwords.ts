@@ -5,6 +5,14 @@ export function hashPassword(password: string): Promise<string> {
   return hash(password.normalize('NFKC'));
 }
 
-export function verifyPassword(passwordHash: string, password: string): Promise<boolean> {
+/** Takes as long without `passwordHash`, so the response time does not reveal which e-mails exist. */
+export async function verifyPassword(
+  passwordHash: string | undefined,
+  password: string,
+): Promise<boolean> {
+  if (passwordHash === undefined) {
+    await hashPassword(password);
+    return false;
+  }
   return verify(passwordHash, password.normalize('NFKC'));
 }

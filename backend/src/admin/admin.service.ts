@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { v7 as createId } from 'uuid';
 
-import { AccountsService } from '../accounts/accounts.service.ts';
 import { DatabaseService } from '../database/database.service.ts';
 import { CountersRepository } from '../sync/counters.repository.ts';
 import { calculateEpochStartVersion } from '../sync/epoch.ts';
+import { AdminAccountsService } from './adminAccounts.service.ts';
 import type { AdminCommand } from './adminCommand.ts';
 import { readPassword } from './readPassword.ts';
 
@@ -12,7 +12,7 @@ import { readPassword } from './readPassword.ts';
 export class AdminService {
   constructor(
     private readonly database: DatabaseService,
-    private readonly accounts: AccountsService,
+    private readonly accounts: AdminAccountsService,
     private readonly counters: CountersRepository,
   ) {}
 
@@ -36,6 +36,12 @@ export class AdminService {
       case 'reset-password':
         await this.accounts.resetPassword(request.email, await readPassword(input));
         return `Reset the password and ended the sessions of ${request.email}`;
+      case 'verify-email':
+        await this.accounts.verifyEmail(request.email);
+        return `Marked ${request.email} as verified`;
+      case 'change-email':
+        await this.accounts.changeEmail(request.email, request['new-email']);
+        return `Changed ${request.email} to ${request['new-email']}`;
       case 'start-epoch':
         return `Started epoch ${await this.startEpoch()}`;
     }

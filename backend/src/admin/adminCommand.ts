@@ -12,6 +12,8 @@ const USAGE = `Usage: npm run admin -- COMMAND
   create-account --email EMAIL --name NAME --expires-on YYYY-MM-DD|none
   set-subscription --email EMAIL --expires-on YYYY-MM-DD|none
   reset-password --email EMAIL
+  verify-email --email EMAIL
+  change-email --email EMAIL --new-email EMAIL
   start-epoch
 
 create-account and reset-password read the password from standard input.`;
@@ -41,6 +43,12 @@ const adminCommandSchema = z.discriminatedUnion(
       'expires-on': expirySchema,
     }),
     z.strictObject({ command: z.literal('reset-password'), email: emailSchema }),
+    z.strictObject({ command: z.literal('verify-email'), email: emailSchema }),
+    z.strictObject({
+      command: z.literal('change-email'),
+      email: emailSchema,
+      'new-email': emailSchema,
+    }),
     z.strictObject({ command: z.literal('start-epoch') }),
   ],
   'must be one of those below',
@@ -54,6 +62,7 @@ export function parseAdminCommand(args: string[]): AdminCommand {
       allowPositionals: true,
       options: {
         email: { type: 'string' },
+        'new-email': { type: 'string' },
         name: { type: 'string' },
         'expires-on': { type: 'string' },
       },

@@ -6,11 +6,13 @@ import {
   type SessionResponse,
   sessionResponseSchema,
 } from '@aboio/domain/auth';
-import { Body, Controller, HttpCode, HttpStatus, Ip, Post, UseGuards } from '@nestjs/common';
-import { ApiNoContentResponse, ApiOkResponse } from '@nestjs/swagger';
-import { normalizeIp, ThrottlerGuard } from '@nestjs/throttler';
+import { Body, Controller, HttpCode, HttpStatus, Post, UseGuards } from '@nestjs/common';
+import { ApiOkResponse } from '@nestjs/swagger';
+import { ThrottlerGuard } from '@nestjs/throttler';
 
 import { PublicAccess } from '../access/accessRule.ts';
+import { ClientAddress } from '../attempts/clientAddress.ts';
+import { NoContent } from '../http/noContent.ts';
 import { AuthService } from './auth.service.ts';
 
 @Controller('auth')
@@ -24,9 +26,9 @@ export class AuthController {
   @ApiOkResponse({ standardSchema: sessionResponseSchema })
   startSession(
     @Body({ schema: loginRequestSchema }) request: LoginRequest,
-    @Ip() clientAddress: string,
+    @ClientAddress() clientAddress: string,
   ): Promise<SessionResponse> {
-    return this.auth.startSession(request, normalizeIp(clientAddress));
+    return this.auth.startSession(request, clientAddress);
   }
 
   @Post('refresh')
@@ -41,8 +43,7 @@ export class AuthController {
 
   @Post('logout')
   @PublicAccess()
-  @HttpCode(HttpStatus.NO_CONTENT)
-  @ApiNoContentResponse()
+  @NoContent()
   endSession(@Body({ schema: refreshRequestSchema }) request: RefreshRequest): Promise<void> {
     return this.auth.endSession(request.refreshToken);
   }

@@ -3,11 +3,11 @@ import { minutes, ThrottlerModule } from '@nestjs/throttler';
 
 import { AccessModule } from '../access/access.module.ts';
 import { AccountsModule } from '../accounts/accounts.module.ts';
+import { AttemptsModule } from '../attempts/attempts.module.ts';
 import { FarmsModule } from '../farms/farms.module.ts';
 import { AuthController } from './auth.controller.ts';
 import { AuthService } from './auth.service.ts';
 import { CredentialsService } from './credentials.service.ts';
-import { LoginAttemptsRepository } from './loginAttempts.repository.ts';
 
 /** Per address and endpoint. Crews and mobile carriers put many phones behind one address. */
 const MAX_REQUESTS_PER_MINUTE = 300;
@@ -20,9 +20,11 @@ const MAX_REQUESTS_PER_MINUTE = 300;
     }),
     AccessModule,
     AccountsModule,
+    AttemptsModule,
     FarmsModule,
   ],
   controllers: [AuthController],
-  providers: [AuthService, CredentialsService, LoginAttemptsRepository],
+  providers: [AuthService, CredentialsService],
+  exports: [AuthService, CredentialsService],
 })
 export class AuthModule {}

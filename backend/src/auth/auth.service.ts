@@ -1,12 +1,14 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import type { LoginRequest, SessionResponse } from '@aboio/domain/auth';
 import { ApiError } from '@aboio/domain/errors';
 import { Injectable } from '@nestjs/common';
 
 import { AccessTokensService } from '../access/accessTokens.service.ts';
+import { createAccountDeletedError, createCredentialsError } from '../accounts/accountErrors.ts';
 import type { Account } from '../accounts/accounts.repository.ts';
 import { AccountsService } from '../accounts/accounts.service.ts';
+import { hashSecret } from '../accounts/secrets.ts';
 import { SessionsRepository } from '../accounts/sessions.repository.ts';
 import { DatabaseService } from '../database/database.service.ts';
 import { FarmsService } from '../farms/farms.service.ts';
@@ -16,10 +18,6 @@ const REFRESH_TOKEN_BYTE_COUNT = 32;
 
 function generateRefreshToken(): string {
   return randomBytes(REFRESH_TOKEN_BYTE_COUNT).toString('base64url');
-}
-
-function hashToken(refreshToken: string): Buffer {
-  return createHash('sha256').update(refreshToken).digest();
 }
 
 @Injectable()
@@ -35,39 +33,55 @@ export class AuthService {
 
   /** Issues tokens whatever the subscription, so that records already made can still upload. */
   async startSession(request: LoginRequest, clientAddress: string): Promise<SessionResponse> {
-    const account = await this.credentials.verifyCredentials(request, clientAddress);
+    return this.issueSession(await this.credentials.verifyCredentials(request, clientAddress));
+  }
+
+  /** The caller has verified, or has just set, the password of `account`. */
+  async issueSession(account: Account): Promise<SessionResponse> {
     const refreshToken = generateRefreshToken();
     await this.sessions.deleteExpiredSessions(this.database, account.id);
-    await this.sessions.insertSession(this.database, account.id, hashToken(refreshToken));
-    return this.describeSession(account, refreshToken);
+    const sessionId = await this.sessions.insertSession(
+      this.database,
+      account,
+      hashSecret(refreshToken),
+    );
+    if (sessionId === undefined) {
+      throw createCredentialsError();
+    }
+    return this.describeSession(account, sessionId, refreshToken);
   }
 
   async refreshSession(refreshToken: string): Promise<SessionResponse> {
     const nextToken = generateRefreshToken();
-    const userId = await this.sessions.rotateToken(
+    const session = await this.sessions.rotateToken(
       this.database,
-      hashToken(refreshToken),
-      hashToken(nextToken),
+      hashSecret(refreshToken),
+      hashSecret(nextToken),
     );
-    if (userId === undefined) {
+    if (!session) {
       throw new ApiError(401, {
         code: 'refresh_token_invalid',
         message: 'refreshToken is unknown, replaced or expired',
       });
     }
-    return this.describeSession(await this.accounts.getAuthenticatedAccount(userId), nextToken);
+    if (session.isAccountDeleted) {
+      throw createAccountDeletedError();
+    }
+    const account = await this.accounts.getAuthenticatedAccount(session.userId);
+    return this.describeSession(account, session.id, nextToken);
   }
 
   async endSession(refreshToken: string): Promise<void> {
-    await this.sessions.deleteSession(this.database, hashToken(refreshToken));
+    await this.sessions.deleteSession(this.database, hashSecret(refreshToken));
   }
 
   private async describeSession(
     { id, email, name }: Account,
+    sessionId: string,
     refreshToken: string,
   ): Promise<SessionResponse> {
     return {
-      accessToken: this.accessTokens.issueToken(id),
+      accessToken: this.accessTokens.issueToken(sessionId),
       refreshToken,
       user: { id, email, name },
       ...(await this.farms.listFarms(id)),

@@ -5,11 +5,13 @@ import {
   farmListResponseSchema,
   type MemberFarm,
   memberFarmSchema,
+  type UpdateFarmRequest,
+  updateFarmRequestSchema,
 } from '@aboio/domain/farms';
-import { Body, Controller, Get, Post } from '@nestjs/common';
+import { Body, Controller, Get, Param, Patch, Post } from '@nestjs/common';
 import { ApiCreatedResponse, ApiOkResponse } from '@nestjs/swagger';
 
-import { UserAccess } from '../access/accessRule.ts';
+import { FarmAccess, UserAccess } from '../access/accessRule.ts';
 import { CurrentUserId } from '../access/currentUserId.ts';
 import { FarmsService } from './farms.service.ts';
 
@@ -32,5 +34,16 @@ export class FarmsController {
     @Body({ schema: createFarmRequestSchema }) request: CreateFarmRequest,
   ): Promise<MemberFarm> {
     return this.farms.createFarm(userId, request);
+  }
+
+  @Patch(':farmId')
+  @FarmAccess()
+  @ApiOkResponse({ standardSchema: memberFarmSchema })
+  updateFarm(
+    @Param('farmId') farmId: string,
+    @CurrentUserId() userId: string,
+    @Body({ schema: updateFarmRequestSchema }) request: UpdateFarmRequest,
+  ): Promise<MemberFarm> {
+    return this.farms.updateFarm({ farmId, userId }, request);
   }
 }

@@ -26,4 +26,21 @@ export class FarmsRepository {
     );
     return rowCount === 1;
   }
+
+  async updateFarm(executor: SqlExecutor, farm: Farm): Promise<void> {
+    await executor.query(
+      `UPDATE farms
+       SET name = $2, city = $3, state = $4, area_ha = $5, time_zone = $6, carcass_yield_percent = $7
+       WHERE id = $1`,
+      [
+        farm.id,
+        farm.name,
+        farm.city,
+        farm.state,
+        farm.areaHa,
+        farm.timeZone,
+        farm.carcassYieldPercent,
+      ],
+    );
+  }
 }

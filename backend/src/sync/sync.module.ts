@@ -18,6 +18,6 @@ import { SyncedRowsRepository } from './syncedRows.repository.ts';
     SyncedRowsRepository,
     AppliedOperationsRepository,
   ],
-  exports: [ServerRowsService],
+  exports: [CountersRepository, SyncedRowsRepository, ServerRowsService],
 })
 export class SyncModule {}

@@ -29,6 +29,9 @@ export function createApiClient(server, defaultHeaders = {}) {
     send,
     get: (path) => send(path),
     post: (path, body) => send(path, { method: 'POST', body: JSON.stringify(body) }),
+    put: (path, body) => send(path, { method: 'PUT', body: JSON.stringify(body) }),
+    patch: (path, body) => send(path, { method: 'PATCH', body: JSON.stringify(body) }),
+    delete: (path) => send(path, { method: 'DELETE' }),
   };
 }
 
@@ -43,6 +46,12 @@ export async function signInFarmOwner(server) {
   const owner = await signInNewUser(server);
   const { body: farm } = await owner.api.post('/farms', FARM_FIELDS);
   return { ...owner, farm };
+}
+
+export async function signInMember(server, farmId, role, permissions?) {
+  const member = await signInNewUser(server, { name: role, expiresAt: null });
+  await server.addMember(farmId, member.account.id, role, permissions);
+  return member;
 }
 
 export function createHttpTransport(api) {

@@ -8,6 +8,7 @@ import {
   signInFarmOwner,
   signInNewUser,
 } from '@dev/server/__tests__/apiClient.ts';
+import { INVITED_PASSWORD, postInvite, postSignUp } from '@dev/server/__tests__/invites.ts';
 
 import { parseAdminCommand } from '../adminCommand.ts';
 import { runAdminCommand } from '../runAdminCommand.ts';
@@ -82,6 +83,52 @@ describe('set-subscription', () => {
     await runCommandLine(`set-subscription --email ${account.email} --expires-on ${expiresOn}`);
 
     expect((await api.get('/farms')).body.subscription).toEqual(expected);
+  });
+});
+
+describe('an account made with an invite code', () => {
+  async function createInvitedAccount() {
+    const { api, farm } = await signInFarmOwner(server);
+    const { body: invite } = await postInvite(api, farm.id);
+    await postSignUp(server, invite.code);
+    return invite.email;
+  }
+
+  it.each(['set-subscription', 'create-account --name Dono'])(
+    'gets no subscription from %s',
+    async (command) => {
+      const email = await createInvitedAccount();
+
+      const result = runCommandLine(
+        `${command} --email ${email} --expires-on 2090-03-10`,
+        'senha-forte',
+      );
+
+      await expect(result).rejects.toThrow('the address is unverified');
+      expect((await postLogin(email, INVITED_PASSWORD)).body.subscription.active).toBe(false);
+    },
+  );
+
+  it('gets a subscription after verify-email', async () => {
+    const email = await createInvitedAccount();
+
+    await runCommandLine(`verify-email --email ${email}`);
+    await runCommandLine(`set-subscription --email ${email} --expires-on 2090-03-10`);
+
+    expect((await postLogin(email, INVITED_PASSWORD)).body.subscription.active).toBe(true);
+  });
+
+  it('keeps its farm when change-email frees its address for a subscriber', async () => {
+    const email = await createInvitedAccount();
+
+    await runCommandLine(`change-email --email ${email} --new-email vaqueiro@aboio.test`);
+    await runCommandLine(
+      `create-account --email ${email} --name Dono --expires-on 2090-03-10`,
+      'senha-forte',
+    );
+
+    expect((await postLogin(email, 'senha-forte')).body.farms).toHaveLength(0);
+    expect((await postLogin('vaqueiro@aboio.test', INVITED_PASSWORD)).body.farms).toHaveLength(1);
   });
 });
 

@@ -130,7 +130,7 @@ describe('login throttling', () => {
 
   it('allows the account once the window has passed', async () => {
     await failLogins(account.email, 10);
-    await server.pool.query('UPDATE login_attempts SET expires_at = now()');
+    await server.pool.query('UPDATE attempts SET expires_at = now()');
 
     expect((await postLogin(account)).status).toBe(200);
   });

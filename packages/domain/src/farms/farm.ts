@@ -43,6 +43,12 @@ export const createFarmRequestSchema = farmSchema
   .partial({ id: true });
 export type CreateFarmRequest = z.infer<typeof createFarmRequestSchema>;
 
+export const farmSettingsSchema = farmSchema.omit({ id: true, ownerId: true, createdAt: true });
+export type FarmSettings = z.infer<typeof farmSettingsSchema>;
+
+export const updateFarmRequestSchema = farmSettingsSchema.partial();
+export type UpdateFarmRequest = z.infer<typeof updateFarmRequestSchema>;
+
 export const farmListResponseSchema = z.object({
   farms: z.array(memberFarmSchema),
   subscription: subscriptionSchema,

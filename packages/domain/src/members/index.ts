@@ -1,0 +1,3 @@
+export * from './grant.ts';
+export * from './invite.ts';
+export * from './team.ts';
