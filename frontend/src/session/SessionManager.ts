@@ -106,6 +106,9 @@ export class SessionManager {
     await this.revokeTokens(session);
     const deletesData = !keepsData && !(await session.hasUnsentWork());
     await session.context.database.close();
+    for (const task of this.options.syncTasks) {
+      await task.endSession?.(this.options.services);
+    }
     if (deletesData) {
       await this.deleteUserData(session.context.userId);
     }

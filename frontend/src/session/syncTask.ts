@@ -13,6 +13,8 @@ export interface SyncTask {
   run: (context: FarmContext & SyncTaskDependencies, signal: AbortSignal) => Promise<void>;
   /** Counts unsent items on every farm. They show in the badge, and sign-out keeps them. */
   countPending?: (context: UserContext) => Promise<number>;
+  /** Runs at every sign-out, also one that keeps the data. */
+  endSession?: (services: PlatformServices) => Promise<void>;
   /** Deletes what the feature stores outside the database, when sign-out deletes the database. */
   deleteUserData?: (services: PlatformServices, userId: string) => Promise<void>;
 }
