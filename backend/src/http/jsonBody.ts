@@ -8,6 +8,7 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import type { NextFunction, Request, Response } from 'express';
 
 const PUSH_PATH = '/sync/push';
+const MEDIA_PATH = '/media';
 const MAX_BODY_BYTES = 100 * 1024;
 
 /** Validation recurses into a body and reports each invalid element, so both need a bound. */
@@ -37,11 +38,12 @@ function isPushRequest(request: IncomingMessage): boolean {
 }
 
 function checkContentType(request: Request, _response: Response, next: NextFunction): void {
+  const expectedType = request.path === MEDIA_PATH ? 'multipart/form-data' : 'application/json';
   // `is` returns null for a request with no body.
-  if (request.is('json') === false && request.get('Content-Length') !== '0') {
+  if (request.is(expectedType) === false && request.get('Content-Length') !== '0') {
     throw new ApiError(415, {
       code: 'content_type_unsupported',
-      message: `Content-Type must be application/json, received ${request.get('Content-Type') ?? 'none'}`,
+      message: `Content-Type must be ${expectedType}, received ${request.get('Content-Type') ?? 'none'}`,
     });
   }
   next();

@@ -1,1 +1,50 @@
-export const READINGS_MIGRATION = ``;
+import { SYNCED_COLUMNS } from './syncedColumns';
+
+export const READINGS_MIGRATION = `
+  CREATE TABLE readings (
+    ${SYNCED_COLUMNS},
+    type TEXT NOT NULL,
+    animalId TEXT,
+    lotId TEXT,
+    paddockId TEXT,
+    score INTEGER,
+    status TEXT,
+    lat REAL,
+    lng REAL,
+    accuracyM REAL,
+    takenAt TEXT NOT NULL,
+    date TEXT NOT NULL,
+    resolvedAt TEXT,
+    notes TEXT NOT NULL,
+    isOpenProblem INTEGER GENERATED ALWAYS AS (
+      deletedAt IS NULL AND resolvedAt IS NULL AND coalesce(status <> 'ok', score = 0, false)
+    )
+  );
+  CREATE INDEX readingsByTime ON readings (farmId, takenAt, id);
+  CREATE INDEX readingsByAnimal ON readings (animalId) WHERE animalId IS NOT NULL;
+  CREATE INDEX readingsByLot ON readings (farmId, lotId, takenAt, id);
+  CREATE INDEX readingsByPaddock ON readings (farmId, paddockId, takenAt, id);
+  CREATE INDEX readingsWithOpenProblem ON readings (farmId, takenAt, id) WHERE isOpenProblem;
+
+  CREATE TABLE photos (
+    ${SYNCED_COLUMNS},
+    readingId TEXT NOT NULL,
+    remoteKey TEXT
+  );
+  CREATE INDEX photosByReading ON photos (readingId);
+
+  -- Local: the image files on this phone. A file in the draft state has no photos row yet.
+  CREATE TABLE photoFiles (
+    photoId TEXT PRIMARY KEY NOT NULL,
+    farmId TEXT NOT NULL,
+    uploadState TEXT NOT NULL,
+    attemptCount INTEGER NOT NULL DEFAULT 0,
+    retryAt TEXT
+  );
+
+  -- Local: the unsaved reading form, which outlives the app's process.
+  CREATE TABLE readingDrafts (
+    farmId TEXT PRIMARY KEY NOT NULL,
+    content TEXT NOT NULL
+  );
+`;
