@@ -8,6 +8,7 @@ import type { ServerConfig } from './config/config.ts';
 import { DatabaseModule } from './database/database.module.ts';
 import { FarmsModule } from './farms/farms.module.ts';
 import { HealthModule } from './health/health.module.ts';
+import { MediaModule } from './media/media.module.ts';
 import { MailModule } from './mail/mail.module.ts';
 import type { Mailer } from './mail/mailer.ts';
 import { MembersModule } from './members/members.module.ts';
@@ -35,6 +36,7 @@ export class AppModule {
         MailModule.forRoot(mailer, logger),
         DatabaseModule.forRoot(config.databaseUrl, logger),
         JwtModule.register({ global: true, secret: config.jwtSecret }),
+        MediaModule.forRoot(config.mediaDirectory),
       ],
     };
   }

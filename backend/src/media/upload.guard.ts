@@ -11,8 +11,8 @@ export class UploadGuard implements CanActivate {
   constructor(private readonly media: MediaService) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
-    const { userId, query } = context.switchToHttp().getRequest<Required<AuthenticatedRequest>>();
-    await this.media.authorizeUpload(userId, parseRequest(photoReferenceSchema, query));
+    const { session, query } = context.switchToHttp().getRequest<Required<AuthenticatedRequest>>();
+    await this.media.authorizeUpload(session.userId, parseRequest(photoReferenceSchema, query));
     return true;
   }
 }
