@@ -7,8 +7,8 @@ const DATE_SERIAL_EPOCH = '1899-12-30';
 const MAX_DECIMAL_COUNT = 6;
 
 export interface OutputCell {
-  /** What an XLSX cell stores. */
-  value: string | number;
+  /** What an XLSX cell stores. An empty cell has only its format. */
+  value: string | number | null;
   numberFormat: string;
   /** What a Brazilian CSV field holds: a decimal comma and no thousands separator. */
   text: string;
@@ -16,6 +16,10 @@ export interface OutputCell {
 
 function buildTextCell(text: string): OutputCell {
   return { value: text, numberFormat: '@', text };
+}
+
+function buildEmptyCell({ type }: OutputColumn): OutputCell {
+  return { value: null, numberFormat: type === 'text' ? '@' : 'General', text: '' };
 }
 
 function formatCsvNumber(value: number, decimalCount?: number): string {
@@ -54,12 +58,12 @@ function buildNumberCell(value: number, { type, decimalCount }: OutputColumn): O
   }
 }
 
-function buildCell(value: OutputValue, column: OutputColumn): OutputCell | null {
+function buildCell(value: OutputValue, column: OutputColumn): OutputCell {
   if (value === null || value === '') {
-    return null;
+    return buildEmptyCell(column);
   }
   if (typeof value === 'number') {
-    return Number.isFinite(value) ? buildNumberCell(value, column) : null;
+    return Number.isFinite(value) ? buildNumberCell(value, column) : buildEmptyCell(column);
   }
   if (column.type === 'date' && calendarDateSchema.safeParse(value).success) {
     // An integer serial has no time zone, whereas a `Date` lands a day early west of Greenwich.
@@ -73,7 +77,7 @@ function buildCell(value: OutputValue, column: OutputColumn): OutputCell | null 
 }
 
 /** Returns the title lines, the header row and the data rows, in that order. */
-export function buildCellRows(sheet: OutputSheet): (OutputCell | null)[][] {
+export function buildCellRows(sheet: OutputSheet): OutputCell[][] {
   const { titleLines = [], columns, rows } = sheet;
   return [
     ...titleLines.map((line) => [buildTextCell(line)]),

@@ -10,14 +10,14 @@ const MAX_COLUMN_WIDTH = 60;
 /** Room for what `OutputCell.text` lacks: "R$", thousands separators and the filter button. */
 const COLUMN_PADDING = 6;
 
-function buildCellObject(cell: OutputCell | null): CellObject {
-  if (cell === null) {
-    return { t: 'z' };
+function buildCellObject(cell: OutputCell): CellObject {
+  if (cell.value === null) {
+    return { t: 'z', z: cell.numberFormat };
   }
   return { t: typeof cell.value === 'number' ? 'n' : 's', v: cell.value, z: cell.numberFormat };
 }
 
-function measureColumn(rows: (OutputCell | null)[][], columnIndex: number): ColInfo {
+function measureColumn(rows: OutputCell[][], columnIndex: number): ColInfo {
   const maxLength = rows.reduce((max, row) => Math.max(max, row[columnIndex]?.text.length ?? 0), 0);
   return { wch: Math.min(maxLength + COLUMN_PADDING, MAX_COLUMN_WIDTH) };
 }
