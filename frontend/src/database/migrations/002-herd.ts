@@ -23,6 +23,13 @@ export const HERD_MIGRATION = `
     polygon TEXT
   );
 
+  -- Local: the points of an unfinished walk along a paddock's fence.
+  CREATE TABLE fenceDrafts (
+    paddockId TEXT PRIMARY KEY NOT NULL,
+    farmId TEXT NOT NULL,
+    vertices TEXT NOT NULL
+  );
+
   CREATE TABLE animals (
     ${SYNCED_COLUMNS},
     tag TEXT NOT NULL,
@@ -59,6 +66,7 @@ export const HERD_MIGRATION = `
   CREATE INDEX animalsByEid ON animals (eid) WHERE eid IS NOT NULL;
   CREATE INDEX animalsBySurvivor ON animals (survivorId);
   CREATE INDEX animalsByMergeTarget ON animals (mergedIntoId) WHERE mergedIntoId IS NOT NULL;
+  CREATE INDEX animalsByDam ON animals (damId) WHERE damId IS NOT NULL;
   CREATE INDEX animalsInTagOrder ON animals (farmId, status, tagSortKey);
   CREATE INDEX animalsByLot
     ON animals (farmId, status, lotId, paddockId, lastWeightKg, lastGainKg, lastGainDayCount);
@@ -76,6 +84,8 @@ export const HERD_MIGRATION = `
     animalIds TEXT NOT NULL
   );
   CREATE INDEX movementsByDate ON movements (farmId, date, recordedAt);
+  CREATE INDEX movementsInHistory ON movements (farmId, date, recordedAt, id)
+    WHERE reason <> 'registration' AND deletedAt IS NULL;
 
   CREATE TABLE weighings (
     ${SYNCED_COLUMNS},
@@ -112,6 +122,7 @@ export const HERD_MIGRATION = `
     fromPaddockId TEXT,
     PRIMARY KEY (animalId, position)
   ) WITHOUT ROWID;
+  CREATE INDEX placementsByMovement ON placements (movementId, fromLotId);
   CREATE INDEX placementsByPaddock ON placements (paddockId, endDate, startDate)
     WHERE status = 'active';
 

@@ -54,7 +54,7 @@ export interface AnimalProps {
 }
 
 /** An action that writes. It is hidden while the subscription is read-only. */
-interface HerdAction<Target> {
+export interface HerdAction<Target> {
   label: string;
   icon: IconName;
   isAllowed: (permissions: Permissions, target: Target) => boolean;

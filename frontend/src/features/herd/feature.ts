@@ -1,6 +1,15 @@
+import { canEdit, canView, type Permissions } from '@aboio/domain/access';
+
+import { t } from '@/i18n';
 import type { Feature } from '@/registry/feature';
 
+import { AnimalsSection } from './components/AnimalsSection';
 import { HERD_DESCRIBERS } from './describers';
+import { AnimalBatchFormScreen } from './screens/AnimalBatchFormScreen';
+import { AnimalDuplicatesScreen } from './screens/AnimalDuplicatesScreen';
+import { AnimalFormScreen } from './screens/AnimalFormScreen';
+import { AnimalListScreen } from './screens/AnimalListScreen';
+import { BreedListScreen } from './screens/BreedListScreen';
 import { HerdScreen } from './screens/HerdScreen';
 import type { AnimalRegistration } from './services/registerAnimal';
 
@@ -25,10 +34,44 @@ declare module '@/navigation/routes' {
       | undefined;
     /** The animals of one lot or paddock, under its name as `title`. */
     AnimalList: { title: string; lotId?: string; paddockId?: string };
+    AnimalBatchForm: undefined;
+    AnimalDuplicates: undefined;
+    BreedList: undefined;
   }
 }
 
+function canEditHerd(permissions: Permissions): boolean {
+  return canEdit(permissions, 'herd');
+}
+
 export const herdFeature: Feature = {
+  screens: [
+    { name: 'AnimalList', component: AnimalListScreen },
+    {
+      name: 'AnimalForm',
+      component: AnimalFormScreen,
+      isAllowed: (permissions) => canEdit(permissions, 'herd', 'field'),
+    },
+    { name: 'AnimalBatchForm', component: AnimalBatchFormScreen, isAllowed: canEditHerd },
+    { name: 'AnimalDuplicates', component: AnimalDuplicatesScreen, isAllowed: canEditHerd },
+    {
+      name: 'BreedList',
+      component: BreedListScreen,
+      isAllowed: (permissions) => canView(permissions, 'herd'),
+    },
+  ],
+  herdSections: [
+    { key: 'animals', label: t('herd.labels.animals'), order: 0, component: AnimalsSection },
+  ],
+  moreItems: [
+    {
+      section: 'farm',
+      label: t('herd.breeds.title'),
+      description: t('herd.breeds.description'),
+      icon: 'ribbon-outline',
+      routeName: 'BreedList',
+    },
+  ],
   tabs: [{ name: 'Herd', component: HerdScreen }],
   tableDescribers: HERD_DESCRIBERS,
 };

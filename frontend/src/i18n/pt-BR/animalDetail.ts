@@ -1,1 +1,23 @@
-export const animalDetail = {} as const;
+export const animalDetail = {
+  eid: 'Chip {{eid}}',
+  noEid: 'Sem chip',
+  move: 'Mover',
+  weigh: 'Pesar',
+  exitTitle: '{{status}} em {{date}}',
+  exitMessage: 'Não conta mais no rebanho. O histórico continua aqui.',
+  weightOn: 'Peso em {{date}}',
+  noWeightTitle: 'Ainda sem pesagem',
+  noWeight: 'O peso, o GMD e a evolução aparecem aqui.',
+  oneWeight: 'O GMD e o gráfico aparecem com uma pesagem em outra data.',
+  overallGain: 'GMD desde a 1ª pesagem',
+  chart: {
+    title: 'Evolução do peso',
+    description: 'O peso foi de {{firstWeight}} em {{firstDate}} a {{lastWeight}} em {{lastDate}}.',
+  },
+  allEntries: 'Tudo',
+  showAll: 'Ver os {{count, number}} registros',
+  facts: 'Ficha',
+  entryDate: 'Entrada no rebanho',
+  offspring_one: '1 cria',
+  offspring_other: '{{count, number}} crias',
+} as const;

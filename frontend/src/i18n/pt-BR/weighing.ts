@@ -6,6 +6,25 @@ export const weighing = {
     source: 'Origem do peso',
     session: 'Sessão de pesagem',
   },
+  weighings: 'Pesagens',
+  superseded: 'refeita no mesmo dia',
+  liveArrobas: 'Arrobas (vivo)',
+  form: {
+    newTitle: 'Nova pesagem',
+    save: 'Salvar pesagem',
+    saved: 'Pesagem de {{weight}} salva',
+    gain: 'Ganho',
+    noPrevious: 'Sem pesagem anterior para comparar.',
+    previous_one: 'Pesou {{weight}} em {{date}}, 1 dia antes.',
+    previous_other: 'Pesou {{weight}} em {{date}}, {{count, number}} dias antes.',
+  },
+  correction: { title: 'Corrigir pesagem', saved: 'Pesagem corrigida' },
+  deletion: {
+    action: 'Excluir pesagem',
+    title: 'Excluir esta pesagem?',
+    message: 'Os {{weight}} de {{date}} saem do histórico, e o GMD do animal é recalculado.',
+    done: 'Pesagem excluída',
+  },
   confirmation: {
     title: 'Confirmar {{weight}}?',
     increase:

@@ -1,6 +1,7 @@
 export * from './animal.ts';
 export * from './breed.ts';
 export * from './category.ts';
+export * from './duplicates.ts';
 export * from './identification.ts';
 export * from './lot.ts';
 export * from './movement.ts';

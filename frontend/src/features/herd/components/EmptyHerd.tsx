@@ -2,28 +2,39 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyView, ScrollBody } from '@/components/ui';
-import { useSyncNow } from '@/store';
+import { useAppNavigation } from '@/navigation/routes';
+import { useCanEdit, useSyncNow } from '@/store';
 
-/** An action is left out for a member who may not take it. */
-interface EmptyHerdProps {
-  onRegister?: () => void;
-  onImport?: () => void;
-}
-
-export function EmptyHerd({ onRegister, onImport }: EmptyHerdProps): ReactNode {
+export function EmptyHerd(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const syncNow = useSyncNow();
+  const canRegister = useCanEdit('herd');
   return (
     <ScrollBody onRefresh={syncNow}>
-      <EmptyView title={t('herd.empty.title')} message={t('herd.empty.message')}>
-        {onRegister && <Button icon="add" label={t('herd.empty.register')} onPress={onRegister} />}
-        {onImport && (
-          <Button
-            variant="outline"
-            icon="document-text-outline"
-            label={t('herd.empty.import')}
-            onPress={onImport}
-          />
+      <EmptyView
+        title={t('herd.empty.title')}
+        message={t(canRegister ? 'herd.empty.message' : 'herd.empty.readOnlyMessage')}
+      >
+        {canRegister && (
+          <>
+            <Button
+              icon="add"
+              label={t('herd.empty.register')}
+              onPress={() => navigation.navigate('AnimalForm')}
+            />
+            <Button
+              variant="outline"
+              icon="document-text-outline"
+              label={t('herd.empty.import')}
+              onPress={() => navigation.navigate('HerdImport')}
+            />
+            <Button
+              variant="ghost"
+              label={t('herd.empty.registerBatch')}
+              onPress={() => navigation.navigate('AnimalBatchForm')}
+            />
+          </>
         )}
       </EmptyView>
     </ScrollBody>

@@ -1,8 +1,16 @@
 import type { CalendarDate } from '@aboio/domain/calendar';
 import { RuleError } from '@aboio/domain/errors';
-import { type AnimalStatus, type Category, createTagKey, type Sex } from '@aboio/domain/herd';
+import {
+  type Animal,
+  type AnimalStatus,
+  animalTable,
+  type Category,
+  createTagKey,
+  type Sex,
+} from '@aboio/domain/herd';
 
 import type { FarmScope } from '@/database/context';
+import { findRow } from '@/database/rowReader';
 import type { SqlParameters } from '@/platform/database';
 
 /** An animal with its derived state and the names that it refers to. */
@@ -29,6 +37,9 @@ export interface AnimalSummary {
   lastGainKg: number | null;
   lastGainDayCount: number | null;
 }
+
+/** Every stored field of an animal, with its summary. */
+export type AnimalRecord = Animal & AnimalSummary;
 
 export const SELECT_ANIMAL_SUMMARIES = `
   SELECT animals.id, tag, eid, animals.name, sex, category, birthDate, status,
@@ -59,6 +70,24 @@ export async function getAnimal(scope: FarmScope, animalId: string): Promise<Ani
     throw new RuleError('row_not_found', { tableName: 'animals', rowId: animalId });
   }
   return animal;
+}
+
+export async function findAnimalRecord(
+  scope: FarmScope,
+  { animalId }: { animalId: string },
+): Promise<AnimalRecord | null> {
+  const summary = await findAnimal(scope, animalId);
+  const row = summary && (await findRow(scope, animalTable, summary.id));
+  return summary && row && { ...row, ...summary };
+}
+
+/** Sold and dead animals count. */
+export async function hasAnimals({ database, farmId }: FarmScope): Promise<boolean> {
+  const row = await database.getFirst(
+    "SELECT 1 FROM animals WHERE farmId = :farmId AND status <> 'deleted' LIMIT 1",
+    { farmId },
+  );
+  return row !== null;
 }
 
 /** Returns more than one animal only for duplicates made offline. */

@@ -1,17 +1,27 @@
-import type { ReactNode } from 'react';
+import { sortBy } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui';
+import { Screen, SegmentedControl } from '@/components/ui';
 import { TabHeader } from '@/navigation/TabHeader';
-
-import { EmptyHerd } from '../components/EmptyHerd';
+import { useContributions } from '@/registry/useContributions';
 
 export function HerdScreen(): ReactNode {
   const { t } = useTranslation();
+  const sections = sortBy(useContributions('herdSections'), ['order']);
+  const [sectionKey, setSectionKey] = useState('animals');
+  const section = sections.find(({ key }) => key === sectionKey);
+
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.Herd')} />
-      <EmptyHerd />
+      <TabHeader title={t('common.tabs.Herd')}>
+        <SegmentedControl
+          options={sections.map(({ key, label }) => ({ value: key, label }))}
+          value={sectionKey}
+          onChange={setSectionKey}
+        />
+      </TabHeader>
+      {section && <section.component />}
     </Screen>
   );
 }

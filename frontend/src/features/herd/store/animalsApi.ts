@@ -6,10 +6,18 @@ import {
   listAnimalsByIds,
   listMatchingAnimalIds,
 } from '../repositories/animalListRepository';
-import { findAnimal, findAnimalByEid, findAnimalByTag } from '../repositories/animalRepository';
+import {
+  findAnimal,
+  findAnimalByEid,
+  findAnimalByTag,
+  findAnimalRecord,
+  hasAnimals,
+} from '../repositories/animalRepository';
 import { attachEid } from '../services/attachEid';
+import { deleteAnimals } from '../services/deleteAnimals';
 import { registerAnimal } from '../services/registerAnimal';
 import { listBatchTags, registerAnimalBatch } from '../services/registerAnimalBatch';
+import { updateAnimal } from '../services/updateAnimal';
 
 /** The tables that an `AnimalSummary` is read from. */
 export const ANIMAL_SUMMARY_TABLES = ['animals', 'breeds', 'lots', 'paddocks'];
@@ -19,13 +27,17 @@ export const {
   useGetAnimalTotalsQuery,
   useLazyListMatchingAnimalIdsQuery,
   useListAnimalsByIdsQuery,
+  useHasAnimalsQuery,
   useFindAnimalQuery,
+  useFindAnimalRecordQuery,
   useFindAnimalByTagQuery,
   useLazyFindAnimalByEidQuery,
   useListBatchTagsQuery,
   useRegisterAnimalMutation,
   useRegisterAnimalBatchMutation,
   useAttachEidMutation,
+  useUpdateAnimalMutation,
+  useDeleteAnimalsMutation,
 } = appApi.injectEndpoints({
   endpoints: (build) => ({
     listAnimals: build.infiniteQuery(defineFarmPagedQuery(listAnimals, ANIMAL_SUMMARY_TABLES)),
@@ -50,9 +62,13 @@ export const {
         ANIMAL_SUMMARY_TABLES,
       ),
     ),
+    findAnimalRecord: build.query(defineFarmQuery(findAnimalRecord, ANIMAL_SUMMARY_TABLES)),
+    hasAnimals: build.query(defineFarmQuery(hasAnimals, ['animals'])),
     listBatchTags: build.query(defineFarmQuery(listBatchTags, ['animals'])),
     registerAnimal: build.mutation(defineFarmMutation(registerAnimal)),
     registerAnimalBatch: build.mutation(defineFarmMutation(registerAnimalBatch)),
     attachEid: build.mutation(defineFarmMutation(attachEid)),
+    updateAnimal: build.mutation(defineFarmMutation(updateAnimal)),
+    deleteAnimals: build.mutation(defineFarmMutation(deleteAnimals)),
   }),
 });

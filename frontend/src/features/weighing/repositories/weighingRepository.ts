@@ -1,7 +1,8 @@
 import type { CalendarDate, Instant } from '@aboio/domain/calendar';
-import type { DailyWeight } from '@aboio/domain/weight';
+import { type DailyWeight, type Weighing, weighingTable } from '@aboio/domain/weight';
 
 import type { FarmScope } from '@/database/context';
+import { listRows } from '@/database/rowReader';
 
 /** Returns the animal's last daily weight on or before `date`. */
 export function findWeightAsOf(
@@ -31,4 +32,40 @@ export async function getLatestWeighingTime(
     { animalId, date },
   );
   return recordedAt;
+}
+
+/** Like `findWeightAsOf`, as if the weighing with `excludedWeighingId` did not exist. */
+export function findOtherWeightAsOf(
+  { database }: FarmScope,
+  args: { animalId: string; date: CalendarDate; excludedWeighingId?: string },
+): Promise<DailyWeight | null> {
+  return database.getFirst<DailyWeight>(
+    `SELECT date, weightKg
+     FROM weighings
+     WHERE animalId IN (SELECT id FROM animals WHERE survivorId = :animalId)
+       AND date <= :date AND id IS NOT :excludedWeighingId AND deletedAt IS NULL
+     ORDER BY date DESC, recordedAt DESC, id DESC
+     LIMIT 1`,
+    { ...args, excludedWeighingId: args.excludedWeighingId ?? null },
+  );
+}
+
+/** Returns the newest weighing first. */
+export function listAnimalWeighings(scope: FarmScope, animalId: string): Promise<Weighing[]> {
+  return listRows(scope, weighingTable, {
+    where: 'animalId IN (SELECT id FROM animals WHERE survivorId = :animalId)',
+    orderBy: 'date DESC, recordedAt DESC, id DESC',
+    parameters: { animalId },
+  });
+}
+
+/** Returns the oldest weight first. */
+export function listDailyWeights(
+  { database }: FarmScope,
+  animalId: string,
+): Promise<DailyWeight[]> {
+  return database.getAll<DailyWeight>(
+    'SELECT date, weightKg FROM dailyWeights WHERE animalId = :animalId ORDER BY date',
+    { animalId },
+  );
 }

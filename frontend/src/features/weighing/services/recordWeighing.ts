@@ -1,11 +1,6 @@
 import type { CalendarDate } from '@aboio/domain/calendar';
 import { RuleError } from '@aboio/domain/errors';
-import {
-  requiresWeightConfirmation,
-  type WeighingSource,
-  weighingTable,
-  weightKgSchema,
-} from '@aboio/domain/weight';
+import { type WeighingSource, weighingTable } from '@aboio/domain/weight';
 
 import { buildCreate, type Change } from '@/database/changes';
 import type { FarmContext, FarmScope } from '@/database/context';
@@ -14,42 +9,25 @@ import { getNextRecordedAt } from '@/database/recordedAt';
 import { saveChanges } from '@/database/saveChanges';
 import { getAnimal } from '@/features/herd/repositories/animalRepository';
 
-import { findWeightAsOf, getLatestWeighingTime } from '../repositories/weighingRepository';
+import { getLatestWeighingTime } from '../repositories/weighingRepository';
+import { assertPlausibleWeight, type WeightInput } from './assertPlausibleWeight';
 
-export interface WeighingInput {
-  animalId: string;
-  weightKg: number;
+export interface WeighingInput extends WeightInput {
   source: WeighingSource;
   /** Defaults to today. */
   date?: CalendarDate;
   sessionId?: string;
-  /** True once the user has confirmed a change of more than 30% from the last weight. */
-  isChangeConfirmed?: boolean;
 }
 
 export async function buildWeighing(scope: FarmScope, input: WeighingInput): Promise<Change> {
-  const { weightKg, source, sessionId, isChangeConfirmed } = input;
-  if (!weightKgSchema.safeParse(weightKg).success) {
-    throw new RuleError('weight_out_of_range', { field: 'weightKg', weightKg });
-  }
+  const { weightKg, source, sessionId } = input;
   const animal = await getAnimal(scope, input.animalId);
   const date = input.date ?? (await getFarmToday(scope));
   await assertNotFutureDate(scope, date);
   if (animal.exitDate !== null && date > animal.exitDate) {
     throw new RuleError('animal_left_herd', { tag: animal.tag, exitDate: animal.exitDate });
   }
-
-  const lastWeight = await findWeightAsOf(scope, animal.id, date);
-  if (
-    lastWeight &&
-    !isChangeConfirmed &&
-    requiresWeightConfirmation(lastWeight.weightKg, weightKg)
-  ) {
-    throw new RuleError('weight_change_unconfirmed', {
-      lastWeightKg: lastWeight.weightKg,
-      weightKg,
-    });
-  }
+  await assertPlausibleWeight(scope, { ...input, animalId: animal.id, date });
 
   const recordedAt = getNextRecordedAt(
     scope.clock,

@@ -1,0 +1,135 @@
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DecimalField, SectionLabel, TextField } from '@/components/ui';
+
+import type { AnimalForm } from '../../forms/animalForm';
+import type { AnimalSummary } from '../../repositories/animalRepository';
+import { AnimalField } from '../pickers/AnimalFields';
+import { NameSelectField } from '../pickers/NameSelectField';
+import { TagReuseNotice } from './TagReuseNotice';
+import { TraitFields } from './TraitFields';
+
+interface AnimalFormFieldsProps {
+  form: AnimalForm;
+  /** The animal being edited. */
+  animal?: AnimalSummary;
+}
+
+function IdentificationFields({ form, animal }: AnimalFormFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="tag"
+        label={t('herd.labels.tag')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <TagReuseNotice form={form} ownTag={animal?.tag} />
+      <TextField
+        control={form.control}
+        name="eid"
+        label={t('herd.labels.eid')}
+        placeholder={t('herd.form.fifteenDigits')}
+        keyboardType="number-pad"
+        isOptional
+        isNullable
+      />
+    </>
+  );
+}
+
+/** A movement cannot take an animal out of every lot or paddock, so a filled field is required. */
+function PlacementFields({ form, animal }: AnimalFormFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionLabel title={t('herd.form.placement')} />
+      <NameSelectField
+        control={form.control}
+        name="lotId"
+        tableName="lots"
+        isOptional={!animal?.lotId}
+      />
+      <NameSelectField
+        control={form.control}
+        name="paddockId"
+        tableName="paddocks"
+        hint={animal && t('herd.form.placementHint')}
+        isOptional={!animal?.paddockId}
+      />
+    </>
+  );
+}
+
+function OtherFields({ form: { control } }: AnimalFormFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionLabel title={t('herd.form.other')} />
+      <TextField
+        control={control}
+        name="name"
+        label={t('herd.labels.name')}
+        autoCapitalize="words"
+        isOptional
+        isNullable
+      />
+      <AnimalField
+        control={control}
+        name="damId"
+        label={t('herd.labels.dam')}
+        filter={{ sex: 'F', status: 'any' }}
+        isOptional
+      />
+      <TextField
+        control={control}
+        name="origin"
+        label={t('herd.labels.origin')}
+        placeholder={t('herd.form.originPlaceholder')}
+        isOptional
+        isNullable
+      />
+      <TextField
+        control={control}
+        name="sisbov"
+        label={t('herd.labels.sisbov')}
+        placeholder={t('herd.form.fifteenDigits')}
+        keyboardType="number-pad"
+        isOptional
+        isNullable
+      />
+      <TextField
+        control={control}
+        name="notes"
+        label={t('herd.labels.notes')}
+        multiline
+        isOptional
+      />
+    </>
+  );
+}
+
+export function AnimalFormFields({ form, animal }: AnimalFormFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FormProvider {...form}>
+      <IdentificationFields form={form} animal={animal} />
+      <TraitFields />
+      {!animal && (
+        <DecimalField
+          control={form.control}
+          name="weightKg"
+          label={t('herd.form.weight')}
+          unit={t('common.units.kg')}
+          isOptional
+        />
+      )}
+      {!animal?.exitDate && <PlacementFields form={form} animal={animal} />}
+      <OtherFields form={form} />
+    </FormProvider>
+  );
+}

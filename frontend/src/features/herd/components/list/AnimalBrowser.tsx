@@ -1,0 +1,158 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  CardList,
+  ChipRow,
+  FilterChip,
+  ListSkeleton,
+  NoResultsView,
+  QueryErrorView,
+} from '@/components/ui';
+import { useAppNavigation } from '@/navigation/routes';
+import { useCanEdit, useSyncNow } from '@/store';
+
+import { useAnimalList } from '../../hooks/useAnimalList';
+import { useIdSelection } from '../../hooks/useIdSelection';
+import type { AnimalFilter, AnimalSort } from '../../repositories/animalListRepository';
+import type { AnimalSummary } from '../../repositories/animalRepository';
+import { AnimalFilterChips } from '../AnimalFilterChips';
+import { AnimalRow } from '../AnimalRow';
+import { AnimalSearchField } from '../AnimalSearchField';
+import { SelectionToolbar } from '../SelectionToolbar';
+import { Toolbar, ToolbarButton } from '../Toolbar';
+import { AnimalTotalsRow } from './AnimalTotalsRow';
+import { SelectionBar } from './SelectionBar';
+import { SortButton } from './SortButton';
+
+const STATUS_FILTERS = ['sold', 'dead', 'any'] as const;
+
+interface AnimalBrowserProps {
+  fixedFilter?: AnimalFilter;
+  notice?: ReactNode;
+  /** Hidden while animals are being selected. */
+  floatingAction?: ReactNode;
+}
+
+/** The animal list with its search, filters, totals, sorting and selection. */
+export function AnimalBrowser({
+  fixedFilter,
+  notice,
+  floatingAction,
+}: AnimalBrowserProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const syncNow = useSyncNow();
+  const canSelect = useCanEdit('herd', 'field');
+  const [filter, setFilter] = useState<AnimalFilter>({});
+  const [sort, setSort] = useState<AnimalSort>('tag');
+  const [isSelecting, setIsSelecting] = useState(false);
+  const selection = useIdSelection();
+  const list = useAnimalList({ filter: { ...fixedFilter, ...filter }, sort });
+
+  function toggleAnimal(animalId: string): void {
+    setIsSelecting(true);
+    selection.toggleId(animalId);
+  }
+
+  function stopSelecting(): void {
+    setIsSelecting(false);
+    selection.clearIds();
+  }
+
+  function renderAnimal(animal: AnimalSummary): ReactNode {
+    const toggle = (): void => toggleAnimal(animal.id);
+    if (isSelecting) {
+      return (
+        <AnimalRow
+          animal={animal}
+          isChecked={selection.selectedIds.has(animal.id)}
+          onPress={toggle}
+        />
+      );
+    }
+    return (
+      <AnimalRow
+        animal={animal}
+        onPress={() => navigation.navigate('AnimalDetail', { animalId: animal.id })}
+        onLongPress={canSelect ? toggle : undefined}
+      />
+    );
+  }
+
+  if (list.error) return <QueryErrorView error={list.error} onRetry={list.refetch} />;
+  if (!list.animals) return <ListSkeleton />;
+
+  const hasResults = list.animals.length > 0;
+  const header = (
+    <>
+      {notice}
+      <AnimalSearchField
+        value={filter.searchText ?? ''}
+        onChangeText={(searchText) => setFilter({ ...filter, searchText })}
+      />
+      <ChipRow>
+        <AnimalFilterChips filter={filter} fixedFilter={fixedFilter} onChange={setFilter} />
+        <FilterChip
+          label={t('herd.list.status')}
+          allLabel={t('herd.list.statuses.active')}
+          options={STATUS_FILTERS.map((value) => ({
+            value,
+            label: t(`herd.list.statuses.${value}`),
+          }))}
+          value={filter.status ?? null}
+          onChange={(status) => setFilter({ ...filter, status })}
+        />
+      </ChipRow>
+      {hasResults && <AnimalTotalsRow totals={list.totals} />}
+      {hasResults && isSelecting && <SelectionToolbar list={list} selection={selection} />}
+      {hasResults && !isSelecting && (
+        <Toolbar>
+          <SortButton sort={sort} onChange={setSort} />
+          {canSelect && (
+            <ToolbarButton
+              icon="checkbox-outline"
+              label={t('herd.selection.start')}
+              onPress={() => setIsSelecting(true)}
+            />
+          )}
+        </Toolbar>
+      )}
+    </>
+  );
+  const noResults = (
+    <NoResultsView
+      title={t('herd.list.noResults')}
+      onClear={Object.values(filter).some(Boolean) ? () => setFilter({}) : undefined}
+    >
+      {!filter.status && (
+        <Button
+          label={t('herd.list.includeInactive')}
+          onPress={() => setFilter({ ...filter, status: 'any' })}
+        />
+      )}
+    </NoResultsView>
+  );
+
+  return (
+    <>
+      <CardList
+        items={list.animals}
+        getKey={(animal) => animal.id}
+        renderItem={renderAnimal}
+        header={header}
+        empty={noResults}
+        onEndReached={list.loadMore}
+        isLoadingMore={list.isLoadingMore}
+        onRefresh={syncNow}
+        hasFloatingAction={Boolean(floatingAction)}
+      />
+      {isSelecting ? (
+        <SelectionBar animalIds={[...selection.selectedIds]} onClose={stopSelecting} />
+      ) : (
+        floatingAction
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet, FloatingAction } from '@/components/ui';
+import { useAppNavigation } from '@/navigation/routes';
+
+export function RegisterAction(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <FloatingAction label={t('herd.register.action')} onPress={() => setIsOpen(true)} />
+      <ActionSheet
+        isOpen={isOpen}
+        title={t('herd.register.action')}
+        onClose={() => setIsOpen(false)}
+        actions={[
+          {
+            icon: 'cow',
+            label: t('herd.register.single'),
+            description: t('herd.register.singleDescription'),
+            onPress: () => navigation.navigate('AnimalForm'),
+          },
+          {
+            icon: 'pricetags-outline',
+            label: t('herd.register.batch'),
+            description: t('herd.register.batchDescription'),
+            onPress: () => navigation.navigate('AnimalBatchForm'),
+          },
+          {
+            icon: 'document-text-outline',
+            label: t('herd.empty.import'),
+            description: t('herd.register.importDescription'),
+            onPress: () => navigation.navigate('HerdImport'),
+          },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OptionSheet } from '@/components/ui';
+
+import type { AnimalSort } from '../../repositories/animalListRepository';
+import { ToolbarButton } from '../Toolbar';
+
+const SORTS: AnimalSort[] = [
+  'tag',
+  'heaviest',
+  'lightest',
+  'highestGain',
+  'lowestGain',
+  'oldest',
+  'youngest',
+];
+
+interface SortButtonProps {
+  sort: AnimalSort;
+  onChange: (sort: AnimalSort) => void;
+}
+
+export function SortButton({ sort, onChange }: SortButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ToolbarButton
+        icon="swap-vertical"
+        label={t('herd.list.sortedBy', { sort: t(`herd.list.sorts.${sort}`) })}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        isOpen={isOpen}
+        title={t('herd.list.sort')}
+        options={SORTS.map((value) => ({ value, label: t(`herd.list.sorts.${value}`) }))}
+        value={sort}
+        onSelect={onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { RuleError } from '@aboio/domain/errors';
+import { breedTable } from '@aboio/domain/herd';
+import type { FieldsInput } from '@aboio/domain/tables';
+
+import { buildCreate, buildDelete, buildUpdate } from '@/database/changes';
+import type { FarmContext, FarmScope } from '@/database/context';
+import { saveChanges } from '@/database/saveChanges';
+
+import { getAnimalTotals } from '../repositories/animalListRepository';
+import { findSelectableRowByName } from '../repositories/nameRepository';
+
+type BreedFields = FieldsInput<typeof breedTable>;
+
+async function assertUniqueName(scope: FarmScope, name: string, breedId?: string): Promise<void> {
+  const breed = await findSelectableRowByName(scope, 'breeds', name);
+  if (breed && breed.id !== breedId) {
+    throw new RuleError('breed_name_in_use', { name: breed.name });
+  }
+}
+
+export async function createBreed(context: FarmContext, fields: BreedFields): Promise<void> {
+  await saveChanges(context, async (scope) => {
+    await assertUniqueName(scope, fields.name);
+    return [buildCreate(breedTable, fields)];
+  });
+}
+
+export async function updateBreed(
+  context: FarmContext,
+  { breedId, ...fields }: { breedId: string } & Partial<BreedFields>,
+): Promise<void> {
+  await saveChanges(context, async (scope) => {
+    if (fields.name !== undefined) {
+      await assertUniqueName(scope, fields.name, breedId);
+    }
+    return [buildUpdate(breedTable, breedId, fields)];
+  });
+}
+
+/** Sold and dead animals keep the name of a deleted breed. */
+export async function deleteBreed(
+  context: FarmContext,
+  { breedId }: { breedId: string },
+): Promise<void> {
+  await saveChanges(context, async (scope) => {
+    const { headCount } = await getAnimalTotals(scope, { filter: { breedId } });
+    if (headCount > 0) {
+      throw new RuleError('breed_in_use', { headCount });
+    }
+    return [buildDelete(breedTable, breedId)];
+  });
+}

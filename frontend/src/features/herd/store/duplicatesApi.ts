@@ -1,0 +1,14 @@
+import { appApi, defineFarmMutation, defineFarmQuery } from '@/store';
+
+import { countDuplicatePairs, listDuplicatePairs } from '../repositories/duplicateRepository';
+import { mergeAnimals } from '../services/mergeAnimals';
+import { ANIMAL_SUMMARY_TABLES } from './animalsApi';
+
+export const { useCountDuplicatePairsQuery, useListDuplicatePairsQuery, useMergeAnimalsMutation } =
+  appApi.injectEndpoints({
+    endpoints: (build) => ({
+      countDuplicatePairs: build.query(defineFarmQuery(countDuplicatePairs, ['animals'])),
+      listDuplicatePairs: build.query(defineFarmQuery(listDuplicatePairs, ANIMAL_SUMMARY_TABLES)),
+      mergeAnimals: build.mutation(defineFarmMutation(mergeAnimals)),
+    }),
+  });
