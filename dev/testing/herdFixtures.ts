@@ -1,11 +1,12 @@
 import type { CalendarDate } from '@aboio/domain/calendar';
-import { lotTable, paddockTable } from '@aboio/domain/herd';
+import { animalTable, lotTable, paddockTable } from '@aboio/domain/herd';
 import type { FieldsInput, TableDefinition } from '@aboio/domain/tables';
 import { v7 as createId } from 'uuid';
 
 import { buildCreate, buildDelete, buildUpdate } from '@/database/changes';
 import type { FarmContext } from '@/database/context';
 import { saveChanges } from '@/database/saveChanges';
+import { recordMovement } from '@/features/herd/services/recordMovement';
 import { type AnimalRegistration, registerAnimal } from '@/features/herd/services/registerAnimal';
 import { recordWeighing } from '@/features/weighing/services/recordWeighing';
 
@@ -64,6 +65,26 @@ export function insertAnimal(
     entryDate: '2027-01-01',
     ...registration,
   });
+}
+
+export async function insertSoldAnimal(
+  context: FarmContext,
+  registration: Partial<AnimalRegistration> = {},
+  saleDate: CalendarDate = '2027-02-01',
+): Promise<string> {
+  const animalId = await insertAnimal(context, registration);
+  await recordMovement(context, { animalIds: [animalId], reason: 'sale', date: saleDate });
+  return animalId;
+}
+
+/** Skips the uniqueness rule, with the result of a registration on another offline phone. */
+export async function insertDuplicateAnimal(
+  context: FarmContext,
+  { tag, eid, ...registration }: Partial<AnimalRegistration>,
+): Promise<string> {
+  const animalId = await insertAnimal(context, registration);
+  await updateRow(context, animalTable, animalId, { tag, eid });
+  return animalId;
 }
 
 export function insertWeighing(

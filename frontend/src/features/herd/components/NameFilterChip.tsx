@@ -5,7 +5,7 @@ import { FilterChip } from '@/components/ui';
 
 import { useNameOptions } from '../hooks/useNameOptions';
 import type { NamedTableName } from '../repositories/nameRepository';
-import { UNASSIGNED } from '../unassigned';
+import { UNASSIGNED } from '../animalQuery';
 
 interface NameFilterChipProps {
   tableName: NamedTableName;

@@ -5,7 +5,7 @@ import { calculateGainPerDay } from '@aboio/domain/weight';
 import type { FarmScope } from '@/database/context';
 import type { SqlParameters } from '@/platform/database';
 
-import { UNASSIGNED } from '../unassigned';
+import { type AnimalSort, UNASSIGNED } from '../animalQuery';
 import { type AnimalSummary, SELECT_ANIMAL_SUMMARIES } from './animalRepository';
 
 /** An absent or null field does not filter. An id field also takes `UNASSIGNED`. */
@@ -20,7 +20,7 @@ export interface AnimalFilter {
   sex?: Sex | null;
 }
 
-const SORT_EXPRESSIONS = {
+const SORT_EXPRESSIONS: Record<AnimalSort, string | null> = {
   tag: null,
   heaviest: 'lastWeightKg DESC',
   lightest: 'lastWeightKg NULLS LAST',
@@ -29,7 +29,6 @@ const SORT_EXPRESSIONS = {
   oldest: 'birthDate NULLS LAST',
   youngest: 'birthDate DESC',
 };
-export type AnimalSort = keyof typeof SORT_EXPRESSIONS;
 
 export interface AnimalListArgs {
   filter: AnimalFilter;

@@ -13,9 +13,10 @@ import {
 import { useAppNavigation } from '@/navigation/routes';
 import { useCanEdit, useSyncNow } from '@/store';
 
+import type { AnimalSort } from '../../animalQuery';
 import { useAnimalList } from '../../hooks/useAnimalList';
 import { useIdSelection } from '../../hooks/useIdSelection';
-import type { AnimalFilter, AnimalSort } from '../../repositories/animalListRepository';
+import type { AnimalFilter } from '../../repositories/animalListRepository';
 import type { AnimalSummary } from '../../repositories/animalRepository';
 import { AnimalFilterChips } from '../AnimalFilterChips';
 import { AnimalRow } from '../AnimalRow';

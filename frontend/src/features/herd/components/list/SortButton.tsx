@@ -3,18 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { OptionSheet } from '@/components/ui';
 
-import type { AnimalSort } from '../../repositories/animalListRepository';
+import { ANIMAL_SORTS, type AnimalSort } from '../../animalQuery';
 import { ToolbarButton } from '../Toolbar';
-
-const SORTS: AnimalSort[] = [
-  'tag',
-  'heaviest',
-  'lightest',
-  'highestGain',
-  'lowestGain',
-  'oldest',
-  'youngest',
-];
 
 interface SortButtonProps {
   sort: AnimalSort;
@@ -34,7 +24,7 @@ export function SortButton({ sort, onChange }: SortButtonProps): ReactNode {
       <OptionSheet
         isOpen={isOpen}
         title={t('herd.list.sort')}
-        options={SORTS.map((value) => ({ value, label: t(`herd.list.sorts.${value}`) }))}
+        options={ANIMAL_SORTS.map((value) => ({ value, label: t(`herd.list.sorts.${value}`) }))}
         value={sort}
         onSelect={onChange}
         onClose={() => setIsOpen(false)}
