@@ -1,6 +1,7 @@
 import { canView } from '@aboio/domain/access';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useContributions } from '@/registry/useContributions';
 import { useActiveFarm } from '@/store';
@@ -10,6 +11,12 @@ import { TabBar } from './TabBar';
 import { TAB_LAYOUTS } from './tabs';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
+
+/** The tab bar already clears the bottom inset. */
+function TabScene({ children }: PropsWithChildren): ReactNode {
+  const insets = useSafeAreaInsets();
+  return <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>{children}</SafeAreaInsetsContext>;
+}
 
 export function TabNavigator(): ReactNode {
   const { permissions } = useActiveFarm();
@@ -21,6 +28,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => <TabBar {...props} />}
     >
       {tabs.map(({ name, component }) => (
