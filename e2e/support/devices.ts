@@ -14,3 +14,8 @@ export async function pairDevices(device: Device) {
   await expect(device.getText('Balança conectada')).toBeVisible();
   await device.tap('Voltar');
 }
+
+export async function saveScreenshotsWithText(device: Device, name: string, text: string) {
+  await expect(device.getText(text).last()).toBeVisible();
+  await device.saveScreenshots(name);
+}

@@ -1,3 +1,46 @@
+import { canEdit, type Permissions } from '@aboio/domain/access';
+import { type WeighingSession, weighingSessionTable } from '@aboio/domain/weighingSessions';
+import type { ComponentType } from 'react';
+
 import type { Feature } from '@/registry/feature';
 
-export const weighingSessionsFeature: Feature = {};
+import { SessionCard } from './components/SessionCard';
+import { WEIGHING_SESSION_DESCRIBER } from './describers';
+import { ChuteScreen } from './screens/ChuteScreen';
+import { WeighingSessionListScreen } from './screens/WeighingSessionListScreen';
+import { WeighingSetupScreen } from './screens/WeighingSetupScreen';
+import { WeighingSummaryScreen } from './screens/WeighingSummaryScreen';
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    /** Edits the session with `sessionId`, or else starts one, for `lotId` if it is given. */
+    WeighingSetup: { sessionId?: string; lotId?: string } | undefined;
+    Chute: { sessionId: string };
+    WeighingSummary: { sessionId: string };
+    WeighingSessionList: undefined;
+  }
+}
+
+declare module '@/registry/feature' {
+  interface Contributions {
+    /** Shown in a session's summary, below its figures. `animalIds` are the animals weighed. */
+    weighingSessionSections: ComponentType<{ session: WeighingSession; animalIds: string[] }>;
+  }
+}
+
+function canWeigh(permissions: Permissions): boolean {
+  return canEdit(permissions, 'field', 'herd');
+}
+
+const { canRead } = weighingSessionTable;
+
+export const weighingSessionsFeature: Feature = {
+  screens: [
+    { name: 'WeighingSetup', component: WeighingSetupScreen, isAllowed: canWeigh },
+    { name: 'Chute', component: ChuteScreen, isAllowed: canWeigh },
+    { name: 'WeighingSummary', component: WeighingSummaryScreen, isAllowed: canRead },
+    { name: 'WeighingSessionList', component: WeighingSessionListScreen, isAllowed: canRead },
+  ],
+  fieldSections: [{ order: 10, component: SessionCard }],
+  tableDescribers: [WEIGHING_SESSION_DESCRIBER],
+};

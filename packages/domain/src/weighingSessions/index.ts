@@ -1,1 +1,5 @@
+export * from './drafting.ts';
+export * from './pairingReducer.ts';
+export * from './pairingState.ts';
+export * from './summary.ts';
 export * from './tables.ts';

@@ -40,6 +40,7 @@ export class DeviceManager {
   readonly eids: EidDispatcher;
   readonly frameLog: FrameLog;
   private readonly changes = createEventChannel();
+  private readonly scaleStatuses = createEventChannel<ConnectionStatus>();
   private loading = Promise.resolve();
   private snapshot: DeviceSnapshot = {
     devices: [],
@@ -58,6 +59,7 @@ export class DeviceManager {
   }
 
   readonly subscribe = this.changes.subscribe;
+  readonly onScaleStatus = this.scaleStatuses.subscribe;
   readonly getSnapshot = (): DeviceSnapshot => this.snapshot;
 
   /** Returns a function that closes the connections. */
@@ -126,6 +128,9 @@ export class DeviceManager {
       return;
     }
     this.updateSnapshot({ statuses: { ...statuses, [type]: change.status } });
+    if (type === 'scale') {
+      this.scaleStatuses.emit(change.status);
+    }
     if (change.status === 'connected' || statuses[type] === 'connected') {
       const lastSeen = this.clock.now().toISOString();
       this.saveSettings({

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { canPrintOnEarTag, Card, EarTag, IconButton, IconTile, Text } from '@/components/ui';
+import { DEVICE_ICONS } from '@/features/devices/components/deviceIcons';
+import { formatCategory } from '@/features/herd/labels';
+import { useIsTallScreen } from '@/hooks/useIsTallScreen';
+import { formatEid, formatKg, formatRelativeDate, joinDetails, t as translate } from '@/i18n';
+
+import type { ChuteAnimal } from '../../repositories/chuteRepository';
+
+/** Returns the card's title, then its other lines. */
+function describeAnimal(animal: ChuteAnimal | null, sessionLotId: string | null): string[] {
+  if (!animal) {
+    return [
+      translate('weighingSessions.chute.nextAnimal'),
+      translate('weighingSessions.chute.nextAnimalHint'),
+    ];
+  }
+  const { record, previousWeight, date } = animal;
+  if (!record) {
+    return [translate('weighingSessions.warnings.unknownChip.title'), formatEid(animal.id)];
+  }
+  const identity = joinDetails(!canPrintOnEarTag(record.tag) && record.tag, record.name);
+  return [
+    identity || joinDetails(formatCategory(record.category, record.sex), record.breedName),
+    previousWeight
+      ? translate('weighingSessions.chute.lastWeight', {
+          weight: formatKg(previousWeight.weightKg),
+        })
+      : translate('weighingSessions.chute.noEarlierWeight'),
+    joinDetails(
+      previousWeight && formatRelativeDate(previousWeight.date, date),
+      record.lotId !== sessionLotId && record.lotName,
+    ),
+  ].filter(Boolean);
+}
+
+function AnimalPicture({ animal }: { animal: ChuteAnimal | null }): ReactNode {
+  const isTall = useIsTallScreen();
+  if (animal?.record) {
+    return <EarTag tag={animal.record.tag} size={isTall ? 'large' : 'medium'} />;
+  }
+  return (
+    <IconTile
+      icon={animal ? 'help' : DEVICE_ICONS.rfid}
+      tone={animal ? 'warning' : 'success'}
+      size={isTall ? 78 : 56}
+    />
+  );
+}
+
+interface AnimalCardProps {
+  animal: ChuteAnimal | null;
+  sessionLotId: string | null;
+  onPress?: () => void;
+  onDiscard?: () => unknown;
+}
+
+export function AnimalCard({
+  animal,
+  sessionLotId,
+  onPress,
+  onDiscard,
+}: AnimalCardProps): ReactNode {
+  const { t } = useTranslation();
+  const [title, ...lines] = describeAnimal(animal, sessionLotId);
+  return (
+    <Card testID="chute-animal" onPress={onPress} className="flex-row items-center gap-4">
+      <AnimalPicture animal={animal} />
+      <View aria-live="polite" className="flex-1">
+        <Text variant="heading">{title}</Text>
+        {lines.map((line) => (
+          <Text key={line} variant="helper" color="secondary">
+            {line}
+          </Text>
+        ))}
+      </View>
+      {onDiscard && (
+        <View className="-mx-3">
+          <IconButton
+            icon="close"
+            color="muted"
+            label={t('weighingSessions.chute.discard')}
+            onPress={onDiscard}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm, useToast } from '@/components/ui';
+import { AnimalPickerSheet } from '@/features/herd/components/pickers/AnimalPickerSheets';
+import type { AnimalSummary } from '@/features/herd/repositories/animalRepository';
+import { useAttachEidMutation } from '@/features/herd/store/animalsApi';
+import { formatEid } from '@/i18n';
+import { useActiveFarmId } from '@/store';
+
+interface AttachChipSheetProps {
+  eid: string;
+  onAttach: () => Promise<void>;
+  onClose: () => void;
+}
+
+export function AttachChipSheet({ eid, onAttach, onClose }: AttachChipSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const farmId = useActiveFarmId();
+  const confirm = useConfirm();
+  const { showError } = useToast();
+  const [attachEid] = useAttachEidMutation();
+
+  async function attachChip(animal: AnimalSummary): Promise<void> {
+    const isAllowed =
+      animal.eid === null ||
+      (await confirm({
+        title: t('weighingSessions.attach.replaceTitle', { tag: animal.tag }),
+        message: t('weighingSessions.attach.replaceMessage', { eid: formatEid(animal.eid) }),
+        confirmLabel: t('weighingSessions.attach.replace'),
+      }));
+    if (isAllowed) {
+      await attachEid({ farmId, animalId: animal.id, eid }).unwrap();
+      await onAttach();
+    }
+  }
+
+  return (
+    <AnimalPickerSheet
+      isOpen
+      title={t('weighingSessions.attach.title')}
+      subtitle={formatEid(eid)}
+      onSelect={(animal) => attachChip(animal).catch(showError)}
+      onClose={onClose}
+    />
+  );
+}

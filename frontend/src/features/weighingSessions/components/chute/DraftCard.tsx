@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, Text } from '@/components/ui';
+
+import { formatDraftRange } from '../../labels';
+import type { NamedDraftRange } from '../../repositories/sessionRepository';
+
+export function DraftCard({ range }: { range: NamedDraftRange }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View
+      testID="chute-draft"
+      aria-live="polite"
+      className="flex-row items-center gap-3 rounded-card bg-surface-dark px-4 py-3"
+    >
+      <Icon name="arrow-forward-circle" size={40} color="inverse" />
+      <View className="flex-1">
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <Text variant="caption" color="inverse">
+            {t('weighingSessions.draft.destination')}
+          </Text>
+          <Text variant="caption" color="inverse">
+            {formatDraftRange(range)}
+          </Text>
+        </View>
+        <Text variant="title" color="inverse">
+          {range.lotName ?? t('weighingSessions.draft.sameLot')}
+        </Text>
+      </View>
+    </View>
+  );
+}

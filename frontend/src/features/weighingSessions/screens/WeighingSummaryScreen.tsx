@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar, Button, HeaderAction, Screen, ScreenHeader } from '@/components/ui';
+import { formatDate, joinDetails } from '@/i18n';
+import { useAppNavigation, useRouteParams } from '@/navigation/routes';
+import { useActiveFarmId, useCanEdit } from '@/store';
+
+import { PendingScreen } from '../components/PendingScreen';
+import { SummaryList } from '../components/summary/SummaryList';
+import {
+  useGetWeighingSessionSummaryQuery,
+  useReopenWeighingSessionMutation,
+} from '../store/weighingSessionsApi';
+
+export function WeighingSummaryScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const farmId = useActiveFarmId();
+  const { sessionId } = useRouteParams('WeighingSummary');
+  const canWeigh = useCanEdit('field', 'herd');
+  const {
+    currentData: summary,
+    error,
+    refetch,
+  } = useGetWeighingSessionSummaryQuery({ farmId, sessionId });
+  const [reopenSession] = useReopenWeighingSessionMutation();
+  const title = t('weighingSessions.summary.title');
+
+  async function resumeSession(): Promise<void> {
+    await reopenSession({ farmId, sessionId }).unwrap();
+    navigation.replace('Chute', { sessionId });
+  }
+
+  if (error || !summary) {
+    return <PendingScreen title={title} error={error} onRetry={refetch} />;
+  }
+  const { date, lotName, endedAt } = summary.session;
+  return (
+    <Screen>
+      <ScreenHeader
+        title={title}
+        subtitle={joinDetails(lotName, formatDate(date))}
+        actions={
+          canWeigh &&
+          endedAt !== null && (
+            <HeaderAction label={t('weighingSessions.summary.reopen')} onPress={resumeSession} />
+          )
+        }
+      />
+      <SummaryList summary={summary} />
+      {canWeigh && endedAt === null && (
+        <ActionBar>
+          <Button
+            icon="scale"
+            label={t('weighingSessions.summary.resume')}
+            onPress={resumeSession}
+          />
+        </ActionBar>
+      )}
+    </Screen>
+  );
+}
