@@ -69,6 +69,7 @@ export const herd = {
       youngest: 'Mais novos',
     },
     noResults: 'Nenhum animal encontrado',
+    registerEid: 'Cadastrar com este chip',
     includeInactive: 'Incluir vendidos e mortos',
   },
   register: {
@@ -173,6 +174,7 @@ export const herd = {
     pickAnimal: 'Escolher animal',
     pickAnimals: 'Escolher animais',
     selectAll: 'Selecionar todos ({{count, number}})',
+    eidNotListed: 'O chip {{eid}} não é de nenhum animal desta lista.',
     clear: 'Desmarcar',
     start: 'Selecionar',
     cancel: 'Cancelar seleção',

@@ -125,6 +125,15 @@ export async function listAnimals(
   return { items, nextCursor: items.length === PAGE_SIZE ? offset + PAGE_SIZE : null };
 }
 
+/** Returns the animal with `eid`, or null when no such animal matches `filter`. */
+export async function findScannedAnimal(
+  scope: FarmScope,
+  { eid, filter }: { eid: string; filter: AnimalFilter },
+): Promise<AnimalSummary | null> {
+  const { items } = await listAnimals(scope, { filter: { ...filter, searchText: eid } });
+  return items.find((animal) => animal.eid === eid) ?? null;
+}
+
 export async function listMatchingAnimalIds(
   { database, farmId }: FarmScope,
   { filter }: { filter: AnimalFilter },

@@ -1,6 +1,7 @@
 import { appApi, defineFarmMutation, defineFarmPagedQuery, defineFarmQuery } from '@/store';
 
 import {
+  findScannedAnimal,
   getAnimalTotals,
   listAnimals,
   listAnimalsByIds,
@@ -32,6 +33,7 @@ export const {
   useFindAnimalRecordQuery,
   useFindAnimalByTagQuery,
   useLazyFindAnimalByEidQuery,
+  useLazyFindScannedAnimalQuery,
   useListBatchTagsQuery,
   useRegisterAnimalMutation,
   useRegisterAnimalBatchMutation,
@@ -63,6 +65,7 @@ export const {
       ),
     ),
     findAnimalRecord: build.query(defineFarmQuery(findAnimalRecord, ANIMAL_SUMMARY_TABLES)),
+    findScannedAnimal: build.query(defineFarmQuery(findScannedAnimal, [])),
     hasAnimals: build.query(defineFarmQuery(hasAnimals, ['animals'])),
     listBatchTags: build.query(defineFarmQuery(listBatchTags, ['animals'])),
     registerAnimal: build.mutation(defineFarmMutation(registerAnimal)),

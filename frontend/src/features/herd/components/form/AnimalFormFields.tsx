@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DecimalField, SectionLabel, TextField } from '@/components/ui';
+import { EidScanButton } from '@/features/devices/components/EidScanButton';
+import { useEidScan } from '@/features/devices/hooks/useEidScan';
 
 import type { AnimalForm } from '../../forms/animalForm';
 import type { AnimalSummary } from '../../repositories/animalRepository';
@@ -19,6 +21,15 @@ interface AnimalFormFieldsProps {
 
 function IdentificationFields({ form, animal }: AnimalFormFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const hasEid = Boolean(useWatch({ control: form.control, name: 'eid' }));
+
+  function setEid(eid: string): void {
+    form.setValue('eid', eid, { shouldDirty: true, shouldValidate: true });
+  }
+
+  // A neighbor's chip must not replace one that is filled in, so that takes the scan button.
+  useEidScan(setEid, !hasEid);
+
   return (
     <>
       <TextField
@@ -35,6 +46,7 @@ function IdentificationFields({ form, animal }: AnimalFormFieldsProps): ReactNod
         label={t('herd.labels.eid')}
         placeholder={t('herd.form.fifteenDigits')}
         keyboardType="number-pad"
+        trailing={<EidScanButton onEid={setEid} />}
         isOptional
         isNullable
       />

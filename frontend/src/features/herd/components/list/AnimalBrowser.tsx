@@ -1,15 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  CardList,
-  ChipRow,
-  FilterChip,
-  ListSkeleton,
-  NoResultsView,
-  QueryErrorView,
-} from '@/components/ui';
+import { CardList, ChipRow, FilterChip, ListSkeleton, QueryErrorView } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
 import { useCanEdit, useSyncNow } from '@/store';
 
@@ -24,6 +16,7 @@ import { AnimalSearchField } from '../AnimalSearchField';
 import { SelectionToolbar } from '../SelectionToolbar';
 import { Toolbar, ToolbarButton } from '../Toolbar';
 import { AnimalTotalsRow } from './AnimalTotalsRow';
+import { NoAnimalsView } from './NoAnimalsView';
 import { SelectionBar } from './SelectionBar';
 import { SortButton } from './SortButton';
 
@@ -52,6 +45,10 @@ export function AnimalBrowser({
   const selection = useIdSelection();
   const list = useAnimalList({ filter: { ...fixedFilter, ...filter }, sort });
 
+  function openAnimal({ id }: AnimalSummary): void {
+    navigation.navigate('AnimalDetail', { animalId: id });
+  }
+
   function toggleAnimal(animalId: string): void {
     setIsSelecting(true);
     selection.toggleId(animalId);
@@ -76,7 +73,7 @@ export function AnimalBrowser({
     return (
       <AnimalRow
         animal={animal}
-        onPress={() => navigation.navigate('AnimalDetail', { animalId: animal.id })}
+        onPress={() => openAnimal(animal)}
         onLongPress={canSelect ? toggle : undefined}
       />
     );
@@ -92,6 +89,9 @@ export function AnimalBrowser({
       <AnimalSearchField
         value={filter.searchText ?? ''}
         onChangeText={(searchText) => setFilter({ ...filter, searchText })}
+        scanFilter={isSelecting ? fixedFilter : { status: 'any' }}
+        onScan={openAnimal}
+        selection={isSelecting ? selection : undefined}
       />
       <ChipRow>
         <AnimalFilterChips filter={filter} fixedFilter={fixedFilter} onChange={setFilter} />
@@ -122,19 +122,6 @@ export function AnimalBrowser({
       )}
     </>
   );
-  const noResults = (
-    <NoResultsView
-      title={t('herd.list.noResults')}
-      onClear={Object.values(filter).some(Boolean) ? () => setFilter({}) : undefined}
-    >
-      {!filter.status && (
-        <Button
-          label={t('herd.list.includeInactive')}
-          onPress={() => setFilter({ ...filter, status: 'any' })}
-        />
-      )}
-    </NoResultsView>
-  );
 
   return (
     <>
@@ -143,7 +130,7 @@ export function AnimalBrowser({
         getKey={(animal) => animal.id}
         renderItem={renderAnimal}
         header={header}
-        empty={noResults}
+        empty={<NoAnimalsView filter={filter} onChangeFilter={setFilter} />}
         onEndReached={list.loadMore}
         isLoadingMore={list.isLoadingMore}
         onRefresh={syncNow}

@@ -59,6 +59,9 @@ export function AnimalPickerList({
         <AnimalSearchField
           value={userFilter.searchText ?? ''}
           onChangeText={(searchText) => setUserFilter({ ...userFilter, searchText })}
+          scanFilter={fixedFilter}
+          onScan={onPressAnimal}
+          selection={selection}
         />
         <ChipRow>
           <AnimalFilterChips
