@@ -16,12 +16,20 @@ export const READINGS_MIGRATION = `
     date TEXT NOT NULL,
     resolvedAt TEXT,
     notes TEXT NOT NULL,
+    -- What the reading is about. A trough follows its lot, while water and fences stay in a paddock.
+    subjectId TEXT GENERATED ALWAYS AS (
+      CASE type
+        WHEN 'animal' THEN animalId
+        WHEN 'trough' THEN coalesce(lotId, paddockId)
+        ELSE coalesce(paddockId, lotId)
+      END
+    ),
     isOpenProblem INTEGER GENERATED ALWAYS AS (
       deletedAt IS NULL AND resolvedAt IS NULL AND coalesce(status <> 'ok', score = 0, false)
     )
   );
   CREATE INDEX readingsByTime ON readings (farmId, takenAt, id);
-  CREATE INDEX readingsByAnimal ON readings (animalId) WHERE animalId IS NOT NULL;
+  CREATE INDEX readingsBySubject ON readings (subjectId, type, date);
   CREATE INDEX readingsByLot ON readings (farmId, lotId, takenAt, id);
   CREATE INDEX readingsByPaddock ON readings (farmId, paddockId, takenAt, id);
   CREATE INDEX readingsWithOpenProblem ON readings (farmId, takenAt, id) WHERE isOpenProblem;
@@ -38,13 +46,16 @@ export const READINGS_MIGRATION = `
     photoId TEXT PRIMARY KEY NOT NULL,
     farmId TEXT NOT NULL,
     uploadState TEXT NOT NULL,
+    draftId TEXT,
     attemptCount INTEGER NOT NULL DEFAULT 0,
     retryAt TEXT
   );
+  CREATE INDEX photoFilesByState ON photoFiles (uploadState);
 
-  -- Local: the unsaved reading form, which outlives the app's process.
+  -- Local: unsaved reading forms, which outlive the app's process.
   CREATE TABLE readingDrafts (
-    farmId TEXT PRIMARY KEY NOT NULL,
+    readingId TEXT PRIMARY KEY NOT NULL,
+    farmId TEXT NOT NULL,
     content TEXT NOT NULL
   );
 `;

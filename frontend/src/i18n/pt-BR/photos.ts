@@ -1,1 +1,27 @@
-export const photos = {} as const;
+export const photos = {
+  photo: 'Foto',
+  title: 'Fotos',
+  file: 'Arquivo',
+  uploaded: 'Enviado',
+  position: '{{position}} de {{photoCount}}',
+  open: 'Ver foto {{position}}',
+  remove: 'Remover foto {{position}}',
+  previous: 'Foto anterior',
+  next: 'Próxima foto',
+  sources: { camera: 'Tirar foto', library: 'Galeria' },
+  notUploaded: {
+    label: 'A caminho',
+    message: 'Esta foto aparece aqui depois que o celular que a tirou sincronizar.',
+  },
+  notDownloaded: {
+    label: 'Não baixada',
+    message: 'Não foi possível baixar esta foto. Confira a internet e tente de novo.',
+  },
+  pending_one: '1 foto aguardando envio',
+  pending_other: '{{count}} fotos aguardando envio',
+  failed_one: '1 foto não foi enviada. Ela continua guardada neste celular.',
+  failed_other: '{{count}} fotos não foram enviadas. Elas continuam guardadas neste celular.',
+  errors: {
+    camera_denied: 'O Aboio está sem acesso à câmera. Você pode salvar a leitura sem foto.',
+  },
+} as const;

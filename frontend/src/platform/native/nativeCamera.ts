@@ -1,3 +1,66 @@
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  getPendingResultAsync,
+  type ImagePickerAsset,
+  type ImagePickerResult,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+
 import type { Camera } from '../camera';
 
-export const nativeCamera: Camera = {};
+const MAX_EDGE_PIXELS = 1600;
+const JPEG_QUALITY = 0.7;
+
+/** Encoding again also converts HEIC and drops the EXIF data. */
+async function resizeAsset({ uri, width, height }: ImagePickerAsset): Promise<Uint8Array> {
+  const context = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > MAX_EDGE_PIXELS) {
+    context.resize(width >= height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
+  }
+  const image = await context.renderAsync();
+  try {
+    const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    return await new File(result.uri).bytes();
+  } finally {
+    image.release();
+    context.release();
+  }
+}
+
+/** One at a time, because a decoded photo takes tens of megabytes. */
+async function resizeAssets({ assets }: ImagePickerResult): Promise<Uint8Array[]> {
+  const images: Uint8Array[] = [];
+  for (const asset of assets ?? []) {
+    images.push(await resizeAsset(asset));
+  }
+  return images;
+}
+
+export const nativeCamera: Camera = {
+  async captureImages(source, maxCount) {
+    if (source === 'library') {
+      // The system's photo picker needs no permission.
+      const result = await launchImageLibraryAsync({
+        allowsMultipleSelection: maxCount > 1,
+        selectionLimit: maxCount,
+      });
+      return { status: 'captured', images: await resizeAssets(result) };
+    }
+    const { granted } = await requestCameraPermissionsAsync();
+    if (!granted) {
+      return { status: 'denied' };
+    }
+    return { status: 'captured', images: await resizeAssets(await launchCameraAsync()) };
+  },
+
+  async recoverImages() {
+    const result = await getPendingResultAsync();
+    if (result && 'code' in result) {
+      throw new Error(`The pending capture failed with code ${result.code}: ${result.message}`);
+    }
+    return result ? resizeAssets(result) : [];
+  },
+};

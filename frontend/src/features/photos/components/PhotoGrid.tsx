@@ -1,0 +1,77 @@
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+
+import { Icon, Text, Touchable } from '@/components/ui';
+import { colors } from '@/theme';
+
+import { usePhotoImage } from '../hooks/usePhotoImage';
+import type { PhotoSummary } from '../repositories/photoRepository';
+import { PhotoViewer } from './PhotoViewer';
+
+function Thumbnail({ photo }: { photo: PhotoSummary }): ReactNode {
+  const { t } = useTranslation();
+  const image = usePhotoImage(photo);
+  if (image.status === 'loading') {
+    return <ActivityIndicator color={colors.brand.primary} />;
+  }
+  if (image.status === 'loaded') {
+    return (
+      <Image source={{ uri: image.uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
+    );
+  }
+  return (
+    <>
+      <Icon name={image.status === 'notUploaded' ? 'time-outline' : 'cloud-offline-outline'} />
+      <Text variant="caption" color="secondary" className="text-center">
+        {t(`photos.${image.status}.label`)}
+      </Text>
+    </>
+  );
+}
+
+interface PhotoGridProps extends PropsWithChildren {
+  photos: readonly PhotoSummary[];
+  onRemove?: (photoId: string) => void;
+}
+
+/** Thumbnails that open the viewer. `children` follow the last one. */
+export function PhotoGrid({ photos, onRemove, children }: PhotoGridProps): ReactNode {
+  const { t } = useTranslation();
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {photos.map((photo, index) => (
+        <View key={photo.id}>
+          <Touchable
+            aria-label={t('photos.open', { position: index + 1 })}
+            onPress={() => setOpenIndex(index)}
+            className="h-24 w-24 items-center justify-center gap-1 overflow-hidden rounded-control bg-surface-track"
+          >
+            <Thumbnail photo={photo} />
+          </Touchable>
+          {onRemove && (
+            <Touchable
+              aria-label={t('photos.remove', { position: index + 1 })}
+              onPress={() => onRemove(photo.id)}
+              className="absolute right-0 top-0 h-11 w-11 items-end p-1"
+            >
+              <View className="h-7 w-7 items-center justify-center rounded-full bg-surface-dark">
+                <Icon name="close" size={18} color="inverse" />
+              </View>
+            </Touchable>
+          )}
+        </View>
+      ))}
+      {children}
+      {openIndex !== null && (
+        <PhotoViewer
+          photos={photos}
+          index={openIndex}
+          onChangeIndex={setOpenIndex}
+          onClose={() => setOpenIndex(null)}
+        />
+      )}
+    </View>
+  );
+}

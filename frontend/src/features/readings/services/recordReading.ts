@@ -1,0 +1,97 @@
+import { getDateInTimeZone, type Instant } from '@aboio/domain/calendar';
+import { RuleError } from '@aboio/domain/errors';
+import {
+  hasRequiredTarget,
+  isValidOutcome,
+  type ReadingOutcome,
+  readingTable,
+  type ReadingTarget,
+  type ReadingType,
+  TROUGH_SCORES,
+} from '@aboio/domain/readings';
+import { v7 as createId } from 'uuid';
+
+import { buildCreate, type Change } from '@/database/changes';
+import type { FarmContext, FarmScope } from '@/database/context';
+import { getFarm } from '@/database/farms';
+import { saveChanges } from '@/database/saveChanges';
+import { MAX_ACCURACY_M } from '@/features/paddocks/services/location';
+
+import type { ReadingFix, TargetChoice } from '../readingDraft';
+import { listProblemReports } from '../repositories/problemRepository';
+import { linkReadingTarget } from './linkReadingTarget';
+import { buildResolution, EMPTY_TROUGH } from './problems';
+
+export interface ReadingInput extends Partial<ReadingOutcome> {
+  type: ReadingType;
+  target?: TargetChoice;
+  notes?: string;
+  fix?: ReadingFix | null;
+  takenAt?: Instant;
+}
+
+export function assertValidOutcome(outcome: ReadingOutcome): void {
+  if (!isValidOutcome(outcome)) {
+    throw new RuleError('reading_outcome_required', { type: outcome.type });
+  }
+}
+
+/** Only an animal reading stores its animal. For another type, the animal gives the lot. */
+export async function getRequiredTarget(
+  scope: FarmScope,
+  { type, target: choice = {}, fix = null }: ReadingInput,
+): Promise<ReadingTarget> {
+  const { animal, lot, paddock } = await linkReadingTarget(scope, { choice, fix });
+  const target = {
+    animalId: type === 'animal' ? (animal?.id ?? null) : null,
+    lotId: lot?.id ?? null,
+    paddockId: paddock?.id ?? null,
+  };
+  if (!hasRequiredTarget({ type, ...target })) {
+    const code = type === 'animal' ? 'reading_animal_required' : 'reading_target_required';
+    throw new RuleError(code, { type });
+  }
+  return target;
+}
+
+/** Feed in a trough also resolves the earlier reports that it was empty. */
+export async function buildReading(
+  scope: FarmScope,
+  readingId: string,
+  input: ReadingInput,
+): Promise<Change[]> {
+  const {
+    type,
+    score = null,
+    status = null,
+    notes,
+    takenAt = scope.clock.now().toISOString(),
+  } = input;
+  assertValidOutcome({ type, score, status });
+  const fix = input.fix && input.fix.accuracyM <= MAX_ACCURACY_M ? input.fix : null;
+  const target = await getRequiredTarget(scope, { ...input, fix });
+  const { timeZone } = await getFarm(scope);
+  const date = getDateInTimeZone(new Date(takenAt), timeZone);
+  const position = fix && { lat: fix.latitude, lng: fix.longitude, accuracyM: fix.accuracyM };
+  const fields = { type, score, status, notes, takenAt, date, ...target, ...position };
+
+  const changes = [buildCreate(readingTable, fields, readingId)];
+  if (type === 'trough' && score !== TROUGH_SCORES.empty) {
+    const problem = {
+      ...EMPTY_TROUGH,
+      subjectId: target.lotId ?? target.paddockId,
+      resolvedAt: null,
+    };
+    const reports = await listProblemReports(scope, problem);
+    const earlierReports = reports.filter((report) => report.takenAt <= takenAt);
+    changes.push(...buildResolution(earlierReports, takenAt));
+  }
+  return changes;
+}
+
+/** Links the lot and paddock that `input.target` leaves out. Resolves with the reading's id. */
+export async function recordReading(context: FarmContext, input: ReadingInput): Promise<string> {
+  const readingId = createId();
+  await saveChanges(context, (scope) => buildReading(scope, readingId, input));
+  return readingId;
+}
