@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
 
-export function FakeSatelliteMap(): ReactNode {
-  return null;
+import { VectorMap } from '@/features/paddocks/components/map/VectorMap';
+import type { SatelliteMapProps } from '@/platform/satelliteMap';
+
+/** The preview has no imagery, so it draws the same shapes without it. */
+export function FakeSatelliteMap(props: SatelliteMapProps): ReactNode {
+  return <VectorMap {...props} />;
 }

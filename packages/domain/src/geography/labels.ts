@@ -1,12 +1,12 @@
-import { orderBy } from 'es-toolkit';
+import { meanBy, orderBy } from 'es-toolkit';
 import polylabel from 'polylabel';
 
 import type { Polygon } from '../herd/index.ts';
-import type { Coordinates } from './polygon.ts';
+import { type Coordinates, isInsidePolygon } from './polygon.ts';
 import { type Pixel, projectCoordinates, type Size, type Viewport } from './viewport.ts';
 
-/** The center of the largest circle that fits in a polygon. */
 export interface LabelAnchor extends Coordinates {
+  /** The radius of the largest circle that fits in the polygon. */
   radiusDegrees: number;
 }
 
@@ -20,10 +20,24 @@ const LABEL_GAP = 4;
 /** A label that is much wider than its polygon would seem to name the neighbors. */
 const MAX_LABEL_WIDTH_IN_RADII = 4;
 
+/** Prefers the mean of the vertices, because polylabel's point is off center in a long rectangle. */
 export function findLabelAnchor(polygon: Polygon): LabelAnchor {
   const pole = polylabel([polygon], ANCHOR_PRECISION_DEGREES);
   const [latitude = 0, longitude = 0] = pole;
-  return { latitude, longitude, radiusDegrees: pole.distance };
+  const mean = {
+    latitude: meanBy(polygon, (vertex) => vertex[0]),
+    longitude: meanBy(polygon, (vertex) => vertex[1]),
+  };
+  const center = hasClearance(mean, pole.distance / 2, polygon) ? mean : { latitude, longitude };
+  return { ...center, radiusDegrees: pole.distance };
+}
+
+function hasClearance(center: Coordinates, clearanceDegrees: number, polygon: Polygon): boolean {
+  return [-clearanceDegrees, 0, clearanceDegrees].every(
+    (offset) =>
+      isInsidePolygon({ ...center, latitude: center.latitude + offset }, polygon) &&
+      isInsidePolygon({ ...center, longitude: center.longitude + offset }, polygon),
+  );
 }
 
 /**

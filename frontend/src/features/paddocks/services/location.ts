@@ -1,6 +1,8 @@
+import { RuleError } from '@aboio/domain/errors';
+
 import type { LocationFix, LocationProvider } from '@/platform/locationProvider';
 
-export const MAX_ACCURACY_M = 100;
+const MAX_ACCURACY_M = 100;
 export const FIX_TIMEOUT_MS = 15_000;
 /** Accurate enough to tell neighboring paddocks apart and to mark a fence corner. */
 export const TARGET_ACCURACY_M = 25;
@@ -9,7 +11,7 @@ const MAX_FIX_AGE_MS = 15_000;
 export type LocationFailure = 'denied' | 'disabled' | 'timeout' | 'inaccurate';
 export type FixResult = { status: 'located'; fix: LocationFix } | { status: LocationFailure };
 
-export function isFreshFix(fix: LocationFix): boolean {
+function isFreshFix(fix: LocationFix): boolean {
   return Date.now() - fix.timestampMs <= MAX_FIX_AGE_MS;
 }
 
@@ -65,6 +67,21 @@ export function getFreshFix(provider: LocationProvider): Promise<FixResult> {
       resolve(result);
     }
   });
+}
+
+/** Like `getFreshFix`, but rejects with a `location_<status>` error when there is no fix. */
+export async function requireFreshFix(
+  provider: LocationProvider,
+  maxAccuracyM = MAX_ACCURACY_M,
+): Promise<LocationFix> {
+  const result = await getFreshFix(provider);
+  if (result.status !== 'located') {
+    throw new RuleError(`location_${result.status}`);
+  }
+  if (result.fix.accuracyM > maxAccuracyM) {
+    throw new RuleError('location_inaccurate', { accuracyM: result.fix.accuracyM, maxAccuracyM });
+  }
+  return result.fix;
 }
 
 function evaluateFix(fix: LocationFix | null): FixResult {

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/components/ui';
+import { HeadCount, WeightLine } from '@/features/paddocks/components/HerdFigures';
+import { joinDetails, t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
+
+import type { LotSummary } from '../repositories/lotRepository';
+
+/** `Pasto 4` or `3 piquetes` */
+function formatPaddocks({ groups }: LotSummary): string | undefined {
+  const names = groups.flatMap(({ paddockName }) => paddockName ?? []);
+  return names.length > 1 ? t('paddocks.count', { count: names.length }) : names[0];
+}
+
+export function LotRow({ lot }: { lot: LotSummary }): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      testID="lot-row"
+      icon="layers-outline"
+      iconTone={lot.headCount > 0 ? 'success' : 'neutral'}
+      title={joinDetails(lot.name, lot.deletedAt && t('lots.deleted'))}
+      subtitle={joinDetails(t(`herd.lotPurposes.${lot.purpose}`), formatPaddocks(lot))}
+      trailing={<HeadCount headCount={lot.headCount} />}
+      onPress={() => navigation.navigate('LotDetail', { lotId: lot.id })}
+    >
+      <WeightLine totals={lot} />
+    </ListRow>
+  );
+}

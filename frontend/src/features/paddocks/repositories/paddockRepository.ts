@@ -1,0 +1,52 @@
+import type { CalendarDate } from '@aboio/domain/calendar';
+import { RuleError } from '@aboio/domain/errors';
+import { type Paddock, paddockTable } from '@aboio/domain/herd';
+import { type GrazingPeriod, type HerdTotals, sumHerdTotals } from '@aboio/domain/stocking';
+import { compareNaturally } from '@aboio/domain/text';
+
+import type { FarmScope } from '@/database/context';
+import { listRows, listRowsByIds } from '@/database/rowReader';
+
+import { getStateStartDates, listGrazingPeriods } from './grazingRepository';
+import { type HerdGroup, listHerdGroups } from './herdGroupRepository';
+
+export interface PaddockSummary extends Paddock, HerdTotals {
+  /** One for each lot in the paddock. */
+  groups: HerdGroup[];
+  /** When the current occupation or rest began. Null when the paddock never held an animal. */
+  stateStartDate: CalendarDate | null;
+}
+
+export interface PaddockDetail extends PaddockSummary {
+  grazingPeriods: GrazingPeriod[];
+}
+
+/** Includes a deleted paddock that holds animals, which an offline move or an undo can cause. */
+export async function listPaddockSummaries(scope: FarmScope): Promise<PaddockSummary[]> {
+  const paddocks = await listRows(scope, paddockTable, { includeDeleted: true });
+  return (await summarizePaddocks(scope, paddocks))
+    .filter(({ deletedAt, headCount }) => deletedAt === null || headCount > 0)
+    .sort((left, right) => compareNaturally(left.name, right.name));
+}
+
+export async function getPaddockDetail(
+  scope: FarmScope,
+  { paddockId }: { paddockId: string },
+): Promise<PaddockDetail> {
+  const paddocks = await listRowsByIds(scope, paddockTable, [paddockId]);
+  const [summary] = await summarizePaddocks(scope, paddocks);
+  if (!summary) {
+    throw new RuleError('row_not_found', { tableName: paddockTable.name, rowId: paddockId });
+  }
+  return { ...summary, grazingPeriods: await listGrazingPeriods(scope, paddockId) };
+}
+
+async function summarizePaddocks(scope: FarmScope, paddocks: Paddock[]): Promise<PaddockSummary[]> {
+  const farmGroups = await listHerdGroups(scope);
+  const stateStartDates = await getStateStartDates(scope);
+  return paddocks.map((paddock) => {
+    const groups = farmGroups.filter(({ paddockId }) => paddockId === paddock.id);
+    const stateStartDate = stateStartDates.get(paddock.id) ?? null;
+    return { ...paddock, ...sumHerdTotals(groups), groups, stateStartDate };
+  });
+}
