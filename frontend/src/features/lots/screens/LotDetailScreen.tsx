@@ -11,8 +11,8 @@ import {
   ScreenHeader,
   ScrollBody,
 } from '@/components/ui';
+import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
 import { HerdMetrics } from '@/features/paddocks/components/HerdFigures';
-import { PendingScreen } from '@/features/paddocks/components/PendingScreen';
 import { joinDetails } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useContributions } from '@/registry/useContributions';
@@ -36,7 +36,7 @@ export function LotDetailScreen(): ReactNode {
   const lot = query.currentData;
 
   if (query.error || !lot) {
-    return <PendingScreen title={t('herd.labels.lot')} query={query} />;
+    return <RecordFallbackScreen title={t('herd.labels.lot')} query={query} />;
   }
   const isDeleted = lot.deletedAt !== null;
   const hasAnimals = lot.headCount > 0;

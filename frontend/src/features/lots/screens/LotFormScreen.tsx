@@ -8,11 +8,15 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { ChoiceField, FormScreen, TextField, useToast } from '@/components/ui';
-import { PendingScreen } from '@/features/paddocks/components/PendingScreen';
+import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
-import { useCreateLotMutation, useGetLotSummaryQuery, useUpdateLotMutation } from '../store/lotsApi';
+import {
+  useCreateLotMutation,
+  useGetLotSummaryQuery,
+  useUpdateLotMutation,
+} from '../store/lotsApi';
 
 const formSchema = lotTable.fields.omit({ active: true });
 
@@ -23,7 +27,7 @@ export function LotFormScreen(): ReactNode {
   const query = useGetLotSummaryQuery(params ? { farmId, ...params } : skipToken);
 
   if (params && !query.currentData) {
-    return <PendingScreen title={t('lots.form.editTitle')} query={query} />;
+    return <RecordFallbackScreen title={t('lots.form.editTitle')} query={query} />;
   }
   return <LotForm lot={query.currentData} />;
 }
@@ -35,7 +39,7 @@ function LotForm({ lot }: { lot?: Lot }): ReactNode {
   const { showToast } = useToast();
   const [createLot] = useCreateLotMutation();
   const [updateLot] = useUpdateLotMutation();
-  const form = useForm({
+  const form = useForm<z.output<typeof formSchema>>({
     resolver: zodResolver(formSchema),
     defaultValues: { name: lot?.name ?? '', purpose: lot?.purpose },
   });

@@ -1,9 +1,59 @@
-import { appApi, defineFarmQuery } from '@/store';
+import { compact } from 'es-toolkit';
 
-import { summarizeMovementDraft } from '../repositories/draftRepository';
+import { listContributions } from '@/registry/feature';
+import {
+  appApi,
+  defineFarmMutation,
+  defineFarmPagedQuery,
+  defineFarmQuery,
+  type FarmEndpointContext,
+} from '@/store';
 
-export const { useSummarizeMovementDraftQuery } = appApi.injectEndpoints({
+import type { MovementWarning } from '../contributions';
+import type { MovementDraft } from '../movementDraft';
+import { findMovementDetail } from '../repositories/detailRepository';
+import {
+  getProjectedOccupancy,
+  listMovableAnimalIds,
+  summarizeMovementDraft,
+} from '../repositories/draftRepository';
+import { listMovements } from '../repositories/historyRepository';
+import { assertValidDraft, saveMovementDraft } from '../services/saveMovementDraft';
+import { undoMovements } from '../services/undoMovements';
+
+export const MOVEMENT_TABLES = ['movements', 'placements', 'animals', 'lots', 'paddocks'];
+
+/** Rejects a draft that cannot be saved, and otherwise returns its warnings. */
+async function reviewMovementDraft(
+  context: FarmEndpointContext,
+  draft: MovementDraft,
+): Promise<MovementWarning[]> {
+  await assertValidDraft(context, draft);
+  const finders = listContributions(context.features, 'movementWarnings');
+  return compact(await Promise.all(finders.map((findWarning) => findWarning(context, draft))));
+}
+
+export const {
+  useListMovementsInfiniteQuery,
+  useFindMovementDetailQuery,
+  useListMovableAnimalIdsQuery,
+  useLazyListMovableAnimalIdsQuery,
+  useSummarizeMovementDraftQuery,
+  useGetProjectedOccupancyQuery,
+  useReviewMovementDraftMutation,
+  useSaveMovementDraftMutation,
+  useUndoMovementsMutation,
+} = appApi.injectEndpoints({
   endpoints: (build) => ({
+    listMovements: build.infiniteQuery(defineFarmPagedQuery(listMovements, MOVEMENT_TABLES)),
+    findMovementDetail: build.query(
+      defineFarmQuery(findMovementDetail, [...MOVEMENT_TABLES, 'breeds', 'authors']),
+    ),
+    listMovableAnimalIds: build.query(defineFarmQuery(listMovableAnimalIds, ['animals'])),
     summarizeMovementDraft: build.query(defineFarmQuery(summarizeMovementDraft, ['animals'])),
+    getProjectedOccupancy: build.query(defineFarmQuery(getProjectedOccupancy, MOVEMENT_TABLES)),
+    reviewMovementDraft: build.mutation(defineFarmMutation(reviewMovementDraft)),
+    saveMovementDraft: build.mutation(defineFarmMutation(saveMovementDraft)),
+    undoMovements: build.mutation(defineFarmMutation(undoMovements)),
   }),
 });

@@ -11,6 +11,7 @@ import {
   ScreenHeader,
   useConfirm,
 } from '@/components/ui';
+import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
 import { formatCount } from '@/i18n';
 import { useRouteParams } from '@/navigation/routes';
 import type { LocationFix } from '@/platform/locationProvider';
@@ -18,7 +19,6 @@ import { useActiveFarmId } from '@/store';
 
 import { FenceActions } from '../components/FenceActions';
 import { FenceProgress } from '../components/FenceProgress';
-import { PendingScreen } from '../components/PendingScreen';
 import { useLiveLocation } from '../hooks/useLiveLocation';
 import { TARGET_ACCURACY_M } from '../services/location';
 import {
@@ -67,7 +67,7 @@ export function FenceSurveyScreen(): ReactNode {
   }
 
   if (query.error || !vertices) {
-    return <PendingScreen title={t('paddocks.fence.title')} query={query} />;
+    return <RecordFallbackScreen title={t('paddocks.fence.title')} query={query} />;
   }
   return (
     <Screen>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar, Button, Notice, Screen, ScreenHeader, ScrollBody } from '@/components/ui';
+import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
 import { formatHectares, joinDetails } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useContributions } from '@/registry/useContributions';
@@ -12,7 +13,6 @@ import { HerdMetrics } from '../components/HerdFigures';
 import { OccupancyCard } from '../components/OccupancyCard';
 import { PaddockHeaderActions } from '../components/PaddockHeaderActions';
 import { PaddockLots } from '../components/PaddockLots';
-import { PendingScreen } from '../components/PendingScreen';
 import { PolygonCard } from '../components/PolygonCard';
 import { StockingMetrics } from '../components/StockingMetrics';
 import { useGetPaddockDetailQuery } from '../store/paddocksApi';
@@ -29,7 +29,7 @@ export function PaddockDetailScreen(): ReactNode {
   const paddock = query.currentData;
 
   if (query.error || !paddock) {
-    return <PendingScreen title={t('herd.labels.paddock')} query={query} />;
+    return <RecordFallbackScreen title={t('herd.labels.paddock')} query={query} />;
   }
   const isDeleted = paddock.deletedAt !== null;
   const isOccupied = paddock.headCount > 0;

@@ -9,12 +9,19 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { DecimalField, FormScreen, IntegerField, Notice, TextField, useToast } from '@/components/ui';
+import {
+  DecimalField,
+  FormScreen,
+  IntegerField,
+  Notice,
+  TextField,
+  useToast,
+} from '@/components/ui';
+import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
 import { formatHectares } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
-import { PendingScreen } from '../components/PendingScreen';
 import {
   useCreatePaddockMutation,
   useGetPaddockDetailQuery,
@@ -30,7 +37,7 @@ export function PaddockFormScreen(): ReactNode {
   const query = useGetPaddockDetailQuery(params ? { farmId, ...params } : skipToken);
 
   if (params && !query.currentData) {
-    return <PendingScreen title={t('paddocks.form.editTitle')} query={query} />;
+    return <RecordFallbackScreen title={t('paddocks.form.editTitle')} query={query} />;
   }
   return <PaddockForm paddock={query.currentData} />;
 }

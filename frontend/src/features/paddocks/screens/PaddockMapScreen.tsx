@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Button, EmptyView, HeaderAction, Screen, ScreenHeader, ScrollBody } from '@/components/ui';
+import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
 import { joinDetails } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { usePlatformServices } from '@/platform/PlatformContext';
 import { useActiveFarmId, useAppSelector, useCanEdit } from '@/store';
 
 import { FarmMap } from '../components/FarmMap';
-import { PendingScreen } from '../components/PendingScreen';
 import { useMapPoints } from '../hooks/useMapPoints';
 import { isMappedPaddock } from '../mapLayers';
 import { useListPaddockSummariesQuery } from '../store/paddocksApi';
@@ -49,7 +49,7 @@ export function PaddockMapScreen(): ReactNode {
   const mappedPaddocks = useMemo(() => paddocks?.filter(isMappedPaddock) ?? [], [paddocks]);
 
   if (query.error || !paddocks) {
-    return <PendingScreen title={t('paddocks.map.title')} query={query} />;
+    return <RecordFallbackScreen title={t('paddocks.map.title')} query={query} />;
   }
   const isEmpty = mappedPaddocks.length + points.length === 0;
   const unmappedCount = paddocks.length - mappedPaddocks.length;

@@ -12,7 +12,11 @@ export async function readBoundaryFile(file: PickedFile, defaultName: string): P
   assertWithinSizeLimit(file.sizeBytes);
   const bytes = await file.readBytes();
   const isZipArchive = bytes[0] === 0x50 && bytes[1] === 0x4b;
-  return parseKml(decodeText(isZipArchive ? extractKml(bytes) : bytes), defaultName);
+  const text = await decodeText(isZipArchive ? extractKml(bytes) : bytes);
+  if (text === null) {
+    throw new RuleError('kml_invalid');
+  }
+  return parseKml(text, defaultName);
 }
 
 /** The document of a KMZ file is its first `.kml` entry. No other entry is decompressed. */

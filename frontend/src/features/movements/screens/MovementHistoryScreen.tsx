@@ -1,0 +1,93 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  CardList,
+  ChipRow,
+  EmptyView,
+  FilterChip,
+  ListSkeleton,
+  NoResultsView,
+  QueryErrorView,
+  Screen,
+  ScreenHeader,
+} from '@/components/ui';
+import { useNameOptions } from '@/features/herd/hooks/useNameOptions';
+import { formatMonth } from '@/i18n';
+import { useRouteParams } from '@/navigation/routes';
+import { useActiveFarmId, useCanEdit, useSyncNow } from '@/store';
+
+import { MovementRow } from '../components/MovementRow';
+import { NewMovementAction } from '../components/NewMovementAction';
+import { DRAFT_REASONS, type DraftReason } from '../movementDraft';
+import { useListMovementsInfiniteQuery } from '../store/movementsApi';
+
+export function MovementHistoryScreen(): ReactNode {
+  const { t } = useTranslation();
+  const syncNow = useSyncNow();
+  const canRecord = useCanEdit('herd', 'field');
+  const [reason, setReason] = useState<DraftReason | null>(null);
+  const [lotId, setLotId] = useState(useRouteParams('MovementHistory')?.lotId ?? null);
+  const lotOptions = useNameOptions('lots', lotId);
+  const query = useListMovementsInfiniteQuery({ farmId: useActiveFarmId(), reason, lotId });
+  const movements = query.currentData?.pages.flatMap((page) => page.items);
+
+  function clearFilters(): void {
+    setReason(null);
+    setLotId(null);
+  }
+
+  function renderEmptyState(): ReactElement {
+    if (query.error) return <QueryErrorView error={query.error} onRetry={query.refetch} />;
+    if (!movements) return <ListSkeleton isPadded={false} />;
+    if (reason ?? lotId) {
+      return <NoResultsView message={t('movements.history.noResults')} onClear={clearFilters} />;
+    }
+    return (
+      <EmptyView
+        icon="swap-horizontal"
+        title={t('movements.history.emptyTitle')}
+        message={t('movements.history.emptyMessage')}
+      />
+    );
+  }
+
+  const filters = (
+    <ChipRow>
+      <FilterChip
+        label={t('herd.labels.reason')}
+        options={DRAFT_REASONS.map((value) => ({
+          value,
+          label: t(`herd.movementReasons.${value}`),
+        }))}
+        value={reason}
+        onChange={setReason}
+      />
+      <FilterChip
+        label={t('herd.labels.lot')}
+        options={lotOptions}
+        value={lotId}
+        onChange={setLotId}
+      />
+    </ChipRow>
+  );
+  return (
+    <Screen>
+      <ScreenHeader title={t('movements.history.title')} />
+      <CardList
+        items={query.error ? [] : (movements ?? [])}
+        getKey={(movement) => movement.id}
+        renderItem={(movement) => <MovementRow movement={movement} />}
+        getSection={({ date }) => ({
+          title: t('movements.history.month', { month: formatMonth(date), year: date.slice(0, 4) }),
+        })}
+        header={filters}
+        empty={renderEmptyState()}
+        onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+        isLoadingMore={query.isFetchingNextPage}
+        onRefresh={syncNow}
+      />
+      {canRecord && <NewMovementAction />}
+    </Screen>
+  );
+}

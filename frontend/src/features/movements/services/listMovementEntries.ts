@@ -1,0 +1,39 @@
+import { compact } from 'es-toolkit';
+
+import type { FarmScope } from '@/database/context';
+import type { TimelineEntry } from '@/features/herd/contributions';
+import { joinDetails, t } from '@/i18n';
+
+import { formatRoute, REASON_STYLES } from '../labels';
+import { listAnimalPlacements, type NamedPlacement } from '../repositories/placementRepository';
+
+/** Returns the rows that an animal's movements add to its timeline. */
+export async function listMovementEntries(
+  scope: FarmScope,
+  { animalId }: { animalId: string },
+): Promise<TimelineEntry[]> {
+  return (await listAnimalPlacements(scope, animalId)).map((placement) => ({
+    id: placement.movementId,
+    date: placement.startDate,
+    recordedAt: placement.recordedAt,
+    link: { name: 'MovementDetail', params: { movementId: placement.movementId } },
+    ...REASON_STYLES[placement.reason],
+    ...describePlacement(placement),
+  }));
+}
+
+function describePlacement(placement: NamedPlacement): Pick<TimelineEntry, 'title' | 'detail'> {
+  const { reason, deathCause, lotName, paddockName, fromLotName, fromPaddockName } = placement;
+  const reasonLabel = t(`herd.movementReasons.${reason}`);
+  if (reason !== 'transfer') {
+    return {
+      title: joinDetails(reasonLabel, deathCause && t(`herd.deathCauses.${deathCause}`)),
+      detail: joinDetails(lotName, paddockName),
+    };
+  }
+  const [title = reasonLabel, detail] = compact([
+    lotName !== fromLotName && formatRoute(fromLotName, lotName),
+    paddockName !== fromPaddockName && formatRoute(fromPaddockName, paddockName),
+  ]);
+  return { title, detail };
+}
