@@ -1,3 +1,62 @@
+import { canEdit } from '@aboio/domain/access';
+import { readingTable } from '@aboio/domain/readings';
+
+import { t } from '@/i18n';
 import type { Feature } from '@/registry/feature';
 
-export const readingsFeature: Feature = {};
+import { AttentionSection } from './components/AttentionSection';
+import { DraftRecovery } from './components/DraftRecovery';
+import { LatestReadingsSection } from './components/LatestReadingsSection';
+import { NewReadingSection } from './components/NewReadingSection';
+import { READING_DESCRIBER } from './describer';
+import type { ReadingFilter } from './repositories/readingRepository';
+import { OpenProblemsScreen } from './screens/OpenProblemsScreen';
+import { ReadingDetailScreen } from './screens/ReadingDetailScreen';
+import { ReadingFormScreen } from './screens/ReadingFormScreen';
+import { ReadingListScreen } from './screens/ReadingListScreen';
+import type { DraftRequest } from './services/drafts';
+import { READING_MAP_SOURCE, READING_TIMELINE_SOURCE } from './sources';
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    ReadingForm: DraftRequest;
+    ReadingList: ReadingFilter;
+    ReadingDetail: { readingId: string };
+    OpenProblems: undefined;
+  }
+}
+
+export const readingsFeature: Feature = {
+  screens: [
+    {
+      name: 'ReadingForm',
+      component: ReadingFormScreen,
+      isAllowed: (permissions) => canEdit(permissions, 'herd', 'field'),
+    },
+    { name: 'ReadingList', component: ReadingListScreen, isAllowed: readingTable.canRead },
+    { name: 'ReadingDetail', component: ReadingDetailScreen, isAllowed: readingTable.canRead },
+    { name: 'OpenProblems', component: OpenProblemsScreen, isAllowed: readingTable.canRead },
+  ],
+  fieldSections: [
+    { order: 20, component: NewReadingSection },
+    { order: 30, component: AttentionSection },
+  ],
+  farmProviders: [DraftRecovery],
+  tableDescribers: [READING_DESCRIBER],
+  animalTimelineSources: [READING_TIMELINE_SOURCE],
+  animalActions: [
+    {
+      label: t('readings.newReading'),
+      icon: 'clipboard-outline',
+      isAllowed: (permissions, animal) =>
+        animal.status === 'active' && canEdit(permissions, 'herd', 'field'),
+      getLink: (animal) => ({
+        name: 'ReadingForm',
+        params: { type: 'animal', target: { animalId: animal.id } },
+      }),
+    },
+  ],
+  lotDetailSections: [LatestReadingsSection],
+  paddockDetailSections: [LatestReadingsSection],
+  mapPointSources: [READING_MAP_SOURCE],
+};

@@ -15,7 +15,7 @@ export function FieldScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title={t('common.tabs.Field')} />
-      <ScrollBody onRefresh={syncNow}>
+      <ScrollBody onRefresh={syncNow} hasFloatingAction={floatingActions.length > 0}>
         {sections.map(({ component: Section }, index) => (
           <Section key={index} />
         ))}

@@ -2,7 +2,7 @@ import type { CalendarDate, Instant } from '@aboio/domain/calendar';
 import type { Reading, ReadingType } from '@aboio/domain/readings';
 
 import type { FarmScope } from '@/database/context';
-import { UNASSIGNED } from '@/features/herd/unassigned';
+import { UNASSIGNED } from '@/features/herd/animalQuery';
 import type { SqlParameters } from '@/platform/database';
 
 const PAGE_SIZE = 50;

@@ -6,7 +6,7 @@ import type { PhotoSource } from '@/platform/camera';
 
 import type { ReadingDraft } from '../readingDraft';
 import { listReadingDrafts } from '../repositories/draftRepository';
-import { storeReadingDraft } from './drafts';
+import { hasUnsavedEdits, storeReadingDraft } from './drafts';
 
 /** Stores the draft first, because Android may end the app's process while the camera is open. */
 export async function captureDraftPhotos(
@@ -32,7 +32,9 @@ export async function recoverInterruptedDraft(context: PhotoContext): Promise<Re
   if (!draft) {
     return null;
   }
-  return attachImages(context, draft, await context.services.camera.recoverImages());
+  const images = await context.services.camera.recoverImages();
+  const recoveredDraft = await attachImages(context, draft, images);
+  return hasUnsavedEdits(recoveredDraft) ? recoveredDraft : null;
 }
 
 function countFreeSlots({ values }: ReadingDraft): number {

@@ -1,0 +1,110 @@
+import { recordReading } from '@/features/readings/services/recordReading';
+
+import { pairDevices } from './support/devices.ts';
+import { expect, test } from './support/fixtures.ts';
+import { ANIMAL_EID, insertGrazingLot, openReadingForm, waitForPhoto } from './support/readings.ts';
+
+let target;
+
+test.beforeEach(async ({ nodePhone }) => {
+  target = await insertGrazingLot(nodePhone);
+});
+
+test('flags a reading with GPS denied, and shows its photo on a second device', async ({
+  device,
+  openDevice,
+}) => {
+  await device.runControl('location.deny');
+  await device.goOffline();
+  await openReadingForm(device, 'Cocho');
+  await device.select('Piquete', 'Pasto 5');
+  await device.choose('0 Vazio');
+  await device.tap('Tirar foto');
+  await waitForPhoto(device);
+  await device.tap('Salvar leitura');
+  await expect(device.getText('Leitura salva sem GPS')).toBeVisible();
+
+  await device.goOnline();
+  await device.sync();
+
+  const secondDevice = await openDevice();
+  await secondDevice.openTab('Campo');
+  await secondDevice.tap('Cocho vazio');
+  await expect(secondDevice.getText(/^sem GPS$/)).toBeVisible();
+  await waitForPhoto(secondDevice);
+});
+
+test('saves a reading linked by GPS with the camera denied', async ({ device }) => {
+  await device.runControl('camera.deny');
+  await openReadingForm(device, 'Cocho');
+  await device.choose('0 Vazio');
+  await device.tap('Tirar foto');
+  await expect(device.getText('sem acesso à câmera')).toBeVisible();
+
+  await device.tap('Salvar leitura');
+
+  await expect(device.getText('Recria 2 · Pasto 5')).toBeVisible();
+});
+
+test('restores the form and the photo after the app is killed behind the camera', async ({
+  device,
+}) => {
+  await device.runControl('camera.stayOpen');
+  await openReadingForm(device, 'Água');
+  await device.fill('Observações', 'Boia travada');
+  await device.tap('Tirar foto');
+  await device.page.getByText('Leitura não salva').waitFor({ state: 'attached' });
+
+  await device.launch();
+
+  await expect(device.page.getByRole('textbox', { name: 'Observações' })).toHaveValue(
+    'Boia travada',
+  );
+  await waitForPhoto(device);
+});
+
+test('links a scanned animal with its paddock', async ({ device }) => {
+  await pairDevices(device);
+  await openReadingForm(device, 'Animal');
+  await device.choose('Mancando');
+  await device.runControl('devices.sendEid', ANIMAL_EID);
+  await expect(device.getText('Onde o animal está')).toBeVisible();
+
+  await device.tap('Salvar leitura');
+
+  await expect(device.getText('Brinco 1234 · Pasto 5')).toBeVisible();
+});
+
+test.describe('with a reported leak', () => {
+  let device;
+
+  test.beforeEach(async ({ nodePhone, openDevice }) => {
+    await recordReading(nodePhone, { type: 'water', status: 'leaking', target });
+    await nodePhone.sync();
+    device = await openDevice();
+    await device.openTab('Campo');
+    await device.tap('Bebedouro vazando');
+  });
+
+  test('removes it from the attention list when it is resolved', async () => {
+    await device.tap('Marcar como resolvido');
+
+    await expect(device.getText('Nada pendente no campo')).toBeVisible();
+  });
+
+  test('edits its status', async () => {
+    await device.tap('Editar');
+    await device.choose('Suja');
+    await device.tap('Salvar leitura');
+
+    await expect(device.page.getByRole('heading', { name: 'Água suja' })).toBeVisible();
+  });
+
+  test('deletes it after a confirmation', async () => {
+    await device.tap('Excluir');
+    await device.confirm('Excluir');
+    await device.tap('Ver leituras');
+
+    await expect(device.getText('Nenhuma leitura ainda')).toBeVisible();
+  });
+});

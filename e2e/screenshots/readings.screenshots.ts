@@ -1,0 +1,80 @@
+import { saveScreenshotsWithText } from '../support/devices.ts';
+import { test } from '../support/fixtures.ts';
+import { insertGrazingLot, openReadingForm, waitForPhoto } from '../support/readings.ts';
+
+test('readings of the demo farm', async ({ openDemoDevice }) => {
+  const device = await openDemoDevice();
+  await device.goOffline();
+  await device.openTab('Campo');
+  await saveScreenshotsWithText(device, 'field', 'Bebedouro vazando');
+  await device.page.mouse.move(200, 500);
+  await device.page.mouse.wheel(0, 2000);
+  await device.saveScreenshots('field-end');
+
+  await device.tap('Ver todos');
+  await saveScreenshotsWithText(device, 'reading-problems', 'Urgente');
+  await device.tap('Bebedouro vazando');
+  await saveScreenshotsWithText(device, 'reading-detail-problem', 'A boia travou');
+  await device.tap('Voltar');
+  await device.tap('Voltar');
+
+  await device.tap('Ver leituras');
+  await saveScreenshotsWithText(device, 'reading-list', 'Cocho com');
+  await device.select('Lote', 'Sem lote');
+  await saveScreenshotsWithText(device, 'reading-list-no-results', 'Nada encontrado');
+
+  await device.tap('Nova leitura');
+  await device.choose('1 Restos');
+  await device.tap('Tirar foto');
+  await waitForPhoto(device);
+  await device.saveScreenshots('reading-form-trough');
+  await device.tap('Ver foto 1');
+  await saveScreenshotsWithText(device, 'reading-photo-viewer', '1 de 1');
+});
+
+test('empty and failed states', async ({ device }) => {
+  await device.openTab('Campo');
+  await saveScreenshotsWithText(device, 'field-empty', 'Nada pendente');
+  await device.runControl('database.failReads');
+  await device.tap('Ver leituras');
+  await saveScreenshotsWithText(device, 'reading-list-error', 'Não foi possível carregar');
+  await device.runControl('database.restore');
+  await device.tap('Tentar de novo');
+  await saveScreenshotsWithText(device, 'reading-list-empty', 'Nenhuma leitura ainda');
+
+  await device.runControl('location.deny');
+  await device.runControl('camera.deny');
+  await device.tap('Nova leitura');
+  await device.openTab('Estrutura');
+  await device.tap('Tirar foto');
+  await saveScreenshotsWithText(device, 'reading-form-denied', 'sem acesso à câmera');
+  await device.choose('Cerca quebrada');
+  await device.tap('Salvar leitura');
+  await saveScreenshotsWithText(device, 'reading-form-invalid', 'Escolha o piquete ou o lote');
+});
+
+test('draft and failed upload', async ({ nodePhone, openDevice }) => {
+  await insertGrazingLot(nodePhone);
+  const device = await openDevice();
+  await openReadingForm(device, 'Animal');
+  await device.tap('Escolher animal');
+  await device.page.getByRole('dialog').getByRole('button', { name: '1234' }).click();
+  await device.choose('Mancando');
+  await saveScreenshotsWithText(device, 'reading-form-animal', 'Onde o animal está');
+  await device.tap('Galeria');
+  await waitForPhoto(device);
+
+  await device.launch();
+  await device.openTab('Campo');
+  await saveScreenshotsWithText(device, 'field-draft', 'Leitura não salva');
+  await device.page.route('**/media?*', (route) => route.abort());
+  await device.tap('Leitura não salva');
+  await device.tap('Salvar leitura');
+  await device.tap('Animal mancando');
+  await saveScreenshotsWithText(device, 'reading-detail-upload-failed', 'guardada');
+
+  const secondDevice = await openDevice();
+  await secondDevice.openTab('Campo');
+  await secondDevice.tap('Animal mancando');
+  await saveScreenshotsWithText(secondDevice, 'reading-detail-not-uploaded', 'A caminho');
+});

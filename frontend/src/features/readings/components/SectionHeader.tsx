@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { SectionLabel, Text, Touchable } from '@/components/ui';
+
+interface SectionHeaderProps {
+  title: string;
+  /** Shows a link at the right. */
+  linkLabel?: string;
+  onPressLink: () => void;
+}
+
+export function SectionHeader({ title, linkLabel, onPressLink }: SectionHeaderProps): ReactNode {
+  // The link's touch target takes the 12-point gaps above and below the label.
+  return (
+    <View className="-my-3 min-h-11 flex-row items-center">
+      <View className="flex-1">
+        <SectionLabel title={title} />
+      </View>
+      {linkLabel !== undefined && (
+        <Touchable onPress={onPressLink} className="min-h-11 justify-center pl-4 pt-1">
+          <Text variant="label" color="brand">
+            {linkLabel}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { useEffect, useState } from 'react';
+
+import { getFreshFix, type LocationFailure } from '@/features/paddocks/services/location';
+import { usePlatformServices } from '@/platform/PlatformContext';
+
+import type { ReadingDraft, ReadingFix } from '../readingDraft';
+
+/** After this, the user may have left the spot where the draft was started. */
+const MAX_DRAFT_AGE_MS = 5 * millisecondsInMinute;
+
+export type FixState =
+  { status: 'located'; fix: ReadingFix } | { status: 'locating' | 'skipped' | LocationFailure };
+
+function getInitialState({ fix, isNew, takenAt }: ReadingDraft): FixState {
+  if (fix) {
+    return { status: 'located', fix };
+  }
+  const isRecent = Date.now() - Date.parse(takenAt) <= MAX_DRAFT_AGE_MS;
+  return { status: isNew && isRecent ? 'locating' : 'skipped' };
+}
+
+/** Gets the position of a new reading in the background. */
+export function useReadingFix(initialDraft: ReadingDraft): {
+  fixState: FixState;
+  retryFix: () => void;
+} {
+  const { locationProvider } = usePlatformServices();
+  const [fixState, setFixState] = useState(() => getInitialState(initialDraft));
+  const isLocating = fixState.status === 'locating';
+
+  useEffect(() => {
+    if (isLocating) {
+      void getFreshFix(locationProvider).then(setFixState);
+    }
+  }, [isLocating, locationProvider]);
+
+  return { fixState, retryFix: () => setFixState({ status: 'locating' }) };
+}

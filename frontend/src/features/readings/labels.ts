@@ -1,0 +1,54 @@
+import {
+  getReadingSeverity,
+  READING_TYPES,
+  type ReadingOutcome,
+  type ReadingSeverity,
+  type ReadingType,
+} from '@aboio/domain/readings';
+
+import type { IconName } from '@/components/ui';
+import { joinDetails, t } from '@/i18n';
+import type { Tone } from '@/theme';
+
+import type { ReadingSummary } from './repositories/readingRepository';
+
+export const READING_ICONS: Record<ReadingType, IconName> = {
+  trough: 'barley',
+  water: 'water-outline',
+  animal: 'cow',
+  infrastructure: 'fence',
+};
+
+export const READING_TYPE_OPTIONS = READING_TYPES.map((value) => ({
+  value,
+  label: t(`readings.types.${value}`),
+}));
+
+const SEVERITY_TONES: Record<ReadingSeverity, Tone> = {
+  normal: 'success',
+  warning: 'warning',
+  urgent: 'error',
+};
+
+export function getReadingTone(reading: ReadingSummary): Tone {
+  return reading.resolvedAt ? 'neutral' : SEVERITY_TONES[getReadingSeverity(reading)];
+}
+
+/** `Cocho vazio`, `Água em ordem` or `Bebedouro vazando` */
+export function formatOutcome({ type, score, status }: ReadingOutcome): string {
+  if (score !== null) {
+    return t(`readings.scoreTitles.${score}`);
+  }
+  if (status === null) {
+    return t(`readings.typeTitles.${type}`);
+  }
+  return status === 'ok' ? t(`readings.okTitles.${type}`) : t(`readings.problemTitles.${status}`);
+}
+
+/** `Brinco 1234 · Pasto 5`, `Recria 2 · Pasto 5` or `Pasto 3` */
+export function formatTarget({ type, animalTag, lotName, paddockName }: ReadingSummary): string {
+  if (animalTag !== null) {
+    return joinDetails(t('herd.tagTitle', { tag: animalTag }), paddockName);
+  }
+  return type === 'trough' ? joinDetails(lotName, paddockName) : (paddockName ?? lotName ?? '');
+}

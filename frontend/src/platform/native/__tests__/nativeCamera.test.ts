@@ -1,0 +1,78 @@
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+
+import { nativeCamera } from '../nativeCamera';
+
+jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+const RESIZED_IMAGE = Uint8Array.of(1, 2, 3);
+const ASSET = { uri: 'file:///cache/original.heic', width: 4000, height: 3000 };
+
+let resize;
+
+beforeEach(() => {
+  const resizedFile = new File(Paths.cache, 'resized.jpg');
+  resizedFile.write(RESIZED_IMAGE);
+  resize = jest.fn();
+  const image = { saveAsync: async () => ({ uri: resizedFile.uri }), release: jest.fn() };
+  ImageManipulator.manipulate.mockReturnValue({
+    resize,
+    renderAsync: async () => image,
+    release: jest.fn(),
+  });
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+});
+
+it.each([
+  [4000, 3000, [{ width: 1600 }]],
+  [3000, 4000, [{ height: 1600 }]],
+  [800, 600, []],
+])('resizes a photo of %i by %i pixels with %j', async (width, height, expected) => {
+  launchCameraAsync.mockResolvedValue({ assets: [{ ...ASSET, width, height }] });
+
+  await nativeCamera.captureImages('camera', 5);
+
+  expect(resize.mock.calls.flat()).toEqual(expected);
+});
+
+it('reports a denied camera', async () => {
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+
+  expect(await nativeCamera.captureImages('camera', 5)).toEqual({ status: 'denied' });
+});
+
+it('picks from the library while the camera is denied', async () => {
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  launchImageLibraryAsync.mockResolvedValue({ assets: [ASSET, ASSET] });
+
+  const { images } = await nativeCamera.captureImages('library', 5);
+
+  expect(images).toEqual([RESIZED_IMAGE, RESIZED_IMAGE]);
+});
+
+it('returns no image when the user cancels', async () => {
+  launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await nativeCamera.captureImages('camera', 5)).toEqual({ status: 'captured', images: [] });
+});
+
+it('recovers the photo that Android delivered to a new process', async () => {
+  getPendingResultAsync.mockResolvedValue({ assets: [ASSET] });
+
+  expect(await nativeCamera.recoverImages()).toEqual([RESIZED_IMAGE]);
+});
