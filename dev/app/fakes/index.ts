@@ -16,9 +16,11 @@ import { fakeLifecycle, lifecycleControls } from './fakeLifecycle';
 import { fakeLocationProvider, locationProviderControls } from './fakeLocationProvider';
 import { fakeNetwork, networkControls } from './fakeNetwork';
 import { fakeNotifications, notificationsControls } from './fakeNotifications';
+import { fakePdfPrinter } from './fakePdfPrinter';
 import { fakePhotoStorage } from './fakePhotoStorage';
 import { FakeSatelliteMap } from './FakeSatelliteMap';
 import { fakeSecureStorage } from './fakeSecureStorage';
+import { fakeSpeechRecognizer, speechRecognizerControls } from './fakeSpeechRecognizer';
 import { fakeSpeechSynthesizer, speechSynthesizerControls } from './fakeSpeechSynthesizer';
 import { fakeSubscriptionStatus, subscriptionControls } from './fakeSubscriptionStatus';
 import { fakeSystemLinks, systemLinkControls } from './fakeSystemLinks';
@@ -36,9 +38,11 @@ export const fakeServices: PlatformServices = {
   locationProvider: fakeLocationProvider,
   network: fakeNetwork,
   notifications: fakeNotifications,
+  pdfPrinter: fakePdfPrinter,
   photoStorage: fakePhotoStorage,
   preferences: AsyncStorage,
   secureStorage: fakeSecureStorage,
+  speechRecognizer: fakeSpeechRecognizer,
   speechSynthesizer: fakeSpeechSynthesizer,
   subscriptionStatus: fakeSubscriptionStatus,
   systemLinks: fakeSystemLinks,
@@ -57,6 +61,7 @@ export const CONTROL_GROUPS: readonly DevControlGroup[] = [
   ...locationProviderControls,
   ...notificationsControls,
   ...speechSynthesizerControls,
+  ...speechRecognizerControls,
   lifecycleControls,
   subscriptionControls,
   databaseControls,

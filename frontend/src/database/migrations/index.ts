@@ -3,6 +3,7 @@ import { HERD_MIGRATION } from './002-herd';
 import { WEIGHING_SESSIONS_MIGRATION } from './003-weighingSessions';
 import { READINGS_MIGRATION } from './004-readings';
 import { FINANCE_MIGRATION } from './005-finance';
+import { HUSBANDRY_MIGRATION } from './006-husbandry';
 
 /** Append only: `PRAGMA user_version` holds the count of the migrations that a file has had. */
 export const MIGRATIONS: readonly string[] = [
@@ -11,4 +12,5 @@ export const MIGRATIONS: readonly string[] = [
   WEIGHING_SESSIONS_MIGRATION,
   READINGS_MIGRATION,
   FINANCE_MIGRATION,
+  HUSBANDRY_MIGRATION,
 ];

@@ -15,9 +15,11 @@ import { nativeLifecycle } from './nativeLifecycle';
 import { nativeLocationProvider } from './nativeLocationProvider';
 import { nativeNetwork } from './nativeNetwork';
 import { nativeNotifications } from './nativeNotifications';
+import { nativePdfPrinter } from './nativePdfPrinter';
 import { nativePhotoStorage } from './nativePhotoStorage';
 import { NativeSatelliteMap } from './NativeSatelliteMap';
 import { nativeSecureStorage } from './nativeSecureStorage';
+import { nativeSpeechRecognizer } from './nativeSpeechRecognizer';
 import { nativeSpeechSynthesizer } from './nativeSpeechSynthesizer';
 import { nativeSystemLinks } from './nativeSystemLinks';
 
@@ -35,9 +37,11 @@ export function createNativeServices(): PlatformServices {
     locationProvider: nativeLocationProvider,
     network: nativeNetwork,
     notifications: nativeNotifications,
+    pdfPrinter: nativePdfPrinter,
     photoStorage: nativePhotoStorage,
     preferences: AsyncStorage,
     secureStorage: nativeSecureStorage,
+    speechRecognizer: nativeSpeechRecognizer,
     speechSynthesizer: nativeSpeechSynthesizer,
     subscriptionStatus: reportedSubscriptionStatus,
     systemLinks: nativeSystemLinks,

@@ -1,0 +1,3 @@
+import type { PdfPrinter } from '@/platform/pdfPrinter';
+
+export const fakePdfPrinter: PdfPrinter = {};

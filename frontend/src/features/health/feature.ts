@@ -1,0 +1,3 @@
+import type { Feature } from '@/registry/feature';
+
+export const healthFeature: Feature = {};

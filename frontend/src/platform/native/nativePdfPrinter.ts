@@ -1,0 +1,3 @@
+import type { PdfPrinter } from '../pdfPrinter';
+
+export const nativePdfPrinter: PdfPrinter = {};

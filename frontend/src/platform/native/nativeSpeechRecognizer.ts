@@ -1,0 +1,3 @@
+import type { SpeechRecognizer } from '../speechRecognizer';
+
+export const nativeSpeechRecognizer: SpeechRecognizer = {};
