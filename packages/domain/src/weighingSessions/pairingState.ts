@@ -37,6 +37,8 @@ export interface PairingState<Animal extends Identified> {
   loadOwnerId: number | null;
   /** The last paired weight, until the scale has been stable and empty. */
   residualKg: number | null;
+  /** True when an animal may have crossed the scale unnoticed since the last pair was made. */
+  mayHaveMissedAnimal: boolean;
 }
 
 export type PairingEvent<Animal extends Identified> =
@@ -77,6 +79,7 @@ export function createPairingState<Animal extends Identified>(): PairingState<An
     stableKg: null,
     loadOwnerId: null,
     residualKg: null,
+    mayHaveMissedAnimal: false,
   };
 }
 

@@ -11,7 +11,7 @@ import {
 } from '@/features/herd/repositories/animalRepository';
 import { findWeightAsOf } from '@/features/weighing/repositories/weighingRepository';
 
-import { findSessionWeightKg } from './sessionWeighingRepository';
+import { listWeighingsOfAnimal } from './sessionWeighingRepository';
 
 const identitySchema = z.object({
   /** The EID, or the row id of an animal with no chip. Registering a chip does not change it. */
@@ -44,13 +44,14 @@ export async function getChuteAnimal(
   if (!record) {
     return { id, animalId: null, date, record, previousWeight: null, sessionWeightKg: null };
   }
+  const [sessionWeighing] = await listWeighingsOfAnimal(scope, { sessionId, animalId: record.id });
   return {
     id,
     animalId: record.id,
     date,
     record,
     previousWeight: await findWeightAsOf(scope, record.id, addCalendarDays(date, -1)),
-    sessionWeightKg: await findSessionWeightKg(scope, { sessionId, animalId: record.id }),
+    sessionWeightKg: sessionWeighing?.weightKg ?? null,
   };
 }
 

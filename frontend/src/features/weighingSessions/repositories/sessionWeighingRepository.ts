@@ -1,4 +1,4 @@
-import type { SessionWeight } from '@aboio/domain/weighingSessions';
+import { getDraftMovementId, type SessionWeight } from '@aboio/domain/weighingSessions';
 
 import type { FarmScope } from '@/database/context';
 
@@ -83,19 +83,36 @@ export function findOwnLastWeighing(
   );
 }
 
-export async function findSessionWeightKg(
+/** Newest first. */
+export function listWeighingsOfAnimal(
   { database }: FarmScope,
   { sessionId, animalId }: SessionArgs & { animalId: string },
-): Promise<number | null> {
+): Promise<{ id: string; weightKg: number }[]> {
   // The unary plus makes the planner search the animal's weighings, not the whole session's.
-  const weighing = await database.getFirst<{ weightKg: number }>(
-    `SELECT weightKg
+  return database.getAll(
+    `SELECT id, weightKg
      FROM weighings
      WHERE animalId IN (SELECT id FROM animals WHERE survivorId = :animalId)
        AND +sessionId = :sessionId AND deletedAt IS NULL
-     ORDER BY recordedAt DESC
-     LIMIT 1`,
+     ORDER BY recordedAt DESC`,
     { sessionId, animalId },
   );
-  return weighing?.weightKg ?? null;
+}
+
+/** Returns the lot that the session drafted the animal out of, or null if it has not. */
+export async function findLotIdBeforeDraft(
+  scope: FarmScope,
+  args: SessionArgs & { animalId: string },
+): Promise<string | null> {
+  const weighings = await listWeighingsOfAnimal(scope, args);
+  const movementIds = weighings.map(({ id }) => getDraftMovementId(id));
+  const placement = await scope.database.getFirst<{ fromLotId: string | null }>(
+    `SELECT fromLotId
+     FROM placements
+     WHERE animalId = :animalId AND movementId IN (SELECT value FROM json_each(:movementIds))
+     ORDER BY position
+     LIMIT 1`,
+    { animalId: args.animalId, movementIds: JSON.stringify(movementIds) },
+  );
+  return placement?.fromLotId ?? null;
 }

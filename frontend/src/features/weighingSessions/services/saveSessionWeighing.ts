@@ -12,6 +12,7 @@ import { buildMovements } from '@/features/herd/services/recordMovement';
 import { buildWeighing, type WeighingInput } from '@/features/weighing/services/recordWeighing';
 
 import { getSessionDetail } from '../repositories/sessionRepository';
+import { findLotIdBeforeDraft } from '../repositories/sessionWeighingRepository';
 
 interface SessionWeighingInput extends WeighingInput {
   sessionId: string;
@@ -24,12 +25,13 @@ async function buildDraftMovements(
   weighingId: string,
 ): Promise<Change[]> {
   const { draftRanges } = await getSessionDetail(scope, input);
-  const toLotId = findDraftRange(draftRanges, input.weightKg)?.lotId;
-  if (!toLotId) {
+  const range = findDraftRange(draftRanges, input.weightKg);
+  if (!range) {
     return [];
   }
   const animal = await getAnimal(scope, input.animalId);
-  if (animal.lotId === toLotId || animal.status !== 'active') {
+  const toLotId = range.lotId ?? (await findLotIdBeforeDraft(scope, input));
+  if (toLotId === null || animal.lotId === toLotId || animal.status !== 'active') {
     return [];
   }
   const movements = await buildMovements(scope, {
