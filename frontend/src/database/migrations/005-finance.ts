@@ -39,6 +39,7 @@ export const FINANCE_MIGRATION = `
   );
   CREATE INDEX tradeMovementsByTrade ON tradeMovements (tradeId);
   CREATE INDEX tradeMovementsByMovement ON tradeMovements (movementId);
+  CREATE INDEX purchasesAndSales ON movements (farmId, date) WHERE reason IN ('purchase', 'sale');
 
   CREATE TABLE entries (
     ${SYNCED_COLUMNS},

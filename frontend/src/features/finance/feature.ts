@@ -1,3 +1,91 @@
-import type { Feature } from '@/registry/feature';
+import type { EntryKind } from '@aboio/domain/finance';
+import type { ComponentType } from 'react';
 
-export const financeFeature: Feature = {};
+import type { Feature, MoreItem } from '@/registry/feature';
+
+import type { CashDirection } from './components/cash/CashForm';
+import { AnimalFinanceSection } from './components/linked/AnimalFinanceSection';
+import { LotFinanceSection } from './components/linked/LotFinanceSection';
+import { FINANCE_DESCRIBERS } from './describers';
+import { canEditFinance, canViewFinance } from './permissions';
+import type { CostCentreTarget, LinkTarget } from './repositories/ledgerRepository';
+import { AccountStatementScreen } from './screens/AccountStatementScreen';
+import { EditCashTransactionScreen, NewCashTransactionScreen } from './screens/CashFormScreens';
+import { CashTransactionDetailScreen } from './screens/CashTransactionDetailScreen';
+import { CostCentreFormScreen } from './screens/CostCentreFormScreen';
+import { EditEntryScreen } from './screens/EditEntryScreen';
+import { EntryDetailScreen } from './screens/EntryDetailScreen';
+import { FinanceScreen } from './screens/FinanceScreen';
+import { FinancialAccountFormScreen } from './screens/FinancialAccountFormScreen';
+import { CostCentreLedgerScreen, LinkedLedgerScreen } from './screens/LedgerScreens';
+import { NewEntryScreen } from './screens/NewEntryScreen';
+import { SettlementScreen } from './screens/SettlementScreen';
+import { EditAccountTransferScreen, NewAccountTransferScreen } from './screens/TransferFormScreens';
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    NewEntry: { kind: EntryKind; link?: LinkTarget };
+    EntryDetail: { entryId: string };
+    EditEntry: { entryId: string };
+    Settlement: { entryId: string };
+    NewCashTransaction: { direction: CashDirection; link?: LinkTarget };
+    /** For a transaction that belongs to no entry. A settlement is shown in `EntryDetail`. */
+    CashTransactionDetail: { transactionId: string };
+    EditCashTransaction: { transactionId: string };
+    NewAccountTransfer: undefined;
+    EditAccountTransfer: { transferId: string };
+    AccountStatement: { accountId: string };
+    FinancialAccountForm: { accountId?: string };
+    CostCentreLedger: CostCentreTarget;
+    CostCentreForm: { costCentreId?: string };
+    LinkedLedger: { link: LinkTarget; name: string };
+  }
+}
+
+declare module '@/registry/feature' {
+  interface Contributions {
+    /** Rendered above the list of entries. The component may render nothing. */
+    financeNotices: ComponentType;
+    /** Listed below the accounts. */
+    financeShortcuts: MoreItem;
+  }
+}
+
+export const financeFeature: Feature = {
+  tabs: [{ name: 'Finance', component: FinanceScreen }],
+  screens: [
+    { name: 'NewEntry', component: NewEntryScreen, isAllowed: canEditFinance },
+    { name: 'EntryDetail', component: EntryDetailScreen, isAllowed: canViewFinance },
+    { name: 'EditEntry', component: EditEntryScreen, isAllowed: canEditFinance },
+    { name: 'Settlement', component: SettlementScreen, isAllowed: canEditFinance },
+    { name: 'NewCashTransaction', component: NewCashTransactionScreen, isAllowed: canEditFinance },
+    {
+      name: 'CashTransactionDetail',
+      component: CashTransactionDetailScreen,
+      isAllowed: canViewFinance,
+    },
+    {
+      name: 'EditCashTransaction',
+      component: EditCashTransactionScreen,
+      isAllowed: canEditFinance,
+    },
+    { name: 'NewAccountTransfer', component: NewAccountTransferScreen, isAllowed: canEditFinance },
+    {
+      name: 'EditAccountTransfer',
+      component: EditAccountTransferScreen,
+      isAllowed: canEditFinance,
+    },
+    { name: 'AccountStatement', component: AccountStatementScreen, isAllowed: canViewFinance },
+    {
+      name: 'FinancialAccountForm',
+      component: FinancialAccountFormScreen,
+      isAllowed: canEditFinance,
+    },
+    { name: 'CostCentreLedger', component: CostCentreLedgerScreen, isAllowed: canViewFinance },
+    { name: 'CostCentreForm', component: CostCentreFormScreen, isAllowed: canEditFinance },
+    { name: 'LinkedLedger', component: LinkedLedgerScreen, isAllowed: canViewFinance },
+  ],
+  tableDescribers: FINANCE_DESCRIBERS,
+  animalDetailSections: [{ order: 50, component: AnimalFinanceSection }],
+  lotDetailSections: [LotFinanceSection],
+};

@@ -8,7 +8,7 @@ import {
   classificationSchema,
   descriptionSchema,
 } from './classification.ts';
-import { nonNegativeCentsSchema, signedCentsSchema } from './money.ts';
+import { nonNegativeCentsSchema, positiveCentsSchema, signedCentsSchema } from './money.ts';
 
 export const cashTransactionTable = defineTable({
   name: 'cashTransactions',
@@ -35,6 +35,20 @@ export const cashTransactionTable = defineTable({
   ...FINANCE_POLICY,
 });
 export type CashTransaction = RowOf<typeof cashTransactionTable>;
+
+export const transferSchema = z
+  .object({
+    fromAccountId: idSchema,
+    toAccountId: idSchema,
+    amountCents: positiveCentsSchema,
+    date: calendarDateSchema,
+    description: descriptionSchema,
+  })
+  .refine(({ fromAccountId, toAccountId }) => fromAccountId !== toAccountId, {
+    path: ['toAccountId'],
+    message: 'transfer_same_account',
+  });
+export type TransferInput = z.infer<typeof transferSchema>;
 
 export interface SettlementAmounts {
   /** The part of the entry's amount that the settlement covers. */

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
 import { calendarDateSchema } from '../calendar/index.ts';
+import { RuleError } from '../errors/index.ts';
 import { farmSchema } from '../farms/index.ts';
 import { roundToDecimals } from '../numbers/index.ts';
 import { defineTable, FINANCE_POLICY, type RowOf } from '../tables/index.ts';
 import { idSchema, nameSchema } from '../text/index.ts';
-import { convertToCarcassArrobas } from '../weight/index.ts';
-import { nonNegativeCentsSchema, positiveCentsSchema } from './money.ts';
+import { convertToCarcassArrobas, MAX_WEIGHT_KG, MIN_WEIGHT_KG } from '../weight/index.ts';
+import { MAX_AMOUNT_CENTS, nonNegativeCentsSchema, positiveCentsSchema } from './money.ts';
 import { seriesLengthSchema } from './series.ts';
 
 export const TRADE_KINDS = ['purchase', 'sale'] as const;
@@ -91,4 +92,28 @@ export function calculateTradeValue(price: TradePrice): TradeValue | null {
   }
   const grossCents = roundToDecimals(quantity * price.unitPriceCents, 0);
   return { quantity, grossCents, netCents: grossCents - price.deductionCents };
+}
+
+/** Throws a `RuleError` for a price that cannot be billed. */
+export function getValidTradeValue(price: TradePrice): TradeValue {
+  const { priceUnit, headCount, totalWeightKg, deductionCents } = price;
+  const value = calculateTradeValue(price);
+  if (value === null) {
+    throw new RuleError(totalWeightKg === null ? 'trade_weight_required' : 'trade_yield_required', {
+      priceUnit,
+    });
+  }
+  if (
+    totalWeightKg !== null &&
+    (totalWeightKg < headCount * MIN_WEIGHT_KG || totalWeightKg > headCount * MAX_WEIGHT_KG)
+  ) {
+    throw new RuleError('trade_weight_out_of_range', { totalWeightKg, headCount });
+  }
+  if (value.grossCents > MAX_AMOUNT_CENTS) {
+    throw new RuleError('trade_total_too_large', { grossCents: value.grossCents });
+  }
+  if (value.netCents <= 0) {
+    throw new RuleError('deduction_too_large', { grossCents: value.grossCents, deductionCents });
+  }
+  return value;
 }

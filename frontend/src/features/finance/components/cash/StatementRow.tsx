@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, Text } from '@/components/ui';
+import { formatCents } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
+
+import { formatClassification } from '../../labels';
+import type { StatementLine } from '../../repositories/statementRepository';
+import { SignedAmount } from '../Amount';
+
+export function StatementRow({
+  line,
+  showsAccount,
+}: {
+  line: StatementLine;
+  showsAccount: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { id, entryId, transferId, accountName } = line;
+  const classification = transferId ? t('finance.labels.transfer') : formatClassification(line);
+
+  function openDetail(): void {
+    if (entryId) {
+      navigation.navigate('EntryDetail', { entryId });
+    } else {
+      navigation.navigate('CashTransactionDetail', { transactionId: id });
+    }
+  }
+
+  return (
+    <ListRow
+      title={line.description}
+      subtitle={showsAccount && accountName ? accountName : classification}
+      trailing={
+        <>
+          <SignedAmount amountCents={line.amountCents} />
+          <Text variant="caption" color="muted" isTabular>
+            {t('finance.statement.balance', { amount: formatCents(line.balanceCents) })}
+          </Text>
+        </>
+      }
+      onPress={openDetail}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import type { EntryKind } from '@aboio/domain/finance';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyView, IconTile, StateView } from '@/components/ui';
+import { useCanEdit } from '@/store';
+
+export function NoEntriesView(): ReactNode {
+  const { t } = useTranslation();
+  const canEdit = useCanEdit('finance');
+  return (
+    <EmptyView
+      icon="wallet-outline"
+      title={t('finance.list.emptyTitle')}
+      message={t(canEdit ? 'finance.list.emptyMessage' : 'finance.list.emptyReadOnlyMessage')}
+    />
+  );
+}
+
+export function NoOpenEntriesView({
+  kind,
+  onShowPaid,
+}: {
+  kind: EntryKind;
+  onShowPaid: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <StateView
+      picture={<IconTile icon="checkmark-done" size={72} />}
+      title={t(`finance.list.noneOpen.${kind}`)}
+      message={t('finance.list.noneOpenMessage')}
+    >
+      <Button variant="ghost" label={t('finance.list.showPaid')} onPress={onShowPaid} />
+    </StateView>
+  );
+}

@@ -1,0 +1,115 @@
+import { sumBy } from 'es-toolkit';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CardList, ListSkeleton, NoResultsView, QueryErrorView, Text } from '@/components/ui';
+import { formatCents } from '@/i18n';
+import { useContributions } from '@/registry/useContributions';
+import { useActiveFarmId, useSyncNow, useToday } from '@/store';
+
+import { usePagedItems } from '../../hooks/usePagedItems';
+import type { EntryFilter } from '../../repositories/entryListRepository';
+import {
+  useGetEntryOverviewQuery,
+  useListDueDateTotalsQuery,
+  useListEntriesInfiniteQuery,
+} from '../../store/entriesApi';
+import { AddRecordAction } from '../AddRecordAction';
+import { NoEntriesView, NoOpenEntriesView } from './EmptyEntryList';
+import { EntryFilterBar } from './EntryFilterBar';
+import { EntryOverviewHeader } from './EntryOverviewHeader';
+import { EntryRow } from './EntryRow';
+import { createSectionGetter } from './entrySections';
+
+function isFiltered({
+  status,
+  search,
+  dueMonth,
+  costCentreId,
+  lotId,
+  accountId,
+}: EntryFilter): boolean {
+  return status !== 'open' || [search, dueMonth, costCentreId, lotId, accountId].some(Boolean);
+}
+
+export function EntriesSection(): ReactNode {
+  const { t } = useTranslation();
+  const farmId = useActiveFarmId();
+  const today = useToday();
+  const syncNow = useSyncNow();
+  const notices = useContributions('financeNotices');
+  const [selection, setSelection] = useState<Omit<EntryFilter, 'today'>>({
+    kind: 'payable',
+    status: 'open',
+  });
+  const filter = { ...selection, today };
+  const overviewQuery = useGetEntryOverviewQuery({ farmId, today });
+  const totalsQuery = useListDueDateTotalsQuery({ farmId, ...filter });
+  const entriesQuery = useListEntriesInfiniteQuery({ farmId, ...filter });
+  const { items: entries, pagingProps } = usePagedItems(entriesQuery);
+  const { data: overview } = overviewQuery;
+  const { data: totals } = totalsQuery;
+
+  const failedQueries = [overviewQuery, totalsQuery, entriesQuery].filter(({ error }) => error);
+  if (failedQueries[0]) {
+    return (
+      <QueryErrorView
+        error={failedQueries[0].error}
+        onRetry={() => Promise.all(failedQueries.map((query) => query.refetch()))}
+      />
+    );
+  }
+  if (!overview || !totals || !entries) {
+    return <ListSkeleton />;
+  }
+
+  function changeFilter(changes: Partial<EntryFilter>): void {
+    setSelection({ ...selection, ...changes });
+  }
+
+  function renderEmptyView(): ReactElement {
+    if (isFiltered(filter)) {
+      return <NoResultsView onClear={() => setSelection({ kind: filter.kind, status: 'open' })} />;
+    }
+    return (
+      <NoOpenEntriesView kind={filter.kind} onShowPaid={() => changeFilter({ status: 'paid' })} />
+    );
+  }
+
+  const header = (
+    <>
+      {overview.hasEntries && (
+        <EntryOverviewHeader overview={overview} filter={filter} onChange={changeFilter} />
+      )}
+      {notices.map((FinanceNotice, index) => (
+        <FinanceNotice key={index} />
+      ))}
+      {overview.hasEntries && <EntryFilterBar filter={filter} onChange={changeFilter} />}
+      {isFiltered(filter) && totals.length > 0 && (
+        <Text variant="label" color="secondary" aria-live="polite">
+          {t('finance.list.total', {
+            count: sumBy(totals, (total) => total.entryCount),
+            amount: formatCents(sumBy(totals, (total) => total.totalCents)),
+          })}
+        </Text>
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <CardList
+        items={entries}
+        getKey={(entry) => entry.id}
+        getSection={createSectionGetter(filter, totals)}
+        renderItem={(entry) => <EntryRow entry={entry} />}
+        header={header}
+        empty={overview.hasEntries ? renderEmptyView() : <NoEntriesView />}
+        onRefresh={syncNow}
+        hasFloatingAction
+        {...pagingProps}
+      />
+      <AddRecordAction />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { compact } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet, HeaderAction, type SheetAction, useToast } from '@/components/ui';
+import { useAppNavigation } from '@/navigation/routes';
+import { useActiveFarmId } from '@/store';
+
+import { formatEntryTitle } from '../../labels';
+import type { EntryDetails } from '../../repositories/entryRepository';
+import { useCancelEntryMutation, useRestoreEntriesMutation } from '../../store/entriesApi';
+
+export function EntryMenu({ entry, followingCount }: Omit<EntryDetails, 'settlements'>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const farmId = useActiveFarmId();
+  const { showToast } = useToast();
+  const [cancelEntry] = useCancelEntryMutation();
+  const [restoreEntries] = useRestoreEntriesMutation();
+  const [isOpen, setIsOpen] = useState(false);
+  const entryId = entry.id;
+  const isCancellable = entry.settledCents === 0;
+
+  function createCancelAction(label: string, includesFollowing: boolean): SheetAction {
+    return {
+      label,
+      description: t('finance.entry.cancelHint'),
+      icon: 'close-circle-outline',
+      isDestructive: true,
+      async onPress() {
+        const entryIds = await cancelEntry({ farmId, entryId, includesFollowing }).unwrap();
+        showToast({
+          message: t('finance.entry.cancelled', { count: entryIds.length }),
+          onUndo: () => restoreEntries({ farmId, entryIds }).unwrap(),
+        });
+      },
+    };
+  }
+
+  const actions = compact<SheetAction | false>([
+    {
+      label: t('finance.entryForm.editTitle'),
+      icon: 'create-outline',
+      onPress: () => navigation.navigate('EditEntry', { entryId }),
+    },
+    isCancellable && createCancelAction(t('finance.entry.cancel'), false),
+    isCancellable &&
+      followingCount > 0 &&
+      createCancelAction(t('finance.entry.cancelFollowing', { count: followingCount }), true),
+  ]);
+
+  return (
+    <>
+      <HeaderAction
+        icon="ellipsis-vertical"
+        label={t('common.actions.moreOptions')}
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        isOpen={isOpen}
+        title={formatEntryTitle(entry)}
+        actions={actions}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CardList, EmptyView, ListRow, ListSkeleton, QueryErrorView } from '@/components/ui';
+import { formatDate } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
+import { useActiveFarmId } from '@/store';
+
+import { usePagedItems } from '../../hooks/usePagedItems';
+import { formatMonthTitle } from '../../labels';
+import type { LedgerItem, LedgerTarget } from '../../repositories/ledgerRepository';
+import { useListLedgerItemsInfiniteQuery } from '../../store/resultsApi';
+import { SignedAmount } from '../Amount';
+
+export function LedgerList({ target }: { target: LedgerTarget }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const query = useListLedgerItemsInfiniteQuery({ farmId: useActiveFarmId(), target });
+  const { items, pagingProps } = usePagedItems(query);
+
+  function openItem({ id, source }: LedgerItem): void {
+    if (source === 'entry') {
+      navigation.navigate('EntryDetail', { entryId: id });
+    } else {
+      navigation.navigate('CashTransactionDetail', { transactionId: id });
+    }
+  }
+
+  if (query.error) {
+    return <QueryErrorView error={query.error} onRetry={query.refetch} />;
+  }
+  if (!items) {
+    return <ListSkeleton />;
+  }
+  return (
+    <CardList
+      items={items}
+      getKey={(item) => item.id}
+      getSection={(item) => ({ title: formatMonthTitle(item.date) })}
+      renderItem={(item) => (
+        <ListRow
+          title={item.description}
+          subtitle={formatDate(item.date)}
+          trailing={<SignedAmount amountCents={item.amountCents} />}
+          onPress={() => openItem(item)}
+        />
+      )}
+      empty={
+        <EmptyView
+          icon="wallet-outline"
+          title={t('finance.linked.emptyTitle')}
+          message={t('finance.linked.empty')}
+        />
+      }
+      {...pagingProps}
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, Card, Divider, ListSkeleton, MetricValue, Notice, Text } from '@/components/ui';
+import { formatCents, translateError } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
+
+import type { LinkTarget } from '../../repositories/ledgerRepository';
+import { AddRecordAction } from '../AddRecordAction';
+import { AmountLine } from '../AmountLine';
+import type { QueryResult } from '../QueryScreen';
+
+export interface FinanceSummary {
+  /** The name of the lot or the animal. */
+  name: string;
+  label: string;
+  totalCents: number;
+  caption: string;
+  /** Lines with no amount are left out. */
+  lines: [label: string, amountCents: number][];
+}
+
+interface LinkedFinanceCardProps<Data> {
+  link: LinkTarget;
+  query: QueryResult<Data>;
+  /** Returns null when nothing is linked. */
+  summarize: (data: Data) => FinanceSummary | null;
+}
+
+export function LinkedFinanceCard<Data>({
+  link,
+  query,
+  summarize,
+}: LinkedFinanceCardProps<Data>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { currentData, error, refetch } = query;
+
+  if (error) {
+    return (
+      <Notice
+        tone="error"
+        title={t('finance.linked.title')}
+        message={translateError(error)}
+        action={{ label: t('common.actions.retry'), onPress: refetch }}
+      />
+    );
+  }
+  if (currentData === undefined) {
+    return <ListSkeleton rowCount={2} isPadded={false} />;
+  }
+  const summary = summarize(currentData);
+
+  return (
+    <Card title={t('finance.linked.title')}>
+      <View className="gap-3">
+        {summary ? (
+          <SummaryFigures summary={summary} />
+        ) : (
+          <Text variant="helper" color="secondary">
+            {t('finance.linked.empty')}
+          </Text>
+        )}
+        <View className="flex-row flex-wrap gap-2">
+          {summary && (
+            <Button
+              variant="outline"
+              label={t('finance.linked.showItems')}
+              className="grow"
+              onPress={() => navigation.navigate('LinkedLedger', { link, name: summary.name })}
+            />
+          )}
+          <AddRecordAction link={link} />
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+function SummaryFigures({ summary }: { summary: FinanceSummary }): ReactNode {
+  const { label, totalCents, caption, lines } = summary;
+  return (
+    <View className="gap-2">
+      <View role="group" aria-label={label}>
+        <Text variant="caption" color="muted">
+          {label}
+        </Text>
+        <MetricValue
+          value={formatCents(totalCents)}
+          color={totalCents < 0 ? 'danger' : 'primary'}
+        />
+        <Text variant="caption" weight="regular" color="secondary">
+          {caption}
+        </Text>
+      </View>
+      <Divider />
+      {lines
+        .filter(([, amountCents]) => amountCents !== 0)
+        .map(([lineLabel, amountCents]) => (
+          <AmountLine key={lineLabel} label={lineLabel} amountCents={amountCents} />
+        ))}
+    </View>
+  );
+}

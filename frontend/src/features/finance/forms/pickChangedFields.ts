@@ -1,0 +1,9 @@
+import { pickBy } from 'es-toolkit';
+
+/** Leaves out what the user did not edit, so that saving never reverts a value pulled meanwhile. */
+export function pickChangedFields<Fields extends Record<string, unknown>>(
+  fields: Fields,
+  initialFields: Partial<Fields>,
+): Partial<Fields> {
+  return pickBy(fields, (value, name) => value !== initialFields[name]);
+}

@@ -1,0 +1,72 @@
+import type { CalendarDate } from '@aboio/domain/calendar';
+import {
+  type Entry,
+  positiveCentsSchema,
+  scheduleSeries,
+  seriesLengthSchema,
+  type SeriesTerms,
+} from '@aboio/domain/finance';
+import { upperFirst } from 'es-toolkit';
+
+import { formatCents, formatDate, formatMonth, joinDetails, t } from '@/i18n';
+
+import type { ClassificationLabels } from './repositories/classificationRepository';
+
+/** `Sal mineral · 2/3` */
+export function formatEntryTitle({
+  description,
+  seriesKind,
+  seriesNumber,
+  seriesLength,
+}: Entry): string {
+  return joinDetails(
+    description,
+    seriesKind === 'installments' && `${seriesNumber}/${seriesLength}`,
+  );
+}
+
+/** `Nutrição · Recria 2` */
+export function formatClassification({
+  costCentreName,
+  lotName,
+  animalTag,
+  activity,
+}: ClassificationLabels): string {
+  return joinDetails(
+    costCentreName,
+    lotName,
+    animalTag && t('herd.tagTitle', { tag: animalTag }),
+    activity,
+  );
+}
+
+/** `Janeiro de 2027` */
+export function formatMonthTitle(date: CalendarDate): string {
+  return t('finance.period.month', {
+    month: upperFirst(formatMonth(date)),
+    year: date.slice(0, 4),
+  });
+}
+
+/** Describes the entries that `terms` would create. Returns undefined while they are incomplete. */
+export function formatSchedule(terms: SeriesTerms): string | undefined {
+  const isValid =
+    positiveCentsSchema.safeParse(terms.amountCents).success &&
+    seriesLengthSchema.safeParse(terms.seriesLength).success;
+  const [first, ...following] = isValid ? scheduleSeries(terms) : [];
+  const last = following.at(-1);
+  if (!first || !last) {
+    return undefined;
+  }
+  return t(
+    first.amountCents === last.amountCents
+      ? 'finance.entryForm.schedule'
+      : 'finance.entryForm.unevenSchedule',
+    {
+      count: terms.seriesLength,
+      firstAmount: formatCents(first.amountCents),
+      amount: formatCents(last.amountCents),
+      lastDate: formatDate(last.dueDate),
+    },
+  );
+}

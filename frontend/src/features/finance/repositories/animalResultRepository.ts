@@ -1,0 +1,129 @@
+import type { CalendarDate } from '@aboio/domain/calendar';
+import { type FlowTotals, type TradeKind, UNBOUNDED_PERIOD } from '@aboio/domain/finance';
+import type { AnimalStatus, Category } from '@aboio/domain/herd';
+
+import type { FarmScope } from '@/database/context';
+
+import { COST_CENTRE_CONDITION, getCostCentreParameter } from './costCentreRepository';
+import { ACCRUAL_DATE, type AccrualParameters, getLotCostAllocation } from './lotCostRepository';
+import { ANIMAL_LINK_CONDITION } from './placementSql';
+import { listAnimalTradeIds, listTradeShares } from './tradeShareRepository';
+
+export interface AnimalResultFilter {
+  /** Costs that accrue later are left out. A trade counts whole, whenever its entries are due. */
+  endDate: CalendarDate;
+  animalId?: string | null;
+  costCentreId?: string | null;
+}
+
+interface ResultAnimal {
+  animalId: string;
+  tag: string;
+  category: Category;
+  status: AnimalStatus;
+  /** The current lot, or the last one of an animal that has left the herd. */
+  lotId: string | null;
+  exitDate: CalendarDate | null;
+}
+
+export interface AnimalResult {
+  animal: ResultAnimal;
+  saleCents: number;
+  ownIncomeCents: number;
+  purchaseCents: number;
+  ownCostCents: number;
+  lotCostCents: number;
+  /** purchase + own costs + lot costs */
+  totalCostCents: number;
+  /** Null while the animal is in the herd: its costs so far are not a loss. */
+  resultCents: number | null;
+}
+
+export interface AnimalResults {
+  results: AnimalResult[];
+  /** The costs of lots that had no animal in the cost's month. */
+  unallocatedCents: number;
+}
+
+async function getOwnTotals(
+  { database, farmId }: FarmScope,
+  parameters: AccrualParameters,
+): Promise<Map<string, FlowTotals>> {
+  const linkCondition = parameters.animalId
+    ? ANIMAL_LINK_CONDITION
+    : 'farmId = :farmId AND linkId NOT IN (SELECT id FROM lots)';
+  const rows = await database.getAll<FlowTotals & { animalId: string }>(
+    `SELECT (SELECT survivorId FROM animals WHERE id = linkId) AS animalId,
+       SUM(incomeCents) AS incomeCents, SUM(expenseCents) AS expenseCents
+     FROM ledgerItems
+     WHERE ${linkCondition} AND tradeId IS NULL
+       AND ${ACCRUAL_DATE} <= :endDate AND ${COST_CENTRE_CONDITION}
+     GROUP BY animalId`,
+    { ...parameters, farmId },
+  );
+  return new Map(rows.map((row) => [row.animalId, row]));
+}
+
+async function getTradedCents(
+  scope: FarmScope,
+  { animalId, costCentreIds }: AccrualParameters,
+): Promise<Record<TradeKind, Map<string | null, number>>> {
+  const tradeIds = animalId ? await listAnimalTradeIds(scope, animalId) : null;
+  const shares = await listTradeShares(scope, {
+    period: UNBOUNDED_PERIOD,
+    costCentreIds,
+    tradeIds,
+  });
+  const tradedCents = {
+    purchase: new Map<string | null, number>(),
+    sale: new Map<string | null, number>(),
+  };
+  for (const share of shares) {
+    const centsByAnimal = tradedCents[share.kind];
+    centsByAnimal.set(share.animalId, (centsByAnimal.get(share.animalId) ?? 0) + share.shareCents);
+  }
+  return tradedCents;
+}
+
+/** Follows each animal across its lots, from its entry into the herd. The order is unspecified. */
+export async function listAnimalResults(
+  scope: FarmScope,
+  { endDate, animalId = null, costCentreId }: AnimalResultFilter,
+): Promise<AnimalResults> {
+  const parameters = {
+    endDate,
+    animalId,
+    costCentreIds: await getCostCentreParameter(scope, costCentreId),
+  };
+  const { centsByAnimal, unallocatedCents } = await getLotCostAllocation(scope, parameters);
+  const ownTotals = await getOwnTotals(scope, parameters);
+  const tradedCents = await getTradedCents(scope, parameters);
+  const animals = await scope.database.getAll<ResultAnimal>(
+    `SELECT id AS animalId, tag, category, status, lotId, exitDate
+     FROM animals
+     WHERE +farmId = :farmId AND status <> 'deleted' ${animalId ? 'AND id = :animalId' : ''}`,
+    { farmId: scope.farmId, animalId },
+  );
+
+  const results = animals.map((animal) => {
+    const saleCents = tradedCents.sale.get(animal.animalId) ?? 0;
+    const purchaseCents = tradedCents.purchase.get(animal.animalId) ?? 0;
+    const ownIncomeCents = ownTotals.get(animal.animalId)?.incomeCents ?? 0;
+    const ownCostCents = ownTotals.get(animal.animalId)?.expenseCents ?? 0;
+    const lotCostCents = centsByAnimal.get(animal.animalId) ?? 0;
+    const totalCostCents = purchaseCents + ownCostCents + lotCostCents;
+    const resultCents =
+      animal.status === 'active' ? null : saleCents + ownIncomeCents - totalCostCents;
+    return {
+      animal,
+      saleCents,
+      ownIncomeCents,
+      purchaseCents,
+      ownCostCents,
+      lotCostCents,
+      totalCostCents,
+      resultCents,
+    };
+  });
+  return { results, unallocatedCents };
+}

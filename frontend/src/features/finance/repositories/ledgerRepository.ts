@@ -1,0 +1,86 @@
+import type { CalendarDate } from '@aboio/domain/calendar';
+import type { Period } from '@aboio/domain/finance';
+
+import type { FarmScope } from '@/database/context';
+import type { SqlParameters } from '@/platform/database';
+
+import { getCostCentreParameter } from './costCentreRepository';
+import { createPage, type Page, PAGE_SIZE } from './paging';
+import { ANIMAL_LINK_CONDITION } from './placementSql';
+import { listAnimalTradeIds, listLotTradeIds } from './tradeShareRepository';
+
+export interface LinkTarget {
+  linkType: 'lot' | 'animal';
+  linkId: string;
+}
+
+export interface CostCentreTarget {
+  /** Null selects what has no cost centre. */
+  costCentreId: string | null;
+  period: Period;
+}
+
+export type LedgerTarget = LinkTarget | CostCentreTarget;
+
+export interface LedgerItem {
+  id: string;
+  source: 'entry' | 'cash';
+  date: CalendarDate;
+  description: string;
+  /** Negative for an expense. For a trade it is the entry's whole amount, not the target's share. */
+  amountCents: number;
+}
+
+interface Selection {
+  sql: string;
+  parameters: SqlParameters;
+}
+
+const SELECT_ITEMS = `
+  SELECT id, source, date, description, incomeCents - expenseCents AS amountCents
+  FROM ledgerItems`;
+
+async function selectByLink(
+  scope: FarmScope,
+  { linkType, linkId }: LinkTarget,
+): Promise<Selection> {
+  const listTradeIds = linkType === 'lot' ? listLotTradeIds : listAnimalTradeIds;
+  const tradeIds = JSON.stringify(await listTradeIds(scope, linkId));
+  return {
+    sql: `${SELECT_ITEMS} WHERE ${linkType === 'lot' ? 'linkId = :lotId' : ANIMAL_LINK_CONDITION}
+      UNION
+      ${SELECT_ITEMS} WHERE source = 'entry' AND tradeId IN (SELECT value FROM json_each(:tradeIds))`,
+    parameters: { lotId: linkId, animalId: linkId, tradeIds },
+  };
+}
+
+async function selectByCostCentre(
+  scope: FarmScope,
+  { costCentreId, period }: CostCentreTarget,
+): Promise<Selection> {
+  const costCentreIds = await getCostCentreParameter(scope, costCentreId);
+  return {
+    sql: `${SELECT_ITEMS}
+      WHERE farmId = :farmId AND date BETWEEN :startDate AND :endDate
+        AND costCentreId ${costCentreId ? 'IN (SELECT value FROM json_each(:costCentreIds))' : 'IS NULL'}`,
+    parameters: { farmId: scope.farmId, ...period, costCentreIds },
+  };
+}
+
+/** Lists the latest item first. A lot or an animal also gets the entries of its trades. */
+export async function listLedgerItems(
+  scope: FarmScope,
+  { target }: { target: LedgerTarget },
+  cursor: number | null = null,
+): Promise<Page<LedgerItem>> {
+  const { sql, parameters } =
+    'linkId' in target
+      ? await selectByLink(scope, target)
+      : await selectByCostCentre(scope, target);
+  const offset = cursor ?? 0;
+  const items = await scope.database.getAll<LedgerItem>(
+    `${sql} ORDER BY date DESC, id LIMIT ${PAGE_SIZE} OFFSET :offset`,
+    { ...parameters, offset },
+  );
+  return createPage(items, offset);
+}

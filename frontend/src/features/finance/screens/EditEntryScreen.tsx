@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { pick } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen, RowGroup, SwitchRow, useToast } from '@/components/ui';
+import { useAppNavigation, useRouteParams } from '@/navigation/routes';
+import { useActiveFarmId } from '@/store';
+
+import { EntryFields } from '../components/entries/EntryFields';
+import { QueryScreen } from '../components/QueryScreen';
+import { readClassificationValues } from '../forms/classificationValues';
+import { convertToEntryFields, type EntryValues, entryValuesSchema } from '../forms/entryValues';
+import { pickChangedFields } from '../forms/pickChangedFields';
+import { formatEntryTitle } from '../labels';
+import type { EntryDetails } from '../repositories/entryRepository';
+import { useGetEntryDetailsQuery, useUpdateEntryMutation } from '../store/entriesApi';
+
+function EditEntryForm({ entry, followingCount }: EntryDetails): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const farmId = useActiveFarmId();
+  const { showToast } = useToast();
+  const [updateEntry] = useUpdateEntryMutation();
+  const [includesFollowing, setIncludesFollowing] = useState(false);
+  const [initialValues] = useState<EntryValues>({
+    ...pick(entry, ['description', 'amountCents', 'dueDate', 'counterparty', 'accountId']),
+    classification: readClassificationValues(entry),
+  });
+  const form = useForm({ resolver: zodResolver(entryValuesSchema), defaultValues: initialValues });
+
+  async function saveEntry(values: EntryValues): Promise<void> {
+    const fields = pickChangedFields(
+      convertToEntryFields(values),
+      convertToEntryFields(initialValues),
+    );
+    await updateEntry({ farmId, entryId: entry.id, fields, includesFollowing }).unwrap();
+    navigation.goBack();
+    showToast({ message: t('finance.saved') });
+  }
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        form={form}
+        title={t('finance.entryForm.editTitle')}
+        subtitle={formatEntryTitle(entry)}
+        submitLabel={t('common.actions.save')}
+        onSubmit={saveEntry}
+        errorFields={{ amount_below_settled: 'amountCents' }}
+      >
+        {followingCount > 0 && (
+          <RowGroup>
+            <SwitchRow
+              label={t('finance.entryForm.includesFollowing', { count: followingCount })}
+              hint={t('finance.entryForm.includesFollowingHint')}
+              value={includesFollowing}
+              onChange={setIncludesFollowing}
+            />
+          </RowGroup>
+        )}
+        <EntryFields kind={entry.kind} belongsToTrade={entry.tradeId !== null} />
+      </FormScreen>
+    </FormProvider>
+  );
+}
+
+export function EditEntryScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { entryId } = useRouteParams('EditEntry');
+  const query = useGetEntryDetailsQuery({ farmId: useActiveFarmId(), entryId });
+  return (
+    <QueryScreen title={t('finance.entryForm.editTitle')} query={query}>
+      {(details) => <EditEntryForm {...details} />}
+    </QueryScreen>
+  );
+}

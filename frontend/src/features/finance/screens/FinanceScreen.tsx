@@ -1,0 +1,61 @@
+import { sumBy } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HeaderMetric, MetricRow, Screen, SegmentedControl } from '@/components/ui';
+import { useIsTallScreen } from '@/hooks/useIsTallScreen';
+import { formatCents } from '@/i18n';
+import { TabHeader } from '@/navigation/TabHeader';
+import { useActiveFarmId } from '@/store';
+
+import { AccountsSection } from '../components/cash/AccountsSection';
+import { CashSection } from '../components/cash/CashSection';
+import { CostCentresSection } from '../components/costCentres/CostCentresSection';
+import { EntriesSection } from '../components/entries/EntriesSection';
+import { useListAccountBalancesQuery } from '../store/accountsApi';
+
+const SECTION_NAMES = ['entries', 'cash', 'accounts', 'costCentres'] as const;
+const SECTIONS = {
+  entries: EntriesSection,
+  cash: CashSection,
+  accounts: AccountsSection,
+  costCentres: CostCentresSection,
+};
+
+/** An archived account counts for as long as it holds money. */
+function TotalBalance(): ReactNode {
+  const { t } = useTranslation();
+  const isTall = useIsTallScreen();
+  const { currentData } = useListAccountBalancesQuery({ farmId: useActiveFarmId() });
+  const accounts = currentData?.filter(
+    ({ isArchived, balanceCents }) => !isArchived || balanceCents !== 0,
+  );
+  return (
+    <MetricRow>
+      <HeaderMetric
+        variant={isTall ? 'display' : 'metric'}
+        label={t('finance.totalBalance', { count: accounts?.length ?? 0 })}
+        value={formatCents(accounts && sumBy(accounts, (account) => account.balanceCents))}
+      />
+    </MetricRow>
+  );
+}
+
+export function FinanceScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [sectionName, setSectionName] = useState<keyof typeof SECTIONS>('entries');
+  const Section = SECTIONS[sectionName];
+  return (
+    <Screen>
+      <TabHeader title={t('common.tabs.Finance')}>
+        <TotalBalance />
+        <SegmentedControl
+          options={SECTION_NAMES.map((value) => ({ value, label: t(`finance.sections.${value}`) }))}
+          value={sectionName}
+          onChange={setSectionName}
+        />
+      </TabHeader>
+      <Section />
+    </Screen>
+  );
+}

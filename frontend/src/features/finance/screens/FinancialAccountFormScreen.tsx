@@ -1,0 +1,111 @@
+import {
+  ACCOUNT_TYPES,
+  type FinancialAccount,
+  financialAccountTable,
+  signedCentsSchema,
+} from '@aboio/domain/finance';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import { ChoiceField, FormScreen, MoneyField, TextField } from '@/components/ui';
+import { useAppNavigation, useRouteParams } from '@/navigation/routes';
+import { useActiveFarmId } from '@/store';
+
+import { QueryScreen } from '../components/QueryScreen';
+import { RemovalButton } from '../components/RemovalButton';
+import { pickChangedFields } from '../forms/pickChangedFields';
+import {
+  useCreateFinancialAccountMutation,
+  useLazyIsAccountInUseQuery,
+  useListAccountBalancesQuery,
+  useRemoveFinancialAccountMutation,
+  useUpdateFinancialAccountMutation,
+} from '../store/accountsApi';
+
+const formSchema = financialAccountTable.fields
+  .pick({ name: true, type: true })
+  .extend({ openingBalanceCents: signedCentsSchema.nullish().transform((cents) => cents ?? 0) });
+
+function AccountForm({ account }: { account?: FinancialAccount }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const farmId = useActiveFarmId();
+  const [createAccount] = useCreateFinancialAccountMutation();
+  const [updateAccount] = useUpdateFinancialAccountMutation();
+  const [removeAccount] = useRemoveFinancialAccountMutation();
+  const [checkIsInUse] = useLazyIsAccountInUseQuery();
+  const [initialValues] = useState({
+    name: account?.name ?? '',
+    type: account?.type ?? 'bank',
+    openingBalanceCents: account?.openingBalanceCents,
+  });
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: initialValues });
+  const { control } = form;
+
+  async function saveAccount(values: z.output<typeof formSchema>): Promise<void> {
+    if (account) {
+      const fields = pickChangedFields(values, initialValues);
+      await updateAccount({ farmId, accountId: account.id, fields }).unwrap();
+    } else {
+      await createAccount({ farmId, ...values }).unwrap();
+    }
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(account ? 'finance.accounts.edit' : 'finance.accounts.new')}
+      submitLabel={t('common.actions.save')}
+      onSubmit={saveAccount}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label={t('finance.labels.name')}
+        placeholder={t('finance.accounts.namePlaceholder')}
+      />
+      <ChoiceField
+        control={control}
+        name="type"
+        label={t('finance.labels.type')}
+        options={ACCOUNT_TYPES.map((value) => ({
+          value,
+          label: t(`finance.accounts.types.${value}`),
+        }))}
+      />
+      <MoneyField
+        control={control}
+        name="openingBalanceCents"
+        label={t('finance.labels.openingBalance')}
+        hint={t('finance.accounts.openingBalanceHint')}
+        isSigned
+      />
+      {account && (
+        <RemovalButton
+          name={account.name}
+          isArchived={account.isArchived}
+          checkIsInUse={() => checkIsInUse({ farmId, accountId: account.id }).unwrap()}
+          onRemove={() => removeAccount({ farmId, accountId: account.id }).unwrap()}
+          onUnarchive={() =>
+            updateAccount({ farmId, accountId: account.id, fields: { isArchived: false } }).unwrap()
+          }
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function FinancialAccountFormScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { accountId } = useRouteParams('FinancialAccountForm');
+  const query = useListAccountBalancesQuery({ farmId: useActiveFarmId() });
+  return (
+    <QueryScreen title={t('finance.labels.account')} query={query}>
+      {(accounts) => <AccountForm account={accounts.find(({ id }) => id === accountId)} />}
+    </QueryScreen>
+  );
+}
