@@ -1,0 +1,53 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '@/components/ui';
+import { QueryScreen } from '@/features/finance/components/QueryScreen';
+import { pickChangedFields } from '@/features/finance/forms/pickChangedFields';
+import { useAppNavigation, useRouteParams } from '@/navigation/routes';
+import { useActiveFarmId } from '@/store';
+
+import { TradeForm } from '../components/TradeForm';
+import type { TradeDetails } from '../repositories/tradeRepository';
+import {
+  useGetTradeDetailsQuery,
+  useSummarizeTradedMovementsQuery,
+  useUpdateTradeMutation,
+} from '../store/tradesApi';
+import { type TradeValues, tradeValuesSchema } from '../tradeValues';
+
+function EditTradeForm({ trade, movementIds, entries }: TradeDetails): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const farmId = useActiveFarmId();
+  const { showToast } = useToast();
+  const query = useSummarizeTradedMovementsQuery({ farmId, movementIds });
+  const [updateTrade] = useUpdateTradeMutation();
+  const [storedValues] = useState(() =>
+    tradeValuesSchema.parse({ ...trade, accountId: entries[0]?.accountId ?? null }),
+  );
+
+  async function saveTrade(values: TradeValues): Promise<void> {
+    const fields = pickChangedFields(values, storedValues);
+    const tradeId = await updateTrade({ farmId, tradeId: trade.id, fields }).unwrap();
+    navigation.popTo('TradeDetail', { tradeId });
+    showToast({ message: t('trades.form.saved') });
+  }
+
+  return (
+    <QueryScreen title={t('trades.detail.edit')} query={query}>
+      {(subject) => <TradeForm subject={subject} storedValues={storedValues} onSave={saveTrade} />}
+    </QueryScreen>
+  );
+}
+
+export function EditTradeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { tradeId } = useRouteParams('EditTrade');
+  const query = useGetTradeDetailsQuery({ farmId: useActiveFarmId(), tradeId });
+  return (
+    <QueryScreen title={t('trades.detail.edit')} query={query}>
+      {(details) => <EditTradeForm {...details} />}
+    </QueryScreen>
+  );
+}
