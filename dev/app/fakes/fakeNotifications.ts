@@ -1,7 +1,27 @@
-import type { Notifications } from '@/platform/notifications';
-
+import { FakeNotifications } from '../../testing/FakeNotifications';
 import type { DevControlGroup } from '../controls/devControl';
 
-export const fakeNotifications: Notifications = {};
+export const fakeNotifications = new FakeNotifications();
 
-export const notificationsControls: DevControlGroup[] = [];
+export const notificationsControls: DevControlGroup[] = [
+  {
+    title: 'Notifications',
+    controls: [
+      {
+        id: 'notifications.list',
+        label: 'List pending',
+        run: () => fakeNotifications.listPending(),
+      },
+      {
+        id: 'notifications.grant',
+        label: 'Allow',
+        run: () => void (fakeNotifications.isPermitted = true),
+      },
+      {
+        id: 'notifications.deny',
+        label: 'Deny',
+        run: () => void (fakeNotifications.isPermitted = false),
+      },
+    ],
+  },
+];

@@ -1,0 +1,49 @@
+import {
+  getAllScheduledNotificationsAsync,
+  requestPermissionsAsync,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+} from 'expo-notifications';
+
+import { nativeNotifications } from '../nativeNotifications';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  getAllScheduledNotificationsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+}));
+
+it('creates the channel before it asks for permission', async () => {
+  let hasChannel = false;
+  setNotificationChannelAsync.mockImplementation(async () => (hasChannel = true));
+  requestPermissionsAsync.mockImplementation(async () => ({ granted: hasChannel }));
+
+  expect(await nativeNotifications.requestPermission()).toBe(true);
+});
+
+it('resolves with false when the permission is denied', async () => {
+  requestPermissionsAsync.mockResolvedValue({ granted: false });
+
+  expect(await nativeNotifications.requestPermission()).toBe(false);
+});
+
+it('schedules a notification under its own id for its delivery time', async () => {
+  const deliveryTime = new Date('2027-03-16T11:00:00Z');
+
+  await nativeNotifications.schedule({ id: 'due', title: 'Title', body: 'Body', deliveryTime });
+
+  expect(scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: 'due',
+    content: { title: 'Title', body: 'Body' },
+    trigger: { type: 'date', date: deliveryTime, channelId: 'reminders' },
+  });
+});
+
+it('lists the ids of the pending notifications', async () => {
+  getAllScheduledNotificationsAsync.mockResolvedValue([{ identifier: 'a' }, { identifier: 'b' }]);
+
+  expect(await nativeNotifications.listPendingIds()).toEqual(['a', 'b']);
+});
