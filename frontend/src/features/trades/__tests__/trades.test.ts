@@ -27,7 +27,7 @@ import { listUnpricedBatches } from '../repositories/unpricedRepository';
 import { deleteTrade, priceMovements, recordPricedMovement, updateTrade } from '../services/trades';
 
 const price = { priceUnit: 'head', unitPriceCents: 500_000, firstDueDate: '2027-04-10' };
-const SALE = { reason: 'sale', date: '2027-03-10' };
+const SALE = { reason: 'sale', date: '2027-03-10', toLotId: null, toPaddockId: null };
 
 let phone, addPhone, accountId, lotId, animalIds;
 
@@ -93,6 +93,17 @@ describe('a sale recorded with its price', () => {
     ).rejects.toMatchObject({ code: 'forbidden' });
     expect(await listUnpricedBatches(manager)).toEqual([]);
   });
+});
+
+it('charges a purchase of new animals to the lot that receives them', async () => {
+  const newAnimals = { firstTag: '500', headCount: 3, sex: 'M', category: 'garrote' };
+  const draft = { ...SALE, reason: 'purchase', toLotId: lotId, animalIds: [], newAnimals };
+
+  await recordPricedMovement(phone, { draft, price });
+
+  expect(await listLotProfitability(phone, { period: UNBOUNDED_PERIOD })).toMatchObject([
+    { lotName: 'A', purchaseCents: 1_500_000 },
+  ]);
 });
 
 it('prices the several movements of a sale of over 2,000 animals as one', async () => {
