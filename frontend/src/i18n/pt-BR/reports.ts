@@ -1,1 +1,1 @@
-export const reports = {} as const;
+export const reports = { units: { day: 'dia', days: 'dias' } } as const;

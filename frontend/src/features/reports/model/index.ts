@@ -1,0 +1,5 @@
+export * from './links';
+export * from './report';
+export * from './reportDefinition';
+export * from './reportTable';
+export * from './valueFormat';

@@ -1,0 +1,9 @@
+import type { RouteLink } from '@/features/herd/contributions';
+
+export function getAnimalLink({ animalId }: { animalId: string }): RouteLink {
+  return { name: 'AnimalDetail', params: { animalId } };
+}
+
+export function getLotLink({ lotId }: { lotId: string | null }): RouteLink | null {
+  return lotId === null ? null : { name: 'LotDetail', params: { lotId } };
+}

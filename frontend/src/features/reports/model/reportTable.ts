@@ -1,0 +1,64 @@
+import type { RouteLink } from '@/features/herd/contributions';
+
+import { FORMATS, type ReportValue, type ValueFormat } from './valueFormat';
+
+/**
+ * Where a phone shows the column in a row. Exports hold every column, in order.
+ * - `tag`: on the ear tag at the left, or in the title when it is too long for that.
+ * - `title`, `subtitle`: joined with the others of that role, without the header.
+ * - `value`: at the right. The first is the row's figure and a second is its caption.
+ * - `detail`: in a grid below, under its header.
+ * - `exportOnly`: nowhere.
+ */
+export type ColumnRole = 'tag' | 'title' | 'subtitle' | 'value' | 'detail' | 'exportOnly';
+
+export interface ReportColumn {
+  role: ColumnRole;
+  header: string;
+  format: ValueFormat;
+}
+
+export interface ReportRow {
+  values: ReportValue[];
+  link: RouteLink | null;
+}
+
+export interface ReportTable {
+  title: string;
+  columns: ReportColumn[];
+  rows: ReportRow[];
+}
+
+export interface ColumnDefinition<Item> extends ReportColumn {
+  getValue: (item: Item) => ReportValue;
+}
+
+export function defineColumn<Item>(
+  role: ColumnRole,
+  header: string,
+  getValue: (item: Item) => ReportValue,
+  format: ValueFormat = FORMATS.text,
+): ColumnDefinition<Item> {
+  return { role, header, getValue, format };
+}
+
+interface TableDefinition<Item> {
+  title: string;
+  columns: readonly ColumnDefinition<Item>[];
+  /** The screen that the row opens, for a user who may see it. */
+  getLink?: (item: Item) => RouteLink | null;
+}
+
+export function buildTable<Item>(
+  items: readonly Item[],
+  { title, columns, getLink }: TableDefinition<NoInfer<Item>>,
+): ReportTable {
+  return {
+    title,
+    columns: columns.map(({ role, header, format }) => ({ role, header, format })),
+    rows: items.map((item) => ({
+      values: columns.map((column) => column.getValue(item)),
+      link: getLink?.(item) ?? null,
+    })),
+  };
+}

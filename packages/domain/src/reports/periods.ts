@@ -1,0 +1,52 @@
+import { addCalendarDays, addCalendarMonths, type CalendarDate } from '../calendar/index.ts';
+import { getCropYearPeriod, getMonthPeriod, type Period } from '../finance/index.ts';
+
+export const PERIOD_PRESETS = [
+  'cropYear',
+  'previousCropYear',
+  'month',
+  'previousMonth',
+  'last30Days',
+  'last90Days',
+  'last12Months',
+  'year',
+] as const;
+export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
+
+/** Returns the whole period, so the current safra, month and year end after `today`. */
+export function getPresetPeriod(preset: PeriodPreset, today: CalendarDate): Period {
+  switch (preset) {
+    case 'cropYear':
+      return getCropYearPeriod(today);
+    case 'previousCropYear':
+      return getCropYearPeriod(addCalendarMonths(today, -12));
+    case 'month':
+      return getMonthPeriod(today);
+    case 'previousMonth':
+      return getMonthPeriod(addCalendarMonths(today, -1));
+    case 'last30Days':
+      return { startDate: addCalendarDays(today, -29), endDate: today };
+    case 'last90Days':
+      return { startDate: addCalendarDays(today, -89), endDate: today };
+    case 'last12Months':
+      return { startDate: getMonthPeriod(addCalendarMonths(today, -11)).startDate, endDate: today };
+    case 'year':
+      return { startDate: `${today.slice(0, 4)}-01-01`, endDate: `${today.slice(0, 4)}-12-31` };
+  }
+}
+
+/** Returns the month of `date` as `YYYY-MM`. */
+export function getMonthKey(date: CalendarDate): string {
+  return date.slice(0, 7);
+}
+
+/** Returns each month that `period` touches, as `YYYY-MM`. */
+export function listMonthKeys({ startDate, endDate }: Period): string[] {
+  const monthKeys: string[] = [];
+  let date = getMonthPeriod(startDate).startDate;
+  while (date <= endDate) {
+    monthKeys.push(getMonthKey(date));
+    date = addCalendarMonths(date, 1);
+  }
+  return monthKeys;
+}
