@@ -1,4 +1,9 @@
+import { canEdit } from '@aboio/domain/access';
+
+import { t } from '@/i18n';
 import type { Feature } from '@/registry/feature';
+
+import { HerdImportScreen } from './screens/HerdImportScreen';
 
 declare module '@/navigation/routes' {
   interface RouteParams {
@@ -6,4 +11,21 @@ declare module '@/navigation/routes' {
   }
 }
 
-export const herdImportFeature: Feature = {};
+export const herdImportFeature: Feature = {
+  screens: [
+    {
+      name: 'HerdImport',
+      component: HerdImportScreen,
+      isAllowed: (permissions) => canEdit(permissions, 'herd'),
+    },
+  ],
+  moreItems: [
+    {
+      section: 'farm',
+      label: t('herdImport.title'),
+      description: t('herdImport.description'),
+      icon: 'document-text-outline',
+      routeName: 'HerdImport',
+    },
+  ],
+};

@@ -1,0 +1,118 @@
+import { CATEGORY_TERMS, type ImportField, type ImportSettings } from '@aboio/domain/herdImport';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup, SectionLabel } from '@/components/ui';
+import { useNameOptions } from '@/features/herd/hooks/useNameOptions';
+import { formatCategory } from '@/features/herd/labels';
+import { formatDate } from '@/i18n';
+import { usePlatformComponents } from '@/platform/PlatformContext';
+import { useToday } from '@/store';
+
+import { OptionRow, ValueRow } from './OptionRow';
+
+const NAME_DEFAULTS = [
+  { field: 'breed', tableName: 'breeds', setting: 'defaultBreedName' },
+  { field: 'lot', tableName: 'lots', setting: 'defaultLotName' },
+  { field: 'paddock', tableName: 'paddocks', setting: 'defaultPaddockName' },
+] as const;
+
+interface SettingsProps {
+  settings: ImportSettings;
+  onChange: (settings: ImportSettings) => void;
+}
+
+function DefaultCategoryRow({ settings, onChange }: SettingsProps): ReactNode {
+  const { t } = useTranslation();
+  const options = CATEGORY_TERMS.map((term) => ({
+    value: term,
+    label: term === 'bezerra' ? formatCategory('bezerro', 'F') : formatCategory(term),
+  }));
+  const hintKey = settings.columnFields.includes('sex') ? 'categoryBySexHint' : 'categoryHint';
+  return (
+    <OptionRow
+      label={t('herdImport.defaults.category')}
+      hint={t(`herdImport.defaults.${hintKey}`)}
+      options={[{ value: null, label: t('herdImport.defaults.none') }, ...options]}
+      value={settings.defaultCategory ?? null}
+      onSelect={(term) => onChange({ ...settings, defaultCategory: term ?? undefined })}
+    />
+  );
+}
+
+function DefaultNameRow({
+  field,
+  tableName,
+  setting,
+  settings,
+  onChange,
+}: SettingsProps & (typeof NAME_DEFAULTS)[number]): ReactNode {
+  const { t } = useTranslation();
+  const options = useNameOptions(tableName).map(({ label }) => ({ value: label, label }));
+  return (
+    <OptionRow
+      label={t(`herdImport.defaults.${field}`)}
+      options={[{ value: null, label: t('herdImport.defaults.none') }, ...options]}
+      value={settings[setting] ?? null}
+      onSelect={(name) => onChange({ ...settings, [setting]: name ?? undefined })}
+    />
+  );
+}
+
+function DefaultDateRow({ settings, onChange }: SettingsProps): ReactNode {
+  const { t } = useTranslation();
+  const { DatePicker } = usePlatformComponents();
+  const today = useToday();
+  const [isOpen, setIsOpen] = useState(false);
+  const date = settings.defaultWeighingDate;
+  return (
+    <>
+      <ValueRow
+        label={t('herdImport.defaults.weighingDate')}
+        valueText={date ? formatDate(date) : t('herdImport.defaults.none')}
+        isSet={date !== undefined}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <DatePicker
+          title={t('herdImport.defaults.weighingDate')}
+          value={date ?? today}
+          maximumDate={today}
+          onSelect={(defaultWeighingDate) => {
+            setIsOpen(false);
+            onChange({ ...settings, defaultWeighingDate });
+          }}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function DefaultValues(props: SettingsProps): ReactNode {
+  const { t } = useTranslation();
+  const { settings } = props;
+  const isRegister = settings.kind === 'animals';
+
+  function isMapped(field: ImportField): boolean {
+    return settings.columnFields.includes(field);
+  }
+
+  const nameDefaults = NAME_DEFAULTS.filter(
+    ({ field, setting }) => isRegister && (!isMapped(field) || settings[setting] !== undefined),
+  );
+  return (
+    <>
+      <SectionLabel title={t('herdImport.defaults.title')} />
+      <RowGroup>
+        {isRegister && <DefaultCategoryRow {...props} />}
+        {nameDefaults.map((nameDefault) => (
+          <DefaultNameRow key={nameDefault.field} {...nameDefault} {...props} />
+        ))}
+        {(!isRegister || isMapped('weightKg') || isMapped('entryWeightKg')) && (
+          <DefaultDateRow {...props} />
+        )}
+      </RowGroup>
+    </>
+  );
+}

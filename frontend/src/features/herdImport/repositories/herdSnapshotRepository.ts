@@ -1,0 +1,59 @@
+import { createTagKey } from '@aboio/domain/herd';
+import type { HerdAnimal, HerdSnapshot, HerdWeighing, NamedRow } from '@aboio/domain/herdImport';
+
+import type { FarmScope } from '@/database/context';
+import { listNamedRows, type NamedTableName } from '@/features/herd/repositories/nameRepository';
+
+interface Identifiers {
+  tags: string[];
+  eids: string[];
+}
+
+function listAnimals(
+  { database, farmId }: FarmScope,
+  { tags, eids }: Identifiers,
+): Promise<HerdAnimal[]> {
+  // The unary plus stops the planner from choosing an index on farmId, which matches most rows.
+  return database.getAll<HerdAnimal>(
+    `SELECT id, tag, eid, name, sex, category, birthDate, breedId, origin, damId, sisbov, notes,
+       status, lotId, paddockId, exitDate
+     FROM animals
+     WHERE (tagKey IN (SELECT value FROM json_each(:tagKeys))
+         OR eid IN (SELECT value FROM json_each(:eids)))
+       AND +farmId = :farmId AND status <> 'deleted'`,
+    { farmId, tagKeys: JSON.stringify(tags.map(createTagKey)), eids: JSON.stringify(eids) },
+  );
+}
+
+function listWeighings({ database }: FarmScope, animalIds: string[]): Promise<HerdWeighing[]> {
+  return database.getAll<HerdWeighing>(
+    `SELECT animals.survivorId AS animalId, weighings.date, weightKg, recordedAt
+     FROM json_each(:animalIds) AS survivor
+     CROSS JOIN animals ON animals.survivorId = survivor.value
+     CROSS JOIN weighings ON weighings.animalId = animals.id
+     WHERE weighings.deletedAt IS NULL`,
+    { animalIds: JSON.stringify(animalIds) },
+  );
+}
+
+async function listSelectableRows(
+  scope: FarmScope,
+  tableName: NamedTableName,
+): Promise<NamedRow[]> {
+  return (await listNamedRows(scope, tableName)).filter((row) => row.isSelectable);
+}
+
+export async function loadHerdSnapshot(
+  scope: FarmScope,
+  identifiers: Identifiers,
+): Promise<HerdSnapshot> {
+  const animals = await listAnimals(scope, identifiers);
+  const animalIds = animals.map((animal) => animal.id);
+  return {
+    animals,
+    weighings: await listWeighings(scope, animalIds),
+    breeds: await listSelectableRows(scope, 'breeds'),
+    lots: await listSelectableRows(scope, 'lots'),
+    paddocks: await listSelectableRows(scope, 'paddocks'),
+  };
+}

@@ -1,0 +1,43 @@
+import { createTagKey } from '../herd/index.ts';
+import type { ParsedRow } from './parseSheet.ts';
+import type { HerdAnimal } from './plan.ts';
+import { RowError } from './RowError.ts';
+
+/** A tag or EID may have several holders, when two phones registered it offline. */
+export class HerdIndex {
+  private readonly animalsByTagKey = new Map<string, HerdAnimal[]>();
+  private readonly animalsByEid = new Map<string, HerdAnimal[]>();
+
+  constructor(animals: readonly HerdAnimal[]) {
+    for (const animal of animals) {
+      this.animalsByTagKey.set(createTagKey(animal.tag), [...this.listByTag(animal.tag), animal]);
+      if (animal.eid !== null) {
+        this.animalsByEid.set(animal.eid, [...this.listByEid(animal.eid), animal]);
+      }
+    }
+  }
+
+  listByTag(tag: string): HerdAnimal[] {
+    return this.animalsByTagKey.get(createTagKey(tag)) ?? [];
+  }
+
+  /** Throws a `RowError` when the row's tag and EID point to more than one animal. */
+  findAnimal({ tag, eid }: ParsedRow): HerdAnimal | undefined {
+    const eidHolders = eid === undefined ? [] : this.listByEid(eid);
+    let matches = this.listByTag(tag);
+    if (eidHolders[0]) {
+      matches = tag === eid ? eidHolders : matches.filter((animal) => animal.eid === eid);
+      if (matches.length === 0) {
+        throw new RowError('eid_in_use', { value: eidHolders[0].tag });
+      }
+    }
+    if (matches.length > 1) {
+      throw new RowError('tag_ambiguous');
+    }
+    return matches[0];
+  }
+
+  private listByEid(eid: string): HerdAnimal[] {
+    return this.animalsByEid.get(eid) ?? [];
+  }
+}

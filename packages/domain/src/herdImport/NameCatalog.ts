@@ -1,0 +1,44 @@
+import { memoize } from 'es-toolkit';
+import { v7 as createId } from 'uuid';
+
+import type { NamedRow } from './plan.ts';
+import { normalizeCell } from './sheet.ts';
+
+/** Ignores case, accents, a final period and leading zeros: `Lote 04` is `lote 4`. */
+export function createNameKey(name: string): string {
+  return normalizeCell(name).replace(/(^| )0+(?=\d)|\.$/g, '$1');
+}
+
+/** Finds lots, paddocks or breeds by name, and collects those that must be created. */
+export class NameCatalog {
+  readonly newRows: NamedRow[] = [];
+  private readonly rowsByKey = new Map<string, NamedRow[]>();
+  private readonly createKey: (name: string) => string;
+
+  constructor(storedRows: readonly NamedRow[], createKey = createNameKey) {
+    this.createKey = memoize(createKey);
+    storedRows.forEach((row) => this.addRow(row));
+  }
+
+  /** Of rows with equivalent names, `currentId` is preferred, and then the exact spelling. */
+  resolveName(name: string | undefined, currentId?: string | null): NamedRow | undefined {
+    if (name === undefined) {
+      return undefined;
+    }
+    const rows = this.rowsByKey.get(this.createKey(name));
+    if (rows) {
+      return (
+        rows.find((row) => row.id === currentId) ?? rows.find((row) => row.name === name) ?? rows[0]
+      );
+    }
+    const newRow = { id: createId(), name };
+    this.addRow(newRow);
+    this.newRows.push(newRow);
+    return newRow;
+  }
+
+  private addRow(row: NamedRow): void {
+    const key = this.createKey(row.name);
+    this.rowsByKey.set(key, [...(this.rowsByKey.get(key) ?? []), row]);
+  }
+}

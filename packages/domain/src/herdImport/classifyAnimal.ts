@@ -1,0 +1,63 @@
+import { type CalendarDate, countCompletedMonths } from '../calendar/index.ts';
+import { type Category, isCategoryOfSex, type Sex, suggestCategory } from '../herd/index.ts';
+import type { CategoryTerm } from './keywordCells.ts';
+import type { ParsedRow } from './parseSheet.ts';
+import { RowError } from './RowError.ts';
+
+interface Classification {
+  sex: Sex;
+  category: Category;
+}
+
+/** What a default category becomes for an animal of the other sex. */
+const OTHER_SEX_CATEGORIES: Record<Category, Category> = {
+  bezerro: 'bezerro',
+  garrote: 'novilha',
+  novilha: 'garrote',
+  boi: 'vaca',
+  touro: 'vaca',
+  vaca: 'boi',
+};
+
+function classifyTerm(term: CategoryTerm): Classification {
+  if (term === 'bezerra') {
+    return { sex: 'F', category: 'bezerro' };
+  }
+  return { sex: isCategoryOfSex(term, 'M') ? 'M' : 'F', category: term };
+}
+
+function classifyByTerm(term: CategoryTerm, rowSex?: Sex, storedSex?: Sex): Classification {
+  const { sex, category } = classifyTerm(term);
+  // "Bezerro" is also said of a calf of either sex.
+  if (term === 'bezerro') {
+    return { sex: rowSex ?? storedSex ?? sex, category };
+  }
+  if (rowSex && rowSex !== sex) {
+    throw new RowError('category_sex_mismatch', { value: term });
+  }
+  return { sex, category };
+}
+
+/** The category comes from the row, the stored animal, the default or the age, in that order. */
+export function classifyAnimal(
+  row: ParsedRow,
+  stored: Classification | undefined,
+  defaultCategory: CategoryTerm | undefined,
+  today: CalendarDate,
+): Classification {
+  const term = row.category?.term ?? stored?.category;
+  if (term) {
+    return classifyByTerm(term, row.sex, stored?.sex);
+  }
+  if (defaultCategory) {
+    const { sex, category } = classifyTerm(defaultCategory);
+    return row.sex && row.sex !== sex
+      ? { sex: row.sex, category: OTHER_SEX_CATEGORIES[category] }
+      : { sex, category };
+  }
+  const ageMonths = row.birthDate ? countCompletedMonths(row.birthDate, today) : row.ageMonths;
+  if (row.sex === undefined || ageMonths === undefined) {
+    throw new RowError('category_missing');
+  }
+  return { sex: row.sex, category: suggestCategory(row.sex, ageMonths) };
+}

@@ -1,0 +1,11 @@
+export { convertDateSerial } from './dateCells.ts';
+export { findAmbiguousDate } from './dateOrder.ts';
+export { CATEGORY_TERMS, type CategoryTerm } from './keywordCells.ts';
+export * from './parseSheet.ts';
+export * from './plan.ts';
+export * from './planImport.ts';
+export type { RejectedRow, RowErrorCode } from './RowError.ts';
+export * from './settings.ts';
+export * from './sheet.ts';
+export * from './suggestSettings.ts';
+export * from './table.ts';

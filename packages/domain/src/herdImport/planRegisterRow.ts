@@ -1,0 +1,122 @@
+import { omitBy } from 'es-toolkit';
+import { v7 as createId } from 'uuid';
+
+import { addCalendarMonths, type CalendarDate } from '../calendar/index.ts';
+import { classifyAnimal } from './classifyAnimal.ts';
+import type { NameCatalog } from './NameCatalog.ts';
+import type { ParsedRow } from './parseSheet.ts';
+import type { AcceptedRow, HerdAnimal, ImportedFields, PlannedMovement } from './plan.ts';
+import { RowError } from './RowError.ts';
+import type { ImportSettings } from './settings.ts';
+import type { WeightHistory } from './WeightHistory.ts';
+
+export interface PlanContext {
+  settings: ImportSettings;
+  today: CalendarDate;
+  breeds: NameCatalog;
+  lots: NameCatalog;
+  paddocks: NameCatalog;
+  weightHistory: WeightHistory;
+  findBreedName: (row: ParsedRow) => string | undefined;
+}
+
+function planExit(
+  row: ParsedRow,
+  stored: HerdAnimal | undefined,
+  today: CalendarDate,
+): PlannedMovement | undefined {
+  const storedStatus = stored?.status ?? 'active';
+  if (row.status === undefined || row.status === storedStatus) {
+    return undefined;
+  }
+  if (storedStatus !== 'active') {
+    throw new RowError('status_conflict');
+  }
+  return { reason: row.status === 'sold' ? 'sale' : 'death', date: row.exitDate ?? today };
+}
+
+function planPlacement(
+  row: ParsedRow,
+  stored: HerdAnimal | undefined,
+  destination: Omit<PlannedMovement, 'reason'>,
+): PlannedMovement | undefined {
+  if (!stored) {
+    return { ...destination, reason: 'registration', date: row.entryDate ?? destination.date };
+  }
+  const { toLotId = stored.lotId, toPaddockId = stored.paddockId } = destination;
+  const isMoved = toLotId !== stored.lotId || toPaddockId !== stored.paddockId;
+  return isMoved ? { ...destination, reason: 'transfer' } : undefined;
+}
+
+/** An age goes stale with its file, so it only fills a missing birth date. */
+function planBirthDate(
+  { birthDate, ageMonths }: ParsedRow,
+  stored: HerdAnimal | undefined,
+  today: CalendarDate,
+): AcceptedRow['fields'] {
+  if (birthDate !== undefined && birthDate !== stored?.birthDate) {
+    return { birthDate, isBirthDateEstimated: false };
+  }
+  if (ageMonths !== undefined && !stored?.birthDate) {
+    return { birthDate: addCalendarMonths(today, -ageMonths), isBirthDateEstimated: true };
+  }
+  return {};
+}
+
+function omitUnchangedFields(
+  fields: Partial<ImportedFields>,
+  stored: HerdAnimal | undefined,
+): Partial<ImportedFields> {
+  return omitBy(fields, (value, field) => value === undefined || value === stored?.[field]);
+}
+
+export function planRegisterRow(
+  context: PlanContext,
+  row: ParsedRow,
+  stored: HerdAnimal | undefined,
+): AcceptedRow {
+  const { today } = context;
+  const defaults: Partial<ImportSettings> = stored ? {} : context.settings;
+  const id = stored?.id ?? createId();
+  const { sex, category } = classifyAnimal(row, stored, defaults.defaultCategory, today);
+  const exit = planExit(row, stored, today);
+  const exitDate = exit?.date ?? stored?.exitDate ?? null;
+  const weighings = context.weightHistory.addWeights(id, row.weights, exitDate);
+
+  // Nothing below rejects the row, so a rejected row creates no breed, lot or paddock.
+  const breedName = context.findBreedName(row) ?? defaults.defaultBreedName;
+  const breed = context.breeds.resolveName(breedName, stored?.breedId);
+  const isInHerd = !stored || stored.status === 'active';
+  const { lotName = defaults.defaultLotName, paddockName = defaults.defaultPaddockName } = row;
+  const lot = isInHerd ? context.lots.resolveName(lotName, stored?.lotId) : undefined;
+  const paddock = isInHerd
+    ? context.paddocks.resolveName(paddockName, stored?.paddockId)
+    : undefined;
+
+  const destination = { date: exitDate ?? today, toLotId: lot?.id, toPaddockId: paddock?.id };
+  const movements = [planPlacement(row, stored, destination), exit].filter(
+    (movement) => movement !== undefined,
+  );
+  const { eid, name, origin, sisbov, notes } = row;
+  const rowFields = { eid, name, sex, category, breedId: breed?.id, origin, sisbov, notes };
+  const fields = {
+    ...omitUnchangedFields(rowFields, stored),
+    ...planBirthDate(row, stored, today),
+  };
+  const changeCount = Object.keys(fields).length + movements.length + weighings.length;
+  const storedOutcome = changeCount > 0 ? 'updated' : 'unchanged';
+
+  return {
+    outcome: stored ? storedOutcome : 'created',
+    lineNumber: row.lineNumber,
+    source: row,
+    animal: { id, tag: stored?.tag ?? row.tag, sex, category },
+    isNewAnimal: !stored,
+    breedName: breed?.name,
+    lotName: lot?.name,
+    paddockName: paddock?.name,
+    fields,
+    movements,
+    weighings,
+  };
+}

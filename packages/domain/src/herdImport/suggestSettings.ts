@@ -1,0 +1,138 @@
+import { maxBy } from 'es-toolkit';
+
+import { findDateText } from './dateCells.ts';
+import { type HeaderMatch, matchHeader } from './headerPatterns.ts';
+import {
+  FIELDS_BY_KIND,
+  type ImportField,
+  type ImportKind,
+  type ImportSettings,
+  REPEATABLE_FIELDS,
+} from './settings.ts';
+import { createKeyword, formatCell, type Sheet } from './sheet.ts';
+import { extractTable, findHeaderRow, scoreHeaderRow, type Table } from './table.ts';
+
+type ColumnFields = ImportSettings['columnFields'];
+
+/** They take animals out of the herd, so only the user maps them. */
+const UNSUGGESTED_FIELDS: ImportField[] = ['status', 'exitDate'];
+const REGISTER_FIELDS: ImportField[] = ['name', 'sex', 'category', 'breed', 'birthDate'];
+const WEIGHING_SHEET_PATTERN = /\b(pesage[mn]s?|pesajes?|weighings?)\b/;
+const MIN_NUMBERED_ROW_COUNT = 20;
+const MIN_REWEIGHED_ROW_FRACTION = 0.25;
+
+/** Tags can run 1, 2, 3… too, so this also takes an EID column, or a long column named `ID`. */
+function isRowNumberColumn(
+  { headers, rows }: Table,
+  columnIndex: number,
+  hasEids: boolean,
+): boolean {
+  const isLongIdColumn =
+    createKeyword(headers[columnIndex]) === 'id' && rows.length >= MIN_NUMBERED_ROW_COUNT;
+  return (
+    (hasEids || isLongIdColumn) &&
+    rows.every((row, index) => formatCell(row.cells[columnIndex]) === String(index + 1))
+  );
+}
+
+function suggestColumnFields(table: Table): ColumnFields {
+  const matches = table.headers.map(matchHeader);
+  const matchedFields = new Set(matches.map((match) => match?.field));
+
+  function isSuggested({ field, rank }: HeaderMatch, columnIndex: number): boolean {
+    if (UNSUGGESTED_FIELDS.includes(field)) {
+      return false;
+    }
+    if (field === 'weighingDate' && !matchedFields.has('weightKg')) {
+      return false;
+    }
+    if (field === 'weightKg' && findDateText(table.headers[columnIndex] ?? '')) {
+      return true;
+    }
+    const isVagueTag = field === 'tag' && rank > 0;
+    if (isVagueTag && isRowNumberColumn(table, columnIndex, matchedFields.has('eid'))) {
+      return false;
+    }
+    const isOutranked = matches.some((other) => other?.field === field && other.rank < rank);
+    const firstIndex = matches.findIndex((other) => other?.field === field && other.rank === rank);
+    return !isOutranked && (columnIndex === firstIndex || REPEATABLE_FIELDS.includes(field));
+  }
+
+  return matches.map((match, index) => (match && isSuggested(match, index) ? match.field : null));
+}
+
+function countDistinctRows({ rows }: Table, columnIndexes: number[]): number {
+  const keys = rows.map((row) => columnIndexes.map((index) => formatCell(row.cells[index])).join());
+  return new Set(keys).size;
+}
+
+function suggestKind(sheet: Sheet, table: Table, columnFields: ColumnFields): ImportKind {
+  if (!columnFields.includes('weightKg')) {
+    return 'animals';
+  }
+  const identifierIndexes = [columnFields.indexOf('tag'), columnFields.indexOf('eid')];
+  const reweighedRowCount =
+    countDistinctRows(table, [...identifierIndexes, columnFields.indexOf('weighingDate')]) -
+    countDistinctRows(table, identifierIndexes);
+  const isHistory =
+    !REGISTER_FIELDS.some((field) => columnFields.includes(field)) ||
+    WEIGHING_SHEET_PATTERN.test(createKeyword(sheet.name)) ||
+    reweighedRowCount > Math.max(1, table.rows.length * MIN_REWEIGHED_ROW_FRACTION);
+  return isHistory ? 'weighings' : 'animals';
+}
+
+/** Suggests every setting that `choices` leaves open. */
+export function suggestSettings(
+  sheet: Sheet,
+  choices: Partial<Pick<ImportSettings, 'kind' | 'headerLineNumber'>> = {},
+): ImportSettings {
+  const { headerLineNumber = findHeaderRow(sheet)?.lineNumber ?? null } = choices;
+  const table = extractTable(sheet, headerLineNumber);
+  const columnFields = suggestColumnFields(table);
+  const kind = choices.kind ?? suggestKind(sheet, table, columnFields);
+  return {
+    kind,
+    headerLineNumber,
+    columnFields: columnFields.map((field) =>
+      field && FIELDS_BY_KIND[kind].includes(field) ? field : null,
+    ),
+    dateOrder: 'dayFirst',
+  };
+}
+
+/** Keeps the choices that also apply to `kind`, and suggests columns for the fields that it adds. */
+export function changeImportKind(
+  sheet: Sheet,
+  settings: ImportSettings,
+  kind: ImportKind,
+): ImportSettings {
+  const suggested = suggestSettings(sheet, { kind, headerLineNumber: settings.headerLineNumber });
+  const columnFields = suggested.columnFields.map((suggestedField, index) => {
+    const field = settings.columnFields[index];
+    if (field) {
+      return FIELDS_BY_KIND[kind].includes(field) ? field : null;
+    }
+    return suggestedField && FIELDS_BY_KIND[settings.kind].includes(suggestedField)
+      ? null
+      : suggestedField;
+  });
+  return { ...settings, kind, columnFields };
+}
+
+/** Returns the sheet whose header names the most fields. */
+export function suggestSheet(sheets: readonly [Sheet, ...Sheet[]]): Sheet {
+  return maxBy(sheets, (sheet) => scoreHeaderRow(findHeaderRow(sheet) ?? { cells: [] }));
+}
+
+/** Returns the header of a column that looks like a status, while none is mapped. */
+export function findUnmappedStatusHeader(
+  table: Table,
+  settings: ImportSettings,
+): string | undefined {
+  if (settings.kind !== 'animals' || settings.columnFields.includes('status')) {
+    return undefined;
+  }
+  return table.headers.find(
+    (header, index) => !settings.columnFields[index] && matchHeader(header)?.field === 'status',
+  );
+}
