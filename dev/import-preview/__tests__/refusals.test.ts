@@ -83,8 +83,8 @@ it('refuses a file over 20 MB without reading it', async () => {
   await expect(readWorkbook(file)).rejects.toMatchObject({ code: 'import_file_too_large' });
 });
 
-it('refuses a workbook that declares more than 64 MB of content', async () => {
-  const archive = declareSheetSize(buildWorkbook({ Gado: listRows(1) }), 65 * 1024 * 1024);
+it('refuses a workbook that expands past 64 MB', async () => {
+  const archive = zipSync({ [SHEET_PATH]: new Uint8Array(65 * 1024 * 1024) }, { level: 1 });
 
   await expect(previewCows(archive)).rejects.toMatchObject({ code: 'import_workbook_too_large' });
 });

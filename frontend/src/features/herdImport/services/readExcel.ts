@@ -129,7 +129,7 @@ function convertReadError(error: unknown): RuleError {
     return new RuleError('import_file_protected', { cause });
   }
   const isOtherFormat =
-    /unsupported|not a spreadsheet|(could not|cannot) find (workbook|<table>)/i.test(cause);
+    /unsupported|not a spreadsheet|(could not|cannot) find workbook/i.test(cause);
   return new RuleError(isOtherFormat ? 'import_file_unsupported' : 'import_file_corrupt', {
     cause,
   });

@@ -12,6 +12,7 @@ const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 /** XLS, and XLSX with a password. */
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 const MARKUP_PATTERN = /^\s*<[!?a-z]/i;
+const TABLE_ELEMENT_PATTERN = /<(\w+:)?table\b/i;
 
 export interface Workbook {
   fileName: string;
@@ -35,9 +36,13 @@ async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   if (text === null) {
     throw new RuleError('import_file_unsupported');
   }
-  return MARKUP_PATTERN.test(text)
-    ? (await import('./readExcel')).readExcel(text)
-    : [readCsv(text)];
+  if (!MARKUP_PATTERN.test(text)) {
+    return [readCsv(text)];
+  }
+  if (!TABLE_ELEMENT_PATTERN.test(text)) {
+    throw new RuleError('import_file_unsupported');
+  }
+  return (await import('./readExcel')).readExcel(text);
 }
 
 export async function readWorkbook(file: PickedFile): Promise<Workbook> {
