@@ -128,8 +128,9 @@ function convertReadError(error: unknown): RuleError {
   if (/password|encrypt/i.test(cause)) {
     return new RuleError('import_file_protected', { cause });
   }
-  const isOtherFormat =
-    /unsupported|not a spreadsheet|(could not|cannot) find workbook/i.test(cause);
+  const isOtherFormat = /unsupported|not a spreadsheet|(could not|cannot) find workbook/i.test(
+    cause,
+  );
   return new RuleError(isOtherFormat ? 'import_file_unsupported' : 'import_file_corrupt', {
     cause,
   });
