@@ -7,7 +7,11 @@ import {
 } from '@dev/testing/herdFixtures.ts';
 
 import { expect, test } from '../support/fixtures.ts';
-import { getAnimalRows, openAnimal, searchHerd } from '../support/herdSteps.ts';
+import { getAnimalRows, searchHerd } from '../support/herdSteps.ts';
+
+async function openFirstAnimal(device, rowText) {
+  await getAnimalRows(device).filter({ hasText: rowText }).first().click();
+}
 
 test('registration', async ({ nodePhone, device }) => {
   await expect(device.getText('Seu rebanho começa aqui')).toBeVisible();
@@ -55,7 +59,7 @@ test.describe('on a seeded ranch', () => {
     await device.saveScreenshots('herd-list');
     await device.tap('Ordem');
     await device.saveScreenshots('herd-sort');
-    await device.choose('Mais pesados');
+    await device.choose('Brinco');
 
     await device.tap('Selecionar');
     await getAnimalRows(device).nth(0).click();
@@ -99,8 +103,7 @@ test.describe('on a seeded ranch', () => {
 
   test('animal detail', async () => {
     await device.select('Categoria', 'Boi');
-    await expect(getAnimalRows(device).first()).toContainText('Boi');
-    await getAnimalRows(device).first().click();
+    await openFirstAnimal(device, 'Boi');
     await expect(device.getText('Evolução do peso')).toBeVisible();
     await device.saveScreenshots('animal-detail');
 
@@ -112,7 +115,7 @@ test.describe('on a seeded ranch', () => {
     await device.saveScreenshots('weighing-confirmation');
     await device.confirm('Confirmar peso');
     await device.tap('Pesagem · 812,5');
-    await expect(device.getText('Corrigir pesagem')).toBeVisible();
+    await expect(device.getText(/^Pesou/)).toBeVisible();
     await device.saveScreenshots('weighing-correction');
     await device.tap('Voltar');
 
@@ -124,20 +127,32 @@ test.describe('on a seeded ranch', () => {
     await device.tap('Editar');
     await device.tap('Mãe:');
     await device.saveScreenshots('animal-picker');
-    await device.tap('Fechar');
-    await device.tap('Voltar');
-    await device.tap('Voltar');
+  });
 
-    await device.select('Categoria', 'Todas as categorias');
-    await openAnimal(device, '1101');
+  test('cow and sold animal', async () => {
+    await device.select('Categoria', 'Vaca');
+    await openFirstAnimal(device, 'Vaca');
     await device.getText(/^\d crias?$/).scrollIntoViewIfNeeded();
     await device.saveScreenshots('animal-facts');
     await device.tap('Voltar');
 
+    await device.select('Categoria', 'Todas as categorias');
     await device.select('Situação', 'Vendidos');
-    await expect(getAnimalRows(device).first()).toContainText('Vendid');
-    await getAnimalRows(device).first().click();
+    await openFirstAnimal(device, 'Vendid');
     await expect(device.getText('Não conta mais no rebanho')).toBeVisible();
     await device.saveScreenshots('animal-sold');
+  });
+
+  test('loading and error', async () => {
+    await device.runControl('database.pause');
+    await openFirstAnimal(device, 'Boi');
+    await device.saveScreenshots('animal-loading');
+    await device.runControl('database.restore');
+    await device.tap('Voltar');
+
+    await device.runControl('database.failReads');
+    await searchHerd(device, '12');
+    await expect(device.getText('Não foi possível carregar')).toBeVisible();
+    await device.saveScreenshots('herd-error');
   });
 });

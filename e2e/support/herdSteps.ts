@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { escapeRegExp } from 'es-toolkit';
 
 import type { Device } from './Device.ts';
@@ -7,6 +8,19 @@ export function getAnimalRows({ page }: Device) {
   return page
     .getByTestId('animal-row')
     .and(page.getByRole('button').or(page.getByRole('checkbox')));
+}
+
+/** Compares in screen order, which differs from DOM order once the list has recycled a row. */
+export async function expectAnimalRows(device: Device, expectedTexts: RegExp[]) {
+  await expect
+    .poll(() =>
+      getAnimalRows(device).evaluateAll((rows) =>
+        rows
+          .sort((left, right) => left.getBoundingClientRect().y - right.getBoundingClientRect().y)
+          .map((row) => row.textContent),
+      ),
+    )
+    .toEqual(expectedTexts.map((text) => expect.stringMatching(text)));
 }
 
 /** A metric tile or a row of facts. */

@@ -67,7 +67,11 @@ export const HERD_MIGRATION = `
   CREATE INDEX animalsBySurvivor ON animals (survivorId);
   CREATE INDEX animalsByMergeTarget ON animals (mergedIntoId) WHERE mergedIntoId IS NOT NULL;
   CREATE INDEX animalsByDam ON animals (damId) WHERE damId IS NOT NULL;
-  CREATE INDEX animalsInTagOrder ON animals (farmId, status, tagSortKey);
+  -- Holds every column that the herd list filters, sorts or totals by, so a scan loads no row.
+  CREATE INDEX animalsInTagOrder ON animals (
+    farmId, status, tagSortKey, searchText, lastWeightKg, lastGainKg, lastGainDayCount,
+    birthDate, eid, sex, category, breedId, paddockId, lotId
+  );
   CREATE INDEX animalsByLot
     ON animals (farmId, status, lotId, paddockId, lastWeightKg, lastGainKg, lastGainDayCount);
 

@@ -250,7 +250,7 @@ export const herd = {
   errors: {
     tag_in_use: 'O brinco {{tag}} já está em outro animal.',
     eid_in_use: 'Este chip já está no animal de brinco {{tag}}.',
-    eid_invalid: 'Confira o chip: são 15 dígitos, como 076 000123456789.',
+    eid_invalid: 'Este número de chip não existe. Confira os 15 dígitos.',
     sisbov_invalid: 'O número do SISBOV tem 15 dígitos.',
     category_sex_mismatch: 'A categoria não combina com o sexo do animal.',
     dam_is_same_animal: 'Um animal não pode ser a própria mãe.',

@@ -8,7 +8,7 @@ export const weighing = {
   },
   weighings: 'Pesagens',
   superseded: 'refeita no mesmo dia',
-  liveArrobas: 'Arrobas (vivo)',
+  liveArrobas: 'Arroba viva',
   form: {
     newTitle: 'Nova pesagem',
     save: 'Salvar pesagem',

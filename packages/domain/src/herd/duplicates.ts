@@ -3,13 +3,18 @@ import { compact, uniq } from 'es-toolkit';
 import type { FieldsInput } from '../tables/index.ts';
 import type { Animal, AnimalStatus, animalTable } from './animal.ts';
 import { createTagKey } from './identification.ts';
+import { isProvisionalTag } from './tagSequence.ts';
 
 type Identity = Pick<Animal, 'tag' | 'eid' | 'sex'> & { status: AnimalStatus };
 
-/** True when nothing tells the two records apart, so they may be merged without a closer look. */
+/**
+ * True when nothing tells the two records apart, so they may be merged without a closer look. Two
+ * offline phones give the same provisional tag to different animals, so that tag proves nothing.
+ */
 export function areIndistinguishable(left: Identity, right: Identity): boolean {
   return (
     createTagKey(left.tag) === createTagKey(right.tag) &&
+    !isProvisionalTag(left.tag) &&
     left.sex === right.sex &&
     left.status === right.status &&
     (left.eid === null || right.eid === null || left.eid === right.eid)

@@ -30,3 +30,7 @@ export function createTagSequence(firstTag: string, tagCount: number): string[] 
 export function createProvisionalTag(serialNumber: number): string {
   return `${PROVISIONAL_TAG_PREFIX}${String(serialNumber).padStart(3, '0')}`;
 }
+
+export function isProvisionalTag(tag: string): boolean {
+  return new RegExp(`^${PROVISIONAL_TAG_PREFIX}\\d+$`, 'i').test(tag);
+}

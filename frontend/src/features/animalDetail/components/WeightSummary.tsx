@@ -34,6 +34,8 @@ import { useToday } from '@/store';
 
 /** Over a longer span a day or month could belong to two years. */
 const MAX_DAY_COUNT_WITHOUT_YEAR = 330;
+/** Over a longer span the chart has room for only one label a month. */
+const MAX_DAY_COUNT_WITH_DAYS = 240;
 
 interface WeightChartProps {
   weights: DailyWeight[];
@@ -42,13 +44,13 @@ interface WeightChartProps {
 }
 
 function formatAxisLabels({ weights, first, last }: WeightChartProps): string[] {
-  if (countDaysBetween(first.date, last.date) > MAX_DAY_COUNT_WITHOUT_YEAR) {
+  const dayCount = countDaysBetween(first.date, last.date);
+  if (dayCount > MAX_DAY_COUNT_WITHOUT_YEAR) {
     return weights.map(({ date }) => formatMonthYear(date));
   }
   const months = weights.map(({ date }) => formatShortMonth(date));
-  return uniq(months).length === months.length
-    ? months
-    : weights.map(({ date }) => formatDayMonth(date));
+  const needsDays = dayCount <= MAX_DAY_COUNT_WITH_DAYS && uniq(months).length < months.length;
+  return needsDays ? weights.map(({ date }) => formatDayMonth(date)) : months;
 }
 
 function WeightChart({ weights, first, last }: WeightChartProps): ReactNode {
@@ -70,6 +72,7 @@ function WeightChart({ weights, first, last }: WeightChartProps): ReactNode {
         series={[
           { name: t('weighing.labels.weight'), values: weights.map(({ weightKg }) => weightKg) },
         ]}
+        formatValue={(weightKg) => formatNumber(weightKg)}
         height={104}
         accessibilityLabel={t('animalDetail.chart.description', {
           firstWeight: formatKg(first.weightKg),

@@ -1,0 +1,112 @@
+import {
+  insertAnimal,
+  insertDuplicateAnimal,
+  insertLot,
+  insertSoldAnimal,
+} from '@dev/testing/herdFixtures.ts';
+
+import { registerAnimalBatch } from '@/features/herd/services/registerAnimalBatch';
+
+import { expect, test } from './support/fixtures.ts';
+import {
+  expectAnimalRows,
+  fillSteer,
+  getValue,
+  openAnimal,
+  searchHerd,
+} from './support/herdSteps.ts';
+
+const entryDate = '2025-01-01';
+
+test('keeps the shared fields for the next animal', async ({ device }) => {
+  await device.tap('Cadastrar animal');
+  await fillSteer(device, '007');
+  await device.tap('Lote:');
+  await device.tap('Novo lote');
+  await device.fill('Nome', 'Engorda 1');
+  await device.confirm('Salvar');
+  await expect(device.getText('Engorda 1')).toBeVisible();
+
+  await device.tap('Salvar e cadastrar outro');
+  await expect(device.getText('Brinco 007 cadastrado')).toBeVisible();
+  await device.fill('Brinco', '008');
+  await device.fill('Idade (meses)', '26');
+  await device.tap('Salvar');
+
+  await expectAnimalRows(device, [/007.*Boi.*Engorda 1/, /008.*Boi.*26 meses · Engorda 1/]);
+});
+
+test('finds a zero-padded tag of a registered range by its number', async ({ device }) => {
+  await device.tap('Cadastrar vários');
+  await device.fill('Primeiro brinco', '001');
+  await device.fill('Quantidade', '20');
+  await device.choose('Fêmea');
+  await device.choose('Bezerra');
+  await device.tap('Cadastrar animais');
+
+  await searchHerd(device, '7');
+
+  await expectAnimalRows(device, [/007.*Bezerra/, /017/]);
+});
+
+test('moves all the animals that match a filter', async ({ nodePhone, openDevice }) => {
+  await insertLot(nodePhone, { name: 'Engorda 1' });
+  await registerAnimalBatch(nodePhone, { firstTag: '1', headCount: 60, sex: 'M', category: 'boi' });
+  await insertAnimal(nodePhone, { tag: '99', category: 'touro', entryDate });
+  await nodePhone.sync();
+  const device = await openDevice();
+
+  await device.select('Categoria', 'Boi');
+  await device.tap('Selecionar');
+  await device.tap('Selecionar todos (60)');
+  await device.tap('Mover 60 animais');
+  await device.select('Lote de destino', 'Engorda 1');
+  await device.tap('Confirmar');
+
+  await device.select('Categoria', 'Todas as categorias');
+  await expect(getValue(device, 'Animais')).toContainText('61');
+  await device.select('Lote', 'Engorda 1');
+  await expect(getValue(device, 'Animais')).toContainText('60');
+});
+
+test('reuses the tag of a sold animal', async ({ nodePhone, openDevice }) => {
+  await insertSoldAnimal(nodePhone, { tag: '1234', entryDate }, '2025-06-10');
+  await nodePhone.sync();
+  const device = await openDevice();
+
+  await device.tap('Cadastrar');
+  await device.tap('Um animal');
+  await fillSteer(device, '1234');
+  await device.tap('Reutilizar brinco');
+  await device.tap('Salvar');
+
+  await device.select('Situação', 'Todas as situações');
+  await expectAnimalRows(device, [/^1234Boi/, /1234 \(2025\).*Vendido/]);
+});
+
+test('merges two registrations of one tag', async ({ nodePhone, openDevice }) => {
+  await insertAnimal(nodePhone, { tag: '12', entryDate });
+  await insertDuplicateAnimal(nodePhone, { tag: '12', entryDate, weightKg: 430 });
+  await nodePhone.sync();
+  const device = await openDevice();
+
+  await device.tap('Resolver');
+  await device.tap('Unir: é o mesmo animal');
+  await device.confirm('Unir');
+  await device.tap('Ver o rebanho');
+
+  await expectAnimalRows(device, [/12.*430 kg/]);
+});
+
+test('deletes an animal after a confirmation', async ({ nodePhone, openDevice }) => {
+  await insertAnimal(nodePhone, { tag: '12', entryDate });
+  await nodePhone.sync();
+  const device = await openDevice();
+
+  await openAnimal(device, '12');
+  await device.tap('Mais opções');
+  await device.tap('Excluir animal');
+  await device.confirm('Excluir');
+
+  await expect(device.page.getByRole('heading', { name: 'Seu rebanho começa aqui' })).toBeVisible();
+});
