@@ -16,6 +16,7 @@ function isFreshFix(fix: LocationFix): boolean {
 }
 
 interface LocationListener {
+  onGranted?: () => void;
   onFix: (fix: LocationFix) => void;
   onUnavailable: (reason: 'denied' | 'disabled') => void;
 }
@@ -23,13 +24,14 @@ interface LocationListener {
 /** Asks for access, then reports each fix that is not stale. Returns a function that stops. */
 export function watchFreshFixes(
   provider: LocationProvider,
-  { onFix, onUnavailable }: LocationListener,
+  { onGranted, onFix, onUnavailable }: LocationListener,
 ): () => void {
   async function startWatching(): Promise<(() => void) | void> {
     const access = await provider.requestAccess();
     if (access !== 'granted') {
       return onUnavailable(access);
     }
+    onGranted?.();
     return provider.watchFixes((fix) => {
       if (isFreshFix(fix)) {
         onFix(fix);
@@ -49,8 +51,11 @@ export function watchFreshFixes(
 export function getFreshFix(provider: LocationProvider): Promise<FixResult> {
   return new Promise((resolve) => {
     let bestFix: LocationFix | null = null;
-    const timeout = setTimeout(() => resolveWith(evaluateFix(bestFix)), FIX_TIMEOUT_MS);
+    let timeout: ReturnType<typeof setTimeout> | undefined;
     const stopWatching = watchFreshFixes(provider, {
+      onGranted() {
+        timeout = setTimeout(() => resolveWith(evaluateFix(bestFix)), FIX_TIMEOUT_MS);
+      },
       onFix(fix) {
         if (fix.accuracyM <= TARGET_ACCURACY_M) {
           resolveWith({ status: 'located', fix });

@@ -1,0 +1,85 @@
+import { findAnimalByTag } from '@/features/herd/repositories/animalRepository';
+
+import { pairDevices } from './support/devices.ts';
+import { expect, test } from './support/fixtures.ts';
+import { createSmallRanch } from './support/ranchScenarios.ts';
+
+test.beforeEach(({ nodePhone }) => createSmallRanch(nodePhone));
+
+test('a whole lot moves into a paddock after the capacity warning', async ({ device }) => {
+  await device.openTab('Lotes');
+  await device.tap('Cria');
+  await device.tap('Movimentar lote');
+  await device.select('Piquete de destino', 'Pasto 2');
+  await device.tap('Confirmar transferência');
+  await expect(device.page.getByRole('dialog')).toContainText(
+    'ficará com 3 animais. A capacidade é de 2.',
+  );
+
+  await device.confirm('Continuar assim');
+
+  await expect(device.page.getByRole('button', { name: 'Pasto 2 3 animais' })).toBeVisible();
+});
+
+test('a scanned animal is recorded as dead, with its cause', async ({ device }) => {
+  await pairDevices(device);
+  await device.openTab('Campo');
+  await device.tap('Morreu');
+  await device.choose('Picada de cobra');
+  await device.runControl('devices.sendEid', '076000000000002');
+  await device.page.getByRole('button', { name: 'Animais: 1 animal' }).waitFor();
+
+  await device.tap('Confirmar morte');
+
+  await device.tap('Histórico');
+  await expect(device.getText('Brinco 2 · Picada de cobra')).toBeVisible();
+});
+
+test('a calf recorded by a field worker joins its dam on another phone', async ({
+  openDevice,
+  createMember,
+  nodePhone,
+}) => {
+  const device = await openDevice(await createMember('field'));
+  await device.tap('Nasceu');
+  await device.tap('Mãe:');
+  await device.tap('Brinco 3');
+  await device.choose('Fêmea');
+  await device.fill('Brinco da cria', '77');
+  await device.tap('Confirmar nascimento');
+  await device.getText('Nascimento registrado').waitFor();
+
+  await device.sync();
+  await nodePhone.sync();
+
+  expect(await findAnimalByTag(nodePhone, '77')).toMatchObject({
+    lotName: 'Cria',
+    paddockName: 'Pasto 1',
+  });
+});
+
+test('undoing a purchase can delete the animals that it brought', async ({
+  openDevice,
+  createMember,
+}) => {
+  const device = await openDevice(await createMember('manager'));
+  await device.openTab('Lotes');
+  await device.tap('Movimentações');
+  await device.tap('Nova movimentação');
+  await device.tap('Registrar compra');
+  await device.fill('Primeiro brinco', '101');
+  await device.fill('Quantidade', '5');
+  await device.choose('Macho');
+  await device.choose('Garrote');
+  await device.select('Lote de destino', 'Cria');
+  await device.tap('Confirmar compra');
+
+  await device.page.getByTestId('movement-row').click();
+  await device.tap('Desfazer movimentação');
+  await device.tap('Excluir os animais também');
+  await device.confirm('Desfazer');
+
+  await device.getText('Nenhuma movimentação').waitFor();
+  await device.tap('Voltar');
+  await expect(device.page.getByTestId('lot-row')).toContainText('3 cab');
+});
