@@ -10,7 +10,7 @@ import {
   RowGroup,
   ScrollBody,
 } from '@/components/ui';
-import { UNASSIGNED } from '@/features/herd/unassigned';
+import { UNASSIGNED } from '@/features/herd/animalQuery';
 import { NamedList } from '@/features/paddocks/components/NamedList';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId, useCanEdit, useSyncNow } from '@/store';
@@ -57,7 +57,11 @@ export function LotSection(): ReactNode {
   if (overview.lots.length === 0) {
     return (
       <ScrollBody onRefresh={syncNow}>
-        <EmptyView icon="layers-outline" title={t('lots.empty.title')} message={t('lots.empty.message')}>
+        <EmptyView
+          icon="layers-outline"
+          title={t('lots.empty.title')}
+          message={t('lots.empty.message')}
+        >
           {canEdit && <Button icon="add" {...createAction} />}
         </EmptyView>
       </ScrollBody>

@@ -2,7 +2,7 @@ import { RuleError } from '@aboio/domain/errors';
 
 import type { LocationFix, LocationProvider } from '@/platform/locationProvider';
 
-const MAX_ACCURACY_M = 100;
+export const MAX_ACCURACY_M = 100;
 export const FIX_TIMEOUT_MS = 15_000;
 /** Accurate enough to tell neighboring paddocks apart and to mark a fence corner. */
 export const TARGET_ACCURACY_M = 25;
