@@ -15,7 +15,7 @@ import {
 } from '@/i18n';
 import { useActiveFarmId } from '@/store';
 
-import { useFindOtherWeightAsOfQuery } from '../store/weighingApi';
+import { useFindWeightAsOfQuery } from '../store/weighingApi';
 
 interface WeightPreviewProps {
   animalId: string;
@@ -28,7 +28,7 @@ interface WeightPreviewProps {
 /** What the typed weight means, against the last one of an earlier date. */
 export function WeightPreview({ date, weightKg, ...ids }: WeightPreviewProps): ReactNode {
   const { t } = useTranslation();
-  const { currentData: previous, error } = useFindOtherWeightAsOfQuery({
+  const { currentData: previous, error } = useFindWeightAsOfQuery({
     farmId: useActiveFarmId(),
     date: addCalendarDays(date, -1),
     ...ids,

@@ -4,19 +4,21 @@ import { type DailyWeight, type Weighing, weighingTable } from '@aboio/domain/we
 import type { FarmScope } from '@/database/context';
 import { listRows } from '@/database/rowReader';
 
-/** Returns the animal's last daily weight on or before `date`. */
+/** Returns the animal's last weight on or before `date`. */
 export function findWeightAsOf(
   { database }: FarmScope,
   animalId: string,
   date: CalendarDate,
+  excludedWeighingId: string | null = null,
 ): Promise<DailyWeight | null> {
   return database.getFirst<DailyWeight>(
     `SELECT date, weightKg
-     FROM dailyWeights
-     WHERE animalId = :animalId AND date <= :date
-     ORDER BY date DESC
+     FROM weighings
+     WHERE animalId IN (SELECT id FROM animals WHERE survivorId = :animalId)
+       AND date <= :date AND id IS NOT :excludedWeighingId AND deletedAt IS NULL
+     ORDER BY date DESC, recordedAt DESC, id DESC
      LIMIT 1`,
-    { animalId, date },
+    { animalId, date, excludedWeighingId },
   );
 }
 
@@ -32,22 +34,6 @@ export async function getLatestWeighingTime(
     { animalId, date },
   );
   return recordedAt;
-}
-
-/** Like `findWeightAsOf`, as if the weighing with `excludedWeighingId` did not exist. */
-export function findOtherWeightAsOf(
-  { database }: FarmScope,
-  args: { animalId: string; date: CalendarDate; excludedWeighingId?: string },
-): Promise<DailyWeight | null> {
-  return database.getFirst<DailyWeight>(
-    `SELECT date, weightKg
-     FROM weighings
-     WHERE animalId IN (SELECT id FROM animals WHERE survivorId = :animalId)
-       AND date <= :date AND id IS NOT :excludedWeighingId AND deletedAt IS NULL
-     ORDER BY date DESC, recordedAt DESC, id DESC
-     LIMIT 1`,
-    { ...args, excludedWeighingId: args.excludedWeighingId ?? null },
-  );
 }
 
 /** Returns the newest weighing first. */

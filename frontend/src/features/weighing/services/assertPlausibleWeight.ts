@@ -4,7 +4,7 @@ import { requiresWeightConfirmation, weightKgSchema } from '@aboio/domain/weight
 
 import type { FarmScope } from '@/database/context';
 
-import { findOtherWeightAsOf } from '../repositories/weighingRepository';
+import { findWeightAsOf } from '../repositories/weighingRepository';
 
 export interface WeightInput {
   animalId: string;
@@ -23,11 +23,7 @@ export async function assertPlausibleWeight(
   if (!weightKgSchema.safeParse(weightKg).success) {
     throw new RuleError('weight_out_of_range', { field: 'weightKg', weightKg });
   }
-  const lastWeight = await findOtherWeightAsOf(scope, {
-    animalId,
-    date,
-    excludedWeighingId: replacedWeighingId,
-  });
+  const lastWeight = await findWeightAsOf(scope, animalId, date, replacedWeighingId);
   if (
     lastWeight &&
     !isChangeConfirmed &&

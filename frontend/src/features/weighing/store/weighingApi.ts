@@ -1,22 +1,28 @@
+import type { CalendarDate } from '@aboio/domain/calendar';
+
 import { ANIMAL_SUMMARY_TABLES } from '@/features/herd/store/animalsApi';
 import { appApi, defineFarmMutation, defineFarmQuery } from '@/store';
 
-import { findOtherWeightAsOf } from '../repositories/weighingRepository';
+import { findWeightAsOf } from '../repositories/weighingRepository';
 import { correctWeighing } from '../services/correctWeighing';
 import { deleteWeighing } from '../services/deleteWeighing';
 import { findWeighingDetails } from '../services/findWeighingDetails';
 import { recordWeighing } from '../services/recordWeighing';
 
 export const {
-  useFindOtherWeightAsOfQuery,
+  useFindWeightAsOfQuery,
   useFindWeighingDetailsQuery,
   useRecordWeighingMutation,
   useCorrectWeighingMutation,
   useDeleteWeighingMutation,
 } = appApi.injectEndpoints({
   endpoints: (build) => ({
-    findOtherWeightAsOf: build.query(
-      defineFarmQuery(findOtherWeightAsOf, ['weighings', 'animals']),
+    findWeightAsOf: build.query(
+      defineFarmQuery(
+        (scope, args: { animalId: string; date: CalendarDate; excludedWeighingId?: string }) =>
+          findWeightAsOf(scope, args.animalId, args.date, args.excludedWeighingId),
+        ['weighings', 'animals'],
+      ),
     ),
     findWeighingDetails: build.query(
       defineFarmQuery(findWeighingDetails, ['weighings', ...ANIMAL_SUMMARY_TABLES]),
