@@ -7,6 +7,7 @@ import {
 } from '@aboio/domain/readings';
 
 import type { IconName } from '@/components/ui';
+import type { MapPoint } from '@/features/paddocks/contributions';
 import { joinDetails, t } from '@/i18n';
 import type { Tone } from '@/theme';
 
@@ -51,4 +52,15 @@ export function formatTarget({ type, animalTag, lotName, paddockName }: ReadingS
     return joinDetails(t('herd.tagTitle', { tag: animalTag }), paddockName);
   }
   return type === 'trough' ? joinDetails(lotName, paddockName) : (paddockName ?? lotName ?? '');
+}
+
+export function describeReading(
+  reading: ReadingSummary,
+): Pick<MapPoint, 'id' | 'title' | 'icon' | 'tone'> {
+  return {
+    id: reading.id,
+    title: formatOutcome(reading),
+    icon: READING_ICONS[reading.type],
+    tone: getReadingTone(reading),
+  };
 }

@@ -4,10 +4,10 @@ import { uniqBy } from 'es-toolkit';
 
 import { getFarmToday } from '@/database/farms';
 import type { AnimalTimelineSource } from '@/features/herd/contributions';
-import type { MapPoint, MapPointSource } from '@/features/paddocks/contributions';
+import type { MapPointSource } from '@/features/paddocks/contributions';
 import { formatRelativeDate, joinDetails, t } from '@/i18n';
 
-import { formatOutcome, formatTarget, getReadingTone, READING_ICONS } from './labels';
+import { describeReading, formatTarget } from './labels';
 import { listOpenProblems } from './repositories/problemRepository';
 import {
   listAnimalReadings,
@@ -18,17 +18,6 @@ import {
 
 const MAP_DAY_COUNT = 7;
 const MAX_MAP_READING_COUNT = 200;
-
-function describeReading(
-  reading: ReadingSummary,
-): Pick<MapPoint, 'id' | 'title' | 'icon' | 'tone'> {
-  return {
-    id: reading.id,
-    title: formatOutcome(reading),
-    icon: READING_ICONS[reading.type],
-    tone: getReadingTone(reading),
-  };
-}
 
 export const READING_TIMELINE_SOURCE: AnimalTimelineSource = {
   label: t('readings.title'),

@@ -2,15 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup, SectionLabel } from '@/components/ui';
+import { MapPreview } from '@/features/paddocks/components/MapPreview';
 import { formatNumber } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 
+import { describeReading } from '../labels';
 import type { ReadingSummary } from '../repositories/readingRepository';
 
 export function ReadingLocation({ reading }: { reading: ReadingSummary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { animalId, animalTag, lotId, lotName, paddockId, paddockName, accuracyM } = reading;
+  const { animalId, animalTag, lotId, lotName, paddockId, paddockName, lat, lng, accuracyM } =
+    reading;
   return (
     <>
       <SectionLabel
@@ -21,6 +24,9 @@ export function ReadingLocation({ reading }: { reading: ReadingSummary }): React
             : t('readings.target.located', { value: formatNumber(accuracyM, 0) })
         }
       />
+      {lat !== null && lng !== null && (
+        <MapPreview points={[{ ...describeReading(reading), latitude: lat, longitude: lng }]} />
+      )}
       <RowGroup>
         {animalId && animalTag && (
           <ListRow
