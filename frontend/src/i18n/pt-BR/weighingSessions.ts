@@ -108,6 +108,7 @@ export const weighingSessions = {
   attach: {
     action: 'Vincular',
     title: 'De qual animal é este chip?',
+    hint: 'Procure pelo número do brinco.',
     replace: 'Trocar o chip',
     replaceTitle: 'Trocar o chip do brinco {{tag}}?',
     replaceMessage: 'O chip {{eid}} deixa de identificar este animal.',

@@ -1,12 +1,25 @@
+import { noop } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm, useToast } from '@/components/ui';
+import { Text, useConfirm, useToast } from '@/components/ui';
+import { useEidScan } from '@/features/devices/hooks/useEidScan';
 import { AnimalPickerSheet } from '@/features/herd/components/pickers/AnimalPickerSheets';
 import type { AnimalSummary } from '@/features/herd/repositories/animalRepository';
 import { useAttachEidMutation } from '@/features/herd/store/animalsApi';
 import { formatEid } from '@/i18n';
 import { useActiveFarmId } from '@/store';
+
+/** Also takes the reads from the picker, which would choose the next animal in the chute. */
+function SearchHint(): ReactNode {
+  const { t } = useTranslation();
+  useEidScan(noop);
+  return (
+    <Text variant="helper" color="secondary" className="text-center">
+      {t('weighingSessions.attach.hint')}
+    </Text>
+  );
+}
 
 interface AttachChipSheetProps {
   eid: string;
@@ -40,6 +53,7 @@ export function AttachChipSheet({ eid, onAttach, onClose }: AttachChipSheetProps
       isOpen
       title={t('weighingSessions.attach.title')}
       subtitle={formatEid(eid)}
+      footer={<SearchHint />}
       onSelect={(animal) => attachChip(animal).catch(showError)}
       onClose={onClose}
     />
