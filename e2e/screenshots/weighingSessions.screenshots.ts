@@ -99,7 +99,11 @@ test('weighing session by keypad', async ({ nodePhone, openDevice }) => {
   const saveState = (name, text) => saveScreenshotsWithText(device, `session-${name}`, text);
   await device.openTab('Campo');
   await saveState('card-start', 'Pesar no curral');
+  await device.runControl('database.failReads');
   await device.tap('Todas as pesagens');
+  await saveState('list-error', 'Não foi possível carregar');
+  await device.runControl('database.restore');
+  await device.tap('Tentar de novo');
   await saveState('list-empty', 'Nenhuma pesagem ainda');
   await device.tap('Nova pesagem');
   await submitSessionSetup(device);

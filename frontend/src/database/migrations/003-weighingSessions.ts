@@ -17,6 +17,9 @@ export const WEIGHING_SESSIONS_MIGRATION = `
     ON weighings (sessionId, recordedAt, id, animalId, weightKg, date, createdBy, deletedAt)
     WHERE sessionId IS NOT NULL;
 
+  -- Finds the animals that a lot held on a session's date.
+  CREATE INDEX placementsByLot ON placements (lotId, endDate, startDate) WHERE status = 'active';
+
   -- Local: the pairs at the chute that await the user, kept in case the app is killed.
   CREATE TABLE unsavedPairs (
     sessionId TEXT PRIMARY KEY NOT NULL,

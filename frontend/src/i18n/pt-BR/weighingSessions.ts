@@ -59,8 +59,9 @@ export const weighingSessions = {
       awaitingUnload: 'Esperando a balança esvaziar',
       awaitingAnimal: 'Falta identificar o animal',
       empty: 'Balança vazia',
-      noScale: 'Digite o peso',
+      noScale: 'Sem leitura da balança',
     },
+    noScaleHint: 'Você pode digitar o peso.',
     unloadHint: 'Se ela já está vazia, zere o visor.',
     type: 'Digitar',
     typeTag: 'Digitar brinco',
@@ -94,8 +95,8 @@ export const weighingSessions = {
   },
   missed: {
     title: 'Um animal saiu sem registro',
-    noWeight: '{{animal}} desceu antes de o peso firmar. Passe-o de novo.',
-    noAnimal: 'Ele desceu sem ser identificado. Passe-o de novo.',
+    noWeight: '{{animal}} desceu antes de o peso firmar. Pese de novo.',
+    noAnimal: 'Ele desceu sem ser identificado. Pese de novo.',
   },
   keypad: {
     backspace: 'Apagar',

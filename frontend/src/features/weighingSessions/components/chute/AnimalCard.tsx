@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -65,9 +66,14 @@ export function AnimalCard({
   onDiscard,
 }: AnimalCardProps): ReactNode {
   const { t } = useTranslation();
+  const isTall = useIsTallScreen();
   const [title, ...lines] = describeAnimal(animal, sessionLotId);
   return (
-    <Card testID="chute-animal" onPress={onPress} className="flex-row items-center gap-4">
+    <Card
+      testID="chute-animal"
+      onPress={onPress}
+      className={clsx('flex-row items-center gap-4', !isTall && 'py-2')}
+    >
       <AnimalPicture animal={animal} />
       <View aria-live="polite" className="flex-1">
         <Text variant="heading">{title}</Text>

@@ -40,6 +40,9 @@ export function ChuteView({ session, progress }: ChuteViewProps): ReactNode {
   const unsavedPairs = listUnsavedPairs(pairing);
   const waitingCount = unsavedPairs.filter(({ id }) => id !== visitId).length;
   const draftRange = weightKg === null ? null : findDraftRange(session.draftRanges, weightKg);
+  // A queued pair's destination would send the animal now on the scale through the wrong gate.
+  const isOtherAnimalOnScale =
+    phase === 'queued' && pairing.isLoaded && pairing.loadOwnerId !== visitId;
   const hasTextInput = sheet !== null && sheet.kind !== 'weight' && sheet.kind !== 'tag';
 
   async function discardVisit(): Promise<void> {
@@ -71,7 +74,7 @@ export function ChuteView({ session, progress }: ChuteViewProps): ReactNode {
         <ChuteNotice snapshot={snapshot} controller={controller} />
         {animal?.record && <AnimalNotices animal={animal.record} />}
         <WeightCard visit={visit} phase={phase} isLoadUsed={pairing.loadOwnerId !== null} />
-        {draftRange && <DraftCard range={draftRange} />}
+        {draftRange && !isOtherAnimalOnScale && <DraftCard range={draftRange} />}
         {waitingCount > 0 && (
           <Notice
             icon="time-outline"

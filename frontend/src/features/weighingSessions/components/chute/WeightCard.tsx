@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { type IconName, StatusPill, Text } from '@/components/ui';
+import { type IconName, IconTile, StatusPill, Text } from '@/components/ui';
 import { useScaleReading } from '@/features/devices/hooks/useScaleReading';
 import { useIsTallScreen } from '@/hooks/useIsTallScreen';
 import { formatNumber } from '@/i18n';
@@ -46,13 +46,7 @@ function getStatus(
   return reading.stable ? 'awaitingAnimal' : 'unstable';
 }
 
-function WeightFigure({
-  weightKg,
-  isPaired,
-}: {
-  weightKg: number | null;
-  isPaired: boolean;
-}): ReactNode {
+function WeightFigure({ weightKg, isPaired }: { weightKg: number; isPaired: boolean }): ReactNode {
   const { t } = useTranslation();
   const text = formatNumber(weightKg);
   const ratio = Math.min(
@@ -87,6 +81,7 @@ export function WeightCard(props: WeightCardProps): ReactNode {
   const { animal, weightKg } = props.visit;
   const status = getStatus(props, reading);
   const liveKg = props.isLoadUsed ? null : (reading?.kg ?? null);
+  const displayedKg = weightKg ?? liveKg;
   const isPaired = animal !== null && weightKg !== null;
 
   return (
@@ -101,8 +96,14 @@ export function WeightCard(props: WeightCardProps): ReactNode {
         label={t(`weighingSessions.chute.statuses.${status}`)}
         {...STATUS_STYLES[status]}
       />
-      <WeightFigure weightKg={weightKg ?? liveKg} isPaired={isPaired} />
-      {isPaired ? (
+      {displayedKg === null ? (
+        <View className="pt-3">
+          <IconTile icon="scale" tone="neutral" size={72} />
+        </View>
+      ) : (
+        <WeightFigure weightKg={displayedKg} isPaired={isPaired} />
+      )}
+      {isPaired && animal.record ? (
         <Text
           variant="heading"
           color={weightKg < (animal.previousWeight?.weightKg ?? 0) ? 'danger' : 'brand'}
@@ -113,6 +114,7 @@ export function WeightCard(props: WeightCardProps): ReactNode {
       ) : (
         <Text variant="helper" color="secondary" className="min-h-6 text-center">
           {status === 'awaitingUnload' && t('weighingSessions.chute.unloadHint')}
+          {status === 'noScale' && t('weighingSessions.chute.noScaleHint')}
         </Text>
       )}
     </View>
