@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ListSkeleton, QueryErrorView, Screen, ScreenHeader } from '@/components/ui';
+import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
 
 export interface QueryResult<Data> {
   currentData?: Data;
@@ -17,14 +17,8 @@ interface QueryScreenProps<Data> {
 
 /** Renders the screen that `children` returns once its data has loaded. */
 export function QueryScreen<Data>({ title, query, children }: QueryScreenProps<Data>): ReactNode {
-  const { currentData, error, refetch } = query;
-  if (currentData !== undefined) {
-    return children(currentData);
+  if (query.currentData === undefined) {
+    return <RecordFallbackScreen title={title} query={query} />;
   }
-  return (
-    <Screen>
-      <ScreenHeader title={title} />
-      {error ? <QueryErrorView error={error} onRetry={refetch} /> : <ListSkeleton />}
-    </Screen>
-  );
+  return children(query.currentData);
 }
