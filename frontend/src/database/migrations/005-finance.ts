@@ -62,6 +62,7 @@ export const FINANCE_MIGRATION = `
     -- The remaining columns are derived on this phone and never synced.
     settledCents INTEGER NOT NULL DEFAULT 0,
     lastSettledAt TEXT,
+    settlementAccountIds TEXT,
     searchText TEXT
   );
   CREATE INDEX entriesByDueDate ON entries (farmId, dueDate);
@@ -89,6 +90,8 @@ export const FINANCE_MIGRATION = `
   );
   CREATE INDEX cashTransactionsByAccount ON cashTransactions (accountId, deletedAt, date, amountCents);
   CREATE INDEX cashTransactionsByDate ON cashTransactions (farmId, date, createdAt);
+  CREATE INDEX ledgerCashByDate ON cashTransactions (farmId, date, costCentreId, amountCents)
+    WHERE deletedAt IS NULL AND entryId IS NULL AND transferId IS NULL;
   CREATE INDEX cashTransactionsByEntry ON cashTransactions (entryId) WHERE entryId IS NOT NULL;
   CREATE INDEX cashTransactionsByLink ON cashTransactions (linkId, date) WHERE linkId IS NOT NULL;
   CREATE INDEX cashTransactionsByActivity ON cashTransactions (farmId, activity)

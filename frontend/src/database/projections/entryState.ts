@@ -9,8 +9,9 @@ import { listChangedRows } from './changedRows';
 
 const UPDATE_SETTLED_AMOUNTS = `
   UPDATE entries
-  SET (settledCents, lastSettledAt) = (
-    SELECT COALESCE(SUM(ABS(amountCents) - interestCents + discountCents), 0), MAX(date)
+  SET (settledCents, lastSettledAt, settlementAccountIds) = (
+    SELECT COALESCE(SUM(ABS(amountCents) - interestCents + discountCents), 0), MAX(date),
+      group_concat(DISTINCT accountId)
     FROM cashTransactions
     WHERE entryId = entries.id AND deletedAt IS NULL
   )

@@ -60,11 +60,8 @@ async function buildFilterSql(
       AND (:search = '' OR instr(searchText, :search) > 0)
       AND (:lotId IS NULL OR linkId = :lotId)
       AND ${COST_CENTRE_CONDITION}
-      AND (:accountId IS NULL OR (state <> 'paid' AND accountId = :accountId) OR EXISTS (
-        SELECT 1
-        FROM cashTransactions INDEXED BY cashTransactionsByEntry
-        WHERE entryId = entryStates.id AND accountId = :accountId AND deletedAt IS NULL
-      ))`,
+      AND (:accountId IS NULL OR instr(settlementAccountIds, :accountId) > 0
+        OR (state <> 'paid' AND accountId = :accountId))`,
     parameters: {
       ...(dueMonth ? getMonthPeriod(dueMonth) : UNBOUNDED_PERIOD),
       farmId: scope.farmId,
