@@ -61,6 +61,8 @@ export const trades = {
     replaced: 'Este preço foi alterado ou excluído e não vale mais.',
     movementDeleted: 'A movimentação foi desfeita. Só contam as parcelas que já tinham baixa.',
     headCountChanged: 'Parte da movimentação foi desfeita. Altere o preço para recalcular o total.',
+    billedTwice:
+      'Há outro negócio com estes animais. Se foi lançado duas vezes, exclua um dos preços.',
     earlierSettlement:
       'Uma parcela do preço anterior recebeu baixa em outro celular. Estorne-a e dê baixa na parcela nova.',
   },

@@ -1,9 +1,16 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+
+import { usePlatformServices } from '@/platform/PlatformContext';
 
 import { useRefreshRemindersQuery } from '../store/remindersApi';
 
-/** Keeps the reminders current after offline edits, which no sync run follows. */
+/** Keeps the reminders current while offline, when no sync run does. */
 export function ReminderScheduler({ children }: PropsWithChildren): ReactNode {
-  useRefreshRemindersQuery();
+  const { lifecycle } = usePlatformServices();
+  const { refetch } = useRefreshRemindersQuery(undefined, { refetchOnMountOrArgChange: true });
+
+  // The user changes the permission in the system settings, while the app is in the background.
+  useEffect(() => lifecycle.subscribe(() => void refetch()), [lifecycle, refetch]);
+
   return children;
 }

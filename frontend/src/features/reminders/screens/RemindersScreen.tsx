@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -25,10 +25,7 @@ import {
   type ReminderSettings,
 } from '../services/reminderSettings';
 import type { ReminderStatus } from '../services/scheduleReminders';
-import {
-  useChangeReminderSettingsMutation,
-  useGetReminderStatusQuery,
-} from '../store/remindersApi';
+import { useChangeReminderSettingsMutation, useRefreshRemindersQuery } from '../store/remindersApi';
 
 interface ReminderOptionsProps {
   status: ReminderStatus;
@@ -89,17 +86,12 @@ function ReminderOptions({ status, onChange }: ReminderOptionsProps): ReactNode 
 
 export function RemindersScreen(): ReactNode {
   const { t } = useTranslation();
-  const { lifecycle } = usePlatformServices();
   const { showError } = useToast();
-  const query = useGetReminderStatusQuery(undefined, { refetchOnMountOrArgChange: true });
+  const query = useRefreshRemindersQuery();
   const [changeSettings] = useChangeReminderSettingsMutation();
-  const { refetch } = query;
-
-  // The user grants the permission in the system settings, while the app is in the background.
-  useEffect(() => lifecycle.subscribe(() => void refetch()), [lifecycle, refetch]);
 
   function saveSettings(settings: ReminderSettings): void {
-    changeSettings(settings).unwrap().then(refetch).catch(showError);
+    changeSettings(settings).unwrap().then(query.refetch).catch(showError);
   }
 
   return (

@@ -8,17 +8,17 @@ import {
   refreshReminders,
 } from '../services/scheduleReminders';
 
-const providesTags = createTableTags([...ENTRY_STATE_TABLES, 'farms']);
-
-export const {
-  useRefreshRemindersQuery,
-  useGetReminderStatusQuery,
-  useChangeReminderSettingsMutation,
-} = appApi.injectEndpoints({
-  endpoints: (build) => ({
-    // A query, so that it runs again after each commit to the tables that it reads.
-    refreshReminders: build.query({ ...defineUserEndpoint(refreshReminders), providesTags }),
-    getReminderStatus: build.query({ ...defineUserEndpoint(getReminderStatus), providesTags }),
-    changeReminderSettings: build.mutation(defineUserEndpoint(changeReminderSettings)),
-  }),
-});
+export const { useRefreshRemindersQuery, useChangeReminderSettingsMutation } =
+  appApi.injectEndpoints({
+    endpoints: (build) => ({
+      // A query, so that it runs again after each commit to the tables that it reads.
+      refreshReminders: build.query({
+        ...defineUserEndpoint(async (context) => {
+          await refreshReminders(context);
+          return getReminderStatus(context);
+        }),
+        providesTags: createTableTags([...ENTRY_STATE_TABLES, 'farms']),
+      }),
+      changeReminderSettings: build.mutation(defineUserEndpoint(changeReminderSettings)),
+    }),
+  });

@@ -20,7 +20,18 @@ export interface TradeDetails {
   movementIds: string[];
   /** Includes any entry of an earlier price that was settled on another phone. */
   entries: EntryItem[];
+  /** Another trade of its kind has one of its animals, as when two offline phones record a sale. */
+  isBilledTwice: boolean;
 }
+
+/** A subquery for the trades of the animal `member.value` that have the reason of `movements`. */
+export const MEMBER_TRADE_IDS = `
+  SELECT pricing.tradeId
+  FROM movementAnimals
+  CROSS JOIN tradeMovements AS pricing ON pricing.movementId = movementAnimals.movementId
+  CROSS JOIN movements AS priced ON priced.id = pricing.movementId
+  WHERE movementAnimals.animalId = member.value AND priced.reason = movements.reason
+    AND pricing.deletedAt IS NULL AND priced.deletedAt IS NULL`;
 
 const SELECT_TRADES = `
   SELECT trades.*, MIN(movements.date) AS date,
@@ -79,8 +90,12 @@ export async function getTradeDetails(
   if (!trade) {
     throw new RuleError('row_not_found', { tableName: tradeTable.name, rowId: tradeId });
   }
-  const movements = await database.getAll<{ id: string }>(
-    `SELECT movements.id
+  const movements = await database.getAll<{ id: string; hasOtherTrade: number }>(
+    `SELECT movements.id, EXISTS (
+       SELECT 1
+       FROM json_each(movements.animalIds) AS member
+       WHERE EXISTS (${MEMBER_TRADE_IDS} AND pricing.tradeId <> :tradeId)
+     ) AS hasOtherTrade
      FROM tradeMovements CROSS JOIN movements ON movements.id = tradeMovements.movementId
      WHERE tradeId = :tradeId AND movements.deletedAt IS NULL`,
     { tradeId },
@@ -95,5 +110,6 @@ export async function getTradeDetails(
      ORDER BY dueDate`,
     { tradeId },
   );
-  return { trade, movementIds: movements.map(({ id }) => id), entries };
+  const isBilledTwice = movements.some(({ hasOtherTrade }) => hasOtherTrade === 1);
+  return { trade, movementIds: movements.map(({ id }) => id), entries, isBilledTwice };
 }

@@ -5,6 +5,8 @@ import type { TradeKind } from '@aboio/domain/finance';
 import type { FarmScope } from '@/database/context';
 import type { DraftSummary } from '@/features/movements/repositories/draftRepository';
 
+import { MEMBER_TRADE_IDS } from './tradeRepository';
+
 /** The movements that one user action recorded. There are several above 2,000 animals. */
 export interface UnpricedBatch {
   kind: TradeKind;
@@ -13,6 +15,7 @@ export interface UnpricedBatch {
   headCount: number;
 }
 
+/** Leaves out a movement whose animals are all deleted, or priced through a repeated record. */
 export async function listUnpricedBatches({
   database,
   farmId,
@@ -28,7 +31,7 @@ export async function listUnpricedBatches({
        AND EXISTS (
          SELECT 1
          FROM json_each(animalIds) AS member CROSS JOIN animals ON animals.id = member.value
-         WHERE animals.deletedAt IS NULL
+         WHERE animals.deletedAt IS NULL AND NOT EXISTS (${MEMBER_TRADE_IDS})
        )
      GROUP BY date, recordedAt, reason, createdBy
      ORDER BY date DESC, recordedAt DESC`,

@@ -24,14 +24,18 @@ import { useActiveFarmId, useCanEdit } from '@/store';
 import type { TradeDetails } from '../repositories/tradeRepository';
 import { useDeleteTradeMutation, useGetTradeDetailsQuery } from '../store/tradesApi';
 
-type TradeWarning = 'replaced' | 'movementDeleted' | 'headCountChanged' | 'earlierSettlement';
+type TradeWarning =
+  'replaced' | 'movementDeleted' | 'headCountChanged' | 'billedTwice' | 'earlierSettlement';
 
-function findWarning({ trade, entries }: TradeDetails): TradeWarning | null {
+function findWarning({ trade, entries, isBilledTwice }: TradeDetails): TradeWarning | null {
   if (trade.deletedAt !== null) {
     return 'replaced';
   }
   if (trade.movedHeadCount !== trade.headCount) {
     return trade.movedHeadCount === 0 ? 'movementDeleted' : 'headCountChanged';
+  }
+  if (isBilledTwice) {
+    return 'billedTwice';
   }
   return entries.some(({ tradeId }) => tradeId !== trade.id) ? 'earlierSettlement' : null;
 }
