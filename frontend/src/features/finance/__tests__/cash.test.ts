@@ -130,7 +130,7 @@ describe('transfer', () => {
   let toAccountId, transfer, transferId;
 
   beforeEach(async () => {
-    toAccountId = await insertAccount(phone, { openingBalanceCents: 0 });
+    toAccountId = await insertAccount(phone, { name: 'Poupança', openingBalanceCents: 0 });
     transfer = {
       fromAccountId: accountId,
       toAccountId,
@@ -162,6 +162,12 @@ describe('transfer', () => {
       incomeCents: 0,
       expenseCents: 0,
     });
+  });
+
+  it('names the other account in the statement', async () => {
+    const { items } = await listStatementLines(phone, { accountId, period: MARCH });
+
+    expect(items).toMatchObject([{ otherAccountName: 'Poupança' }]);
   });
 
   it('is deleted from both accounts', async () => {

@@ -30,18 +30,25 @@ export interface StatementSummary {
 }
 
 /** A settlement has the classification of its entry. */
-export type CashItem = ClassificationLabels & { accountName: string | null } & Pick<
-    CashTransaction,
-    | 'id'
-    | 'accountId'
-    | 'amountCents'
-    | 'date'
-    | 'description'
-    | 'entryId'
-    | 'transferId'
-    | 'costCentreId'
-    | 'linkId'
-  >;
+export interface CashItem
+  extends
+    ClassificationLabels,
+    Pick<
+      CashTransaction,
+      | 'id'
+      | 'accountId'
+      | 'amountCents'
+      | 'date'
+      | 'description'
+      | 'entryId'
+      | 'transferId'
+      | 'costCentreId'
+      | 'linkId'
+    > {
+  accountName: string | null;
+  /** The account on the other side of a transfer. */
+  otherAccountName: string | null;
+}
 
 export interface StatementLine extends CashItem {
   /** The balance after this transaction. */
@@ -79,7 +86,13 @@ function selectCashItems(
        LEFT JOIN entries ON entries.id = cash.entryId
      )
      SELECT classified.*, ${buildLabelColumns('classified')},
-       (SELECT name FROM financialAccounts WHERE id = classified.accountId) AS accountName
+       (SELECT name FROM financialAccounts WHERE id = classified.accountId) AS accountName,
+       (
+         SELECT name
+         FROM cashTransactions AS other
+         CROSS JOIN financialAccounts ON financialAccounts.id = other.accountId
+         WHERE other.transferId = classified.transferId AND other.id <> classified.id
+       ) AS otherAccountName
      FROM classified
      ORDER BY date DESC, createdAt DESC, id DESC`,
     { ...parameters, farmId },

@@ -104,6 +104,10 @@ function CashItemDetail({ item }: { item: CashItem }): ReactNode {
           details={[
             [t('finance.labels.date'), formatDate(item.date)],
             [t('finance.labels.account'), item.accountName],
+            [
+              t(direction === 'income' ? 'finance.cash.fromAccount' : 'finance.cash.toAccount'),
+              item.otherAccountName,
+            ],
             ...listClassificationDetails(item),
           ]}
         />

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CardList, IconTile, ListSkeleton, QueryErrorView, StateView } from '@/components/ui';
+import { CardList, ListSkeleton, Notice, QueryErrorView } from '@/components/ui';
 import { formatDate } from '@/i18n';
 import { useActiveFarmId, useSyncNow, useToday } from '@/store';
 
@@ -60,8 +60,8 @@ export function Statement({ accountId, accountFilter }: StatementProps): ReactNo
         </>
       }
       empty={
-        <StateView
-          picture={<IconTile icon="swap-vertical" size={72} />}
+        <Notice
+          icon="swap-vertical"
           title={t('finance.statement.emptyTitle')}
           message={t('finance.statement.emptyMessage')}
         />

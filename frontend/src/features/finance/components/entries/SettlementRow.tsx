@@ -39,8 +39,6 @@ export function SettlementRow({ settlement }: { settlement: Settlement }): React
   );
   return (
     <ListRow
-      icon={deletedAt ? 'arrow-undo-outline' : 'checkmark-done'}
-      iconTone={deletedAt ? 'neutral' : 'success'}
       title={amount}
       titleColor={deletedAt ? 'muted' : 'primary'}
       subtitle={joinDetails(

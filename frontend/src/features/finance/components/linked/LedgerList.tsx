@@ -49,7 +49,9 @@ export function LedgerList({ target }: { target: LedgerTarget }): ReactNode {
         <EmptyView
           icon="wallet-outline"
           title={t('finance.linked.emptyTitle')}
-          message={t('finance.linked.empty')}
+          message={t(
+            'linkId' in target ? 'finance.linked.noOwnItems' : 'finance.costCentres.noItems',
+          )}
         />
       }
       {...pagingProps}
