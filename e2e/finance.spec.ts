@@ -1,0 +1,130 @@
+import { addCalendarDays } from '@aboio/domain/calendar';
+
+import { insertAccount, insertEntry, listStatementCents } from '@dev/testing/financeFixtures.ts';
+import { insertAnimal } from '@dev/testing/herdFixtures.ts';
+
+import { getFarmToday } from '@/database/farms';
+import { recordMovement } from '@/features/herd/services/recordMovement';
+
+import { expect, test } from './support/fixtures.ts';
+
+test('settling an overdue payable offline records a transaction and lowers the balance', async ({
+  nodePhone,
+  openDevice,
+}) => {
+  const accountId = await insertAccount(nodePhone, { openingBalanceCents: 1_000_000 });
+  const dueDate = addCalendarDays(await getFarmToday(nodePhone), -1);
+  await insertEntry(nodePhone, { amountCents: 400_000, dueDate });
+  await nodePhone.sync();
+  const device = await openDevice();
+  await device.goOffline();
+
+  await device.openTab('Finanças');
+  await expect(device.getText('Venceu ontem')).toBeVisible();
+  await device.tap('Dar baixa');
+  await device.select('Conta', 'Conta corrente');
+  await device.tap('Confirmar baixa');
+
+  await expect(device.page.getByRole('group', { name: 'Saldo em 2 contas' })).toContainText(
+    'R$ 6.000,00',
+  );
+  await device.openTab('Caixa');
+  await expect(device.page.getByRole('button', { name: /^Sal mineral/ })).toContainText(
+    '−R$ 4.000,00',
+  );
+  await device.goOnline();
+  await device.sync();
+  await nodePhone.sync();
+  expect(await listStatementCents(nodePhone, accountId)).toEqual([-400_000]);
+});
+
+test('a bill in installments keeps what was typed until its amount is valid', async ({
+  device,
+}) => {
+  await device.openTab('Finanças');
+  await device.tap('Lançar');
+  await device.tap('Conta a pagar');
+  await device.fill('Descrição', 'Arame');
+  await device.fill('Valor', '0');
+  await device.choose('Parcelada');
+  await device.tap('Salvar');
+  await expect(device.getText('O valor precisa ser maior que zero.')).toBeVisible();
+
+  await device.fill('Valor', '1.000,00');
+  await device.tap('Salvar');
+
+  await expect(device.page.getByRole('button', { name: /^Arame · 1\/3/ })).toContainText(
+    'R$ 333,34',
+  );
+});
+
+test('a sale priced per arroba creates its receivable', async ({ nodePhone, openDevice }) => {
+  await insertAnimal(nodePhone, {
+    tag: '1234',
+    weightKg: 540,
+    entryDate: await getFarmToday(nodePhone),
+  });
+  await nodePhone.sync();
+  const device = await openDevice();
+
+  await device.page.getByRole('button', { name: /1234/ }).click();
+  await device.tap('Mover');
+  await device.choose('Venda');
+  await device.tap('Informar preço');
+  await device.fill('Preço da arroba', '320');
+  await device.fill('Rendimento', '54');
+  await device.tap('Salvar venda');
+  await expect(device.getText('R$ 320,00/@')).toBeVisible();
+
+  await device.tap('Voltar');
+  await expect(device.page.getByRole('group', { name: 'Resultado do animal' })).toContainText(
+    'R$ 6.220,80',
+  );
+
+  await device.tap('Voltar');
+  await device.openTab('Finanças');
+  await expect(device.page.getByRole('radio', { name: /^A receber/ })).toContainText('R$ 6.220,80');
+});
+
+test('a finance user prices a sale that was recorded with no price', async ({
+  nodePhone,
+  openDevice,
+  createMember,
+}) => {
+  const date = await getFarmToday(nodePhone);
+  await recordMovement(nodePhone, {
+    animalIds: [await insertAnimal(nodePhone, { entryDate: date })],
+    reason: 'sale',
+    date,
+  });
+  await nodePhone.sync();
+  const device = await openDevice(await createMember('finance'));
+
+  await device.tap('1 compra ou venda sem preço');
+  await device.tap('Venda de 1 animal');
+  await device.choose('Cabeça');
+  await device.fill('Preço por cabeça', '5.500');
+  await device.tap('Salvar venda');
+
+  await expect(device.getText('R$ 5.500,00 por cabeça')).toBeVisible();
+});
+
+test('reminders that the user switched on are cancelled at sign-out', async ({
+  nodePhone,
+  openDevice,
+}) => {
+  await insertEntry(nodePhone, { dueDate: addCalendarDays(await getFarmToday(nodePhone), 5) });
+  await nodePhone.sync();
+  const device = await openDevice();
+
+  await device.openTab('Mais');
+  await device.tap('Lembretes de vencimento');
+  await device.page.getByRole('switch').click();
+  await expect
+    .poll(() => device.runControl('notifications.list'))
+    .toMatchObject([{ body: '1 conta a pagar' }]);
+
+  await device.tap('Voltar');
+  await device.signOut();
+  await expect.poll(() => device.runControl('notifications.list')).toEqual([]);
+});
