@@ -91,7 +91,7 @@ export const herdImport = {
     readDayFirst: 'Ler como dia/mês',
     ambiguousDate:
       'As datas são lidas como dia/mês, mas “{{value}}” (linha {{lineNumber}}, {{column}}) também pode ser mês/dia.',
-    newRows: 'A importação vai criar {{list}}.',
+    newRows: 'A importação também vai criar',
     categoryMissing: 'A planilha não diz a categoria de alguns animais.',
     chooseCategory: 'Escolher categoria padrão',
     animalsUnknown: 'Há pesagens de animais que ainda não estão no rebanho.',
@@ -99,12 +99,12 @@ export const herdImport = {
     failed: 'Nada foi importado',
   },
   newRows: {
-    newLots_one: '1 lote ({{names}})',
-    newLots_other: '{{count, number}} lotes ({{names}})',
-    newPaddocks_one: '1 piquete ({{names}})',
-    newPaddocks_other: '{{count, number}} piquetes ({{names}})',
-    newBreeds_one: '1 raça ({{names}})',
-    newBreeds_other: '{{count, number}} raças ({{names}})',
+    newLots_one: '1 lote: {{names}}',
+    newLots_other: '{{count, number}} lotes: {{names}}',
+    newPaddocks_one: '1 piquete: {{names}}',
+    newPaddocks_other: '{{count, number}} piquetes: {{names}}',
+    newBreeds_one: '1 raça: {{names}}',
+    newBreeds_other: '{{count, number}} raças: {{names}}',
   },
   newRowLabels: { newLots: 'Lotes novos', newPaddocks: 'Piquetes novos', newBreeds: 'Raças novas' },
   warnings: {
@@ -130,8 +130,7 @@ export const herdImport = {
   progress: {
     title: 'Importando',
     heading: 'Salvando {{records}}',
-    message:
-      'Mantenha o Aboio aberto. Se ele fechar, nada fica pela metade: é só importar de novo.',
+    message: 'Mantenha o Aboio aberto. Se ele fechar, nada fica pela metade.',
   },
   result: {
     title: 'Resultado',

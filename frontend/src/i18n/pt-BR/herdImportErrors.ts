@@ -36,7 +36,7 @@ export const rowErrors = {
     title: 'Pesagem depois da saída',
     detail: 'o animal saiu do rebanho em {{value}}',
   },
-  animal_unknown: { title: 'Animal não cadastrado', detail: 'importe o cadastro dele antes' },
+  animal_unknown: { title: 'Animal não cadastrado', detail: 'cadastre-o antes' },
   category_missing: { title: 'Sem categoria', detail: 'preencha ou escolha uma categoria padrão' },
   category_sex_mismatch: {
     title: 'Sexo e categoria não combinam',
@@ -89,6 +89,6 @@ export const rowErrors = {
   weight_missing: { title: 'Sem peso', detail: 'preencha o peso em kg' },
   weight_out_of_range: {
     title: 'Peso fora do limite',
-    detail: 'está {{value}}; use de 20 a 1.500 kg',
+    detail: '“{{value}}” não está entre 20 e 1.500 kg',
   },
 } satisfies Record<RowErrorCode, { title: string; detail: string }>;

@@ -7,8 +7,13 @@ import { MAX_WEIGHT_KG, MIN_WEIGHT_KG } from '../weight/index.ts';
 import { RowError } from './RowError.ts';
 import { type Cell, formatCell, normalizeCell } from './sheet.ts';
 
-const EID_LENGTH = 15;
 const MAX_AGE_MONTHS = 360;
+
+/** A number cell drops the zero of a country code such as Brazil's 076 or Argentina's 032. */
+const UNPADDED_EID_PATTERN = /^(32|36|40|56|68|76)\d{12}$/;
+
+/** What `9,82001E+14` becomes when its column is formatted as a number again. */
+const ROUNDED_EID_PATTERN = /0{9}$/;
 
 const PLACEHOLDER_PATTERN =
   /^\(?([-–—?._* ]*|a definir|n\/[adi]|s\/[nb]|null|nao (informad[oa]|tem)|desconhecid[oa]|sem (brinco|chip|nome|lote|piquete|pasto|peso|data|informacao|raca( definida)?)|srd)\)?$/;
@@ -59,10 +64,11 @@ export function parseTag(cell: Cell): string {
   return validateText(parseIdentifier(cell), tagSchema);
 }
 
-/** A number cell drops the leading zero of a country code such as Brazil's 076. */
 export function parseEid(cell: Cell): string {
-  const digits = parseDigits(cell);
-  const eid = digits.length === EID_LENGTH - 1 ? `0${digits}` : digits;
+  const eid = parseDigits(cell).replace(UNPADDED_EID_PATTERN, '0$&');
+  if (ROUNDED_EID_PATTERN.test(eid)) {
+    throw new RowError('number_truncated');
+  }
   if (!isValidEid(eid)) {
     throw new RowError('eid_invalid');
   }

@@ -37,14 +37,15 @@ function SummaryNotice({
       names: formatList(plan[key].map((row) => row.name)),
     }),
   );
-  const sentences = compact([
-    newRowTexts.length > 0 && t('herdImport.preview.newRows', { list: formatList(newRowTexts) }),
+  const title = newRowTexts.length > 0 ? t('herdImport.preview.newRows') : undefined;
+  const lines = compact([
+    ...newRowTexts,
     settings.kind === 'animals' &&
       counts.unchanged > 0 &&
       t('herdImport.counts.unchanged', { count: counts.unchanged }),
     counts.weighings > 0 && t('herdImport.preview.weightUnit'),
   ]);
-  return sentences.length > 0 && <Notice message={sentences.join(' ')} />;
+  return lines.length > 0 && <Notice title={title} message={lines.join('\n')} />;
 }
 
 function DateOrderNotice({
