@@ -19,7 +19,7 @@ import { getLatestMovementTime } from '@/features/herd/repositories/movementRepo
 import { loadHerdSnapshot } from '../repositories/herdSnapshotRepository';
 import { buildImportGroups } from './buildImportGroups';
 
-const GROUPS_PER_BATCH = 250;
+const GROUPS_PER_BATCH = 500;
 
 export interface ImportSource {
   sheet: Sheet;
