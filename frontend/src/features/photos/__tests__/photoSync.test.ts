@@ -76,7 +76,7 @@ beforeEach(async () => {
     areaHa: 10,
   });
   const member = await server.createAccount();
-  await server.addMember(farm.id, member.id, 'field');
+  await server.addMember(farm.id, member.id, 'manager');
   phone = await openPhone(member);
   files = phone.services.photoStorage.files;
 });

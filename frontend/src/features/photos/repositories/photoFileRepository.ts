@@ -106,17 +106,25 @@ export function clearRetryDelays({ database, farmId }: FarmTransaction): Promise
   );
 }
 
-/**
- * A saved file has no row when the user discarded its ops, or may no longer read photos. In the
- * second case it stays unless it was uploaded.
- */
-export function listObsoleteFiles(scope: FarmScope, canReadPhotos: boolean): Promise<string[]> {
-  const isObsoleteWithoutRow = canReadPhotos
-    ? `uploadState <> 'draft'`
-    : `uploadState = 'uploaded'`;
+/** For a member who may no longer upload. A `failed` file is kept even after its row is purged. */
+export function failPendingUploads({ database, farmId }: FarmTransaction): Promise<void> {
+  return database.write(
+    'photoFiles',
+    `UPDATE photoFiles SET uploadState = 'failed'
+     WHERE farmId = :farmId AND uploadState = 'pending' AND EXISTS (
+       SELECT 1 FROM syncOperations
+       WHERE syncOperations.rowId = photoId AND acknowledgedAt IS NOT NULL
+     )`,
+    { farmId },
+  );
+}
+
+/** A saved file has no row when the user discarded its ops, or may no longer read photos. */
+export function listObsoleteFiles(scope: FarmScope): Promise<string[]> {
   return listPhotoIds(
     scope,
-    `(uploadState = 'discarded' OR ${IS_DELETED} OR (photos.id IS NULL AND ${isObsoleteWithoutRow}))
+    `(uploadState = 'discarded' OR ${IS_DELETED}
+       OR (photos.id IS NULL AND uploadState IN ('pending', 'uploaded')))
      AND NOT ${HAS_UNSENT_OPERATION}`,
   );
 }

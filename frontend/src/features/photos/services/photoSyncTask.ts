@@ -1,5 +1,4 @@
 import { canEdit } from '@aboio/domain/access';
-import { photoTable } from '@aboio/domain/readings';
 
 import { findFarm } from '@/database/farms';
 import { transactFarm } from '@/database/farmTransaction';
@@ -8,6 +7,7 @@ import type { SyncTask } from '@/session/syncTask';
 import {
   countUnsentPhotos,
   deletePhotoFile,
+  failPendingUploads,
   listObsoleteFiles,
 } from '../repositories/photoFileRepository';
 import { getFarmDirectory, getPhotoPath, type PhotoContext } from './photoFiles';
@@ -20,11 +20,15 @@ export async function syncPhotos(context: PhotoContext, signal: AbortSignal): Pr
     await photoStorage.deleteDirectory(getFarmDirectory(context));
     return;
   }
-  for (const photoId of await listObsoleteFiles(context, photoTable.canRead(farm.permissions))) {
+  const canUpload = canEdit(farm.permissions, 'herd', 'field');
+  if (!canUpload) {
+    await transactFarm(context, failPendingUploads);
+  }
+  for (const photoId of await listObsoleteFiles(context)) {
     await photoStorage.deleteFile(getPhotoPath(context, photoId));
     await transactFarm(context, (scope) => deletePhotoFile(scope, photoId));
   }
-  if (canEdit(farm.permissions, 'herd', 'field')) {
+  if (canUpload) {
     await uploadPhotos(context, signal);
   }
 }

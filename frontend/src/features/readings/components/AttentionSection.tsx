@@ -23,8 +23,8 @@ function ProblemRows({ problems }: { problems: OpenProblem[] | undefined }): Rea
       {problems.length === 0 && (
         <ListRow
           icon="checkmark-done"
-          title={t('readings.attention.emptyTitle')}
-          subtitle={t('readings.attention.emptyMessage')}
+          title={t('field.attention.emptyTitle')}
+          subtitle={t('field.attention.emptyMessage')}
         />
       )}
       {problems.slice(0, MAX_ROW_COUNT).map((problem) => (
@@ -46,8 +46,8 @@ export function AttentionSection(): ReactNode {
   return (
     <>
       <SectionHeader
-        title={t('readings.attention.title')}
-        linkLabel={count > MAX_ROW_COUNT ? t('readings.attention.showAll', { count }) : undefined}
+        title={t('field.attention.title')}
+        linkLabel={count > MAX_ROW_COUNT ? t('field.attention.showAll', { count }) : undefined}
         onPressLink={() => navigation.navigate('OpenProblems')}
       />
       {error ? <SectionErrorNotice onRetry={refetch} /> : <ProblemRows problems={problems} />}

@@ -23,7 +23,7 @@ export function ProblemRow({ problem }: { problem: OpenProblem }): ReactNode {
   const texts =
     emptyDayCount > 0
       ? {
-          title: t('readings.attention.emptyTrough', { count: emptyDayCount }),
+          title: t('field.attention.emptyTrough', { count: emptyDayCount }),
           subtitle: formatTarget(reading),
         }
       : {
@@ -31,7 +31,7 @@ export function ProblemRow({ problem }: { problem: OpenProblem }): ReactNode {
           subtitle: joinDetails(
             formatTarget(reading),
             formatRelativeTime(reading.takenAt, now),
-            reportCount > 1 && t('readings.attention.reportCount', { count: reportCount }),
+            reportCount > 1 && t('field.attention.reportCount', { count: reportCount }),
           ),
         };
   return (

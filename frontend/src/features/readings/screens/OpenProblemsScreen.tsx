@@ -34,8 +34,8 @@ function ProblemList(): ReactNode {
     return (
       <EmptyView
         icon="checkmark-done"
-        title={t('readings.attention.emptyTitle')}
-        message={t('readings.attention.emptyMessage')}
+        title={t('field.attention.emptyTitle')}
+        message={t('field.attention.emptyMessage')}
       />
     );
   }
@@ -45,8 +45,8 @@ function ProblemList(): ReactNode {
       getKey={(problem) => problem.latestReading.id}
       getSection={({ latestReading }) =>
         getReadingSeverity(latestReading) === 'urgent'
-          ? { title: t('readings.attention.urgent'), color: 'error' }
-          : { title: t('readings.attention.others') }
+          ? { title: t('field.attention.urgent'), color: 'error' }
+          : { title: t('field.attention.others') }
       }
       renderItem={(problem) => <ProblemRow problem={problem} />}
       onRefresh={syncNow}
@@ -58,7 +58,7 @@ export function OpenProblemsScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen>
-      <ScreenHeader title={t('readings.attention.title')} />
+      <ScreenHeader title={t('field.attention.title')} />
       <ProblemList />
     </Screen>
   );
