@@ -13,7 +13,9 @@ import {
 const GRACEFUL_SHUTDOWN = { signal: 'SIGTERM', timeout: 10_000 } as const;
 
 function findChromium(): string {
-  const command = 'command -v chromium || command -v chromium-browser || true';
+  // The headless shell opens a context in half the time that the full browser takes.
+  const command =
+    'command -v chromium-headless-shell || command -v chromium || command -v chromium-browser || true';
   const path =
     process.env.CHROMIUM_PATH ?? execFileSync('sh', ['-c', command], { encoding: 'utf8' }).trim();
   if (path === '') {
