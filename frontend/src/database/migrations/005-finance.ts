@@ -65,7 +65,7 @@ export const FINANCE_MIGRATION = `
     settlementAccountIds TEXT,
     searchText TEXT
   );
-  CREATE INDEX entriesByDueDate ON entries (farmId, dueDate);
+  CREATE INDEX entriesByDueDate ON entries (farmId, dueDate, kind, searchText);
   CREATE INDEX unsettledEntries ON entries (farmId, kind, dueDate) WHERE settledCents < amountCents;
   CREATE INDEX overpaidEntries ON entries (farmId, kind) WHERE settledCents > amountCents;
   CREATE INDEX entriesByLink ON entries (linkId, dueDate) WHERE linkId IS NOT NULL;

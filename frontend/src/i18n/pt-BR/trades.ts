@@ -70,6 +70,7 @@ export const trades = {
     trade_weight_required: 'Informe o peso somado dos animais.',
     trade_weight_out_of_range: 'Informe o peso somado: de 20 a 1.500 kg por cabeça.',
     trade_yield_required: 'Informe o rendimento.',
+    yield_out_of_range: 'Informe um rendimento de 35% a 70%.',
     trade_total_too_large: 'O total passa de R$ 999.999.999,99. Confira o preço.',
     deduction_too_large: 'Os descontos precisam ser menores que o valor bruto.',
     trade_has_settlement: 'Estorne as baixas das parcelas antes de mudar o preço.',

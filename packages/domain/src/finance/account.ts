@@ -5,7 +5,6 @@ import { nameSchema } from '../text/index.ts';
 import { signedCentsSchema } from './money.ts';
 
 export const ACCOUNT_TYPES = ['bank', 'cash'] as const;
-export type AccountType = (typeof ACCOUNT_TYPES)[number];
 
 export const financialAccountTable = defineTable({
   name: 'financialAccounts',

@@ -19,12 +19,12 @@ import { SERIES_KINDS, seriesLengthSchema } from './series.ts';
 export const ENTRY_KINDS = ['payable', 'receivable'] as const;
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 
-export type EntryStatus = 'open' | 'overdue' | 'paid' | 'cancelled';
+type EntryStatus = 'open' | 'overdue' | 'paid' | 'cancelled';
 
 /** The part of the status that does not depend on the date. */
 export type EntryState = Exclude<EntryStatus, 'overdue'>;
 
-export type Urgency = 'overdue' | 'withinWeek' | 'withinMonth' | 'later';
+type Urgency = 'overdue' | 'withinWeek' | 'withinMonth' | 'later';
 
 const WEEK_DAY_COUNT = 7;
 const MONTH_DAY_COUNT = 30;

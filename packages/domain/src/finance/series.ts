@@ -7,14 +7,14 @@ export const MAX_SERIES_LENGTH = 120;
 
 /** `installments` divides the amount among the entries. `monthly` repeats it. */
 export const SERIES_KINDS = ['installments', 'monthly'] as const;
-export type SeriesKind = (typeof SERIES_KINDS)[number];
+type SeriesKind = (typeof SERIES_KINDS)[number];
 
 export const seriesLengthSchema = z
   .int('series_length_out_of_range')
   .min(1, 'series_length_out_of_range')
   .max(MAX_SERIES_LENGTH, 'series_length_out_of_range');
 
-export interface ScheduledAmount {
+interface ScheduledAmount {
   amountCents: number;
   dueDate: CalendarDate;
 }

@@ -14,7 +14,6 @@ export const TRADE_KINDS = ['purchase', 'sale'] as const;
 export type TradeKind = (typeof TRADE_KINDS)[number];
 
 export const PRICE_UNITS = ['arroba', 'kg', 'head'] as const;
-export type PriceUnit = (typeof PRICE_UNITS)[number];
 
 /** Immutable, since a merge of two edits would match the entries of neither. */
 export const tradeTermsSchema = z.object({
@@ -33,7 +32,7 @@ export const tradeTermsSchema = z.object({
   firstDueDate: calendarDateSchema,
   installmentCount: seriesLengthSchema.default(1),
 });
-export type TradeTerms = z.infer<typeof tradeTermsSchema>;
+type TradeTerms = z.infer<typeof tradeTermsSchema>;
 
 export const tradeTable = defineTable({
   name: 'trades',
@@ -59,7 +58,7 @@ export const tradeMovementTable = defineTable({
 
 export type TradePrice = Omit<TradeTerms, 'firstDueDate' | 'installmentCount'>;
 
-export interface TradeValue {
+interface TradeValue {
   /** In the unit of the price: head, live kg or carcass arrobas. */
   quantity: number;
   grossCents: number;

@@ -5,7 +5,7 @@ import { t } from '@/i18n';
 
 import type { ClassificationLabels } from '../repositories/classificationRepository';
 
-export type Detail = [label: string, value: string | false | null];
+type Detail = [label: string, value: string | false | null];
 
 export function listClassificationDetails(labels: ClassificationLabels): Detail[] {
   return [

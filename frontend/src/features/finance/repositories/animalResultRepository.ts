@@ -9,7 +9,7 @@ import { ACCRUAL_DATE, type AccrualParameters, getLotCostAllocation } from './lo
 import { ANIMAL_LINK_CONDITION } from './placementSql';
 import { listAnimalTradeIds, listTradeShares } from './tradeShareRepository';
 
-export interface AnimalResultFilter {
+interface AnimalResultFilter {
   /** Costs that accrue later are left out. A trade counts whole, whenever its entries are due. */
   endDate: CalendarDate;
   animalId?: string | null;
@@ -39,7 +39,7 @@ export interface AnimalResult {
   resultCents: number | null;
 }
 
-export interface AnimalResults {
+interface AnimalResults {
   results: AnimalResult[];
   /** The costs of lots that had no animal in the cost's month. */
   unallocatedCents: number;

@@ -14,9 +14,9 @@ import { listRows } from '@/database/rowReader';
 export type CostCentreNode = TreeNode<CostCentre>;
 
 /** The totals include those of the centre's descendants. */
-export type CostCentreTotals = CostCentreNode & FlowTotals;
+type CostCentreTotals = CostCentreNode & FlowTotals;
 
-export interface CostCentreSummary {
+interface CostCentreSummary {
   centres: CostCentreTotals[];
   unassigned: FlowTotals;
   total: FlowTotals;

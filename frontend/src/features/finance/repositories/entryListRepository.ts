@@ -21,7 +21,7 @@ const STATUS_CONDITIONS = {
 };
 
 /** `open` includes overdue entries, and `paid` includes overpaid ones. */
-export type EntryStatusFilter = keyof typeof STATUS_CONDITIONS;
+type EntryStatusFilter = keyof typeof STATUS_CONDITIONS;
 
 export interface EntryFilter {
   kind: EntryKind;

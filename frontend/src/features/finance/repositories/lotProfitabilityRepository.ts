@@ -9,7 +9,7 @@ import { COST_CENTRE_CONDITION, getCostCentreParameter } from './costCentreRepos
 import { buildLotOnDateSql } from './placementSql';
 import { listLotTradeIds, listTradeShares, type TradeShare } from './tradeShareRepository';
 
-export interface LotProfitabilityFilter {
+interface LotProfitabilityFilter {
   period: Period;
   lotId?: string | null;
   costCentreId?: string | null;

@@ -16,7 +16,7 @@ import { saveChanges } from '@/database/saveChanges';
 import { getEntry, listSettlements } from '../repositories/entryRepository';
 
 /** `principalCents` defaults to all that remains. */
-export interface SettlementInput extends Partial<SettlementAmounts> {
+interface SettlementInput extends Partial<SettlementAmounts> {
   entryId: string;
   accountId: string;
   date: CalendarDate;

@@ -24,7 +24,7 @@ export interface TradeInput extends Omit<FieldsInput<typeof tradeTable>, 'kind' 
   accountId?: string | null;
 }
 
-export interface TradeSubject {
+interface TradeSubject {
   kind: TradeKind;
   movementIds: string[];
   headCount: number;
