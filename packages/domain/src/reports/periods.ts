@@ -1,5 +1,26 @@
-import { addCalendarDays, addCalendarMonths, type CalendarDate } from '../calendar/index.ts';
+import { z } from 'zod';
+
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  type CalendarDate,
+  calendarDateSchema,
+  countDaysBetween,
+} from '../calendar/index.ts';
 import { getCropYearPeriod, getMonthPeriod, type Period } from '../finance/index.ts';
+
+const MAX_PERIOD_DAYS = 3653;
+
+export const reportPeriodSchema = z
+  .object({ startDate: calendarDateSchema, endDate: calendarDateSchema })
+  .refine((period) => period.startDate <= period.endDate, {
+    path: ['endDate'],
+    error: 'report_period_reversed',
+  })
+  .refine((period) => countPeriodDays(period) <= MAX_PERIOD_DAYS, {
+    path: ['endDate'],
+    error: 'report_period_too_long',
+  });
 
 export const PERIOD_PRESETS = [
   'cropYear',
@@ -49,4 +70,12 @@ export function listMonthKeys({ startDate, endDate }: Period): string[] {
     date = addCalendarMonths(date, 1);
   }
   return monthKeys;
+}
+
+export function countPeriodDays({ startDate, endDate }: Period): number {
+  return countDaysBetween(startDate, endDate) + 1;
+}
+
+export function isInPeriod(date: CalendarDate, { startDate, endDate }: Period): boolean {
+  return date >= startDate && date <= endDate;
 }

@@ -6,7 +6,7 @@ import { typography } from '@/theme';
 
 import { estimateTextWidthEm } from '../content/estimateTextWidth';
 import { Text, type TextProps } from '../content/Text';
-import { type Axis, scaleValue } from './axis';
+import { type Axis, scaleValue, selectLabelIndexes } from './axis';
 import { type ChartProps, type ChartSeries, getSeriesColor } from './series';
 
 const LABEL_GAP = 6;
@@ -39,19 +39,6 @@ interface ChartFrameProps extends ChartProps {
 
 function estimateLabelWidth(labels: readonly string[]): number {
   return Math.max(0, ...labels.map(estimateTextWidthEm)) * typography.caption.fontSize + LABEL_GAP;
-}
-
-/** Starts from the last label, so the most recent one is always shown. */
-function selectLabelIndexes(positions: number[], labelWidth: number): number[] {
-  const indexes: number[] = [];
-  let previousX = Infinity;
-  for (const [index, x] of [...positions.entries()].reverse()) {
-    if (previousX - x >= labelWidth) {
-      indexes.unshift(index);
-      previousX = x;
-    }
-  }
-  return indexes;
 }
 
 function AxisLabel(props: TextProps): ReactNode {
@@ -93,8 +80,7 @@ export function ChartFrame({
   const labelWidth = estimateLabelWidth(labels);
   const plot = { width: frameWidth - axisWidth, height };
   const labelIndexes = selectLabelIndexes(
-    labels.map((_label, index) => getX(index, plot)),
-    labelWidth,
+    labels.map((label, index) => ({ x: getX(index, plot), width: estimateLabelWidth([label]) })),
   );
 
   return (

@@ -30,3 +30,33 @@ export function createAxis(values: readonly number[]): Axis {
 export function scaleValue(value: number, axis: Axis, height: number): number {
   return ((value - axis.minimum) / (axis.maximum - axis.minimum)) * height;
 }
+
+interface AxisLabelBox {
+  /** The label's center. */
+  x: number;
+  width: number;
+}
+
+function isClearOf(left: AxisLabelBox, right: AxisLabelBox | undefined): boolean {
+  return right === undefined || right.x - left.x >= (left.width + right.width) / 2;
+}
+
+/**
+ * Returns every index when no labels overlap. Otherwise it gives each label the widest one's room,
+ * which spaces them evenly, and starts from the last, so the most recent one is always shown.
+ */
+export function selectLabelIndexes(labels: readonly AxisLabelBox[]): number[] {
+  if (labels.every((label, index) => isClearOf(label, labels[index + 1]))) {
+    return range(labels.length);
+  }
+  const maxWidth = Math.max(...labels.map((label) => label.width));
+  const indexes: number[] = [];
+  let previousX = Infinity;
+  for (const [index, { x }] of [...labels.entries()].reverse()) {
+    if (previousX - x >= maxWidth) {
+      indexes.unshift(index);
+      previousX = x;
+    }
+  }
+  return indexes;
+}

@@ -7,3 +7,7 @@ export function getAnimalLink({ animalId }: { animalId: string }): RouteLink {
 export function getLotLink({ lotId }: { lotId: string | null }): RouteLink | null {
   return lotId === null ? null : { name: 'LotDetail', params: { lotId } };
 }
+
+export function getPaddockLink({ paddockId }: { paddockId: string }): RouteLink {
+  return { name: 'PaddockDetail', params: { paddockId } };
+}

@@ -41,10 +41,14 @@ interface ReportTexts {
   title: string;
   /** What the report answers, shown below its title in the catalog. */
   question: string;
+  /** Further words that find the report in the catalog. */
+  keywords?: string;
   /** The paragraphs of "Como é calculado". */
   method: readonly string[];
   /** What to record, shown when the table has no rows. */
   empty: string;
+  /** For a report whose lack of rows is good news. */
+  emptyTitle?: string;
 }
 
 export interface ReportDefinition {
@@ -56,6 +60,7 @@ export interface ReportDefinition {
   filterNames: readonly ReportFilterName[];
   /** The default is `cropYear`. */
   defaultPeriod?: PeriodPreset;
+  defaultCategory?: Category;
   /** Lets the period run past today, where it otherwise stops. */
   includesFuture?: boolean;
   /** The tables that `build` reads. */

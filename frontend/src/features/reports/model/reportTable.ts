@@ -4,13 +4,27 @@ import { FORMATS, type ReportValue, type ValueFormat } from './valueFormat';
 
 /**
  * Where a phone shows the column in a row. Exports hold every column, in order.
+ * - `section`, `sectionDetail`: in the label above each run of rows with the same `section`.
  * - `tag`: on the ear tag at the left, or in the title when it is too long for that.
- * - `title`, `subtitle`: joined with the others of that role, without the header.
- * - `value`: at the right. The first is the row's figure and a second is its caption.
+ * - `title`, `subtitle`: joined with the others of that role. In a subtitle a number has its header.
+ * - `value`: the row's figure, at the right. Any further one joins the `caption` below it.
+ * - `namedValue`: a `value` whose header is its caption.
  * - `detail`: in a grid below, under its header.
+ * - `term`: a `detail` that is part of a sum, and is hidden when it is 0.
  * - `exportOnly`: nowhere.
  */
-export type ColumnRole = 'tag' | 'title' | 'subtitle' | 'value' | 'detail' | 'exportOnly';
+export type ColumnRole =
+  | 'section'
+  | 'sectionDetail'
+  | 'tag'
+  | 'title'
+  | 'subtitle'
+  | 'value'
+  | 'namedValue'
+  | 'caption'
+  | 'detail'
+  | 'term'
+  | 'exportOnly';
 
 export interface ReportColumn {
   role: ColumnRole;

@@ -1,8 +1,21 @@
-import { formatCents, formatDate, formatFixed, t, UNKNOWN_VALUE } from '@/i18n';
+import {
+  formatCents,
+  formatCompactNumber,
+  formatDate,
+  formatFixed,
+  t,
+  UNKNOWN_VALUE,
+} from '@/i18n';
 import type { OutputColumn, OutputValue } from '@/spreadsheets';
 
-/** Null is unknown. Dates are `YYYY-MM-DD`, money is cents and a percentage is a fraction. */
+/**
+ * Dates are `YYYY-MM-DD`, money is cents and a percentage is a fraction. Null is unknown, and is
+ * shown as a dash.
+ */
 export type ReportValue = OutputValue;
+
+/** A cell that does not apply to its row. A phone hides it, and an export leaves it blank. */
+export const NOT_APPLICABLE = '';
 
 export interface ValueFormat extends Omit<OutputColumn, 'header'> {
   unit?: string;
@@ -30,11 +43,11 @@ export const FORMATS = {
 /** Formats `value` without its unit. */
 export function formatBareValue(value: ReportValue, format: ValueFormat): string {
   const { type, decimalCount = 0 } = format;
-  if (value === null || value === '') {
+  if (value === null) {
     return UNKNOWN_VALUE;
   }
   if (typeof value === 'string') {
-    return type === 'date' ? formatDate(value) : value;
+    return type === 'date' && value !== NOT_APPLICABLE ? formatDate(value) : value;
   }
   if (type === 'percent') {
     return `${formatFixed(value * 100, decimalCount)}%`;
@@ -53,5 +66,27 @@ export function getValueUnit(value: ReportValue, { unit }: ValueFormat): string 
 export function formatValue(value: ReportValue, format: ValueFormat): string {
   const unit = getValueUnit(value, format);
   const text = formatBareValue(value, format);
-  return unit ? `${text}\u00a0${unit}` : text;
+  if (unit === undefined) {
+    return text;
+  }
+  return unit.startsWith('/') ? text + unit : `${text}\u00a0${unit}`;
+}
+
+/** A chart's axis has room for no unit, and shows money in reais. */
+export function formatAxisValue(value: number, { type }: ValueFormat): string {
+  if (type === 'percent') {
+    return `${formatCompactNumber(value * 100)}%`;
+  }
+  return formatCompactNumber(type === 'currency' ? value / 100 : value);
+}
+
+/** `Peso médio (kg)`, for a column whose cells have no unit. */
+export function formatHeader(header: string, { unit }: ValueFormat): string {
+  return unit === undefined || unit.startsWith('/') || unit === FORMATS.head.unit
+    ? header
+    : `${header} (${unit})`;
+}
+
+export function isNegative(value: ReportValue): boolean {
+  return typeof value === 'number' && value < 0;
 }

@@ -1,0 +1,115 @@
+import type { CalendarDate } from '@aboio/domain/calendar';
+import type { Period } from '@aboio/domain/finance';
+import {
+  getPresetPeriod,
+  PERIOD_PRESETS,
+  type PeriodPreset,
+  reportPeriodSchema,
+} from '@aboio/domain/reports';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Chip, createSubmitHandler, DateField, type Option, OptionSheet } from '@/components/ui';
+import { useToday } from '@/store';
+
+import { type FilterSelection, formatPeriod } from '../../model';
+import { FilterSheet } from './FilterSheet';
+
+interface CustomPeriodSheetProps {
+  period: Period;
+  maximumDate?: CalendarDate;
+  onChange: (period: Period) => void;
+  onClose: () => void;
+}
+
+function CustomPeriodSheet({
+  period,
+  maximumDate,
+  onChange,
+  onClose,
+}: CustomPeriodSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const form = useForm({ resolver: zodResolver(reportPeriodSchema), defaultValues: period });
+  return (
+    <FilterSheet
+      title={t('reports.periods.custom')}
+      onApply={createSubmitHandler(form, onChange)}
+      onClose={onClose}
+    >
+      {(['startDate', 'endDate'] as const).map((name) => (
+        <DateField
+          key={name}
+          control={form.control}
+          name={name}
+          label={t(`reports.periods.${name}`)}
+          maximumDate={maximumDate}
+        />
+      ))}
+    </FilterSheet>
+  );
+}
+
+interface PeriodChipProps {
+  value: FilterSelection['period'];
+  /** The dates that `value` stands for today. */
+  period: Period;
+  includesFuture?: boolean;
+  onChange: (value: FilterSelection['period']) => void;
+}
+
+export function PeriodChip({
+  value,
+  period,
+  includesFuture,
+  onChange,
+}: PeriodChipProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [openSheet, setOpenSheet] = useState<'presets' | 'custom' | null>(null);
+
+  function formatPreset(preset: PeriodPreset): string {
+    const { startDate, endDate } = getPresetPeriod(preset, today);
+    return t(`reports.periods.${preset}`, {
+      years: `${startDate.slice(2, 4)}/${endDate.slice(2, 4)}`,
+    });
+  }
+
+  const label = typeof value === 'string' ? formatPreset(value) : formatPeriod(value);
+  const options: Option<PeriodPreset | 'custom'>[] = [
+    ...PERIOD_PRESETS.map((preset) => ({ value: preset, label: formatPreset(preset) })),
+    { value: 'custom', label: t('reports.periods.custom') },
+  ];
+
+  return (
+    <>
+      <Chip
+        hasMenu
+        isSelected
+        label={label}
+        accessibilityLabel={`${t('reports.filters.period')}: ${label}`}
+        onPress={() => setOpenSheet('presets')}
+      />
+      <OptionSheet
+        isOpen={openSheet === 'presets'}
+        title={t('reports.filters.period')}
+        options={options}
+        value={typeof value === 'string' ? value : 'custom'}
+        onSelect={(option) => (option === 'custom' ? setOpenSheet('custom') : onChange(option))}
+        onClose={() => setOpenSheet(null)}
+      />
+      {openSheet === 'custom' && (
+        <CustomPeriodSheet
+          period={period}
+          maximumDate={includesFuture ? undefined : today}
+          onChange={(customPeriod) => {
+            setOpenSheet(null);
+            onChange(customPeriod);
+          }}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </>
+  );
+}

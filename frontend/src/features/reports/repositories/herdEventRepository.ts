@@ -1,0 +1,145 @@
+import type { CalendarDate } from '@aboio/domain/calendar';
+import type { AnimalStatus, Category, DeathCause, MovementReason, Sex } from '@aboio/domain/herd';
+
+import type { FarmScope } from '@/database/context';
+
+import {
+  ACTIVE_ANIMAL_CONDITION,
+  CATEGORY_CONDITION,
+  getFilterParameters,
+  type HerdFilters,
+  LOCATION_CONDITION,
+} from './filterSql';
+
+export const HERD_EVENT_TABLES = [
+  'animals',
+  'placements',
+  'movements',
+  'lots',
+  'paddocks',
+  'breeds',
+];
+
+export interface HeadCountChange {
+  date: CalendarDate;
+  reason: MovementReason;
+  /** Negative when more animals left than arrived. */
+  headCount: number;
+}
+
+/** The animals of one movement that share an origin and a destination. */
+export interface MovementLeg {
+  movementId: string;
+  date: CalendarDate;
+  reason: MovementReason;
+  headCount: number;
+  fromLotId: string | null;
+  fromPaddockId: string | null;
+  lotId: string | null;
+  paddockId: string | null;
+}
+
+export interface AnimalEvent {
+  animalId: string;
+  date: CalendarDate;
+  lotId: string | null;
+  paddockId: string | null;
+  deathCause: DeathCause | null;
+  tag: string;
+  sex: Sex;
+  category: Category;
+  status: AnimalStatus;
+  breedId: string | null;
+  damTag: string | null;
+  lastWeightKg: number | null;
+}
+
+const PERIOD_PLACEMENT_CONDITION = `farmId = :farmId AND startDate BETWEEN :startDate AND :endDate
+  AND ${CATEGORY_CONDITION}`;
+
+/** Counts the herd on the eve of the period. An animal with no movement has always been there. */
+export async function countOpeningHerd(scope: FarmScope, filters: HerdFilters): Promise<number> {
+  const { headCount } = await scope.database.getOne<{ headCount: number }>(
+    `SELECT COUNT(*) + (
+       SELECT COUNT(*) FROM animals
+       WHERE ${ACTIVE_ANIMAL_CONDITION} AND lotId IS NULL AND entryDate IS NULL
+     ) AS headCount
+     FROM placements
+     WHERE startDate < :startDate AND (endDate IS NULL OR endDate >= :startDate)
+       AND +status = 'active' AND farmId = :farmId
+       AND ${LOCATION_CONDITION} AND ${CATEGORY_CONDITION}`,
+    getFilterParameters(scope, filters),
+  );
+  return headCount;
+}
+
+/** Counts the animals that were present at any time in the period. */
+export async function countExposedAnimals(scope: FarmScope, filters: HerdFilters): Promise<number> {
+  const { headCount } = await scope.database.getOne<{ headCount: number }>(
+    `SELECT COUNT(DISTINCT animalId) AS headCount
+     FROM placements
+     WHERE startDate <= :endDate AND (endDate IS NULL OR endDate >= :startDate)
+       AND +status = 'active' AND farmId = :farmId
+       AND ${LOCATION_CONDITION} AND ${CATEGORY_CONDITION}`,
+    getFilterParameters(scope, filters),
+  );
+  return headCount;
+}
+
+/** A placement adds its animal to the lot that it enters and takes it from the one that it left. */
+export function listHeadCountChanges(
+  scope: FarmScope,
+  filters: HerdFilters,
+): Promise<HeadCountChange[]> {
+  return scope.database.getAll(
+    `SELECT date, reason, SUM(change) AS headCount
+     FROM (
+       SELECT startDate AS date, reason,
+         (status = 'active' AND (:lotId IS NULL OR lotId IS :lotId))
+           - (position > 0 AND (:lotId IS NULL OR fromLotId IS :lotId)) AS change
+       FROM placements
+       WHERE ${PERIOD_PLACEMENT_CONDITION}
+     )
+     WHERE change <> 0
+     GROUP BY date, reason`,
+    getFilterParameters(scope, filters),
+  );
+}
+
+/** Returns the latest first. A lot or paddock matches as the origin or as the destination. */
+export function listMovementLegs(scope: FarmScope, filters: HerdFilters): Promise<MovementLeg[]> {
+  return scope.database.getAll(
+    `SELECT movementId, startDate AS date, reason, COUNT(*) AS headCount,
+       fromLotId, fromPaddockId, lotId, paddockId
+     FROM placements
+     WHERE ${PERIOD_PLACEMENT_CONDITION} AND reason <> 'registration'
+       AND (:lotId IS NULL OR :lotId IN (lotId, fromLotId))
+       AND (:paddockId IS NULL OR :paddockId IN (paddockId, fromPaddockId))
+     GROUP BY date, movementId, reason, fromLotId, fromPaddockId
+     ORDER BY date DESC, movementId DESC`,
+    getFilterParameters(scope, filters),
+  );
+}
+
+/** Returns the latest first, each with the lot and paddock where it happened. */
+export function listAnimalEvents(
+  scope: FarmScope,
+  filters: HerdFilters,
+  reason: 'birth' | 'death',
+): Promise<AnimalEvent[]> {
+  return scope.database.getAll(
+    `SELECT animalId, startDate AS date, events.lotId, events.paddockId, movements.deathCause,
+       animals.tag, animals.sex, animals.category, animals.status, animals.breedId,
+       animals.lastWeightKg, dams.tag AS damTag
+     FROM (
+       SELECT * FROM placements
+       WHERE reason = :reason AND ${PERIOD_PLACEMENT_CONDITION} AND ${LOCATION_CONDITION}
+     ) AS events
+     CROSS JOIN animals ON animals.id = animalId
+     CROSS JOIN movements ON movements.id = movementId
+     LEFT JOIN animals AS dams
+       ON dams.id = (SELECT survivorId FROM animals AS linked WHERE linked.id = animals.damId)
+     ORDER BY startDate DESC, animals.tagSortKey`,
+    { ...getFilterParameters(scope, filters), reason },
+  );
+}

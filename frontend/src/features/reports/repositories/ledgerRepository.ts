@@ -1,0 +1,213 @@
+import type { CalendarDate } from '@aboio/domain/calendar';
+import type { EntryKind, FlowTotals } from '@aboio/domain/finance';
+
+import type { FarmScope } from '@/database/context';
+import {
+  buildLabelColumns,
+  type ClassificationLabels,
+} from '@/features/finance/repositories/classificationRepository';
+import {
+  COST_CENTRE_CONDITION,
+  getCostCentreParameter,
+  listCostCentreNodes,
+} from '@/features/finance/repositories/costCentreRepository';
+import type { LedgerItem } from '@/features/finance/repositories/ledgerRepository';
+import { buildLotOnDateSql } from '@/features/finance/repositories/placementSql';
+import { listLotTradeIds } from '@/features/finance/repositories/tradeShareRepository';
+import type { SqlParameters } from '@/platform/database';
+
+import type { ReportFilters, ReportScope } from '../model';
+
+export const LEDGER_TABLES = [
+  'entries',
+  'cashTransactions',
+  'financialAccounts',
+  'costCentres',
+  'trades',
+  'tradeMovements',
+  'movements',
+  'animals',
+  'placements',
+  'dailyWeights',
+  'lots',
+];
+
+type LedgerFilters = Pick<ReportFilters, 'period' | 'lotId' | 'costCentreId'>;
+
+/** With `activities` it selects their items, and otherwise those of lots, animals and trades. */
+export interface SourceFilters extends LedgerFilters {
+  activities?: string[];
+}
+
+export interface OpenEntry {
+  entryId: string;
+  description: string;
+  counterparty: string | null;
+  costCentreName: string | null;
+  dueDate: CalendarDate;
+  remainingCents: number;
+}
+
+export interface DailyCashFlow extends FlowTotals {
+  date: CalendarDate;
+  receivableCents: number;
+  payableCents: number;
+}
+
+interface LotExpenses {
+  lotId: string | null;
+  /** Every expense but animal purchases. */
+  costCents: number;
+  /** The expenses that no animal's accumulated cost includes. */
+  unlinkedCents: number;
+}
+
+/** For a row with `linkId`. `date` is a SQL expression. */
+function buildLinkedLotSql(date: string): string {
+  const animalId = '(SELECT survivorId FROM animals WHERE id = linkId)';
+  return `IIF(linkId IN (SELECT id FROM lots), linkId, ${buildLotOnDateSql(animalId, date)})`;
+}
+
+function buildLotCondition(date: string): string {
+  return `(:lotId IS NULL OR IIF(
+    tradeId IS NULL,
+    ${buildLinkedLotSql(date)} = :lotId,
+    tradeId IN (SELECT value FROM json_each(:lotTradeIds))
+  ))`;
+}
+
+const LEDGER_CONDITION = `farmId = :farmId AND date BETWEEN :startDate AND :endDate
+  AND ${COST_CENTRE_CONDITION} AND ${buildLotCondition('date')}`;
+
+const LOT_SOURCE_CONDITION = '(linkId IS NOT NULL OR tradeId IS NOT NULL)';
+
+async function getLedgerParameters(
+  scope: FarmScope,
+  { period, lotId, costCentreId }: LedgerFilters,
+): Promise<SqlParameters> {
+  return {
+    farmId: scope.farmId,
+    ...period,
+    lotId,
+    lotTradeIds: JSON.stringify(lotId ? await listLotTradeIds(scope, lotId) : []),
+    costCentreIds: await getCostCentreParameter(scope, costCentreId),
+  };
+}
+
+export async function countLotSourceItems(
+  scope: FarmScope,
+  filters: LedgerFilters,
+): Promise<number> {
+  const { itemCount } = await scope.database.getOne<{ itemCount: number }>(
+    `SELECT COUNT(*) AS itemCount
+     FROM ledgerItems
+     WHERE ${LEDGER_CONDITION} AND ${LOT_SOURCE_CONDITION}`,
+    await getLedgerParameters(scope, filters),
+  );
+  return itemCount;
+}
+
+/** Returns the latest first. */
+export async function listSourceItems(
+  scope: FarmScope,
+  filters: SourceFilters,
+): Promise<(LedgerItem & ClassificationLabels)[]> {
+  const sourceCondition = filters.activities
+    ? 'activity IN (SELECT value FROM json_each(:activities))'
+    : LOT_SOURCE_CONDITION;
+  return scope.database.getAll(
+    `SELECT id, source, date, description, incomeCents - expenseCents AS amountCents, activity,
+       ${buildLabelColumns('ledgerItems')}
+     FROM ledgerItems
+     WHERE ${LEDGER_CONDITION} AND ${sourceCondition}
+     ORDER BY date DESC, id`,
+    {
+      ...(await getLedgerParameters(scope, filters)),
+      activities: JSON.stringify(filters.activities ?? []),
+    },
+  );
+}
+
+export async function listActivityTotals(
+  scope: FarmScope,
+  filters: LedgerFilters,
+): Promise<(FlowTotals & { activity: string })[]> {
+  return scope.database.getAll(
+    `SELECT activity, SUM(incomeCents) AS incomeCents, SUM(expenseCents) AS expenseCents
+     FROM ledgerItems
+     WHERE ${LEDGER_CONDITION} AND activity IS NOT NULL
+     GROUP BY activity
+     ORDER BY activity`,
+    await getLedgerParameters(scope, filters),
+  );
+}
+
+/** An animal purchase is a trade, or any expense in the cost centre that trades use for purchases. */
+export async function listLotExpenses(
+  scope: FarmScope,
+  filters: LedgerFilters,
+): Promise<LotExpenses[]> {
+  const purchaseCentreIds = (await listCostCentreNodes(scope))
+    .filter(({ tradeKind }) => tradeKind === 'purchase')
+    .flatMap(({ subtreeIds }) => subtreeIds);
+  return scope.database.getAll(
+    `SELECT ${buildLinkedLotSql('date')} AS lotId,
+       SUM(
+         IIF(costCentreId IN (SELECT value FROM json_each(:purchaseCentreIds)), 0, expenseCents)
+       ) AS costCents,
+       SUM(IIF(linkId IS NULL, expenseCents, 0)) AS unlinkedCents
+     FROM ledgerItems
+     WHERE ${LEDGER_CONDITION} AND expenseCents > 0 AND tradeId IS NULL
+     GROUP BY lotId`,
+    {
+      ...(await getLedgerParameters(scope, filters)),
+      purchaseCentreIds: JSON.stringify(purchaseCentreIds),
+    },
+  );
+}
+
+/** Ignores the period, and returns the earliest due date first. */
+export async function listOpenEntries(
+  scope: FarmScope,
+  filters: LedgerFilters,
+  kind: EntryKind,
+): Promise<OpenEntry[]> {
+  return scope.database.getAll(
+    `SELECT id AS entryId, description, counterparty, dueDate, remainingCents,
+       (SELECT name FROM costCentres WHERE id = costCentreId) AS costCentreName
+     FROM entryStates
+     WHERE farmId = :farmId AND kind = :kind AND settledCents < amountCents AND state = 'open'
+       AND ${COST_CENTRE_CONDITION} AND ${buildLotCondition('dueDate')}
+     ORDER BY dueDate, id`,
+    { ...(await getLedgerParameters(scope, filters)), kind },
+  );
+}
+
+/**
+ * Returns, in date order, the period's cash and every open entry that is expected by its end, also
+ * before its start. An overdue entry is expected today.
+ */
+export function listDailyCashFlows(
+  { database, farmId, today }: ReportScope,
+  { period }: LedgerFilters,
+): Promise<DailyCashFlow[]> {
+  return database.getAll(
+    `SELECT date, SUM(incomeCents) AS incomeCents, SUM(expenseCents) AS expenseCents,
+       SUM(receivableCents) AS receivableCents, SUM(payableCents) AS payableCents
+     FROM (
+       SELECT date, MAX(amountCents, 0) AS incomeCents, MAX(-amountCents, 0) AS expenseCents,
+         0 AS receivableCents, 0 AS payableCents
+       FROM cashTransactions
+       WHERE farmId = :farmId AND date >= :startDate AND deletedAt IS NULL AND transferId IS NULL
+       UNION ALL
+       SELECT MAX(dueDate, :today), 0, 0,
+         IIF(kind = 'receivable', remainingCents, 0), IIF(kind = 'payable', remainingCents, 0)
+       FROM entryStates
+       WHERE farmId = :farmId AND settledCents < amountCents AND state = 'open'
+     )
+     WHERE date <= :endDate
+     GROUP BY date
+     ORDER BY date`,
+    { farmId, today, ...period },
+  );
+}

@@ -1,0 +1,93 @@
+import type { StockFlow } from '@aboio/domain/reports';
+
+import type { FarmScope } from '@/database/context';
+
+import { getFilterParameters, type HerdFilters } from './filterSql';
+
+export const PRODUCTION_TABLES = ['animals', 'dailyWeights', 'placements', 'lots', 'paddocks'];
+
+/** Sums the stays in one lot whose last paddock in the period was `paddockId`. */
+export interface GroupStockFlow extends StockFlow {
+  lotId: string | null;
+  paddockId: string | null;
+  /** Animals with no weight that ended the period here, or were sold from here. */
+  unweighedCount: number;
+  /** The other animals that ended the period or left the herd here. */
+  finalAnimalIds: string[];
+}
+
+function buildLastWeightSql(dateCondition: string): string {
+  return `(
+    SELECT weightKg FROM dailyWeights
+    WHERE animalId = stays.animalId AND ${dateCondition}
+    ORDER BY date DESC LIMIT 1
+  )`;
+}
+
+// A stay is one animal's time in one lot. A weighing on the day of a transfer closes the old stay
+// and opens the new one. A stay with no lot joins the animal's first lot, as its gain does.
+const SELECT_STOCK_FLOWS = `
+  WITH stays AS (
+    SELECT arrival.animalId, COALESCE(arrival.lotId, departure.lotId) AS lotId, arrival.reason,
+      arrival.startDate, departure.position AS endPosition,
+      IIF(departure.startDate <= :endDate, departure.reason, NULL) AS exitReason,
+      IIF(departure.startDate <= :endDate, departure.startDate, :endDate) AS lastDate
+    FROM placements AS arrival
+    LEFT JOIN placements AS departure
+      ON departure.animalId = arrival.animalId AND departure.position = (
+        SELECT MIN(position) FROM placements
+        WHERE animalId = arrival.animalId AND position > arrival.position
+          AND (lotId IS NOT fromLotId OR status <> 'active')
+      )
+    WHERE (arrival.position = 0 OR arrival.lotId IS NOT arrival.fromLotId)
+      AND arrival.farmId = :farmId AND arrival.startDate <= :endDate
+      AND (departure.startDate IS NULL OR departure.startDate >= :startDate)
+  ),
+  weighedStays AS MATERIALIZED (
+    SELECT animalId, lotId, exitReason, startDate < :startDate AS isOpening,
+      CASE
+        WHEN startDate < :startDate THEN ${buildLastWeightSql('date < :startDate')}
+        WHEN reason = 'transfer' THEN ${buildLastWeightSql('date <= stays.startDate')}
+      END AS startKg,
+      ${buildLastWeightSql('date <= lastDate')} AS endKg,
+      (
+        SELECT paddockId FROM placements
+        WHERE animalId = stays.animalId AND startDate <= lastDate
+          AND (endPosition IS NULL OR position < endPosition)
+        ORDER BY position DESC LIMIT 1
+      ) AS paddockId
+    FROM stays
+    WHERE :lotId IS NULL OR lotId = :lotId
+  )
+  SELECT lotId, paddockId,
+    TOTAL(startKg) FILTER (WHERE isOpening) AS openingKg,
+    TOTAL((
+      SELECT firstWeightKg
+      FROM placements CROSS JOIN animals ON id = placements.animalId
+      WHERE placements.animalId = weighedStays.animalId AND position = 0 AND reason <> 'birth'
+    )) FILTER (WHERE startKg IS NULL AND endKg IS NOT NULL) AS inflowKg,
+    TOTAL(startKg) FILTER (WHERE NOT isOpening)
+      - TOTAL(endKg) FILTER (WHERE exitReason = 'transfer') AS netTransferKg,
+    TOTAL(endKg) FILTER (WHERE exitReason = 'sale') AS soldKg,
+    TOTAL(endKg) FILTER (WHERE exitReason IS NULL) AS closingKg,
+    COUNT(*) FILTER (
+      WHERE endKg IS NULL AND (exitReason IS NULL OR exitReason = 'sale')
+    ) AS unweighedCount,
+    json_group_array(animalId) FILTER (
+      WHERE exitReason = 'death' OR (endKg IS NOT NULL AND exitReason IS NOT 'transfer')
+    ) AS finalAnimalIds
+  FROM weighedStays
+  GROUP BY lotId, paddockId`;
+
+export async function listStockFlows(
+  scope: FarmScope,
+  filters: HerdFilters,
+): Promise<GroupStockFlow[]> {
+  const rows = await scope.database.getAll<
+    Omit<GroupStockFlow, 'finalAnimalIds'> & { finalAnimalIds: string }
+  >(SELECT_STOCK_FLOWS, getFilterParameters(scope, filters));
+  return rows.map((row) => ({
+    ...row,
+    finalAnimalIds: JSON.parse(row.finalAnimalIds) as string[],
+  }));
+}

@@ -1,0 +1,93 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  CardList,
+  HeaderMetric,
+  ListRow,
+  MetricRow,
+  NoResultsView,
+  Notice,
+  Screen,
+  SearchField,
+} from '@/components/ui';
+import { formatCount, formatFixed } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
+import { TabHeader } from '@/navigation/TabHeader';
+import { useContributions } from '@/registry/useContributions';
+import { useActiveFarm, useSyncNow, useToday } from '@/store';
+
+import { listCatalog } from '../services/catalog';
+import { useGetFarmOverviewQuery } from '../store/reportsApi';
+
+export function ReportCatalogScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const syncNow = useSyncNow();
+  const { id: farmId, permissions } = useActiveFarm();
+  const [searchText, setSearchText] = useState('');
+  const definitions = listCatalog(useContributions('reports'), permissions, searchText);
+  // A tab stays mounted, and this query would otherwise run after each weighing at the chute.
+  const isFocused = useIsFocused();
+  const {
+    data: overview,
+    error,
+    refetch,
+  } = useGetFarmOverviewQuery({ farmId, today: useToday() }, { skip: !isFocused });
+
+  return (
+    <Screen>
+      <TabHeader title={t('common.tabs.Reports')}>
+        <MetricRow>
+          <HeaderMetric
+            label={t('reports.catalog.headCount')}
+            value={formatCount(overview?.headCount)}
+            unit={t('common.units.head')}
+          />
+          <HeaderMetric
+            label={t('reports.catalog.gain')}
+            value={formatFixed(overview?.gainKgPerDay, 3)}
+            unit={t('common.units.kg')}
+          />
+          <HeaderMetric
+            label={t('reports.catalog.stocking')}
+            value={formatFixed(overview?.animalUnitsPerHa, 2)}
+            unit={t('reports.units.animalUnitsPerHa')}
+          />
+        </MetricRow>
+      </TabHeader>
+      <CardList
+        items={definitions}
+        getKey={({ id }) => id}
+        getSection={({ group }) => ({ title: t(`reports.groups.${group}`) })}
+        renderItem={({ id, icon, texts }) => (
+          <ListRow
+            icon={icon}
+            title={texts.title}
+            subtitle={texts.question}
+            onPress={() => navigation.navigate('Report', { reportId: id })}
+          />
+        )}
+        header={
+          <>
+            {error && (
+              <Notice
+                tone="error"
+                message={t('reports.catalog.overviewError')}
+                action={{ label: t('common.actions.retry'), onPress: refetch }}
+              />
+            )}
+            <SearchField
+              value={searchText}
+              onChangeText={setSearchText}
+              placeholder={t('reports.catalog.search')}
+            />
+          </>
+        }
+        empty={<NoResultsView />}
+        onRefresh={syncNow}
+      />
+    </Screen>
+  );
+}

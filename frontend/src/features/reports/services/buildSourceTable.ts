@@ -1,0 +1,28 @@
+import type { FarmScope } from '@/database/context';
+import { t } from '@/i18n';
+
+import { LABELS } from '../definitions/labels';
+import { buildTable, defineColumn, FORMATS, type ReportTable } from '../model';
+import { listSourceItems, type SourceFilters } from '../repositories/ledgerRepository';
+
+/** Lists the entries and cash transactions behind a finance report's figures. */
+export async function buildSourceTable(
+  scope: FarmScope,
+  filters: SourceFilters,
+): Promise<ReportTable> {
+  return buildTable(await listSourceItems(scope, filters), {
+    title: t('reports.finance.sources.table'),
+    getLink: ({ id, source }) =>
+      source === 'entry'
+        ? { name: 'EntryDetail', params: { entryId: id } }
+        : { name: 'CashTransactionDetail', params: { transactionId: id } },
+    columns: [
+      defineColumn('tag', LABELS.tag, (row) => row.animalTag),
+      defineColumn('title', LABELS.description, (row) => row.description),
+      defineColumn('subtitle', LABELS.lot, (row) => row.lotName),
+      defineColumn('subtitle', LABELS.costCentre, (row) => row.costCentreName),
+      defineColumn('value', LABELS.amount, (row) => row.amountCents, FORMATS.cents),
+      defineColumn('caption', LABELS.date, (row) => row.date, FORMATS.date),
+    ],
+  });
+}

@@ -1,1 +1,0 @@
-export const reports = { units: { day: 'dia', days: 'dias' } } as const;
