@@ -3,7 +3,7 @@ import { partition } from 'es-toolkit';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipRow, FilterChip } from '@/components/ui';
+import { Chip, ChipRow, FilterChip } from '@/components/ui';
 import { useCostCentreOptions } from '@/features/finance/hooks/useFinanceOptions';
 import { formatCategory } from '@/features/herd/labels';
 import { useListNamedRowsQuery } from '@/features/herd/store/namesApi';
@@ -29,11 +29,18 @@ function LocationChip({
   ...chipProps
 }: IdChipProps & { tableName: 'lots' | 'paddocks' }): ReactNode {
   const { t } = useTranslation();
-  const { currentData: rows = [], error } = useListNamedRowsQuery({
+  const {
+    currentData: rows = [],
+    error,
+    refetch,
+  } = useListNamedRowsQuery({
     farmId: useActiveFarmId(),
     tableName,
   });
-  useErrorToast(error);
+  const label = t(`herd.named.${tableName}.label`);
+  if (error) {
+    return <Chip icon="refresh" label={label} onPress={refetch} />;
+  }
   const options = partition(rows, (row) => row.isSelectable)
     .flat()
     .map(({ id, name, isSelectable }) => ({
@@ -43,7 +50,7 @@ function LocationChip({
     }));
   return (
     <FilterChip
-      label={t(`herd.named.${tableName}.label`)}
+      label={label}
       allLabel={t(`herd.named.${tableName}.all`)}
       options={options}
       {...chipProps}

@@ -1,0 +1,83 @@
+import { kebabCase } from 'es-toolkit';
+
+import { REPORT_DEFINITIONS } from '@/features/reports/definitions';
+import { createLotLink, insertEntry } from '@dev/testing/financeFixtures.ts';
+import { insertAnimal, insertLot, insertWeighing } from '@dev/testing/herdFixtures.ts';
+
+import type { Device } from '../support/Device.ts';
+import { saveScreenshotsWithText } from '../support/devices.ts';
+import { test } from '../support/fixtures.ts';
+import { openReport } from '../support/reports.ts';
+import { getFarmToday } from '@/database/farms';
+
+async function scrollToTable(device: Device) {
+  await device.page
+    .getByRole('button', { name: 'Inverter a ordem' })
+    .evaluate((button) => button.scrollIntoView());
+}
+
+test('reports of the demo farm', async ({ openDemoDevice }) => {
+  const device = await openDemoDevice();
+  await device.goOffline();
+  await device.openTab('Relatórios');
+  await saveScreenshotsWithText(device, 'report-catalog', 'UA/ha');
+
+  for (const { id, texts } of REPORT_DEFINITIONS) {
+    await openReport(device, texts.title);
+    await saveScreenshotsWithText(device, `report-${kebabCase(id)}`, 'Exportar PDF');
+    await scrollToTable(device);
+    await device.saveScreenshots(`report-${kebabCase(id)}-table`);
+    await device.tap('Voltar');
+  }
+
+  await openReport(device, 'Rentabilidade por lote');
+  await device.tap('Ver os');
+  await saveScreenshotsWithText(device, 'reports-sources', 'Receitas e despesas');
+});
+
+test('report states and sheets', async ({ nodePhone, openDevice }) => {
+  const lotId = await insertLot(nodePhone, { name: 'Novilhas de reposição da sede' });
+  const dueDate = await getFarmToday(nodePhone);
+  const animalId = await insertAnimal(nodePhone, { tag: 'BBG 0834/25', lotId, entryDate: dueDate });
+  await insertWeighing(nodePhone, animalId, dueDate, 1020.5);
+  await insertEntry(nodePhone, { amountCents: 1_234_567_890, dueDate, ...createLotLink(lotId) });
+  await nodePhone.sync();
+  const device = await openDevice();
+
+  await openReport(device, 'Rentabilidade por lote');
+  await saveScreenshotsWithText(device, 'reports-large-amount', 'Exportar PDF');
+  for (const [button, name, text] of [
+    ['Como é calculado', 'reports-method', 'contas a receber'],
+    ['Exportar PDF', 'reports-export', 'Para o Excel'],
+    ['Período', 'reports-periods', 'Mês passado'],
+  ]) {
+    await device.tap(button);
+    await saveScreenshotsWithText(device, name, text);
+    await device.confirm('Fechar');
+  }
+  await device.select('Período', 'Escolher datas');
+  await device.pickDate('Até', '2020-01-01');
+  await device.confirm('Aplicar');
+  await saveScreenshotsWithText(device, 'reports-custom-period', 'A data final');
+  await device.confirm('Fechar');
+  await scrollToTable(device);
+  await device.saveScreenshots('reports-large-amount-table');
+  await device.tap('Voltar');
+
+  await openReport(device, 'Inventário do rebanho');
+  await scrollToTable(device);
+  await device.saveScreenshots('reports-long-tag');
+  await device.select('Categoria', 'Vaca');
+  await saveScreenshotsWithText(device, 'reports-no-results', 'Limpar filtros');
+  await device.tap('Voltar');
+
+  await openReport(device, 'Nascimentos');
+  await saveScreenshotsWithText(device, 'reports-empty', 'Nada neste período');
+  await device.runControl('database.failReads');
+  await device.select('Período', 'Mês passado');
+  await saveScreenshotsWithText(device, 'reports-error', 'Não foi possível carregar');
+  await device.runControl('database.restore');
+  await device.runControl('database.pause');
+  await device.select('Período', 'Últimos 30 dias');
+  await device.saveScreenshots('reports-loading');
+});
