@@ -127,7 +127,10 @@ export function listAnimalGains(
   );
 }
 
-/** Averages each animal's last weight among the dates whose first `keyLength` characters match. */
+/**
+ * Averages each animal's last weight among the dates whose first `keyLength` characters match.
+ * Leaves out birth weights, which would be a lot's whole mean in a month when it was not weighed.
+ */
 export function listMeanWeights(
   scope: FarmScope,
   filters: HerdFilters,
@@ -138,6 +141,7 @@ export function listMeanWeights(
      FROM (
        SELECT substr(date, 1, :keyLength) AS bucketKey, MAX(date), weightKg, lotId
        FROM ${PERIOD_WEIGHTS}
+       WHERE dayCount > 0 OR date IS NOT (SELECT birthDate FROM animals WHERE id = animalId)
        GROUP BY animalId, bucketKey
      )
      GROUP BY bucketKey, lotId

@@ -19,7 +19,7 @@ import { useContributions } from '@/registry/useContributions';
 import { useActiveFarm, useSyncNow, useToday } from '@/store';
 
 import { listCatalog } from '../services/catalog';
-import { useGetFarmOverviewQuery } from '../store/reportsApi';
+import { useGetFarmOverviewQuery, useHasDairyLotQuery } from '../store/reportsApi';
 
 export function ReportCatalogScreen(): ReactNode {
   const { t } = useTranslation();
@@ -27,7 +27,10 @@ export function ReportCatalogScreen(): ReactNode {
   const syncNow = useSyncNow();
   const { id: farmId, permissions } = useActiveFarm();
   const [searchText, setSearchText] = useState('');
-  const definitions = listCatalog(useContributions('reports'), permissions, searchText);
+  const { currentData: hasDairyLot } = useHasDairyLotQuery({ farmId });
+  const definitions = listCatalog(useContributions('reports'), permissions, searchText).filter(
+    ({ group }) => group !== 'milk' || hasDairyLot,
+  );
   // A tab stays mounted, and this query would otherwise run after each weighing at the chute.
   const isFocused = useIsFocused();
   const {

@@ -54,7 +54,7 @@ export const performance = {
     title: 'Evolução do peso',
     question: 'Como o peso vem subindo?',
     method: [
-      'Cada ponto é a média do último peso de cada animal no mês, ou no dia quando o período tem até 31 dias.',
+      'Cada ponto é a média do último peso de cada animal no mês, ou no dia quando o período tem até 31 dias. O peso ao nascer fica de fora.',
       'O animal conta no lote onde estava na véspera da pesagem. A média também muda quando animais entram ou saem do lote, por isso confira quantos foram pesados.',
     ],
     empty: NO_WEIGHTS,

@@ -17,7 +17,7 @@ import { layOutPages, type PageLayout } from './pageLayout';
 import { renderChart } from './renderChart';
 
 /** The most that the title, the KPIs with the chart, the notice and the method take, in pixels. */
-const SUMMARY_HEIGHT = 460;
+const SUMMARY_HEIGHT = 440;
 const CHART_WIDTH_PER_PAGE_POINT = 0.68;
 
 function renderFigure({ value, format }: Kpi): string {
@@ -57,7 +57,7 @@ function renderSummary(
 
 function renderRow(tagName: 'th' | 'td', cells: string[], columns: ReportColumn[]): string {
   const elements = columns.map(({ format: { type } }, index) => {
-    const attribute = type === 'text' || type === 'date' ? '' : ' class="number"';
+    const attribute = type === 'text' ? '' : ` class="${type}"`;
     return `<${tagName}${attribute}>${escape(cells[index] ?? '')}</${tagName}>`;
   });
   return `<tr>${elements.join('')}</tr>`;

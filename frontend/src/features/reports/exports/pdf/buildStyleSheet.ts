@@ -45,7 +45,8 @@ export function buildStyleSheet({ page, fontSize }: PageLayout): string {
     th { background: ${brand.tint}; color: ${brand.header}; vertical-align: bottom; }
     tr { page-break-inside: avoid; }
     tr:nth-child(even) td { background: ${surface.page}; }
-    .number { font-variant-numeric: tabular-nums; text-align: right; }
+    .date { text-align: center; }
+    .number, .currency, .percent { font-variant-numeric: tabular-nums; text-align: right; }
     .negative { color: ${error.solid}; }
     footer {
       display: flex; justify-content: space-between; margin-top: 6px; padding-top: 6px;
