@@ -28,7 +28,7 @@ export const field = {
       'Um piquete está ocupado do dia em que entra o primeiro animal até a véspera do dia em que sai o último.',
       'O descanso só conta depois da primeira ocupação registrada. Piquetes que nunca receberam gado ficam de fora.',
     ],
-    empty: 'Registre as trocas de piquete em Rebanho, na opção Movimentar.',
+    empty: 'Abra um lote na aba Rebanho e use "Movimentar lote" a cada troca de piquete.',
     hero: 'Tempo em descanso',
     caption: 'Dos dias de todos os piquetes no período',
     occupied: 'Ocupação',

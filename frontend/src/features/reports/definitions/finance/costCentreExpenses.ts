@@ -1,10 +1,7 @@
 import { calculateRatio } from '@aboio/domain/reports';
 import { orderBy, sumBy } from 'es-toolkit';
 
-import {
-  type CostCentreSummary,
-  getCostCentreSummary,
-} from '@/features/finance/repositories/costCentreRepository';
+import { getCostCentreSummary } from '@/features/finance/repositories/costCentreRepository';
 import { t } from '@/i18n';
 
 import {
@@ -18,6 +15,8 @@ import { LEDGER_TABLES } from '../../repositories/ledgerRepository';
 import { LABELS } from '../labels';
 
 const TEXTS = t('reports.finance.costCentres', { returnObjects: true });
+
+type CostCentreSummary = Awaited<ReturnType<typeof getCostCentreSummary>>;
 
 interface CentreExpense {
   costCentreId: string | null;
