@@ -23,6 +23,8 @@ declare module '@/navigation/routes' {
 
 declare module '@/registry/feature' {
   interface Contributions {
+    /** Shown at the bottom of the chute screen. */
+    chuteSections: ComponentType<{ sessionId: string }>;
     /** Shown in a session's summary, below its figures. `animalIds` are the animals weighed. */
     weighingSessionSections: ComponentType<{ session: WeighingSession; animalIds: string[] }>;
   }

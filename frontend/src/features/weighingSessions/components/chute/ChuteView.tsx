@@ -7,6 +7,7 @@ import { ConnectionNotice } from '@/features/devices/components/ConnectionNotice
 import { KeyboardReaderInput } from '@/features/devices/components/KeyboardReaderInput';
 import { AnimalNotices } from '@/features/herd/components/AnimalNotices';
 import { formatKg } from '@/i18n';
+import { useContributions } from '@/registry/useContributions';
 
 import { useChute } from '../../hooks/useChute';
 import { useChuteFeedback } from '../../hooks/useChuteFeedback';
@@ -30,6 +31,7 @@ interface ChuteViewProps {
 export function ChuteView({ session, progress }: ChuteViewProps): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const sections = useContributions('chuteSections');
   const [controller, snapshot] = useChute(session);
   const [sheet, setSheet] = useState<ChuteSheet | null>(null);
   useChuteFeedback(session, controller, snapshot);
@@ -84,6 +86,9 @@ export function ChuteView({ session, progress }: ChuteViewProps): ReactNode {
         {progress.lastWeighing && (
           <LastWeighingCard weighing={progress.lastWeighing} controller={controller} />
         )}
+        {sections.map((Section, index) => (
+          <Section key={index} sessionId={session.id} />
+        ))}
       </ScrollBody>
       <ActionBar direction="row">
         <ChuteActions
