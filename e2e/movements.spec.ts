@@ -24,7 +24,8 @@ test('a whole lot moves into a paddock after the capacity warning', async ({ dev
 test('a scanned animal is recorded as dead, with its cause', async ({ device }) => {
   await pairDevices(device);
   await device.openTab('Campo');
-  await device.tap('Morreu');
+  await device.tap('Mover');
+  await device.openTab('Morte');
   await device.choose('Picada de cobra');
   await device.runControl('devices.sendEid', '076000000000002');
   await device.page.getByRole('button', { name: 'Animais: 1 animal' }).waitFor();

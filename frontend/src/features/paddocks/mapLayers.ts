@@ -16,6 +16,8 @@ import { getOccupancyTone } from './occupancy';
 import type { PaddockSummary } from './repositories/paddockRepository';
 
 export const LABEL_TEXT_STYLE = { fontSize: 11, lineHeight: 13 };
+/** Labels are semibold, which is narrower than the bold that `estimateTextWidthEm` assumes. */
+const LABEL_PIXELS_PER_EM = 0.88 * LABEL_TEXT_STYLE.fontSize;
 
 export type MappedPaddock = PaddockSummary & { polygon: Polygon };
 export type MapLayers = Pick<SatelliteMapProps, 'bounds' | 'shapes' | 'labels'>;
@@ -53,7 +55,7 @@ function createLabel(paddock: MappedPaddock): MapLabel {
     id: paddock.id,
     text: lines.join('\n'),
     anchor: findLabelAnchor(paddock.polygon),
-    width: Math.max(...lines.map(estimateTextWidthEm)) * LABEL_TEXT_STYLE.fontSize,
+    width: Math.max(...lines.map(estimateTextWidthEm)) * LABEL_PIXELS_PER_EM,
     height: lines.length * LABEL_TEXT_STYLE.lineHeight,
   };
 }

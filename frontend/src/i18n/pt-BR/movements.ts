@@ -19,6 +19,7 @@ export const movements = {
   shortcuts: { transfer: 'Mover', birth: 'Nasceu', death: 'Morreu', history: 'Histórico' },
   route: { between: '{{origin}} para {{destination}}', to: 'Para {{destination}}' },
   form: {
+    reasons: { transfer: 'Mover', sale: 'Venda', death: 'Morte', purchase: 'Compra' },
     selections: { animalIds: 'Um a um', lotId: 'Lote todo', paddockId: 'Piquete todo' },
     meanWeight: 'média de {{weight}}',
     inactive_one: '1 animal escolhido já saiu do rebanho e fica de fora.',

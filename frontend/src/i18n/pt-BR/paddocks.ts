@@ -73,7 +73,8 @@ export const paddocks = {
   delete: {
     action: 'Excluir piquete',
     title: 'Excluir {{name}}?',
-    message: 'O piquete sai da lista e do mapa em todos os celulares. O nome continua no histórico.',
+    message:
+      'O piquete sai da lista e do mapa em todos os celulares. O nome continua no histórico.',
     done: 'Piquete excluído',
   },
   polygon: {
@@ -139,12 +140,14 @@ export const paddocks = {
   },
   map: {
     title: 'Mapa da fazenda',
+    description: 'A ocupação de cada piquete',
     unmapped: '{{count, number}} sem contorno',
     emptyTitle: 'O mapa ainda está vazio',
-    emptyMessage: 'Os piquetes aparecem aqui quando ganham um contorno, pelo GPS ou por arquivo KML.',
+    emptyMessage:
+      'Os piquetes aparecem aqui quando ganham um contorno, pelo GPS ou por arquivo KML.',
     labels: {
       occupied: '{{headCount, number}} cab',
-      nearCapacity: 'no limite',
+      nearCapacity: 'limite',
       overCapacity: 'lotado',
     },
     legend: 'Legenda',
@@ -164,16 +167,20 @@ export const paddocks = {
     paddock_has_animals: 'Este piquete ainda tem animais. Tire o gado antes de excluir.',
     capacity_out_of_range: 'Informe de 1 a 1.000.000 de cabeças.',
     polygon_invalid: 'O contorno precisa fechar uma área, com 3 a 2.000 pontos.',
-    polygon_self_intersecting: 'O contorno está cruzando a si mesmo. Marque os cantos na ordem da cerca.',
+    polygon_self_intersecting:
+      'O contorno está cruzando a si mesmo. Marque os cantos na ordem da cerca.',
     fence_vertex_repeated: 'Este canto já foi marcado. Siga para o próximo ou toque em Concluir.',
     location_denied: 'Permita que o Aboio use a localização nos ajustes do celular.',
     location_disabled: 'A localização do celular está desligada. Ligue e tente de novo.',
     location_timeout: 'Sem sinal de GPS. Vá para um lugar aberto e tente de novo.',
-    location_inaccurate: 'O sinal de GPS está fraco. Espere um pouco em lugar aberto e tente de novo.',
-    kml_invalid: 'Este arquivo não é um KML ou KMZ, ou está incompleto. Exporte de novo no Google Earth.',
+    location_inaccurate:
+      'O sinal de GPS está fraco. Espere um pouco em lugar aberto e tente de novo.',
+    kml_invalid:
+      'Este arquivo não é um KML ou KMZ, ou está incompleto. Exporte de novo no Google Earth.',
     kml_too_large: 'O mapa passa de {{maxSizeMb}} MB. Exporte só os piquetes, sem imagens.',
     kml_without_polygons:
       'O arquivo não tem áreas fechadas. No Google Earth, desenhe cada piquete como polígono.',
-    kml_too_many_polygons: 'O arquivo tem mais de {{maxCount, number}} áreas. Divida em partes menores.',
+    kml_too_many_polygons:
+      'O arquivo tem mais de {{maxCount, number}} áreas. Divida em partes menores.',
   },
 } as const;

@@ -16,9 +16,9 @@ interface AnchoredLabel extends Size {
 
 /** About 5 m. */
 const ANCHOR_PRECISION_DEGREES = 0.00005;
-const LABEL_GAP = 4;
+const LABEL_GAP = 2;
 /** A label that is much wider than its polygon would seem to name the neighbors. */
-const MAX_LABEL_WIDTH_IN_RADII = 4;
+const MAX_LABEL_WIDTH_IN_RADII = 3.5;
 
 /** Prefers the mean of the vertices, because polylabel's point is off center in a long rectangle. */
 export function findLabelAnchor(polygon: Polygon): LabelAnchor {

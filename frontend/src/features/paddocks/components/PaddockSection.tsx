@@ -5,8 +5,10 @@ import {
   ActionSheet,
   Button,
   EmptyView,
+  ListRow,
   ListSkeleton,
   QueryErrorView,
+  RowGroup,
   ScrollBody,
   type SheetAction,
 } from '@/components/ui';
@@ -14,7 +16,6 @@ import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId, useCanEdit, useSyncNow } from '@/store';
 
 import { useListPaddockSummariesQuery } from '../store/paddocksApi';
-import { FarmMapCard } from './FarmMapCard';
 import { NamedList } from './NamedList';
 import { PaddockRow } from './PaddockRow';
 import { StockingMetrics } from './StockingMetrics';
@@ -62,7 +63,14 @@ export function PaddockSection(): ReactNode {
         summary={
           <>
             <StockingMetrics paddocks={paddocks} />
-            <FarmMapCard />
+            <RowGroup>
+              <ListRow
+                icon="map-outline"
+                title={t('paddocks.map.title')}
+                subtitle={t('paddocks.map.description')}
+                onPress={() => navigation.navigate('PaddockMap')}
+              />
+            </RowGroup>
           </>
         }
         createAction={{ label: t('paddocks.new'), onPress: () => setIsMenuOpen(true) }}

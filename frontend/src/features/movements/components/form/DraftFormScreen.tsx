@@ -11,6 +11,7 @@ import type { DraftReason, MovementDraft } from '../../movementDraft';
 interface DraftFormScreenProps<Values extends FieldValues, Output> extends PropsWithChildren {
   form: UseFormReturn<Values, unknown, Output>;
   reason: DraftReason;
+  headerContent?: ReactNode;
   createDraft: (values: Output) => MovementDraft | Promise<MovementDraft>;
   errorFields: ErrorFields<NoInfer<Values>>;
 }
@@ -19,6 +20,7 @@ interface DraftFormScreenProps<Values extends FieldValues, Output> extends Props
 export function DraftFormScreen<Values extends FieldValues, Output>({
   form,
   reason,
+  headerContent,
   createDraft,
   errorFields,
   children,
@@ -40,6 +42,7 @@ export function DraftFormScreen<Values extends FieldValues, Output>({
     <FormScreen
       form={form}
       title={t(`movements.actions.${reason}`)}
+      headerContent={headerContent}
       submitLabel={t(isPriced ? 'movements.form.enterPrice' : `movements.form.submit.${reason}`)}
       onSubmit={isPriced ? priceValues : saveValues}
       secondarySubmit={

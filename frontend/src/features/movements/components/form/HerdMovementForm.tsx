@@ -5,7 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { ChoiceField } from '@/components/ui';
+import { ChoiceField, Notice, SegmentedControl } from '@/components/ui';
 import { useActiveFarm, useToday } from '@/store';
 
 import {
@@ -52,16 +52,17 @@ export function HerdMovementForm({ prefill }: { prefill: MovementPrefill }): Rea
     <DraftFormScreen
       form={form}
       reason={reason}
+      headerContent={
+        <SegmentedControl
+          options={reasons.map((value) => ({ value, label: t(`movements.form.reasons.${value}`) }))}
+          value={reason}
+          onChange={(value) => form.setValue('reason', value)}
+        />
+      }
       createDraft={createDraft}
       errorFields={MOVEMENT_ERROR_FIELDS}
     >
-      <ChoiceField
-        control={control}
-        name="reason"
-        label={t('herd.labels.reason')}
-        hint={reason === 'purchase' ? t('movements.form.registeredPurchaseHint') : undefined}
-        options={reasons.map((value) => ({ value, label: t(`herd.movementReasons.${value}`) }))}
-      />
+      {reason === 'purchase' && <Notice message={t('movements.form.registeredPurchaseHint')} />}
       <SelectionFields movableIds={movableIds} />
       {hasDestination(reason) && <DestinationFields animalIds={movableIds ?? []} />}
       {reason === 'death' && (

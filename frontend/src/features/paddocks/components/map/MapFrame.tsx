@@ -25,7 +25,7 @@ export function MapFrame({ bounds, padding, children }: MapFrameProps): ReactNod
         }
       }}
     >
-      {viewport && children(viewport)}
+      <View className="absolute inset-0">{viewport && children(viewport)}</View>
     </View>
   );
 }

@@ -13,10 +13,10 @@ export function createPointMarker(point: MapPoint): MapMarker {
   const { id, latitude, longitude, title, subtitle, icon, tone } = point;
   const element = (
     <View
-      className="h-7 w-7 items-center justify-center rounded-full border-2 border-white"
+      className="h-5 w-5 items-center justify-center rounded-full border border-white"
       style={{ backgroundColor: colors[tone].solid }}
     >
-      <Icon name={icon} size={14} color="inverse" />
+      <Icon name={icon} size={12} color="inverse" />
     </View>
   );
   return { id, latitude, longitude, accessibilityLabel: joinDetails(title, subtitle), element };
