@@ -1,5 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
+import { AppLockGate } from '@/features/security/components/AppLockGate';
+import { LockedFarmScreen } from '@/features/subscription/screens/LockedFarmScreen';
 import { FarmDownloadScreen } from '@/features/sync/screens/FarmDownloadScreen';
 import { StackNavigator } from '@/navigation/StackNavigator';
 import { TabNavigator } from '@/navigation/TabNavigator';
@@ -25,6 +27,21 @@ function FarmHome(): ReactNode {
 function FarmNavigator(): ReactNode {
   const providers = useContributions('farmProviders');
   const screens = useFarmScreens();
+  const { access } = useActiveFarm();
+
+  // The sync screen stays, because the records of a locked farm still upload.
+  if (access.level === 'locked') {
+    return (
+      <StackNavigator
+        key="locked"
+        initialRouteName="LockedFarm"
+        screens={[
+          { name: 'LockedFarm', component: LockedFarmScreen },
+          ...screens.filter(({ name, scope }) => scope === 'account' || name === 'SyncStatus'),
+        ]}
+      />
+    );
+  }
   return (
     <StackNavigator
       initialRouteName="Tabs"
@@ -66,16 +83,18 @@ export function SessionRouter(): ReactNode {
   }
   return (
     <AccountContext value={account}>
-      {farm ? (
-        <ActiveFarmContext value={farm}>
-          <FarmNavigator key={farm.id} />
-        </ActiveFarmContext>
-      ) : (
-        <StackNavigator
-          initialRouteName="FarmPicker"
-          screens={screens.filter(({ scope }) => scope === 'account')}
-        />
-      )}
+      <AppLockGate>
+        {farm ? (
+          <ActiveFarmContext value={farm}>
+            <FarmNavigator key={farm.id} />
+          </ActiveFarmContext>
+        ) : (
+          <StackNavigator
+            initialRouteName="FarmPicker"
+            screens={screens.filter(({ scope }) => scope === 'account')}
+          />
+        )}
+      </AppLockGate>
     </AccountContext>
   );
 }

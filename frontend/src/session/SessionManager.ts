@@ -3,7 +3,7 @@ import { RuleError } from '@aboio/domain/errors';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
-import { ConnectionError } from '@/api/errors';
+import { ConnectionError, SessionExpiredError } from '@/api/errors';
 import { systemClock } from '@/database/context';
 import { openDatabase } from '@/database/openDatabase';
 
@@ -21,6 +21,13 @@ export class SessionManager {
   }
 
   findSession(): UserSession | null {
+    return this.session;
+  }
+
+  getSession(): UserSession {
+    if (!this.session) {
+      throw new SessionExpiredError();
+    }
     return this.session;
   }
 
@@ -44,7 +51,7 @@ export class SessionManager {
   }
 
   /** With no subscription and no covered farm, uploads the unsent work and then rejects. */
-  startSession(response: SessionResponse): Promise<UserSession> {
+  startSession(response: SessionResponse, password: string): Promise<UserSession> {
     const { subscriptionStatus } = this.options.services;
     const account = {
       user: response.user,
@@ -63,6 +70,7 @@ export class SessionManager {
           await this.uploadUnsentWork(session);
           throw new RuleError('subscription_inactive');
         }
+        await session.appLock.updatePassword(password);
         await this.accountStore.saveAccount(account);
       } catch (error) {
         await this.closeSession(session, { keepsData: false });
@@ -104,12 +112,14 @@ export class SessionManager {
   ): Promise<void> {
     await Promise.all([session.stop(), this.accountStore.deleteAccount()]);
     await this.revokeTokens(session);
-    const deletesData = !keepsData && !(await session.hasUnsentWork());
+    const deletesData =
+      session.isAccountDeleted || (!keepsData && !(await session.hasUnsentWork()));
     await session.context.database.close();
     for (const task of this.options.syncTasks) {
       await task.endSession?.(this.options.services);
     }
     if (deletesData) {
+      await session.appLock.disable();
       await this.deleteUserData(session.context.userId);
     }
   }

@@ -1,3 +1,4 @@
+import { ApiError } from '@aboio/domain/errors';
 import {
   type FarmListResponse,
   farmListResponseSchema,
@@ -5,11 +6,14 @@ import {
 } from '@aboio/domain/farms';
 
 import { AuthenticatedClient } from '@/api/AuthenticatedClient';
+import { SessionExpiredError } from '@/api/errors';
 import type { ApiClient } from '@/api/HttpClient';
 import { createSyncTransport } from '@/api/syncTransport';
 import { TokenStore } from '@/api/TokenStore';
 import type { UserContext } from '@/database/context';
 import type { CommitListener } from '@/database/Database';
+import { transactFarm } from '@/database/farmTransaction';
+import { recordLatestTime } from '@/database/subscriptionAccess';
 import type { PlatformServices } from '@/platform';
 import { storeFarms } from '@/sync/farmAccess';
 import type { ProgressListener } from '@/sync/pull';
@@ -17,6 +21,7 @@ import { syncFarm } from '@/sync/syncFarm';
 import { SyncScheduler, type SyncStatus } from '@/sync/SyncScheduler';
 
 import { type Account, AccountStore } from './AccountStore';
+import { AppLock } from './AppLock';
 import { getUnsentCounts, listSessionFarms, type SessionSnapshot } from './sessionSnapshot';
 import type { SyncTask } from './syncTask';
 
@@ -39,6 +44,9 @@ export interface SessionOptions {
 export class UserSession {
   readonly client: ApiClient;
   readonly tokenStore: TokenStore;
+  readonly appLock: AppLock;
+  /** Once true, closing the session deletes even the unsent work, which can never upload. */
+  isAccountDeleted = false;
   private readonly scheduler: SyncScheduler;
   private readonly abortController = new AbortController();
   private unsubscribers: (() => void)[] = [];
@@ -50,13 +58,15 @@ export class UserSession {
   ) {
     const { services, httpClient, listeners } = options;
     this.tokenStore = new TokenStore(services.secureStorage, context.userId);
+    this.appLock = new AppLock(services.secureStorage, context);
     this.client = new AuthenticatedClient(httpClient, this.tokenStore, (response) =>
       this.storeFarmList(response),
     );
     this.scheduler = new SyncScheduler({
       database: context.database,
       network: services.network,
-      syncFarm: (farmId, onProgress) => this.syncFarm(farmId, onProgress),
+      syncFarm: (farmId, onProgress) =>
+        this.syncFarm(farmId, onProgress).catch((error: unknown) => this.handleSyncError(error)),
       onStatusChange: listeners.onSyncStatusChange,
       onUnexpectedError: listeners.onUnexpectedError,
     });
@@ -126,6 +136,14 @@ export class UserSession {
     listeners.onAccountChange();
   }
 
+  private handleSyncError(error: unknown): never {
+    if (error instanceof ApiError && error.body.code === 'account_deleted') {
+      this.isAccountDeleted = true;
+      throw new SessionExpiredError();
+    }
+    throw error;
+  }
+
   private async syncFarm(farmId: string, onProgress: ProgressListener): Promise<void> {
     const { services, syncTasks } = this.options;
     const { signal } = this.abortController;
@@ -134,6 +152,8 @@ export class UserSession {
       subscriptionStatus: services.subscriptionStatus,
       signal,
     });
+    // A run starts every minute, also offline, so setting the clock back cannot undo an expiry.
+    await transactFarm(context, recordLatestTime);
     await syncFarm(context, transport, onProgress);
     for (const task of syncTasks) {
       await task.run({ ...context, client: this.client, services }, signal);

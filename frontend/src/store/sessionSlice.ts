@@ -3,11 +3,22 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AppError } from '@/i18n';
 import type { SessionSnapshot } from '@/session/sessionSnapshot';
 
+export type LockState = 'disabled' | 'unlocked' | 'locked';
+
 export type SessionState =
   | { phase: 'restoring' }
   | { phase: 'failed'; error: AppError }
-  | { phase: 'signedOut'; expiredEmail?: string }
-  | { phase: 'signedIn'; snapshot: SessionSnapshot; activeFarmId: string | null };
+  | { phase: 'signedOut'; expiredEmail?: string; isAccountDeleted?: boolean }
+  | {
+      phase: 'signedIn';
+      snapshot: SessionSnapshot;
+      activeFarmId: string | null;
+      lockState: LockState;
+    };
+
+export function selectLockState({ session }: { session: SessionState }): LockState {
+  return session.phase === 'signedIn' ? session.lockState : 'disabled';
+}
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -19,6 +30,11 @@ export const sessionSlice = createSlice({
         state.snapshot = action.payload;
       }
     },
+    setLockState(state, action: PayloadAction<LockState>) {
+      if (state.phase === 'signedIn') {
+        state.lockState = action.payload;
+      }
+    },
     setActiveFarmId(state, action: PayloadAction<string | null>) {
       if (state.phase === 'signedIn') {
         state.activeFarmId = action.payload;
@@ -27,4 +43,4 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { setSessionState, setSnapshot, setActiveFarmId } = sessionSlice.actions;
+export const { setSessionState, setSnapshot, setLockState, setActiveFarmId } = sessionSlice.actions;

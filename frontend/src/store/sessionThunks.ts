@@ -17,7 +17,12 @@ export function restoreSession(): AppThunk {
       }
       const activeFarmId = await sessionManager.accountStore.getActiveFarmId();
       dispatch(
-        setSessionState({ phase: 'signedIn', snapshot: await session.getSnapshot(), activeFarmId }),
+        setSessionState({
+          phase: 'signedIn',
+          snapshot: await session.getSnapshot(),
+          activeFarmId,
+          lockState: (await session.appLock.isEnabled()) ? 'locked' : 'disabled',
+        }),
       );
     } catch (error) {
       console.error(error);
@@ -27,14 +32,15 @@ export function restoreSession(): AppThunk {
 }
 
 /** Signs in with any response that carries tokens. Nobody may be signed in already. */
-export function startSession(response: SessionResponse): AppThunk {
+export function startSession(response: SessionResponse, password: string): AppThunk {
   return async (dispatch, _getState, { sessionManager }) => {
-    const session = await sessionManager.startSession(response);
+    const session = await sessionManager.startSession(response, password);
     dispatch(
       setSessionState({
         phase: 'signedIn',
         snapshot: await session.getSnapshot(),
         activeFarmId: null,
+        lockState: (await session.appLock.isEnabled()) ? 'unlocked' : 'disabled',
       }),
     );
   };
@@ -42,7 +48,7 @@ export function startSession(response: SessionResponse): AppThunk {
 
 export function signIn(credentials: LoginRequest): AppThunk {
   return async (dispatch, _getState, { sessionManager }) =>
-    dispatch(startSession(await sessionManager.requestSession(credentials)));
+    dispatch(startSession(await sessionManager.requestSession(credentials), credentials.password));
 }
 
 /** An expired session keeps the local data, and the sign-in screen says why it is showing. */
@@ -53,7 +59,9 @@ export function signOut({ isExpired } = { isExpired: false }): AppThunk {
       return;
     }
     const expiredEmail = isExpired ? session.snapshot.account.user.email : undefined;
-    dispatch(setSessionState({ phase: 'signedOut', expiredEmail }));
+    const isAccountDeleted = sessionManager.findSession()?.isAccountDeleted;
+    const reason = isAccountDeleted ? { isAccountDeleted } : { expiredEmail };
+    dispatch(setSessionState({ phase: 'signedOut', ...reason }));
     try {
       await sessionManager.endSession({ keepsData: isExpired });
     } finally {

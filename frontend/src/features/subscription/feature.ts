@@ -1,3 +1,27 @@
+import { t } from '@/i18n';
 import type { Feature } from '@/registry/feature';
 
-export const subscriptionFeature: Feature = {};
+import { ReadOnlyBanner } from './components/ReadOnlyBanner';
+import { SubscriptionScreen } from './screens/SubscriptionScreen';
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    Subscription: undefined;
+    /** Replaces the tabs while the open farm is locked. */
+    LockedFarm: undefined;
+  }
+}
+
+export const subscriptionFeature: Feature = {
+  screens: [{ name: 'Subscription', component: SubscriptionScreen }],
+  tabBanners: [ReadOnlyBanner],
+  moreItems: [
+    {
+      section: 'farm',
+      label: t('subscription.title'),
+      description: t('subscription.description'),
+      icon: 'ribbon-outline',
+      routeName: 'Subscription',
+    },
+  ],
+};

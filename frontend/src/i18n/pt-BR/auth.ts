@@ -3,7 +3,10 @@ export const auth = {
   email: 'E-mail',
   emailPlaceholder: 'voce@fazenda.com.br',
   password: 'Senha',
+  newPassword: 'Nova senha',
+  passwordHint: 'Pelo menos {{minLength}} caracteres.',
   signIn: 'Entrar',
+  accountDeleted: 'Sua conta foi excluída, e os dados dela saíram deste celular.',
   firstAccessNote: 'O primeiro acesso precisa de internet.',
   signOut: {
     action: 'Sair',
@@ -15,7 +18,29 @@ export const auth = {
     unsentMessage_other:
       '{{count, number}} registros ainda não foram enviados. Eles ficam guardados neste celular até você entrar de novo com esta conta.',
   },
+  reset: {
+    action: 'Esqueci a senha',
+    requestTitle: 'Recupere seu acesso',
+    requestMessage: 'Informe o e-mail da sua conta para receber um código e criar outra senha.',
+    sendCode: 'Enviar código',
+    hasCode: 'Já tenho o código',
+    title: 'Criar nova senha',
+    codeTitle: 'Confira seu e-mail',
+    codeMessage:
+      'Se {{email}} tem conta no Aboio, o código chega em instantes e vale por {{minuteCount}} minutos. Olhe também no spam.',
+    code: 'Código recebido',
+    resend: 'Enviar outro código',
+    resent: 'Pedido enviado. Use o código mais recente.',
+    submit: 'Salvar senha e entrar',
+  },
   errors: {
+    account_deleted: 'Esta conta foi excluída.',
+    mail_unavailable:
+      'A recuperação por e-mail não está disponível. Peça uma nova senha ao suporte.',
+    password_incorrect: 'Senha incorreta.',
+    password_too_short: 'Use pelo menos 8 caracteres.',
+    reset_code_invalid: 'Código incorreto ou vencido. Confira ou peça outro.',
+    reset_code_malformed: 'O código tem 8 números.',
     email_invalid: 'Informe um e-mail válido.',
     invalid_credentials: 'E-mail ou senha incorretos.',
     session_expired: 'Sua sessão expirou. Entre de novo: seus registros continuam neste celular.',

@@ -1,1 +1,29 @@
-export const subscription = {} as const;
+export const subscription = {
+  title: 'Assinatura',
+  description: 'Situação e validade',
+  expired: 'Assinatura vencida',
+  status: 'Situação',
+  levels: { full: 'Ativa', readOnly: 'Somente leitura', locked: 'Bloqueada' },
+  validUntil: 'Válida até {{date}}',
+  expiredOn: 'Venceu em {{date}}',
+  remaining_one: 'Somente leitura por mais 1 dia',
+  remaining_other: 'Somente leitura por mais {{count}} dias',
+  ownerAdvice: 'Renove no site para liberar a fazenda para toda a equipe.',
+  memberAdvice: 'Peça ao proprietário para renovar a assinatura.',
+  check: 'Verificar assinatura',
+  checkedActive: 'A assinatura está ativa',
+  checkedInactive: 'A assinatura continua vencida',
+  rules: {
+    title: 'Como funciona',
+    team: 'Uma assinatura, toda a equipe',
+    teamHint: 'A do proprietário cobre todos os convidados.',
+    grace: '{{dayCount}} dias para consultar',
+    graceHint: 'Depois de vencer, dá para ver e exportar. Em seguida, a fazenda é bloqueada.',
+    data: 'Nada é apagado',
+    dataHint: 'O que já foi registrado continua sendo enviado, e tudo volta com a renovação.',
+  },
+  locked: {
+    title: 'Fazenda bloqueada',
+    message: 'A assinatura venceu, mas nada foi apagado. {{advice}}',
+  },
+} as const;

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui';
 import { useIsTallScreen } from '@/hooks/useIsTallScreen';
 import { colors } from '@/theme';
 
-export function SignInHero(): ReactNode {
+export function SignInHero({ tagline }: { tagline: string }): ReactNode {
   const { t } = useTranslation();
   const { width } = useSafeAreaFrame();
   const isTall = useIsTallScreen();
@@ -23,7 +23,7 @@ export function SignInHero(): ReactNode {
         </Text>
       </View>
       <Text variant="heading" weight="regular" color="inverseMuted" className="px-6 pt-1">
-        {t('auth.tagline')}
+        {tagline}
       </Text>
       <View aria-hidden className="-mb-px">
         <Svg width={width} height={(width * 100) / 390} viewBox="0 0 390 100">

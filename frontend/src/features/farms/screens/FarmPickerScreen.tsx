@@ -9,6 +9,7 @@ import {
   HeaderAction,
   ListRow,
   ListSkeleton,
+  Notice,
   QueryErrorView,
   Screen,
   ScreenHeader,
@@ -22,9 +23,10 @@ import { useSignOut } from '@/features/auth/hooks/useSignOut';
 import { formatHectares, joinDetails } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import type { SessionFarm } from '@/session/sessionSnapshot';
-import { openFarm, useAccount, useAppDispatch, useFarms } from '@/store';
+import { openFarm, useAccount, useAppDispatch, useAppSelector, useFarms } from '@/store';
 import { ActiveFarmContext } from '@/store/sessionContexts';
 
+import { AccountMenu } from '../components/AccountMenu';
 import { useRefreshFarmsMutation } from '../store/farmsApi';
 
 function FarmRow({ farm }: { farm: SessionFarm }): ReactNode {
@@ -33,6 +35,7 @@ function FarmRow({ farm }: { farm: SessionFarm }): ReactNode {
   const dispatch = useAppDispatch();
   const { showError } = useToast();
   const isActive = useContext(ActiveFarmContext)?.id === farm.id;
+  const isCovered = farm.access.level === 'full';
 
   return (
     <ListRow
@@ -49,8 +52,8 @@ function FarmRow({ farm }: { farm: SessionFarm }): ReactNode {
         isActive ? navigation.goBack() : dispatch(openFarm(farm.id)).catch(showError)
       }
     >
-      <Text variant="caption" color="brand">
-        {t(`common.roles.${farm.role}`)}
+      <Text variant="caption" color={isCovered ? 'brand' : 'warning'}>
+        {joinDetails(t(`common.roles.${farm.role}`), !isCovered && t('subscription.expired'))}
       </Text>
     </ListRow>
   );
@@ -63,6 +66,18 @@ function FarmList(): ReactNode {
   const farms = useFarms();
   const [refreshFarms, { error, isSuccess }] = useRefreshFarmsMutation();
 
+  const activeFarmId = useAppSelector(({ session }) =>
+    session.phase === 'signedIn' ? session.activeFarmId : null,
+  );
+  const isActiveFarmWiped = activeFarmId !== null && !farms.some(({ id }) => id === activeFarmId);
+  const removalNotice = isActiveFarmWiped ? (
+    <Notice
+      tone="warning"
+      title={t('farms.picker.removedTitle')}
+      message={t('farms.picker.removedMessage')}
+    />
+  ) : undefined;
+
   useEffect(() => void refreshFarms(), [refreshFarms]);
 
   function handleRefresh(): Promise<void> {
@@ -72,6 +87,7 @@ function FarmList(): ReactNode {
   if (farms.length > 0) {
     return (
       <CardList
+        header={removalNotice}
         items={farms}
         getKey={(farm) => farm.id}
         renderItem={(farm) => <FarmRow farm={farm} />}
@@ -85,6 +101,7 @@ function FarmList(): ReactNode {
   const textKey = subscription.active ? 'empty' : 'noMembership';
   return (
     <ScrollBody onRefresh={handleRefresh}>
+      {removalNotice}
       <EmptyView
         title={t(`farms.picker.${textKey}Title`)}
         message={t(`farms.picker.${textKey}Message`)}
@@ -108,19 +125,29 @@ export function FarmPickerScreen(): ReactNode {
         <TitleHeader
           title={t('farms.picker.title')}
           caption={user.name}
-          actions={<HeaderAction label={t('auth.signOut.action')} onPress={signOut} />}
+          actions={
+            <>
+              <HeaderAction label={t('auth.signOut.action')} onPress={signOut} />
+              <AccountMenu />
+            </>
+          }
         />
       )}
       <FarmList />
-      {subscription.active && (
-        <ActionBar>
+      <ActionBar>
+        {subscription.active && (
           <Button
             icon="add"
             label={t('farms.newFarm')}
             onPress={() => navigation.navigate('NewFarm')}
           />
-        </ActionBar>
-      )}
+        )}
+        <Button
+          variant={subscription.active ? 'outline' : 'primary'}
+          label={t('members.join.title')}
+          onPress={() => navigation.navigate('JoinFarm')}
+        />
+      </ActionBar>
     </Screen>
   );
 }

@@ -1,22 +1,18 @@
-import { createFarmRequestSchema, STATE_CODES, STATES } from '@aboio/domain/farms';
+import { createFarmRequestSchema } from '@aboio/domain/farms';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v7 as createId } from 'uuid';
 import type { z } from 'zod';
 
-import { DecimalField, FormScreen, Notice, SelectField, TextField } from '@/components/ui';
+import { FormScreen, Notice } from '@/components/ui';
 import { openFarm, useAppDispatch } from '@/store';
 
+import { FarmFields } from '../components/FarmFields';
 import { useCreateFarmMutation } from '../store/farmsApi';
 
 const formSchema = createFarmRequestSchema.omit({ id: true });
-
-const STATE_OPTIONS = STATE_CODES.map((code) => ({
-  value: code,
-  label: `${STATES[code].name} (${code})`,
-}));
 
 export function NewFarmScreen(): ReactNode {
   const { t } = useTranslation();
@@ -41,34 +37,9 @@ export function NewFarmScreen(): ReactNode {
       submitLabel={t('farms.form.create')}
       onSubmit={saveFarm}
     >
-      <TextField
-        control={form.control}
-        name="name"
-        label={t('farms.form.name')}
-        placeholder={t('farms.form.namePlaceholder')}
-        autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('city')}
-      />
-      <TextField
-        control={form.control}
-        name="city"
-        label={t('farms.form.city')}
-        autoCapitalize="words"
-      />
-      <SelectField
-        control={form.control}
-        name="state"
-        label={t('farms.form.state')}
-        options={STATE_OPTIONS}
-      />
-      <DecimalField
-        control={form.control}
-        name="areaHa"
-        label={t('farms.form.area')}
-        unit={t('common.units.hectare')}
-      />
+      <FormProvider {...form}>
+        <FarmFields />
+      </FormProvider>
       <Notice message={t('farms.form.connectionNote')} />
     </FormScreen>
   );

@@ -1,6 +1,16 @@
-import { type CreateFarmRequest, memberFarmSchema } from '@aboio/domain/farms';
+import {
+  type CreateFarmRequest,
+  memberFarmSchema,
+  type UpdateFarmRequest,
+} from '@aboio/domain/farms';
 
-import { appApi, defineUserEndpoint, type UserEndpointContext } from '@/store';
+import {
+  appApi,
+  defineFarmMutation,
+  defineUserEndpoint,
+  type FarmEndpointContext,
+  type UserEndpointContext,
+} from '@/store';
 
 async function createFarm(
   { client, session }: UserEndpointContext,
@@ -10,9 +20,22 @@ async function createFarm(
   await session.storeFarms([farm]);
 }
 
-export const { useCreateFarmMutation, useRefreshFarmsMutation } = appApi.injectEndpoints({
-  endpoints: (build) => ({
-    createFarm: build.mutation(defineUserEndpoint(createFarm)),
-    refreshFarms: build.mutation(defineUserEndpoint(({ session }) => session.refreshFarms())),
-  }),
-});
+async function updateFarm(
+  { client, session, farmId }: FarmEndpointContext,
+  data: UpdateFarmRequest,
+): Promise<void> {
+  const farm = await client.request(
+    { method: 'PATCH', url: `/farms/${farmId}`, data },
+    memberFarmSchema,
+  );
+  await session.storeFarms([farm]);
+}
+
+export const { useCreateFarmMutation, useUpdateFarmMutation, useRefreshFarmsMutation } =
+  appApi.injectEndpoints({
+    endpoints: (build) => ({
+      createFarm: build.mutation(defineUserEndpoint(createFarm)),
+      updateFarm: build.mutation(defineFarmMutation(updateFarm)),
+      refreshFarms: build.mutation(defineUserEndpoint(({ session }) => session.refreshFarms())),
+    }),
+  });

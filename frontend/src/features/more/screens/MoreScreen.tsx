@@ -1,10 +1,8 @@
-import { CommonActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListRow, RowGroup, Screen, ScrollBody, SectionLabel, Text } from '@/components/ui';
-import { useSignOut } from '@/features/auth/hooks/useSignOut';
-import { useAppNavigation } from '@/navigation/routes';
+import { Screen, ScrollBody, SectionLabel, Text } from '@/components/ui';
+import { SignOutButton } from '@/features/auth/components/SignOutButton';
 import { TabHeader } from '@/navigation/TabHeader';
 import { usePlatformServices } from '@/platform/PlatformContext';
 import type { MoreItem } from '@/registry/feature';
@@ -12,10 +10,10 @@ import { useContributions } from '@/registry/useContributions';
 import { useFarmScreens } from '@/navigation/useFarmScreens';
 
 import { AccountCard } from '../components/AccountCard';
+import { MoreItemGroup } from '../components/MoreItemGroup';
 
 function MoreSection({ section }: { section: MoreItem['section'] }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const routeNames = useFarmScreens().map((screen) => screen.name);
   const items = useContributions('moreItems').filter(
     (item) => item.section === section && routeNames.includes(item.routeName),
@@ -27,17 +25,7 @@ function MoreSection({ section }: { section: MoreItem['section'] }): ReactNode {
   return (
     <>
       <SectionLabel title={t(`more.sections.${section}`)} />
-      <RowGroup>
-        {items.map((item) => (
-          <ListRow
-            key={item.routeName}
-            icon={item.icon}
-            title={item.label}
-            subtitle={item.description}
-            onPress={() => navigation.dispatch(CommonActions.navigate(item.routeName))}
-          />
-        ))}
-      </RowGroup>
+      <MoreItemGroup items={items} />
     </>
   );
 }
@@ -45,7 +33,6 @@ function MoreSection({ section }: { section: MoreItem['section'] }): ReactNode {
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const { config } = usePlatformServices();
-  const signOut = useSignOut();
 
   return (
     <Screen>
@@ -55,13 +42,7 @@ export function MoreScreen(): ReactNode {
         <MoreSection section="farm" />
         <MoreSection section="device" />
         <MoreSection section="help" />
-        <Button
-          variant="dangerOutline"
-          icon="log-out-outline"
-          label={t('auth.signOut.action')}
-          onPress={signOut}
-          className="mt-3"
-        />
+        <SignOutButton />
         <Text variant="caption" color="secondary" className="text-center">
           {t('more.version', { version: config.version })}
         </Text>

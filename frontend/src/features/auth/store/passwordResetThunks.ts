@@ -1,0 +1,18 @@
+import type { ResetCodeRequest, ResetPasswordRequest } from '@aboio/domain/auth';
+import { z } from 'zod';
+
+import { signIn } from '@/store';
+import type { AppThunk } from '@/store/rootReducer';
+
+export function sendResetCode(data: ResetCodeRequest): AppThunk {
+  return async (_dispatch, _getState, { httpClient }) => {
+    await httpClient.request({ method: 'POST', url: '/auth/send-reset-code', data }, z.unknown());
+  };
+}
+
+export function resetPasswordAndSignIn(data: ResetPasswordRequest): AppThunk {
+  return async (dispatch, _getState, { httpClient }) => {
+    await httpClient.request({ method: 'POST', url: '/auth/reset-password', data }, z.unknown());
+    await dispatch(signIn({ email: data.email, password: data.newPassword }));
+  };
+}

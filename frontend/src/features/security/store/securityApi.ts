@@ -1,0 +1,9 @@
+import { appApi, defineUserEndpoint } from '@/store';
+
+export const { useGetBiometricsAvailabilityQuery } = appApi.injectEndpoints({
+  endpoints: (build) => ({
+    getBiometricsAvailability: build.query(
+      defineUserEndpoint(({ services }) => services.biometrics.getAvailability()),
+    ),
+  }),
+});
