@@ -113,6 +113,7 @@ const config: ExpoConfig = {
       { android: { datePicker: { colorAccent: { light: tokens.colors.brand.primary } } } },
     ],
     'expo-font',
+    './plugins/withoutBackups.cjs',
   ],
   extra: {
     apiUrl: getApiUrl(),

@@ -12,7 +12,7 @@ import type { SecureStorage } from '@/platform/secureStorage';
  * Hermes has no JIT, and a server's iteration count would take minutes there. The hash is readable
  * only from the keystore, which also holds the database key.
  */
-const ITERATION_COUNT = 10_000;
+const ITERATION_COUNT = 4000;
 const HASH_YIELD_INTERVAL_MS = 100;
 const SALT_BYTE_COUNT = 16;
 

@@ -1,0 +1,72 @@
+import { sumBy } from 'es-toolkit';
+
+import type { FarmScope } from '@/database/context';
+import { getFarm, getFarmToday } from '@/database/farms';
+import { t } from '@/i18n';
+import type { SharedFile } from '@/platform/files';
+import type { TableDescriber } from '@/registry/tableDescriber';
+
+import { countRows } from '../repositories/exportRepository';
+import { addAnimalState } from './addAnimalState';
+import { buildTableSheets } from './buildTableSheets';
+import { ExportFileBuilder } from './ExportFileBuilder';
+import { loadRowLabels } from './loadRowLabels';
+
+const MAX_WORKBOOK_ROW_COUNT = 20_000;
+
+interface ExportTable {
+  describer: TableDescriber;
+  recordCount: number;
+}
+
+export interface ExportOptions {
+  /** `progress` goes from 0 to 1. */
+  onProgress?: (progress: number) => void;
+  maxRowCount?: number;
+}
+
+/** Lists the tables that the member may read and that have records. */
+export async function listExportTables(
+  scope: FarmScope,
+  describers: readonly TableDescriber[],
+): Promise<ExportTable[]> {
+  const { permissions } = await getFarm(scope);
+  const tables = await Promise.all(
+    describers
+      .filter(({ table }) => table.canRead(permissions))
+      .map(async (describer) => ({
+        describer,
+        recordCount: await countRows(scope, describer.table.name),
+      })),
+  );
+  return tables.filter(({ recordCount }) => recordCount > 0);
+}
+
+export async function exportFarm(
+  scope: FarmScope,
+  describers: readonly TableDescriber[],
+  { onProgress, maxRowCount = MAX_WORKBOOK_ROW_COUNT }: ExportOptions = {},
+): Promise<SharedFile> {
+  const { name: farmName, timeZone } = await getFarm(scope);
+  const tables = await listExportTables(scope, describers);
+  const rowLabels = await loadRowLabels(scope, describers, timeZone);
+  const builder = new ExportFileBuilder(maxRowCount);
+  const totalCount = sumBy(tables, (table) => table.recordCount);
+  let readCount = 0;
+
+  for (const { describer } of tables) {
+    await buildTableSheets(scope, addAnimalState(describer), {
+      timeZone,
+      rowLabels,
+      maxRowCount,
+      onSheet: (sheet) => builder.addSheet(sheet),
+      onRecordsRead(recordCount) {
+        readCount += recordCount;
+        onProgress?.(readCount / totalCount);
+      },
+    });
+  }
+  return builder.buildFile(
+    t('support.export.fileName', { farmName, date: await getFarmToday(scope) }),
+  );
+}
