@@ -97,7 +97,6 @@ export const support = {
       currentPaddock: 'Piquete atual',
       lastWeight: 'Último peso',
     },
-    statuses: { active: 'Ativo', sold: 'Vendido', dead: 'Morto', deleted: 'Excluído' },
   },
   deletion: {
     title: 'Excluir conta',

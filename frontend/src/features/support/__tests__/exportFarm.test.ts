@@ -1,5 +1,6 @@
 import { entryTable } from '@aboio/domain/finance';
 import { lotTable } from '@aboio/domain/herd';
+import { range } from 'es-toolkit';
 import { unzipSync } from 'fflate';
 import { beforeEach, expect, it } from 'vitest';
 import { read, utils } from 'xlsx';
@@ -102,6 +103,19 @@ it("writes a paddock's coordinates", async () => {
   expect(Object.values(paddock)).toContain(
     '-15.000000,-45.000000 -15.500000,-45.000000 -15.000000,-45.250000',
   );
+});
+
+it('writes every point of the largest polygon', async () => {
+  await insertPaddock(phone, { polygon: range(2000).map((index) => [-15 - index / 1e5, -45]) });
+
+  const rows = await exportSheet('Piquete');
+
+  expect(
+    rows
+      .map((row) => row.Contorno)
+      .join('')
+      .split(' '),
+  ).toHaveLength(2000);
 });
 
 it('writes cents as reais', async () => {

@@ -1,11 +1,11 @@
-import { animalTable } from '@aboio/domain/herd';
+import { ANIMAL_STATUSES, type AnimalStatus, animalTable } from '@aboio/domain/herd';
 import { z } from 'zod';
 
 import { t } from '@/i18n';
 import type { TableDescriber } from '@/registry/tableDescriber';
 
 const stateSchema = z.object({
-  status: z.enum(['active', 'sold', 'dead', 'deleted']),
+  status: z.enum(ANIMAL_STATUSES),
   lotId: z.string().nullable(),
   paddockId: z.string().nullable(),
   lastWeightKg: z.number().nullable(),
@@ -27,8 +27,7 @@ export function addAnimalState(describer: TableDescriber): TableDescriber {
       ...describer.fields,
       status: {
         label: t('support.export.columns.status'),
-        format: (status: z.infer<typeof stateSchema>['status']) =>
-          t(`support.export.statuses.${status}`),
+        format: (status: AnimalStatus) => t(`herd.statuses.M.${status}`),
       },
       lotId: { label: t('support.export.columns.currentLot') },
       paddockId: { label: t('support.export.columns.currentPaddock') },

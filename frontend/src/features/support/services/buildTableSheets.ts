@@ -1,4 +1,5 @@
 import type { Fields } from '@aboio/domain/tables';
+import { range } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { FarmScope } from '@/database/context';
@@ -13,6 +14,8 @@ import {
   type ExportContext,
   unwrapSchema,
 } from './exportCells';
+
+const MAX_CELL_LENGTH = 32_767;
 
 interface SheetOptions extends ExportContext {
   maxRowCount: number;
@@ -40,6 +43,22 @@ function expandRecord(record: Fields, listField: string | undefined): Fields[] {
   return rowIds.map((rowId: unknown) => ({ ...record, [listField]: rowId }));
 }
 
+/** A text that is too long for an Excel cell, such as a detailed polygon, continues below it. */
+function splitLongCells(row: OutputValue[]): OutputValue[][] {
+  const maxLength = Math.max(...row.map((value) => (typeof value === 'string' ? value.length : 0)));
+  if (maxLength <= MAX_CELL_LENGTH) {
+    return [row];
+  }
+  return range(0, maxLength, MAX_CELL_LENGTH).map((offset) =>
+    row.map((value) => {
+      if (typeof value === 'string') {
+        return value.slice(offset, offset + MAX_CELL_LENGTH);
+      }
+      return offset === 0 ? value : null;
+    }),
+  );
+}
+
 /** Passes the table to `onSheet` in numbered parts of at most `maxRowCount` rows. */
 export async function buildTableSheets(
   scope: FarmScope,
@@ -64,7 +83,7 @@ export async function buildTableSheets(
   await forEachPage(scope, table, {}, async (records) => {
     for (const record of records) {
       for (const row of expandRecord(record, listField)) {
-        rows.push(columns.map((column) => column.getValue(row)));
+        rows.push(...splitLongCells(columns.map((column) => column.getValue(row))));
       }
       while (rows.length > options.maxRowCount) {
         await emitSheet();

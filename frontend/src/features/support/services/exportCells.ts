@@ -70,6 +70,10 @@ function getCellFormat(
       convert: (value) => formatMinute(String(value).slice(0, 'YYYY-MM-DDThh:mm'.length)),
     };
   }
+  if (schema instanceof z.ZodUUID) {
+    const yes = t('common.yes');
+    return { type: 'text', convert: (value) => fields[field]?.format?.(value) ?? yes };
+  }
   if (schema instanceof z.ZodString || schema instanceof z.ZodStringFormat) {
     return { type: 'text', convert: String };
   }

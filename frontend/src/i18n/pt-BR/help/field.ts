@@ -1,0 +1,88 @@
+import type { HelpSection } from './helpArticle';
+
+export const fieldHelp = {
+  title: 'No curral e no pasto',
+  module: 'field',
+  articles: {
+    weigh: {
+      title: 'Pesar no curral',
+      icon: 'scale',
+      keywords: 'pesagem peso apartar apartação tronco',
+      steps: [
+        'Na aba *Campo*, toque em *Iniciar* no cartão *Pesar no curral*.',
+        'Escolha o lote, se quiser, e toque em *Começar a pesar*.',
+        'Leia o chip com o bastão ou digite o brinco.',
+        'Espere a balança estabilizar, ou digite o peso, e toque em *Salvar peso*.',
+        'No fim, toque em *Encerrar* para ver o peso médio, o GMD e quem faltou.',
+      ],
+      tip: 'Se o chip não tiver cadastro, o Aboio oferece um cadastro rápido sem sair da pesagem.',
+    },
+    devices: {
+      title: 'Conectar bastão e balança',
+      icon: 'bluetooth',
+      keywords: 'bluetooth parear leitor chip rfid',
+      steps: [
+        'Ligue o aparelho e o Bluetooth do celular.',
+        'Em *Mais*, abra *Dispositivos* e toque em *Parear bastão* ou *Parear balança*.',
+        'Escolha o aparelho na lista e faça uma leitura de teste.',
+      ],
+      tip: 'Se a conexão cair, o Aboio tenta de novo três vezes. Você sempre pode continuar digitando.',
+    },
+    reading: {
+      title: 'Ler cocho, água, animal ou cerca',
+      icon: 'grass',
+      keywords: 'leitura bebedouro foto gps doente ronda problema',
+      steps: [
+        'Na aba *Campo*, escolha *Cocho*, *Água*, *Animal* ou *Estrutura*.',
+        'Confira o lote e o piquete. Com o mapa da fazenda, o GPS preenche sozinho.',
+        'Marque a nota ou a situação, junte até 5 fotos e toque em *Salvar leitura*.',
+        'Consertou o problema? Abra a leitura e toque em *Marcar como resolvido*.',
+      ],
+      tip: 'Sem GPS ou sem câmera, a leitura é salva do mesmo jeito.',
+    },
+    voice: {
+      title: 'Registrar por voz',
+      icon: 'mic-outline',
+      keywords: 'falar comando microfone ditar assistente',
+      steps: [
+        'Na aba *Campo*, toque em *Falar*.',
+        'Diga, por exemplo, "pesar brinco 12 com 380 quilos".',
+        'Ouça o que o Aboio entendeu. Diga "confirmar", ou corrija: "não, 421".',
+      ],
+      tip: 'Nada é salvo sem a sua confirmação. O comando de voz precisa de internet.',
+    },
+    move: {
+      title: 'Mover gado, registrar nascimento ou morte',
+      icon: 'swap-horizontal',
+      keywords: 'transferir movimentação trocar pasto nasceu morreu bezerro',
+      steps: [
+        'Na aba *Campo*, toque em *Mover*, *Nasceu* ou *Morreu*.',
+        'Para mover, escolha *Um a um*, *Lote todo* ou *Piquete todo*, e depois o destino.',
+        'Confira a data e confirme.',
+      ],
+      tip: 'Esqueceu de lançar no dia? Use a data em que aconteceu: o histórico se ajeita sozinho.',
+    },
+    health: {
+      title: 'Anotar vacina ou tratamento',
+      icon: 'needle',
+      keywords: 'sanidade remédio carência dose brucelose veterinário',
+      steps: [
+        'Comece pela aba *Campo* ou pela ficha do animal.',
+        'Escolha o produto, a dose e quem recebeu: um animal, vários ou o lote.',
+        'Se tiver reforço, informe a data da próxima dose.',
+      ],
+      tip: 'O animal em carência fica marcado na ficha e no curral, e o Aboio avisa antes de uma venda.',
+    },
+    breeding: {
+      title: 'Acompanhar reprodução e leite',
+      icon: 'heart-outline',
+      keywords: 'inseminação monta prenhez toque parto desmama ordenha tanque',
+      steps: [
+        'Na aba *Campo* ou na ficha da vaca, registre a inseminação ou a monta e, depois, o diagnóstico.',
+        'Ao registrar o parto, a cria já é cadastrada com a mãe.',
+        'Na ordenha, anote os litros de cada vaca e o total do tanque.',
+      ],
+      tip: 'O leite só aparece quando a fazenda tem um lote de leite.',
+    },
+  },
+} satisfies HelpSection;

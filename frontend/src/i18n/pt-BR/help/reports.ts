@@ -1,0 +1,19 @@
+import type { HelpSection } from './helpArticle';
+
+export const reportsHelp = {
+  title: 'Relatórios',
+  module: 'reports',
+  articles: {
+    report: {
+      title: 'Tirar e enviar um relatório',
+      icon: 'bar-chart-outline',
+      keywords: 'exportar pdf excel imprimir inventário rentabilidade lucro contador',
+      steps: [
+        'Na aba *Relatórios*, escolha a pergunta que quer responder.',
+        'Ajuste o período e os filtros.',
+        'Toque em *Exportar* e escolha PDF, XLSX ou CSV.',
+      ],
+      tip: 'Os relatórios funcionam sem internet. Os financeiros também exigem acesso a Finanças.',
+    },
+  },
+} satisfies HelpSection;
