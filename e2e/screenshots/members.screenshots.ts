@@ -43,7 +43,7 @@ test('team', async ({ device, createMember, pool }) => {
   await device.goOffline();
   await device.launch();
   await openMoreItem(device, 'Membros');
-  await expect(device.getText('A equipe precisa de internet')).toBeVisible();
+  await expect(device.getText('Você está sem internet')).toBeVisible();
   await device.saveScreenshots('team-offline');
 });
 

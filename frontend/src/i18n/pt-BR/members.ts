@@ -11,7 +11,7 @@ export const members = {
   emptyTitle: 'Traga sua equipe',
   emptyMessage:
     'Cada um registra no próprio celular e vê só o que você liberar. Ninguém precisa de outra assinatura.',
-  offlineTitle: 'A equipe precisa de internet',
+  offlineTitle: 'Você está sem internet',
   offlineMessage: 'Conecte o celular para convidar, mudar permissões ou remover alguém.',
   role: 'Função',
   roleHints: {
@@ -79,7 +79,7 @@ export const members = {
   join: {
     title: 'Tenho um convite',
     introTitle: 'Entre para a equipe',
-    introMessage: 'Use o código que o responsável pela fazenda mandou por WhatsApp ou e-mail.',
+    introMessage: 'Use o código que você recebeu por WhatsApp ou e-mail.',
     codePlaceholder: 'XXXX-XXXX-XXXX',
     codeHint: 'Pode colar a mensagem inteira.',
     accept: 'Entrar na fazenda',
