@@ -3,6 +3,7 @@ import type { RowsByTable } from '@aboio/domain/sync';
 import type { FarmTransaction } from '../farmTransaction';
 import { refreshAnimalState } from './animalState';
 import { refreshEntryState } from './entryState';
+import { refreshTreatmentAnimals } from './treatmentAnimals';
 
 /** Recomputes derived state in the transaction that wrote or removed `changedRows`. */
 export async function refreshProjections(
@@ -11,4 +12,5 @@ export async function refreshProjections(
 ): Promise<void> {
   await refreshAnimalState(scope, changedRows);
   await refreshEntryState(scope, changedRows);
+  await refreshTreatmentAnimals(scope, changedRows);
 }

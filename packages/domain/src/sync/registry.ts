@@ -3,6 +3,9 @@ import { animalTable, breedTable, lotTable, movementTable, paddockTable } from '
 import { WEIGHING_SESSION_TABLES } from '../weighingSessions/index.ts';
 import { READING_TABLES } from '../readings/index.ts';
 import { FINANCE_TABLES } from '../finance/index.ts';
+import { HEALTH_TABLES } from '../health/index.ts';
+import { breedingEventTable } from '../breeding/index.ts';
+import { MILK_TABLES } from '../milk/index.ts';
 import type { TableDefinition } from '../tables/index.ts';
 import { weighingTable } from '../weight/index.ts';
 import { authorTable, conflictTable } from './serverTables.ts';
@@ -22,6 +25,9 @@ export const SYNCED_TABLES: readonly TableDefinition[] = [
   ...WEIGHING_SESSION_TABLES,
   ...READING_TABLES,
   ...FINANCE_TABLES,
+  ...HEALTH_TABLES,
+  breedingEventTable,
+  ...MILK_TABLES,
 ];
 
 const TABLES_BY_NAME = new Map(SYNCED_TABLES.map((table) => [table.name, table]));

@@ -1,0 +1,3 @@
+export * from './breedingState.ts';
+export * from './calvings.ts';
+export * from './tables.ts';
