@@ -1,0 +1,69 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type PressHandler, Text, Touchable, useGuardedPress } from '@/components/ui';
+import { formatAnimalLabel } from '@/features/herd/labels';
+import { useToday } from '@/store';
+
+import { formatCheckResult, formatKeyDate } from '../labels';
+import type { CheckCandidate } from '../services/pregnancyChecks';
+import { FemaleRow } from './FemaleRow';
+
+interface ResultButtonProps {
+  isPregnant: boolean;
+  isSelected: boolean;
+  onPress: PressHandler;
+}
+
+function ResultButton({ isPregnant, isSelected, onPress }: ResultButtonProps): ReactNode {
+  const { handlePress } = useGuardedPress(onPress);
+  const selectedClassName = isPregnant
+    ? 'border-brand-primary bg-brand-primary'
+    : 'border-warning-text bg-warning-text';
+  const color = isSelected ? 'inverse' : 'secondary';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={handlePress}
+      className={clsx(
+        'min-h-chute min-w-chute items-center justify-center rounded-control border px-1',
+        isSelected ? selectedClassName : 'border-surface-outline bg-surface-card',
+      )}
+    >
+      {isSelected && <Icon name="checkmark" size={18} color={color} />}
+      <Text variant="label" color={color}>
+        {formatCheckResult(isPregnant)}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface CheckRowProps {
+  female: CheckCandidate;
+  /** Receives null when the selected result is tapped again. */
+  onChange: (isPregnant: boolean | null) => unknown;
+}
+
+export function CheckRow({ female, onChange }: CheckRowProps): ReactNode {
+  const today = useToday();
+  return (
+    <FemaleRow
+      female={female}
+      subtitle={formatKeyDate(female, today)}
+      trailing={
+        <View role="radiogroup" aria-label={formatAnimalLabel(female)} className="flex-row gap-2">
+          {[true, false].map((isPregnant) => (
+            <ResultButton
+              key={`${female.id}:${isPregnant}`}
+              isPregnant={isPregnant}
+              isSelected={female.isPregnant === isPregnant}
+              onPress={() => onChange(female.isPregnant === isPregnant ? null : isPregnant)}
+            />
+          ))}
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { type BreedingFact, type BreedingState, deriveBreedingState } from '@aboio/domain/breeding';
+import type { CalendarDate } from '@aboio/domain/calendar';
+import { DEFAULT_GESTATION_DAYS } from '@aboio/domain/herd';
+import { groupBy } from 'es-toolkit';
+
+import type { FarmScope } from '@/database/context';
+import type { AnimalSummary } from '@/features/herd/repositories/animalRepository';
+import type { SqlParameters } from '@/platform/database';
+
+export const FEMALE_TABLES = ['breedingEvents', 'animals', 'breeds'];
+
+type FemaleIdentity = Pick<AnimalSummary, 'id' | 'tag' | 'name' | 'category' | 'lotId'>;
+export type Female = FemaleIdentity & BreedingState;
+
+interface FemaleRow extends FemaleIdentity {
+  gestationDays: number | null;
+  calfBirthDates: string | null;
+}
+
+interface EventRow extends Omit<BreedingFact, 'isPregnant'> {
+  femaleId: string;
+  isPregnant: number | null;
+}
+
+/** Returns, in tag order, the state on `date` of the females that meet the SQL `condition`. */
+export async function listFemalesWhere(
+  { database, farmId }: FarmScope,
+  condition: string,
+  parameters: SqlParameters & { date: CalendarDate },
+): Promise<Female[]> {
+  const females = await database.getAll<FemaleRow>(
+    `SELECT animals.id, tag, animals.name, category, lotId, gestationDays,
+       (
+         SELECT group_concat(calf.birthDate)
+         FROM animals AS member
+         CROSS JOIN animals AS calf ON calf.damId = member.id
+         WHERE member.survivorId = animals.id AND calf.status <> 'deleted' AND calf.birthDate <= :date
+       ) AS calfBirthDates
+     FROM animals
+     LEFT JOIN breeds ON breeds.id = animals.breedId
+     WHERE animals.sex = 'F' AND ${condition}
+     ORDER BY tagSortKey`,
+    { ...parameters, farmId },
+  );
+  const events = await database.getAll<EventRow>(
+    `SELECT animals.id AS femaleId, kind, date, isPregnant, pregnancyDays
+     FROM animals
+     CROSS JOIN animals AS member ON member.survivorId = animals.id
+     CROSS JOIN breedingEvents AS events ON events.animalId = member.id
+     WHERE animals.sex = 'F' AND ${condition} AND events.deletedAt IS NULL AND date <= :date
+     ORDER BY recordedAt, events.id`,
+    { ...parameters, farmId },
+  );
+  const eventsByFemale = groupBy(
+    events.map((event) => ({ ...event, isPregnant: event.isPregnant === 1 })),
+    ({ femaleId }) => femaleId,
+  );
+  return females.map(({ gestationDays, calfBirthDates, ...identity }) => ({
+    ...identity,
+    ...deriveBreedingState({
+      events: eventsByFemale[identity.id] ?? [],
+      calfBirthDates: calfBirthDates?.split(',') ?? [],
+      gestationDays: gestationDays ?? DEFAULT_GESTATION_DAYS,
+    }),
+  }));
+}
+
+/** Lists the active females, without the calves that have no breeding event. */
+export async function listFemales(
+  scope: FarmScope,
+  { date, lotId }: { date: CalendarDate; lotId: string | null },
+): Promise<Female[]> {
+  const females = await listFemalesWhere(
+    scope,
+    `animals.farmId = :farmId AND animals.status = 'active'
+     AND (:lotId IS NULL OR animals.lotId = :lotId)`,
+    { date, lotId },
+  );
+  return females.filter(
+    ({ category, breedingStatus }) => category !== 'bezerro' || breedingStatus !== null,
+  );
+}
+
+export async function findFemale(
+  scope: FarmScope,
+  { animalId, date }: { animalId: string; date: CalendarDate },
+): Promise<Female | null> {
+  const [female] = await listFemalesWhere(scope, 'animals.id = :animalId', { animalId, date });
+  return female ?? null;
+}

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ActionBar,
+  Button,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+  useConfirm,
+} from '@/components/ui';
+import { DetailGroup } from '@/features/finance/components/DetailGroup';
+import { AnimalRow } from '@/features/herd/components/AnimalRow';
+import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
+import { formatDate } from '@/i18n';
+import { useAppNavigation, useRouteParams } from '@/navigation/routes';
+import { useActiveFarmId, useCanEdit } from '@/store';
+
+import { formatEventTitle, formatPregnancyDays } from '../labels';
+import { useDeleteBreedingEventsMutation, useFindBreedingEventQuery } from '../store/breedingApi';
+
+export function BreedingEventDetailScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+  const farmId = useActiveFarmId();
+  const canRecord = useCanEdit('herd', 'field');
+  const { eventId } = useRouteParams('BreedingEventDetail');
+  const query = useFindBreedingEventQuery({ farmId, eventId });
+  const [deleteEvents] = useDeleteBreedingEventsMutation();
+
+  if (!query.currentData || query.error) {
+    return <RecordFallbackScreen title={t('breeding.title')} query={query} />;
+  }
+  const { event, animal } = query.currentData;
+
+  async function confirmAndDelete(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('breeding.detail.deleteTitle'),
+      message: t(
+        event.kind === 'calving'
+          ? 'breeding.detail.deleteCalvingMessage'
+          : 'breeding.detail.deleteMessage',
+      ),
+      confirmLabel: t('common.actions.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteEvents({ farmId, eventIds: [eventId] }).unwrap();
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={formatEventTitle(event)} />
+      <ScrollBody>
+        <RowGroup>
+          <AnimalRow animal={animal} />
+        </RowGroup>
+        <DetailGroup
+          details={[
+            [t('herd.labels.date'), formatDate(event.date)],
+            [t('breeding.labels.sire'), event.sire],
+            [t('breeding.labels.result'), formatPregnancyDays(event.pregnancyDays)],
+            [t('herd.labels.notes'), event.notes],
+          ]}
+        />
+      </ScrollBody>
+      {canRecord && (
+        <ActionBar>
+          <Button
+            variant="dangerOutline"
+            icon="trash-outline"
+            label={t('breeding.detail.delete')}
+            onPress={confirmAndDelete}
+          />
+        </ActionBar>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import { BREEDING_EVENT_KINDS } from '@aboio/domain/breeding';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceField, DateField, FormScreen, TextField, useToast } from '@/components/ui';
+import { useHasDairyLotQuery } from '@/features/reports/store/reportsApi';
+import { useAppNavigation, useRouteParams } from '@/navigation/routes';
+import { useActiveFarmId, useToday } from '@/store';
+
+import { EventFields } from '../components/EventFields';
+import {
+  BLANK_CALF,
+  type BreedingFormOutput,
+  breedingFormSchema,
+  type BreedingFormValues,
+} from '../forms/breedingForm';
+import {
+  useDeleteBreedingEventsMutation,
+  useRecordBreedingEventsMutation,
+  useRecordCalvingMutation,
+} from '../store/breedingApi';
+
+export function BreedingEventFormScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { showToast } = useToast();
+  const farmId = useActiveFarmId();
+  const today = useToday();
+  const { animalIds = [] } = useRouteParams('BreedingEventForm');
+  const { currentData: hasDairyLot } = useHasDairyLotQuery({ farmId });
+  const [recordEvents] = useRecordBreedingEventsMutation();
+  const [recordCalving] = useRecordCalvingMutation();
+  const [deleteEvents] = useDeleteBreedingEventsMutation();
+  const form = useForm<BreedingFormValues, unknown, BreedingFormOutput>({
+    resolver: zodResolver(breedingFormSchema),
+    defaultValues: {
+      kind: undefined,
+      date: today,
+      notes: '',
+      animalIds,
+      sire: null,
+      pregnancyDays: null,
+      damId: animalIds.length === 1 ? animalIds[0] : undefined,
+      calves: [BLANK_CALF],
+    },
+  });
+  const { control } = form;
+  const kinds = BREEDING_EVENT_KINDS.filter((kind) => kind !== 'dryOff' || hasDairyLot);
+
+  async function saveEvent(values: BreedingFormOutput): Promise<void> {
+    const message = t(`breeding.saved.${values.kind}`);
+    if (values.kind === 'calving') {
+      await recordCalving({ farmId, ...values }).unwrap();
+      showToast({ message });
+    } else {
+      const eventIds = await recordEvents({ farmId, ...values }).unwrap();
+      showToast({ message, onUndo: () => deleteEvents({ farmId, eventIds }).unwrap() });
+    }
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('breeding.record')}
+      submitLabel={t('common.actions.save')}
+      submitIcon="checkmark"
+      onSubmit={saveEvent}
+      errorFields={{
+        animal_is_male: 'animalIds',
+        date_in_future: 'date',
+        animal_left_herd: 'date',
+        animal_not_born: 'date',
+        calving_exists: 'date',
+      }}
+    >
+      <ChoiceField
+        control={control}
+        name="kind"
+        label={t('breeding.form.kind')}
+        options={kinds.map((value) => ({ value, label: t(`breeding.kinds.${value}`) }))}
+      />
+      <DateField control={control} name="date" label={t('herd.labels.date')} maximumDate={today} />
+      <EventFields control={control} />
+      <TextField
+        control={control}
+        name="notes"
+        label={t('herd.labels.notes')}
+        multiline
+        isOptional
+      />
+    </FormScreen>
+  );
+}

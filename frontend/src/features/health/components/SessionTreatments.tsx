@@ -1,0 +1,44 @@
+import type { WeighingSession } from '@aboio/domain/weighingSessions';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, RowGroup } from '@/components/ui';
+import { SectionErrorNotice } from '@/features/readings/components/SectionErrorNotice';
+import { useAppNavigation } from '@/navigation/routes';
+import { useActiveFarmId, useCanEdit } from '@/store';
+
+import { useListSessionTreatmentsQuery } from '../store/healthApi';
+import { TreatmentRow } from './TreatmentRow';
+
+export function SessionTreatments({ sessionId }: { sessionId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canRecord = useCanEdit('herd', 'field');
+  const {
+    currentData: treatments,
+    error,
+    refetch,
+  } = useListSessionTreatmentsQuery({ farmId: useActiveFarmId(), sessionId });
+
+  if (error) return <SectionErrorNotice onRetry={refetch} />;
+  if (!treatments) return null;
+  return (
+    <RowGroup>
+      {treatments.map((treatment) => (
+        <TreatmentRow key={treatment.id} treatment={treatment} />
+      ))}
+      {canRecord && (
+        <ListRow
+          icon={treatments.length > 0 ? 'add' : 'needle'}
+          title={t(treatments.length > 0 ? 'health.session.addAnother' : 'health.treat')}
+          subtitle={t('health.session.scope')}
+          onPress={() => navigation.navigate('TreatmentForm', { sessionId })}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+export function SessionSummaryTreatments({ session }: { session: WeighingSession }): ReactNode {
+  return <SessionTreatments sessionId={session.id} />;
+}

@@ -1,0 +1,77 @@
+import type { CalendarDate } from '@aboio/domain/calendar';
+import type { Category, Sex } from '@aboio/domain/herd';
+
+import type { FarmScope } from '@/database/context';
+
+import { FROM_DOSES_BY_ANIMAL, FROM_DOSES_BY_TREATMENT } from './doseSql';
+
+/** An animal in withdrawal on a date. An end date is the last day, or null when none is in force. */
+export interface Withdrawal {
+  animalId: string;
+  tag: string;
+  category: Category;
+  sex: Sex;
+  lotId: string | null;
+  productNames: string | null;
+  meatEndDate: CalendarDate | null;
+  milkEndDate: CalendarDate | null;
+}
+
+const MEAT_DAYS = 'treatments.meatWithdrawalDays';
+
+/** Milk withdrawal applies only to the cows and heifers of a farm that has a dairy lot. */
+const MILK_DAYS = `iif(
+  animals.category IN ('vaca', 'novilha') AND EXISTS (
+    SELECT 1 FROM lots WHERE farmId = :farmId AND purpose = 'leite' AND deletedAt IS NULL
+  ),
+  treatments.milkWithdrawalDays,
+  0
+)`;
+
+/** `dayCount` is a SQL expression. */
+function buildInForceSql(dayCount: string): string {
+  return `(${dayCount} > 0 AND doses.date BETWEEN date(:date, -${dayCount} || ' days') AND :date)`;
+}
+
+function buildEndDateSql(dayCount: string): string {
+  return `max(date(doses.date, ${dayCount} || ' days')) FILTER (WHERE ${buildInForceSql(dayCount)})`;
+}
+
+function buildWithdrawalSql(fromClause: string, animalCondition: string): string {
+  // The first in-force condition reads no animal, so it skips expired doses in the index.
+  return `
+    SELECT animals.id AS animalId, animals.tag, animals.category, animals.sex, animals.lotId,
+      ltrim(group_concat(DISTINCT ' ' || products.name)) AS productNames,
+      ${buildEndDateSql(MEAT_DAYS)} AS meatEndDate,
+      ${buildEndDateSql(MILK_DAYS)} AS milkEndDate
+    ${fromClause}
+    WHERE treatments.farmId = :farmId AND ${animalCondition}
+      AND ${buildInForceSql(`max(${MEAT_DAYS}, treatments.milkWithdrawalDays)`)}
+      AND ${buildInForceSql(`max(${MEAT_DAYS}, ${MILK_DAYS})`)}
+    GROUP BY animals.id
+    ORDER BY animals.tagSortKey`;
+}
+
+/** Lists the active animals that are in withdrawal on `date`. */
+export function listWithdrawals(
+  { database, farmId }: FarmScope,
+  { date }: { date: CalendarDate },
+): Promise<Withdrawal[]> {
+  return database.getAll(buildWithdrawalSql(FROM_DOSES_BY_TREATMENT, "animals.status = 'active'"), {
+    farmId,
+    date,
+  });
+}
+
+export function listAnimalWithdrawals(
+  { database, farmId }: FarmScope,
+  { animalIds, date }: { animalIds: string[]; date: CalendarDate },
+): Promise<Withdrawal[]> {
+  return database.getAll(
+    buildWithdrawalSql(
+      FROM_DOSES_BY_ANIMAL,
+      'animals.id IN (SELECT value FROM json_each(:animalIds))',
+    ),
+    { farmId, date, animalIds: JSON.stringify(animalIds) },
+  );
+}

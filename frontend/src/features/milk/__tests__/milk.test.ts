@@ -1,0 +1,146 @@
+import { animalTable } from '@aboio/domain/herd';
+import { beforeEach, expect, it } from 'vitest';
+
+import { recordTreatment } from '@/features/health/services/treatments';
+import { listConflicts } from '@/sync/conflicts';
+import { insertLot, updateRow } from '@dev/testing/herdFixtures.ts';
+import {
+  insertBreedingEvents,
+  insertCow,
+  insertProduct,
+  readReportFigures,
+} from '@dev/testing/husbandryFixtures.ts';
+import { createTestFarm, syncPhones } from '@dev/testing/testFarm.ts';
+
+import { milkByCowReport } from '../reports/milkByCow';
+import { milkByDayReport } from '../reports/milkByDay';
+import { getMilkDay } from '../services/getMilkDay';
+import { findLactation } from '../services/lactation';
+import { recordMilking, recordTankTotal } from '../services/recordMilk';
+
+const date = '2027-03-15';
+let phone, addPhone, lotId, animalId;
+
+beforeEach(async () => {
+  ({ phone, addPhone } = await createTestFarm());
+  lotId = await insertLot(phone, { purpose: 'leite' });
+  animalId = await insertCow(phone, { tag: '1', lotId });
+  await phone.sync();
+});
+
+function milkCow(volumeLitres, fields = {}, context = phone) {
+  return recordMilking(context, { animalId, date, shift: 'morning', volumeLitres, ...fields });
+}
+
+it('keeps one of two offline entries of a milking, and lists the other as a conflict', async () => {
+  const workerPhone = await addPhone({ role: 'field' });
+  await milkCow(12);
+  await milkCow(13, {}, workerPhone);
+
+  await syncPhones(phone, workerPhone);
+
+  expect(await getMilkDay(workerPhone, { date })).toMatchObject({ measuredLitres: 12 });
+  expect(await listConflicts(workerPhone)).toMatchObject([
+    { discardedValues: { volumeLitres: 13 } },
+  ]);
+});
+
+it("counts once a day's tank that two offline phones entered", async () => {
+  const vetPhone = await addPhone({ role: 'tech' });
+  await recordTankTotal(phone, { date, volumeLitres: 500 });
+  await recordTankTotal(vetPhone, { date, volumeLitres: 500 });
+
+  await syncPhones(vetPhone, phone);
+
+  expect(await readReportFigures(phone, milkByDayReport)).toMatchObject({
+    'Leite no período': 500,
+  });
+});
+
+it('counts once a milking entered for two merged duplicates', async () => {
+  const duplicateId = await insertCow(phone, { lotId });
+  await milkCow(12);
+  await milkCow(12, { animalId: duplicateId });
+
+  await updateRow(phone, animalTable, duplicateId, { mergedIntoId: animalId });
+
+  expect(await getMilkDay(phone, { date })).toMatchObject({ measuredLitres: 12 });
+});
+
+it.each([
+  [[12, 14], 14],
+  [[12, null], null],
+  [[12, null, 9], 9],
+])('turns the entries %j of one milking into %s', async (volumes, measuredLitres) => {
+  for (const volumeLitres of volumes) {
+    await milkCow(volumeLitres);
+  }
+
+  expect(await getMilkDay(phone, { date })).toMatchObject({ measuredLitres });
+});
+
+it.each([
+  [{ volumeLitres: 60.1 }, 'milking_volume_out_of_range'],
+  [{ volumeLitres: -1 }, 'milking_volume_out_of_range'],
+  [{ date: '2027-03-16' }, 'date_in_future'],
+])('refuses %j with %s', async (fields, code) => {
+  await expect(milkCow(12, fields)).rejects.toMatchObject({ code });
+});
+
+it('lists only the females of dairy lots that are in milk', async () => {
+  const calvedHeiferId = await insertCow(phone, { tag: '2', category: 'novilha', lotId });
+  await insertBreedingEvents(phone, calvedHeiferId, { kind: 'calving', date: '2027-03-05' });
+  await insertBreedingEvents(phone, await insertCow(phone, { lotId }), { kind: 'dryOff', date });
+  await insertCow(phone, { category: 'novilha', lotId });
+  await insertCow(phone);
+
+  const { cows } = await getMilkDay(phone, { date });
+
+  expect(cows).toMatchObject([
+    { tag: '1', daysInMilk: null },
+    { tag: '2', daysInMilk: 10 },
+  ]);
+});
+
+it('marks a cow whose milk is in withdrawal', async () => {
+  const productId = await insertProduct(phone, { meatWithdrawalDays: 0, milkWithdrawalDays: 4 });
+
+  await recordTreatment(phone, { productId, date: '2027-03-11', target: { lotId } });
+
+  expect((await getMilkDay(phone, { date })).cows).toMatchObject([{ milkEndDate: '2027-03-15' }]);
+});
+
+it('charts the daily sums since the last calving', async () => {
+  await milkCow(5, { date: '2026-12-01' });
+  await insertBreedingEvents(phone, animalId, { kind: 'calving', date: '2027-03-01' });
+  await milkCow(12);
+  await milkCow(8.5, { shift: 'afternoon' });
+
+  const { dailyVolumes } = await findLactation(phone, { animalId, date });
+
+  expect(dailyVolumes).toEqual([{ date, volumeLitres: 20.5 }]);
+});
+
+it("reports a day's tank, or the sum of its cows when it has none", async () => {
+  await recordTankTotal(phone, { date, volumeLitres: 100 });
+  await milkCow(12);
+  await milkCow(20, { date: '2027-03-14' });
+
+  expect(await readReportFigures(phone, milkByDayReport)).toEqual({
+    'Leite no período': 120,
+    'Média por dia': 60,
+    'Média por vaca': 16,
+  });
+});
+
+it("reports a cow's mean over the days on which she was measured", async () => {
+  await milkCow(12);
+  await milkCow(8, { shift: 'afternoon' });
+  await milkCow(10, { date: '2027-03-01' });
+
+  expect(await readReportFigures(phone, milkByCowReport)).toEqual({
+    'Média por vaca': 15,
+    'Vacas medidas': 1,
+    'Total medido': 30,
+  });
+});

@@ -1,0 +1,135 @@
+import type { CalendarDate } from '@aboio/domain/calendar';
+import { MILKING_SHIFTS, type MilkingShift } from '@aboio/domain/milk';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CardList, Chip, ChipRow, EmptyView, NoResultsView, StatusPill } from '@/components/ui';
+import { DateChip } from '@/features/breeding/components/DateChip';
+import { FemaleRow } from '@/features/breeding/components/FemaleRow';
+import { useFemaleSearch } from '@/features/breeding/hooks/useFemaleSearch';
+import { AnimalSearchField } from '@/features/herd/components/AnimalSearchField';
+import { joinDetails } from '@/i18n';
+import { useCanEdit } from '@/store';
+
+import { formatDaysInMilk, formatLitres } from '../labels';
+import type { MilkDay, MilkingCow } from '../services/getMilkDay';
+import { MilkingSheet } from './MilkingSheet';
+import { TankRow } from './TankRow';
+import { VolumeBox } from './VolumeBox';
+
+interface CowRowProps {
+  cow: MilkingCow;
+  shift: MilkingShift;
+  onPress?: () => void;
+}
+
+function CowRow({ cow, shift, onPress }: CowRowProps): ReactNode {
+  const { t } = useTranslation();
+  const volumeLitres = cow.volumesLitres[shift] ?? null;
+  const isInWithdrawal = cow.milkEndDate !== null;
+  return (
+    <FemaleRow
+      female={cow}
+      subtitle={formatDaysInMilk(cow.daysInMilk)}
+      statusText={joinDetails(
+        isInWithdrawal && t('milk.entry.discard'),
+        formatLitres(volumeLitres),
+      )}
+      trailing={<VolumeBox volumeLitres={volumeLitres} />}
+      onPress={onPress}
+    >
+      {isInWithdrawal && (
+        <View className="mt-1">
+          <StatusPill tone="error" label={t('milk.entry.discard')} />
+        </View>
+      )}
+    </FemaleRow>
+  );
+}
+
+export interface MilkingSelection {
+  date: CalendarDate;
+  shift: MilkingShift;
+  /** The cow whose entry sheet is open. */
+  cowId: string | null;
+}
+
+interface MilkingListProps {
+  day: MilkDay;
+  selection: MilkingSelection;
+  onSelect: (change: Partial<MilkingSelection>) => void;
+}
+
+export function MilkingList({ day, selection, onSelect }: MilkingListProps): ReactNode {
+  const { t } = useTranslation();
+  const canRecord = useCanEdit('herd', 'field');
+  const { cows, tankLitres } = day;
+  const { date, shift, cowId } = selection;
+  const { matches, searchProps } = useFemaleSearch(cows);
+  const cowIndex = matches.findIndex(({ id }) => id === cowId);
+  const selectedCow = cows.find(({ id }) => id === cowId);
+  const section = {
+    title: t('milk.entry.cows'),
+    detail: t('milk.entry.progress', {
+      measuredCount: cows.filter(({ volumesLitres }) => shift in volumesLitres).length,
+      cowCount: cows.length,
+    }),
+  };
+
+  const header = (
+    <>
+      <ChipRow>
+        <DateChip date={date} onChange={(newDate) => onSelect({ date: newDate })} />
+        {MILKING_SHIFTS.map((value) => (
+          <Chip
+            key={value}
+            label={t(`milk.shifts.${value}`)}
+            isSelected={value === shift}
+            onPress={() => onSelect({ shift: value })}
+          />
+        ))}
+      </ChipRow>
+      <TankRow date={date} volumeLitres={tankLitres} />
+      {cows.length > 0 && <AnimalSearchField {...searchProps} />}
+    </>
+  );
+
+  return (
+    <>
+      <CardList
+        items={matches}
+        getKey={({ id }) => id}
+        getSection={() => section}
+        renderItem={(cow) => (
+          <CowRow
+            cow={cow}
+            shift={shift}
+            onPress={canRecord ? () => onSelect({ cowId: cow.id }) : undefined}
+          />
+        )}
+        header={header}
+        empty={
+          cows.length > 0 ? (
+            <NoResultsView />
+          ) : (
+            <EmptyView
+              icon="cow"
+              title={t('milk.entry.emptyTitle')}
+              message={t('milk.entry.emptyMessage')}
+            />
+          )
+        }
+      />
+      {selectedCow && (
+        <MilkingSheet
+          cow={selectedCow}
+          nextCow={cowIndex < 0 ? undefined : matches[cowIndex + 1]}
+          date={date}
+          shift={shift}
+          onSelectCow={(id) => onSelect({ cowId: id })}
+        />
+      )}
+    </>
+  );
+}
