@@ -69,7 +69,7 @@ test('a sale priced per arroba creates its receivable', async ({ nodePhone, open
 
   await device.page.getByRole('button', { name: /1234/ }).click();
   await device.tap('Mover');
-  await device.choose('Venda');
+  await device.openTab('Venda');
   await device.tap('Informar preço');
   await device.fill('Preço da arroba', '320');
   await device.fill('Rendimento', '54');

@@ -99,6 +99,16 @@ export const FINANCE_MIGRATION = `
   CREATE INDEX cashTransactionsByTransfer ON cashTransactions (transferId)
     WHERE transferId IS NOT NULL;
 
+  -- The placements that change an animal's lot or end its time in the herd. Most placements only
+  -- change the paddock, and on a large farm the whole table exceeds the page cache.
+  CREATE INDEX lotChangesByAnimal
+    ON placements (animalId, position, startDate, status, lotId, fromLotId, movementId)
+    WHERE lotId IS NOT fromLotId OR status <> 'active';
+  CREATE VIEW lotChanges AS
+    SELECT animalId, position, startDate, status, lotId, movementId
+    FROM placements INDEXED BY lotChangesByAnimal
+    WHERE lotId IS NOT fromLotId OR status <> 'active';
+
   -- Each entry with its state. An open entry is overdue when its dueDate precedes the farm's date.
   CREATE VIEW entryStates AS
     SELECT entries.*,

@@ -24,7 +24,7 @@ type LotChange = [startDate: CalendarDate, lotId: string | null];
 /** For a row of `ledgerItems`. Installments accrue on the due date of the first one. */
 export const ACCRUAL_DATE = `COALESCE((SELECT dueDate FROM entries WHERE id = firstInstallmentId), date)`;
 
-const ANIMAL_LOT_IDS = 'SELECT lotId FROM placements WHERE animalId = :animalId';
+const ANIMAL_LOT_IDS = 'SELECT lotId FROM lotChanges WHERE animalId = :animalId';
 
 function listMonthlyLotCosts(
   { database, farmId }: FarmScope,
@@ -50,16 +50,16 @@ async function listCohorts(
   animalId: string | null,
 ): Promise<Cohort[]> {
   const animalCondition = animalId
-    ? `animalId IN (SELECT animalId FROM placements WHERE lotId IS NOT fromLotId AND lotId IN (${ANIMAL_LOT_IDS}))`
-    : 'farmId = :farmId';
+    ? `animalId IN (SELECT animalId FROM lotChanges WHERE lotId IN (${ANIMAL_LOT_IDS}))`
+    : 'lotId IN (SELECT id FROM lots WHERE farmId = :farmId)';
   const groups = await database.getAll<{ history: string; animalIds: string }>(
     `SELECT history, group_concat(animalId ORDER BY animalId) AS animalIds
      FROM (
        SELECT animalId, json_group_array(
          json_array(startDate, IIF(status = 'active', lotId, NULL)) ORDER BY position
        ) AS history
-       FROM placements
-       WHERE ${animalCondition} AND (lotId IS NOT fromLotId OR status <> 'active')
+       FROM lotChanges
+       WHERE ${animalCondition}
        GROUP BY animalId
      )
      GROUP BY history

@@ -5,7 +5,7 @@
 export function buildLotOnDateSql(animalId: string, date: string): string {
   return `(
     SELECT lotId
-    FROM placements
+    FROM lotChanges
     WHERE animalId = ${animalId} AND (startDate <= ${date} OR position = 0)
     ORDER BY position DESC
     LIMIT 1

@@ -35,7 +35,7 @@ interface TradedAnimal {
 const SELECT_TRADED_ANIMALS = `
   SELECT trades.id AS tradeId, animals.survivorId AS animalId,
     COALESCE(
-      (SELECT lotId FROM placements WHERE animalId = animals.survivorId AND movementId = movements.id),
+      (SELECT lotId FROM lotChanges WHERE animalId = animals.survivorId AND movementId = movements.id),
       ${buildLotOnDateSql('animals.survivorId', 'movements.date')}
     ) AS lotId,
     IIF(trades.priceUnit = 'head', NULL, (
@@ -93,7 +93,7 @@ export async function listLotTradeIds({ database }: FarmScope, lotId: string): P
   const rows = await database.getAll<{ tradeId: string }>(
     `SELECT DISTINCT tradeId
      FROM tradeMovements
-     WHERE movementId IN (SELECT movementId FROM placements WHERE lotId = :lotId)`,
+     WHERE movementId IN (SELECT movementId FROM lotChanges WHERE lotId = :lotId)`,
     { lotId },
   );
   return rows.map(({ tradeId }) => tradeId);
