@@ -38,7 +38,6 @@ export const farms = {
     saved: 'Dados da fazenda salvos',
   },
   errors: {
-    yield_out_of_range: 'Informe um rendimento de 35% a 70%.',
     area_out_of_range: 'Informe uma área maior que zero, de até 5 milhões de hectares.',
     farm_not_found: 'Esta fazenda não foi encontrada. Fale com o suporte.',
     subscription_required: 'Só quem tem assinatura ativa pode criar fazendas.',
