@@ -1,8 +1,6 @@
 import { partition } from 'es-toolkit';
 import pg from 'pg';
 
-import type { FarmScope } from '@/database/context';
-import { listUnsentGroups } from '@/sync/outbox';
 import { pushOperations } from '@/sync/push';
 import type { ServerConfig } from '@backend/config/config.ts';
 import { createApp } from '@backend/createApp.ts';
@@ -11,6 +9,7 @@ import { runEntryPoint } from '@backend/process/runEntryPoint.ts';
 import { getDevConfig } from '../server/devConfig.ts';
 import { addMember, createAccount } from '../server/testAccounts.ts';
 import { signInToApi } from '../testing/apiSession.ts';
+import { assertOutboxIsEmpty } from '../testing/assertOutboxIsEmpty.ts';
 import { DEMO_FARMS } from './demoFarms.ts';
 import { runSeedSteps } from './seedStep.ts';
 import { TEST_LOGINS, TEST_PASSWORD } from './testLogins.ts';
@@ -62,13 +61,6 @@ async function seedDemoAccount(pool: pg.Pool, config: ServerConfig): Promise<voi
     for (const farmId of farmIds) {
       await addMember(pool, farmId, member.id, login.role);
     }
-  }
-}
-
-async function assertOutboxIsEmpty(scope: FarmScope): Promise<void> {
-  const [refusedGroup] = await listUnsentGroups(scope, 0, 1);
-  if (refusedGroup) {
-    throw new Error(`The server refused the seeded group ${JSON.stringify(refusedGroup)}`);
   }
 }
 
