@@ -1,23 +1,11 @@
 import type { CalendarDate } from '@aboio/domain/calendar';
-import {
-  type AnimalStatus,
-  derivePlacements,
-  type Movement,
-  type MovementEvent,
-  type Placement,
-} from '@aboio/domain/herd';
-import { keyBy, uniq } from 'es-toolkit';
+import type { AnimalStatus, Movement } from '@aboio/domain/herd';
 
-import { insertMany, updateMany } from '../bulkWrite';
+import { insertMany, joinColumns, updateMany, writeMany } from '../bulkWrite';
 import type { FarmTransaction } from '../farmTransaction';
+import { derivePlacementHistories, type PlacementHistory } from './placementHistories';
 
-interface AnimalHistory {
-  id: string;
-  isDeleted: boolean;
-  placements: Placement[];
-}
-
-interface PlacementColumns {
+interface AnimalColumns {
   id: string;
   status: AnimalStatus;
   lotId: string | null;
@@ -25,6 +13,39 @@ interface PlacementColumns {
   entryDate: CalendarDate | null;
   exitDate: CalendarDate | null;
 }
+
+const PLACEMENT_COLUMNS = [
+  'movementId',
+  'reason',
+  'status',
+  'startDate',
+  'endDate',
+  'lotId',
+  'paddockId',
+  'fromLotId',
+  'fromPaddockId',
+] as const;
+const STORED_VALUES = joinColumns(PLACEMENT_COLUMNS);
+const NEW_VALUES = joinColumns(PLACEMENT_COLUMNS, 'excluded');
+
+const DELETE_SURPLUS_PLACEMENTS = `
+  DELETE FROM placements
+  WHERE (animalId, position) IN (
+    SELECT animalId, position
+    FROM source
+    CROSS JOIN json_each(source.animalIds) AS animal
+    CROSS JOIN placements ON animalId = animal.value AND position >= source.placementCount
+  )`;
+
+// Most of a history is unchanged, and rewriting a row would also rewrite its index entries.
+const UPSERT_CHANGED_PLACEMENTS = `
+  INSERT INTO placements (farmId, animalId, position, ${STORED_VALUES})
+  SELECT :farmId, animal.value, source.position, ${joinColumns(PLACEMENT_COLUMNS, 'source')}
+  FROM source
+  CROSS JOIN json_each(source.animalIds) AS animal
+  WHERE true
+  ON CONFLICT (animalId, position) DO UPDATE SET (${STORED_VALUES}) = (${NEW_VALUES})
+  WHERE (${STORED_VALUES}) IS NOT (${NEW_VALUES})`;
 
 /** `animalIds` is immutable, so an index entry never changes. Readers join `movements`. */
 export function indexMovementAnimals(
@@ -46,96 +67,52 @@ export async function refreshPlacements(
   scope: FarmTransaction,
   animalIds: string[],
 ): Promise<void> {
-  if (animalIds.length === 0) {
-    return;
+  if (animalIds.length > 0) {
+    await storeHistories(scope, await derivePlacementHistories(scope, animalIds));
   }
-  const { database, farmId } = scope;
-  const histories = await deriveHistories(scope, animalIds);
+}
 
-  await database.write(
-    'placements',
-    'DELETE FROM placements WHERE animalId IN (SELECT value FROM json_each(:animalIds))',
-    { animalIds: JSON.stringify(animalIds) },
-  );
-  await insertMany(database, {
+async function storeHistories(
+  { database, farmId }: FarmTransaction,
+  histories: PlacementHistory[],
+): Promise<void> {
+  await writeMany(database, {
+    tableName: 'placements',
+    sql: DELETE_SURPLUS_PLACEMENTS,
+    columns: ['animalIds', 'placementCount'],
+    rows: histories.map(({ animalIds, placements }) => ({
+      animalIds,
+      placementCount: placements.length,
+    })),
+  });
+  await writeMany(database, {
     tableName: 'placements',
     farmId,
-    columns: [
-      'animalId',
-      'position',
-      'movementId',
-      'reason',
-      'status',
-      'startDate',
-      'endDate',
-      'lotId',
-      'paddockId',
-      'fromLotId',
-      'fromPaddockId',
-    ],
-    rows: histories.flatMap(({ id, placements }) =>
-      placements.map((placement, position) => ({ ...placement, animalId: id, position })),
+    sql: UPSERT_CHANGED_PLACEMENTS,
+    columns: ['position', ...PLACEMENT_COLUMNS, 'animalIds'],
+    rows: histories.flatMap(({ animalIds, placements }) =>
+      placements.map((placement, position) => ({ position, animalIds, ...placement })),
     ),
   });
   await updateMany(database, {
     tableName: 'animals',
     columns: ['status', 'lotId', 'paddockId', 'entryDate', 'exitDate'],
-    rows: histories.map(getPlacementColumns),
+    rows: histories.flatMap(listAnimalColumns),
   });
 }
 
-async function deriveHistories(
-  { database }: FarmTransaction,
-  animalIds: string[],
-): Promise<AnimalHistory[]> {
-  const rows = await database.getAll<{
-    id: string;
-    isDeleted: number;
-    firstWeighedAt: CalendarDate | null;
-    movementIds: string | null;
-  }>(
-    `SELECT id, deletedAt IS NOT NULL OR survivorId <> id AS isDeleted, firstWeighedAt,
-       (
-         SELECT group_concat(movementId)
-         FROM animals AS member
-         CROSS JOIN movementAnimals ON movementAnimals.animalId = member.id
-         WHERE member.survivorId = animals.id
-       ) AS movementIds
-     FROM animals
-     WHERE id IN (SELECT value FROM json_each(:animalIds))`,
-    { animalIds: JSON.stringify(animalIds) },
-  );
-  const animals = rows.map((row) => ({
-    ...row,
-    movementIds: uniq(row.movementIds?.split(',') ?? []),
-  }));
-
-  const movements = await database.getAll<MovementEvent>(
-    `SELECT id, reason, date, recordedAt, toLotId, toPaddockId
-     FROM movements
-     WHERE id IN (SELECT value FROM json_each(:movementIds)) AND deletedAt IS NULL`,
-    { movementIds: JSON.stringify(uniq(animals.flatMap((animal) => animal.movementIds))) },
-  );
-  const movementsById = keyBy(movements, (movement) => movement.id);
-
-  return animals.map(({ id, isDeleted, firstWeighedAt, movementIds }) => {
-    const animalMovements = movementIds.flatMap((movementId) => movementsById[movementId] ?? []);
-    return {
-      id,
-      isDeleted: isDeleted === 1,
-      placements: isDeleted === 1 ? [] : derivePlacements(animalMovements, firstWeighedAt),
-    };
-  });
-}
-
-function getPlacementColumns({ id, isDeleted, placements }: AnimalHistory): PlacementColumns {
+function listAnimalColumns({
+  animalIds,
+  isDeleted,
+  placements,
+}: PlacementHistory): AnimalColumns[] {
   const current = placements.at(-1);
-  return {
+  return animalIds.map((id) => ({
     id,
     status: isDeleted ? 'deleted' : (current?.status ?? 'active'),
     lotId: current?.lotId ?? null,
     paddockId: current?.paddockId ?? null,
     entryDate: placements[0]?.startDate ?? null,
     exitDate: current && current.status !== 'active' ? current.startDate : null,
-  };
+  }));
 }
