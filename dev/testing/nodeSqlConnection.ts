@@ -1,13 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
+
 import SqliteDatabase from 'better-sqlite3-multiple-ciphers';
 
 import { CONNECTION_PRAGMAS } from '@/database/connectionPragmas';
 import type { SqlConnection, SqlParameters } from '@/platform/database';
 
 const HEX_KEY = '5a'.repeat(32);
-
-function runAsync<Result>(work: () => Result): Promise<Result> {
-  return Promise.resolve().then(work);
-}
 
 /** Opens SQLite in Node: in memory, or as a SQLCipher file with the phone's settings. */
 export function openNodeSqlConnection(filePath?: string): SqlConnection {
@@ -16,6 +14,12 @@ export function openNodeSqlConnection(filePath?: string): SqlConnection {
     database.exec(`PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; PRAGMA key = "x'${HEX_KEY}'";`);
     database.exec(CONNECTION_PRAGMAS);
   }
+
+  /** As on the phone, timers and sockets run between the statements on a file. */
+  function runAsync<Result>(work: () => Result): Promise<Result> {
+    return (filePath ? setImmediate() : Promise.resolve()).then(work);
+  }
+
   return {
     execute: (sql) => runAsync(() => void database.exec(sql)),
     run: (sql, parameters) => runAsync(() => void database.prepare(sql).run(parameters)),
