@@ -3,6 +3,8 @@ import type { Transaction } from './Database';
 
 export interface FarmTransaction extends FarmScope {
   database: Transaction;
+  /** Writes leave daily weights and placements stale, until `rebuildAnimalHistories` is called. */
+  defersAnimalHistories?: boolean;
 }
 
 export function transactFarm<Result>(

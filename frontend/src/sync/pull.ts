@@ -1,23 +1,55 @@
 import { type PullResponse, SCHEMA_VERSION, type SyncTransport } from '@aboio/domain/sync';
-import { noop } from 'es-toolkit';
+import { chunk, noop } from 'es-toolkit';
 
 import type { FarmContext } from '@/database/context';
 import { transactFarm } from '@/database/farmTransaction';
+import { listStoredAnimalIds, rebuildAnimalHistories } from '@/database/projections/animalState';
 
 import { storeFarm } from './farmAccess';
 import { storeServerRows } from './rebuildRows';
 import { splitRows } from './splitRows';
-import { getSyncState, saveEpoch, savePullPosition, type SyncState } from './syncState';
+import {
+  getSyncState,
+  saveEpoch,
+  savePullPosition,
+  saveSyncTime,
+  type SyncState,
+} from './syncState';
 
 export type ProgressListener = (progress: number) => void;
 
 type PullPosition = Pick<SyncState, 'cursor' | 'epoch'>;
 
-/** Pulls pages until none is left. The next page downloads while the current one is stored. */
+const ANIMALS_PER_TRANSACTION = 100;
+/** The part of a first pull's progress that the pages take. The rest is for derived state. */
+const DOWNLOAD_FRACTION = 0.8;
+
+/**
+ * Pulls until nothing is left. A first pull derives each animal's weights and placements once,
+ * after the last page, instead of once for each of its records.
+ */
 export async function pullChanges(
   context: FarmContext,
   transport: SyncTransport,
-  onProgress?: ProgressListener,
+  onProgress: ProgressListener = noop,
+): Promise<void> {
+  const { lastSyncedAt } = await getSyncState(context);
+  if (lastSyncedAt === null) {
+    await pullPages(context, transport, (progress) => onProgress(progress * DOWNLOAD_FRACTION));
+    await deriveAnimalHistories(context, (progress) =>
+      onProgress(DOWNLOAD_FRACTION + progress * (1 - DOWNLOAD_FRACTION)),
+    );
+  } else {
+    await pullPages(context, transport, onProgress);
+  }
+  await transactFarm(context, saveSyncTime);
+}
+
+/** The next page downloads while the current one is stored. */
+async function pullPages(
+  context: FarmContext,
+  transport: SyncTransport,
+  onProgress: ProgressListener,
 ): Promise<void> {
   function requestPage({ cursor, epoch }: PullPosition): Promise<PullResponse> {
     return transport.pull({
@@ -36,10 +68,10 @@ export async function pullChanges(
     // The next iteration rethrows a failure. Until then, it must not count as unhandled.
     response?.catch(noop);
     if (!(await storePage(context, page, position.cursor))) {
-      return pullChanges(context, transport, onProgress);
+      return pullPages(context, transport, onProgress);
     }
     position = page;
-    onProgress?.(page.progress);
+    onProgress(page.progress);
   }
 }
 
@@ -55,12 +87,12 @@ async function storePage(
   const batches = splitRows(page.rows);
   for (const batch of batches) {
     const isStored = await transactFarm(context, async (scope) => {
-      const { cursor } = await getSyncState(scope);
+      const { cursor, lastSyncedAt } = await getSyncState(scope);
       if (cursor !== requestedCursor) {
         return false;
       }
       await storeFarm(scope, page.farm);
-      await storeServerRows(scope, batch);
+      await storeServerRows({ ...scope, defersAnimalHistories: lastSyncedAt === null }, batch);
       if (batch === batches.at(-1)) {
         await savePullPosition(scope, page);
       } else {
@@ -73,4 +105,16 @@ async function storePage(
     }
   }
   return true;
+}
+
+async function deriveAnimalHistories(
+  context: FarmContext,
+  onProgress: ProgressListener,
+): Promise<void> {
+  const batches = chunk(await listStoredAnimalIds(context), ANIMALS_PER_TRANSACTION);
+  for (const [batchIndex, animalIds] of batches.entries()) {
+    onProgress(batchIndex / batches.length);
+    await transactFarm(context, (scope) => rebuildAnimalHistories(scope, animalIds));
+  }
+  onProgress(1);
 }

@@ -43,21 +43,27 @@ export function savePullPosition(
   { database, farmId, clock }: FarmTransaction,
   page: PullResponse,
 ): Promise<void> {
-  const now = clock.now();
   return database.write(
     'syncStates',
     `UPDATE syncStates
-     SET cursor = :cursor, epoch = :epoch, lastSyncedAt = COALESCE(:syncedAt, lastSyncedAt),
+     SET cursor = :cursor, epoch = :epoch,
        clockOffsetMs = :serverTimeMs - :nowMs, latestTimeMs = :serverTimeMs
      WHERE farmId = :farmId`,
     {
       farmId,
       cursor: page.cursor,
       epoch: page.epoch,
-      syncedAt: page.hasMore ? null : now.toISOString(),
       serverTimeMs: Date.parse(page.serverTime),
-      nowMs: now.getTime(),
+      nowMs: clock.now().getTime(),
     },
+  );
+}
+
+export function saveSyncTime({ database, farmId, clock }: FarmTransaction): Promise<void> {
+  return database.write(
+    'syncStates',
+    'UPDATE syncStates SET lastSyncedAt = :syncedAt WHERE farmId = :farmId',
+    { farmId, syncedAt: clock.now().toISOString() },
   );
 }
 

@@ -4,8 +4,8 @@ import type { RowsByTable } from '@aboio/domain/sync';
 import { type Weighing, weighingTable } from '@aboio/domain/weight';
 import { uniq } from 'es-toolkit';
 
+import type { FarmScope } from '../context';
 import type { FarmTransaction } from '../farmTransaction';
-import { listRows } from '../rowReader';
 import { getSurvivorIdsOfMergedAnimals, refreshAnimalIdentities } from './animalIdentities';
 import { listChangedRows } from './changedRows';
 import { refreshDailyWeights } from './dailyWeights';
@@ -29,6 +29,11 @@ export async function refreshAnimalState(
     scope,
     animals.map((animal) => animal.id),
   );
+  await indexMovementAnimals(scope, movements);
+  if (scope.defersAnimalHistories) {
+    return;
+  }
+
   const survivorIds = await getSurvivorIdsOfMergedAnimals(scope);
   const getSurvivorId = (animalId: string): string => survivorIds.get(animalId) ?? animalId;
 
@@ -36,15 +41,33 @@ export async function refreshAnimalState(
   editedIds.forEach((animalId) => staleDates.set(animalId, EARLIEST_DATE));
   const idsWithNewFirstDate = await refreshDailyWeights(scope, staleDates);
 
-  await indexMovementAnimals(scope, movements);
   const movedIds = movements.flatMap((movement) => movement.animalIds).map(getSurvivorId);
   await refreshPlacements(scope, uniq([...editedIds, ...idsWithNewFirstDate, ...movedIds]));
 }
 
 /** Recomputes the derived state of every animal of the farm from its synced rows. */
 export async function rebuildAnimalState(scope: FarmTransaction): Promise<void> {
-  const animals = await listRows(scope, animalTable, { includeDeleted: true });
-  await refreshAnimalState(scope, { [animalTable.name]: animals });
+  const animalIds = await listStoredAnimalIds(scope);
+  await refreshAnimalIdentities(scope, animalIds);
+  await rebuildAnimalHistories(scope, animalIds);
+}
+
+/** Recomputes all the daily weights and placements of `animalIds`. */
+export async function rebuildAnimalHistories(
+  scope: FarmTransaction,
+  animalIds: string[],
+): Promise<void> {
+  await refreshDailyWeights(scope, new Map(animalIds.map((id) => [id, EARLIEST_DATE])));
+  await refreshPlacements(scope, animalIds);
+}
+
+/** Includes deleted animals. The ids ascend, as the keys of the derived tables do. */
+export async function listStoredAnimalIds({ database, farmId }: FarmScope): Promise<string[]> {
+  const rows = await database.getAll<{ id: string }>(
+    'SELECT id FROM animals WHERE farmId = :farmId ORDER BY id',
+    { farmId },
+  );
+  return rows.map(({ id }) => id);
 }
 
 function getEarliestDates(
