@@ -1,5 +1,5 @@
 import { DEFAULT_GESTATION_DAYS } from '@aboio/domain/herd';
-import { v7 as createId } from 'uuid';
+import { createId } from '@aboio/domain/ids';
 
 import type { EventPlan } from '../breeding/buildPastEvents.ts';
 import type { Random } from '../Random.ts';

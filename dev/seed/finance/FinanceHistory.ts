@@ -1,8 +1,8 @@
 import { addCalendarDays, type CalendarDate } from '@aboio/domain/calendar';
 import { cashTransactionTable, deriveId, entryTable } from '@aboio/domain/finance';
+import { createId } from '@aboio/domain/ids';
 import type { FieldsInput } from '@aboio/domain/tables';
 import { sortBy } from 'es-toolkit';
-import { v7 as createId } from 'uuid';
 
 import { buildCreate, type Change } from '@/database/changes';
 import { buildEntries, type EntryInput } from '@/features/finance/services/createEntries';

@@ -1,8 +1,8 @@
 import { addCalendarDays, addCalendarMonths, type CalendarDate } from '@aboio/domain/calendar';
 import { costCentreTable, financialAccountTable, getMonthPeriod } from '@aboio/domain/finance';
 import { animalTable, type LotPurpose, lotTable } from '@aboio/domain/herd';
+import { createId } from '@aboio/domain/ids';
 import { range } from 'es-toolkit';
-import { v7 as createId } from 'uuid';
 
 import { buildCreate, buildUpdate, type Change } from '@/database/changes';
 import type { FarmScope } from '@/database/context';

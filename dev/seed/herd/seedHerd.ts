@@ -1,8 +1,8 @@
 import { addCalendarDays } from '@aboio/domain/calendar';
 import { animalTable, type Breed, breedTable, lotTable, paddockTable } from '@aboio/domain/herd';
+import { createId } from '@aboio/domain/ids';
 import { roundToDecimals } from '@aboio/domain/numbers';
 import { range } from 'es-toolkit';
-import { v7 as createId } from 'uuid';
 
 import { buildCreate, type Change } from '@/database/changes';
 import type { FarmScope } from '@/database/context';

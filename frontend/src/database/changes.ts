@@ -1,5 +1,5 @@
+import { createId } from '@aboio/domain/ids';
 import type { Fields, FieldsInput, TableDefinition, WriteKind } from '@aboio/domain/tables';
-import { v7 as createId } from 'uuid';
 
 /** One row's part in a user action. Nothing is written until `saveChanges` receives it. */
 export interface Change {

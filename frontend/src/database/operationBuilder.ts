@@ -1,10 +1,10 @@
 import type { Permissions } from '@aboio/domain/access';
 import type { Instant } from '@aboio/domain/calendar';
 import { RuleError } from '@aboio/domain/errors';
+import { createId } from '@aboio/domain/ids';
 import { type NewOperation, parsePayload } from '@aboio/domain/sync';
 import type { Fields, SyncedRow } from '@aboio/domain/tables';
 import { isEqual, omitBy } from 'es-toolkit';
-import { v7 as createId } from 'uuid';
 
 import type { Change } from './changes';
 

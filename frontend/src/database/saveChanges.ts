@@ -1,4 +1,5 @@
 import { RuleError } from '@aboio/domain/errors';
+import { createId } from '@aboio/domain/ids';
 import {
   applyOperationToRow,
   createRowFromOperation,
@@ -9,7 +10,6 @@ import {
   type TableRow,
 } from '@aboio/domain/sync';
 import { uniq } from 'es-toolkit';
-import { v7 as createId } from 'uuid';
 
 import type { Change } from './changes';
 import type { FarmContext, FarmScope } from './context';

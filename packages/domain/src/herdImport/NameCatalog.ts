@@ -1,5 +1,5 @@
+import { createId } from '../ids/index.ts';
 import { memoize } from 'es-toolkit';
-import { v7 as createId } from 'uuid';
 
 import type { NamedRow } from './plan.ts';
 import { normalizeCell } from './sheet.ts';

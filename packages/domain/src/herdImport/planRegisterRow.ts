@@ -1,7 +1,7 @@
 import { omitBy } from 'es-toolkit';
-import { v7 as createId } from 'uuid';
 
 import { addCalendarMonths, type CalendarDate } from '../calendar/index.ts';
+import { createId } from '../ids/index.ts';
 import { classifyAnimal } from './classifyAnimal.ts';
 import type { NameCatalog } from './NameCatalog.ts';
 import type { ParsedRow } from './parseSheet.ts';

@@ -4,7 +4,7 @@ import {
   type PairedDevice,
   pairedDeviceSchema,
 } from '@aboio/domain/devices';
-import { v7 as createId } from 'uuid';
+import { createId } from '@aboio/domain/ids';
 import { z } from 'zod';
 
 import type { Clock } from '@/database/context';

@@ -1,9 +1,9 @@
 import { createFarmRequestSchema } from '@aboio/domain/farms';
+import { createId } from '@aboio/domain/ids';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v7 as createId } from 'uuid';
 import type { z } from 'zod';
 
 import { FormScreen, Notice } from '@/components/ui';

@@ -1,7 +1,7 @@
 import { RuleError } from '@aboio/domain/errors';
 import { entryTable, scheduleSeries } from '@aboio/domain/finance';
+import { createId } from '@aboio/domain/ids';
 import type { FieldsInput } from '@aboio/domain/tables';
-import { v7 as createId } from 'uuid';
 
 import { buildCreate, type Change } from '@/database/changes';
 import type { FarmContext } from '@/database/context';

@@ -6,7 +6,7 @@ import {
   deriveNextId,
   type SettlementAmounts,
 } from '@aboio/domain/finance';
-import { v7 as createId } from 'uuid';
+import { createId } from '@aboio/domain/ids';
 
 import { buildCreate, buildDelete, type Change } from '@/database/changes';
 import type { FarmContext, FarmScope } from '@/database/context';

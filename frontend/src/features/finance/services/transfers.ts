@@ -1,5 +1,5 @@
 import { cashTransactionTable, type TransferInput, transferSchema } from '@aboio/domain/finance';
-import { v7 as createId } from 'uuid';
+import { createId } from '@aboio/domain/ids';
 
 import { buildCreate, buildDelete, buildUpdate } from '@/database/changes';
 import type { FarmContext, FarmScope } from '@/database/context';

@@ -1,5 +1,5 @@
+import { createId } from '@aboio/domain/ids';
 import { photoTable } from '@aboio/domain/readings';
-import { v7 as createId } from 'uuid';
 import { z } from 'zod';
 
 import type { ApiClient } from '@/api/HttpClient';

@@ -1,6 +1,6 @@
+import { createId } from '@aboio/domain/ids';
 import type { ReadingType } from '@aboio/domain/readings';
 import { isEqual, pick } from 'es-toolkit';
-import { v7 as createId } from 'uuid';
 
 import type { FarmContext, FarmScope } from '@/database/context';
 import { type FarmTransaction, transactFarm } from '@/database/farmTransaction';

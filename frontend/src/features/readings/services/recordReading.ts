@@ -1,5 +1,6 @@
 import { getDateInTimeZone, type Instant } from '@aboio/domain/calendar';
 import { RuleError } from '@aboio/domain/errors';
+import { createId } from '@aboio/domain/ids';
 import {
   hasRequiredTarget,
   isValidOutcome,
@@ -9,7 +10,6 @@ import {
   type ReadingType,
   TROUGH_SCORES,
 } from '@aboio/domain/readings';
-import { v7 as createId } from 'uuid';
 
 import { buildCreate, type Change } from '@/database/changes';
 import type { FarmContext, FarmScope } from '@/database/context';
