@@ -99,7 +99,7 @@ export const herd = {
       'Conta os animais que entraram no rebanho por nascimento no período, mesmo que já tenham saído.',
       'O lote e o piquete são os do dia do nascimento. Animais cadastrados ou comprados não entram.',
     ],
-    empty: 'Ao cadastrar um bezerro, informe que ele entrou no rebanho por nascimento.',
+    empty: 'Use "Nasceu", na aba Campo, ou "Registrar cria", na ficha da mãe.',
     hero: 'Nascidos no período',
     deadCount: 'Já morreram',
     dam: 'Mãe',
