@@ -11,6 +11,8 @@ CREATE TABLE synced_rows (
   version bigint NOT NULL,
   data json NOT NULL,
   stamps json NOT NULL,
+  is_restored boolean NOT NULL DEFAULT false,
+  duplicate_device_ids uuid[] NOT NULL DEFAULT '{}',
   -- Lets a pull bound its page without reading the large values that it leaves out.
   byte_count integer NOT NULL GENERATED ALWAYS AS (octet_length(data::text)) STORED,
   PRIMARY KEY (farm_id, id)
@@ -29,6 +31,8 @@ CREATE TABLE applied_operations (
 CREATE TABLE server_epoch (
   is_singleton boolean PRIMARY KEY DEFAULT true CHECK (is_singleton),
   epoch uuid NOT NULL DEFAULT gen_random_uuid(),
+  -- The version from which farms counted in each epoch so far.
+  start_versions bigint[] NOT NULL DEFAULT '{0}',
   started_at timestamptz NOT NULL DEFAULT now()
 );
 INSERT INTO server_epoch DEFAULT VALUES;

@@ -81,7 +81,7 @@ export class InMemorySyncServer {
       records: new Map(),
       results: new Map(),
     });
-    this.writeRows(farm.id, owner.id, listInitialWrites(owner));
+    this.writeRows(farm.id, owner.id, listInitialWrites(farm.id, owner));
     return this.getMemberFarm(farm.id, owner.id);
   }
 

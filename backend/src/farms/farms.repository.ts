@@ -9,8 +9,10 @@ export class FarmsRepository {
   async insertFarm(executor: SqlExecutor, farm: Farm): Promise<boolean> {
     const { rowCount } = await executor.query(
       `INSERT INTO farms
-         (id, name, city, state, area_ha, time_zone, carcass_yield_percent, owner_id, created_at)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+         (id, name, city, state, area_ha, time_zone, carcass_yield_percent, owner_id, created_at,
+          last_version)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9,
+               (SELECT start_versions[cardinality(start_versions)] FROM server_epoch))
        ON CONFLICT (id) DO NOTHING`,
       [
         farm.id,

@@ -85,7 +85,7 @@ export class FarmsService {
         role: 'owner',
         permissions: DEFAULT_PERMISSIONS.owner,
       });
-      await this.serverRows.writeRows(transaction, member, listInitialWrites(owner));
+      await this.serverRows.writeRows(transaction, member, listInitialWrites(farm.id, owner));
     });
   }
 }

@@ -6,7 +6,7 @@ import {
   STATES,
 } from '@aboio/domain/farms';
 import { SYNCED_TABLES } from '@aboio/domain/sync';
-import { v7 as createId } from 'uuid';
+import { v5 as createNameBasedId, v7 as createId } from 'uuid';
 
 import { createAuthorWrite, type RowWrite } from '../sync/rowWrite.ts';
 
@@ -21,9 +21,12 @@ export function buildFarm(request: CreateFarmRequest, ownerId: string, now: Date
   };
 }
 
-export function listInitialWrites(owner: Pick<User, 'id' | 'name'>): RowWrite[] {
+/** The ids derive from `farmId`, so a farm that is created again after a restore has the same rows. */
+export function listInitialWrites(farmId: string, owner: Pick<User, 'id' | 'name'>): RowWrite[] {
   const tableWrites = SYNCED_TABLES.flatMap((table) => {
-    const rows = table.createInitialRows?.(createId) ?? [];
+    let rowCount = 0;
+    const deriveRowId = (): string => createNameBasedId(`${table.name}:${(rowCount += 1)}`, farmId);
+    const rows = table.createInitialRows?.(deriveRowId) ?? [];
     return rows.map((row) => ({ tableName: table.name, ...row }));
   });
   return [createAuthorWrite(owner), ...tableWrites];

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 
 import type { SqlExecutor } from '../database/database.service.ts';
+import type { VersionGap } from './epoch.ts';
 
 interface Counter {
   epoch: string;
@@ -49,6 +50,23 @@ export class CountersRepository {
     await transaction.query('UPDATE farms SET last_version = greatest(last_version, $1)', [
       startVersion,
     ]);
-    await transaction.query('UPDATE server_epoch SET epoch = $1, started_at = now()', [epoch]);
+    await transaction.query(
+      `UPDATE server_epoch
+       SET epoch = $1, start_versions = start_versions || $2::bigint, started_at = now()`,
+      [epoch, startVersion],
+    );
+  }
+
+  async listVersionGaps(executor: SqlExecutor, farmId: string): Promise<VersionGap[]> {
+    const { rows } = await executor.query<VersionGap>(
+      `SELECT start_version::float8 AS "endVersion",
+              (start_version - greatest(
+                lag(start_version, 1, 0) OVER (ORDER BY start_version),
+                (SELECT max(version) FROM synced_rows WHERE farm_id = $1 AND version <= start_version)
+              ))::float8 AS "versionCount"
+       FROM server_epoch, unnest(start_versions) AS start_version`,
+      [farmId],
+    );
+    return rows;
   }
 }

@@ -9,6 +9,8 @@ import {
   type ServerRecord,
 } from '@aboio/domain/sync';
 
+import { countIssuedVersions, type VersionGap } from './epoch.ts';
+
 export const MAX_PAGE_ROW_COUNT = 5000;
 /** A page ends with the row that reaches this size. */
 export const MAX_PAGE_BYTE_COUNT = 3 * 1024 * 1024;
@@ -49,6 +51,7 @@ export function createPullResponse(
   { farm, epoch, lastVersion }: FarmSyncState,
   page: Page,
   now: Date,
+  gaps: readonly VersionGap[] = [],
 ): PullResponse {
   const lastRecord = page.records.at(-1);
   // The last page also covers the rows after it that the member may not read.
@@ -60,7 +63,9 @@ export function createPullResponse(
     rows: groupRowsByTable(page.records),
     cursor: encodeCursor(scope, version),
     hasMore,
-    progress: hasMore ? version / lastVersion : 1,
+    progress: hasMore
+      ? countIssuedVersions(version, gaps) / countIssuedVersions(lastVersion, gaps)
+      : 1,
     farm,
     serverTime: now.toISOString(),
   };

@@ -58,7 +58,8 @@ export class SyncService {
       const state = await this.getSyncState(snapshot, userId, request);
       const filter = createPageFilter(request, state);
       const page = await this.syncedRows.getPage(snapshot, request.farmId, filter);
-      return createPullResponse(request, state, page, new Date());
+      const gaps = page.isFull ? await this.counters.listVersionGaps(snapshot, request.farmId) : [];
+      return createPullResponse(request, state, page, new Date(), gaps);
     });
     await this.memberships.recordSyncTime(this.database, request.farmId, userId);
     return response;

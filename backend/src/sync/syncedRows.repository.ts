@@ -15,7 +15,8 @@ export class SyncedRowsRepository {
     rowIds: string[],
   ): Promise<ServerRecord[]> {
     const { rows } = await executor.query<ServerRecord>(
-      `SELECT table_name AS "tableName", access_table_name AS "accessTableName", data AS "row", stamps
+      `SELECT table_name AS "tableName", access_table_name AS "accessTableName", data AS "row", stamps,
+              is_restored AS "isRestored", duplicate_device_ids AS "duplicateDeviceIds"
        FROM synced_rows
        WHERE farm_id = $1 AND id = ANY($2::uuid[])`,
       [farmId, rowIds],
@@ -35,12 +36,17 @@ export class SyncedRowsRepository {
       version: record.row.version,
     }));
     await transaction.query(
-      `INSERT INTO synced_rows (farm_id, id, table_name, access_table_name, version, data, stamps)
-       SELECT $1, id, "tableName", "accessTableName", version, "row", stamps
+      `INSERT INTO synced_rows
+         (farm_id, id, table_name, access_table_name, version, data, stamps,
+          is_restored, duplicate_device_ids)
+       SELECT $1, id, "tableName", "accessTableName", version, "row", stamps,
+              "isRestored", "duplicateDeviceIds"
        FROM json_to_recordset($2) AS records
-         (id uuid, "tableName" text, "accessTableName" text, version bigint, "row" json, stamps json)
+         (id uuid, "tableName" text, "accessTableName" text, version bigint, "row" json, stamps json,
+          "isRestored" boolean, "duplicateDeviceIds" uuid[])
        ON CONFLICT (farm_id, id) DO UPDATE
-       SET version = excluded.version, data = excluded.data, stamps = excluded.stamps`,
+       SET version = excluded.version, data = excluded.data, stamps = excluded.stamps,
+           is_restored = excluded.is_restored, duplicate_device_ids = excluded.duplicate_device_ids`,
       [farmId, JSON.stringify(values)],
     );
   }

@@ -142,7 +142,7 @@ describe.each(CONTRACT_SERVERS)('merge on the $name server', ({ setUpServer }) =
     });
 
     it('skips the whole group', async () => {
-      expect(await owner.pullRows('animals')).toEqual([animal]);
+      expect(await owner.pullRows('animals')).toEqual([{ ...animal, version: expect.any(Number) }]);
       expect(await owner.pullRows('weighings')).toEqual([]);
     });
 

@@ -51,5 +51,9 @@ function convertAxiosError(error: unknown): unknown {
   if (error.response && body.success) {
     return new ApiError(error.response.status, body.data);
   }
+  if (error.response?.status === 413) {
+    // A proxy's size limit. Repeating the same body would never succeed.
+    return new ApiError(413, { code: 'body_too_large', message: error.message });
+  }
   return new ConnectionError(error.message);
 }

@@ -1,3 +1,4 @@
+import { movementTable } from '@aboio/domain/herd';
 import { findTable, type RowsByTable } from '@aboio/domain/sync';
 import type { SyncedRow, TableDefinition } from '@aboio/domain/tables';
 import { mergeWith } from 'es-toolkit';
@@ -5,6 +6,8 @@ import { mergeWith } from 'es-toolkit';
 import { insertMany } from './bulkWrite';
 import type { FarmTransaction } from './farmTransaction';
 import { refreshProjections } from './projections';
+import { listChangedRows } from './projections/changedRows';
+import { unindexMovementAnimals } from './projections/placements';
 import { listSyncedColumns } from './rowReader';
 
 interface RowWrites {
@@ -32,6 +35,7 @@ export async function writeRows(
     );
   }
   await refreshProjections(scope, mergeRowsByTable(upserted, removed));
+  await unindexMovementAnimals(scope, listChangedRows(removed, movementTable));
 }
 
 function mergeRowsByTable(left: RowsByTable, right: RowsByTable): RowsByTable {

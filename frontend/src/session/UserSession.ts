@@ -16,6 +16,7 @@ import { transactFarm } from '@/database/farmTransaction';
 import { recordLatestTime } from '@/database/subscriptionAccess';
 import type { PlatformServices } from '@/platform';
 import { storeFarms } from '@/sync/farmAccess';
+import { syncOrRecreateFarm } from '@/sync/lostFarm';
 import type { ProgressListener } from '@/sync/pull';
 import { syncFarm } from '@/sync/syncFarm';
 import { SyncScheduler, type SyncStatus } from '@/sync/SyncScheduler';
@@ -154,7 +155,7 @@ export class UserSession {
     });
     // A run starts every minute, also offline, so setting the clock back cannot undo an expiry.
     await transactFarm(context, recordLatestTime);
-    await syncFarm(context, transport, onProgress);
+    await syncOrRecreateFarm(context, this.client, () => syncFarm(context, transport, onProgress));
     for (const task of syncTasks) {
       await task.run({ ...context, client: this.client, services }, signal);
     }

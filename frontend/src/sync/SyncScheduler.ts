@@ -5,7 +5,7 @@ import type { Database } from '@/database/Database';
 import { listFarms } from '@/database/farms';
 import type { NetworkMonitor } from '@/platform/network';
 
-import { getOutboxCounts } from './outbox';
+import { getPendingFingerprint } from './outbox';
 import type { ProgressListener } from './pull';
 
 const WRITE_DEBOUNCE_MS = 1000;
@@ -46,6 +46,7 @@ export class SyncScheduler {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private latestRun: Promise<void> = Promise.resolve();
   private isRunQueued = false;
+  private pendingFingerprint: string | null = null;
   private unsubscribers: (() => void)[] = [];
   private readonly syncAfterWrite = debounce(() => {
     this.syncIfPending().catch(this.options.onUnexpectedError);
@@ -93,10 +94,12 @@ export class SyncScheduler {
     return this.latestRun;
   }
 
-  /** A run's own acknowledgements also write the outbox, and need no further run. */
+  /** A run's own acknowledgements and refusals also write the outbox, and need no further run. */
   private async syncIfPending(): Promise<void> {
-    const { pendingGroupCount } = await getOutboxCounts(this.options.database);
-    if (pendingGroupCount > 0) {
+    const fingerprint = await getPendingFingerprint(this.options.database);
+    const hasChanged = fingerprint !== this.pendingFingerprint;
+    this.pendingFingerprint = fingerprint;
+    if (fingerprint !== null && hasChanged) {
       await this.syncNow();
     }
   }
@@ -106,6 +109,7 @@ export class SyncScheduler {
     this.updateStatus({ isSyncing: true });
     const errorCodes: Record<string, string> = {};
     try {
+      this.pendingFingerprint = await getPendingFingerprint(this.options.database);
       for (const { id: farmId } of await listFarms(this.options.database)) {
         await this.options
           .syncFarm(farmId, (progress) =>

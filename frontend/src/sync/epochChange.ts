@@ -7,12 +7,14 @@ import { saveServerCopies } from '@/database/serverCopies';
 
 import { requeueAcknowledgedOperations } from './outbox';
 import { resetCursor, saveEpoch } from './syncState';
+import { markEveryRowUnconfirmed } from './unconfirmedRows';
 
 /** The server was restored from a backup: push every retained op again and pull from the start. */
 export function prepareForNewEpoch(context: FarmContext): Promise<void> {
   return transactFarm(context, async (scope) => {
     await copyAcknowledgedRows(scope);
     await requeueAcknowledgedOperations(scope);
+    await markEveryRowUnconfirmed(scope);
     await resetCursor(scope);
     await saveEpoch(scope, null);
   });

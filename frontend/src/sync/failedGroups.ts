@@ -1,12 +1,14 @@
-import { groupOperations } from '@aboio/domain/sync';
+import { getWriteKind, groupOperations } from '@aboio/domain/sync';
 
 import type { FarmContext, FarmScope } from '@/database/context';
-import { transactFarm } from '@/database/farmTransaction';
+import { type FarmTransaction, transactFarm } from '@/database/farmTransaction';
 import { selectOperations, type StoredOperation } from '@/database/operationLog';
+import { deleteServerCopies } from '@/database/serverCopies';
 
 import { BlockedRows } from './BlockedRows';
 import { deleteOperations, markPending } from './outbox';
 import { rebuildRows } from './rebuildRows';
+import { filterUnconfirmedRowIds } from './unconfirmedRows';
 
 export async function listFailedGroups(scope: FarmScope): Promise<StoredOperation[][]> {
   const operations = await selectOperations(
@@ -57,6 +59,18 @@ export function discardFailedGroup(context: FarmContext, operationGroupId: strin
   return transactFarm(context, async (scope) => {
     const operations = (await listGroupsToDiscard(scope, operationGroupId)).flat();
     await deleteOperations(scope, operations);
+    await deleteCopiesOfLostRows(scope, operations);
     await rebuildRows(scope, operations);
   });
+}
+
+/** A copy from before a restore would keep a row whose create is being discarded. */
+async function deleteCopiesOfLostRows(
+  scope: FarmTransaction,
+  operations: StoredOperation[],
+): Promise<void> {
+  const createdIds = operations
+    .filter((operation) => getWriteKind(operation) === 'create')
+    .map(({ rowId }) => rowId);
+  await deleteServerCopies(scope, [...(await filterUnconfirmedRowIds(scope, createdIds))]);
 }

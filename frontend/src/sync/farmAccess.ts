@@ -1,4 +1,5 @@
 import type { MemberFarm } from '@aboio/domain/farms';
+import { animalTable } from '@aboio/domain/herd';
 import { listReadableTableNames } from '@aboio/domain/sync';
 import { weighingTable } from '@aboio/domain/weight';
 import { difference, isEqual } from 'es-toolkit';
@@ -10,6 +11,8 @@ import { rebuildAnimalState } from '@/database/projections/animalState';
 import { getFarmSubscriptionAccess } from '@/database/subscriptionAccess';
 
 import { resetCursor } from './syncState';
+
+const ANIMAL_STATE_TABLE_NAMES = ['movementAnimals', 'placements', 'dailyWeights'];
 
 /** Stores farms from any server response. Never removes one: only a revocation does. */
 export async function storeFarms(
@@ -75,8 +78,11 @@ export function wipeFarm(context: FarmContext): Promise<void> {
 
 async function purgeTable(scope: FarmTransaction, tableName: string): Promise<void> {
   const { database, farmId } = scope;
-  await database.write(tableName, `DELETE FROM ${tableName} WHERE farmId = :farmId`, { farmId });
-  for (const dependentName of ['conflicts', 'serverCopies']) {
+  const derivedNames = tableName === animalTable.name ? ANIMAL_STATE_TABLE_NAMES : [];
+  for (const name of [tableName, ...derivedNames]) {
+    await database.write(name, `DELETE FROM ${name} WHERE farmId = :farmId`, { farmId });
+  }
+  for (const dependentName of ['conflicts', 'serverCopies', 'unconfirmedRows']) {
     await database.write(
       dependentName,
       `DELETE FROM ${dependentName} WHERE farmId = :farmId AND tableName = :tableName`,

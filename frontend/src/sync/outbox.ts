@@ -31,6 +31,17 @@ export function getOutboxCounts(
   );
 }
 
+/** Returns a value that changes with the set of pending ops, or null when there is none. */
+export async function getPendingFingerprint(database: SqlReader): Promise<string | null> {
+  const { fingerprint } = await database.getOne<{ fingerprint: string | null }>(
+    `SELECT COUNT(*) || ':' || SUM(sequence) AS fingerprint
+     FROM farms
+     CROSS JOIN syncOperations USING (farmId)
+     WHERE acknowledgedAt IS NULL AND state = 'pending'`,
+  );
+  return fingerprint;
+}
+
 /** Returns the whole groups that hold the first `operationCount` unsent ops after `afterSequence`. */
 export async function listUnsentGroups(
   scope: FarmScope,

@@ -1,17 +1,23 @@
+import { ApiError } from '@aboio/domain/errors';
 import type { SyncOperation, SyncTransport } from '@aboio/domain/sync';
+import { chunk } from 'es-toolkit';
 
 import type { FarmContext } from '@/database/context';
+import { getFarm } from '@/database/farms';
 import { transactFarm } from '@/database/farmTransaction';
 import type { StoredOperation } from '@/database/operationLog';
 
 import { BlockedRows } from './BlockedRows';
-import { listUnsentGroups } from './outbox';
+import { listUnsentGroups, recordFailedAttempt } from './outbox';
 import { storePushResponse } from './pushResponse';
 import { getOrCreateDeviceId, getSyncState } from './syncState';
+import { findWaitingGroups } from './waitingGroups';
 
 // A request stays small enough to finish on a rural link. A larger group travels alone.
 const BATCH_OPERATION_COUNT = 1000;
 const BATCH_JSON_LENGTH = 600_000;
+/** A run starts with a short request, so a link that stays up only briefly still makes progress. */
+const FIRST_BATCH_OPERATION_COUNT = 100;
 
 interface Batch {
   groups: StoredOperation[][];
@@ -25,28 +31,29 @@ export async function pushOperations(
   transport: SyncTransport,
 ): Promise<void> {
   const blockedRows = new BlockedRows();
-  let batch = await readBatch(context, 0, blockedRows);
+  let batch = await readBatch(context, 0, FIRST_BATCH_OPERATION_COUNT, blockedRows);
   while (batch) {
-    if (batch.groups.length > 0) {
-      await sendGroups(context, transport, batch.groups, blockedRows);
-    }
-    batch = await readBatch(context, batch.lastSequence, blockedRows);
+    await sendOrSplitGroups(context, transport, batch.groups, blockedRows);
+    batch = await readBatch(context, batch.lastSequence, BATCH_OPERATION_COUNT, blockedRows);
   }
 }
 
 async function readBatch(
   context: FarmContext,
   afterSequence: number,
+  operationCount: number,
   blockedRows: BlockedRows,
 ): Promise<Batch | null> {
-  const unsentGroups = await listUnsentGroups(context, afterSequence, BATCH_OPERATION_COUNT);
+  const unsentGroups = await listUnsentGroups(context, afterSequence, operationCount);
   if (unsentGroups.length === 0) {
     return null;
   }
+  const waitingGroups = await findWaitingGroups(context, unsentGroups);
   const batch: Batch = { groups: [], lastSequence: afterSequence };
   let jsonLength = 0;
   for (const group of unsentGroups) {
-    if (group.some(({ state }) => state === 'failed') || blockedRows.areUsedBy(group)) {
+    const hasFailed = group.some(({ state }) => state === 'failed');
+    if (hasFailed || waitingGroups.has(group) || blockedRows.areUsedBy(group)) {
       blockedRows.addRowsCreatedBy(group);
     } else {
       jsonLength += JSON.stringify(group).length;
@@ -58,6 +65,35 @@ async function readBatch(
     batch.lastSequence = Math.max(...group.map(({ sequence }) => sequence));
   }
   return batch;
+}
+
+/** Halves a request whose body is refused, so that only the group at fault uses up attempts. */
+async function sendOrSplitGroups(
+  context: FarmContext,
+  transport: SyncTransport,
+  groups: StoredOperation[][],
+  blockedRows: BlockedRows,
+): Promise<void> {
+  if (groups.length === 0) {
+    return;
+  }
+  try {
+    await sendGroups(context, transport, groups, blockedRows);
+  } catch (error) {
+    if (!(error instanceof ApiError && (error.status === 400 || error.status === 413))) {
+      throw error;
+    }
+    if (groups.length === 1) {
+      blockedRows.addRowsCreatedBy(groups.flat());
+      await transactFarm(context, (scope) =>
+        recordFailedAttempt(scope, groups.flat(), error.body.code),
+      );
+      return;
+    }
+    for (const half of chunk(groups, Math.ceil(groups.length / 2))) {
+      await sendOrSplitGroups(context, transport, half, blockedRows);
+    }
+  }
 }
 
 async function sendGroups(
@@ -74,7 +110,11 @@ async function sendGroups(
     epoch: epoch ?? undefined,
     operations: groups.flat().map(omitLocalState),
   });
-  await transactFarm(context, (scope) => storePushResponse(scope, groups, response, blockedRows));
+  await transactFarm(context, async (scope) => {
+    // Rejects when the farm was wiped during the request.
+    await getFarm(scope);
+    await storePushResponse(scope, groups, response, blockedRows);
+  });
 }
 
 function omitLocalState({

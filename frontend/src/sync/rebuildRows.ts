@@ -1,4 +1,5 @@
 import {
+  addFieldDefaults,
   applyOperationToRow,
   createRowFromOperation,
   findTable,
@@ -22,6 +23,8 @@ import { listRowsByIds } from '@/database/rowReader';
 import { writeRows } from '@/database/rowWriter';
 import { deleteServerCopies, getServerCopies, saveServerCopies } from '@/database/serverCopies';
 
+import { clearUnconfirmedRows } from './unconfirmedRows';
+
 type RowKey = Pick<SyncOperation, 'table' | 'rowId'>;
 
 export function listTableRows(rowsByTable: RowsByTable): TableRow[] {
@@ -36,13 +39,12 @@ export async function storeServerRows(
   rowsByTable: RowsByTable,
 ): Promise<void> {
   const tableRows = listTableRows(rowsByTable);
-  const editedIds = await listRowIdsWithUnsentOperations(
-    scope,
-    tableRows.map(({ row }) => row.id),
-  );
+  const rowIds = tableRows.map(({ row }) => row.id);
+  const editedIds = await listRowIdsWithUnsentOperations(scope, rowIds);
   const [editedRows, uneditedRows] = partition(tableRows, ({ row }) => editedIds.has(row.id));
 
-  await writeRows(scope, { upserted: groupRowsByTable(uneditedRows) });
+  await clearUnconfirmedRows(scope, rowIds);
+  await writeRows(scope, { upserted: addFieldDefaults(groupRowsByTable(uneditedRows)) });
   await saveServerCopies(scope, editedRows);
   await rebuildRows(
     scope,
@@ -85,9 +87,13 @@ export async function rebuildRows(scope: FarmTransaction, keys: RowKey[]): Promi
   }
 
   await writeRows(scope, {
-    upserted: groupRowsByTable(rebuiltRows),
+    upserted: addFieldDefaults(groupRowsByTable(rebuiltRows)),
     removed: await loadRows(scope, removedKeys),
   });
+  await clearUnconfirmedRows(
+    scope,
+    removedKeys.map(({ rowId }) => rowId),
+  );
   await deleteServerCopies(
     scope,
     rowIds.filter((rowId) => !operationsByRow[rowId]?.some(isUnsent)),
@@ -115,6 +121,8 @@ function replayOperations(
   for (const operation of operations) {
     if (isUnsent(operation)) {
       row = applyLocalOperation(row, operation, userId);
+      // The op hides the values pulled since it was made, so a later edit has not seen them either.
+      row &&= { ...row, version: Math.min(row.version, operation.baseVersion ?? row.version) };
     } else if (row && serverCopy) {
       // An acknowledged edit supersedes an earlier failed edit of the same field.
       row = { ...row, ...pick(serverCopy, Object.keys(operation.payload)) };

@@ -5,8 +5,10 @@ import type { FarmContext } from '@/database/context';
 
 import { prepareForNewEpoch } from './epochChange';
 import { lockFarm, wipeFarm } from './farmAccess';
+import { queueLostRows } from './lostRows';
 import { type ProgressListener, pullChanges } from './pull';
 import { pushOperations } from './push';
+import { countUnconfirmedRows } from './unconfirmedRows';
 
 /** Pushes and then pulls one farm. Rejects, with every op still stored, when a request fails. */
 export async function syncFarm(
@@ -15,8 +17,7 @@ export async function syncFarm(
   onProgress?: ProgressListener,
 ): Promise<void> {
   try {
-    await pushOperations(context, transport);
-    await pullChanges(context, transport, onProgress);
+    await exchangeChanges(context, transport, onProgress);
   } catch (error) {
     if (isRefusal(error, 403, 'membership_revoked') && error.body.farmId === context.farmId) {
       await wipeFarm(context);
@@ -28,6 +29,24 @@ export async function syncFarm(
     } else {
       throw error;
     }
+  }
+}
+
+/** After a restore, repeats while rows return to the server, since other ops may wait for them. */
+async function exchangeChanges(
+  context: FarmContext,
+  transport: SyncTransport,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const unconfirmedCount = await countUnconfirmedRows(context);
+  await pushOperations(context, transport);
+  await pullChanges(context, transport, onProgress);
+  if (unconfirmedCount === 0) {
+    return;
+  }
+  const queuedCount = await queueLostRows(context);
+  if (queuedCount > 0 || (await countUnconfirmedRows(context)) < unconfirmedCount) {
+    await exchangeChanges(context, transport, onProgress);
   }
 }
 

@@ -1,4 +1,5 @@
 import type { Instant } from '@aboio/domain/calendar';
+import { RuleError } from '@aboio/domain/errors';
 import type { PullResponse } from '@aboio/domain/sync';
 import { v4 as createRandomId } from 'uuid';
 
@@ -13,11 +14,16 @@ export interface SyncState {
   lastSyncedAt: Instant | null;
 }
 
-export function getSyncState({ database, farmId }: FarmScope): Promise<SyncState> {
-  return database.getOne<SyncState>(
+/** Rejects when the farm has been wiped, which ends a sync run that is under way. */
+export async function getSyncState({ database, farmId }: FarmScope): Promise<SyncState> {
+  const state = await database.getFirst<SyncState>(
     'SELECT cursor, epoch, lastSyncedAt FROM syncStates WHERE farmId = :farmId',
     { farmId },
   );
+  if (!state) {
+    throw new RuleError('farm_not_found', { farmId });
+  }
+  return state;
 }
 
 export function saveEpoch(

@@ -43,6 +43,14 @@ export const SYNC_MIGRATION = `
     content TEXT NOT NULL
   );
 
+  -- The rows that this phone held when the epoch changed, and that no pull has delivered since.
+  CREATE TABLE unconfirmedRows (
+    farmId TEXT NOT NULL,
+    rowId TEXT NOT NULL,
+    tableName TEXT NOT NULL,
+    PRIMARY KEY (farmId, rowId)
+  ) WITHOUT ROWID;
+
   -- The id is the user's, so it repeats across farms.
   CREATE TABLE authors (
     id TEXT NOT NULL,

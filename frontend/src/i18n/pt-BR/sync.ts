@@ -78,6 +78,8 @@ export const sync = {
   errors: {
     table_unknown: 'O servidor ainda não aceita este tipo de registro. Fale com o suporte.',
     payload_invalid: 'O servidor não aceitou os dados deste registro.',
+    request_invalid: 'O servidor não entendeu o envio. Atualize o Aboio ou fale com o suporte.',
+    body_too_large: 'O envio é grande demais para o servidor. Fale com o suporte.',
     reference_not_found: 'Este registro depende de outro que não chegou ao servidor.',
   },
 } as const;

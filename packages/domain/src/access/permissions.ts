@@ -12,6 +12,18 @@ export type PermissionLevel = (typeof PERMISSION_LEVELS)[number];
 export const permissionsSchema = z.record(z.enum(MODULES), z.enum(PERMISSION_LEVELS));
 export type Permissions = z.infer<typeof permissionsSchema>;
 
+/** An unknown level allows no edit, and is not `none`, which would delete the module's rows. */
+const reportedLevelSchema = z.enum(PERMISSION_LEVELS).catch('view').default('none');
+
+/** Reads permissions from another release, which may have more or fewer modules and levels. */
+export const reportedPermissionsSchema = z.object({
+  herd: reportedLevelSchema,
+  field: reportedLevelSchema,
+  finance: reportedLevelSchema,
+  reports: reportedLevelSchema,
+  members: reportedLevelSchema,
+}) satisfies z.ZodType<Permissions>;
+
 export const DEFAULT_PERMISSIONS: Record<Role, Permissions> = {
   owner: { herd: 'edit', field: 'edit', finance: 'edit', reports: 'view', members: 'edit' },
   manager: { herd: 'edit', field: 'edit', finance: 'none', reports: 'view', members: 'none' },

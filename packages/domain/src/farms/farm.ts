@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { permissionsSchema, ROLES, subscriptionSchema } from '../access/index.ts';
+import { reportedPermissionsSchema, ROLES, subscriptionSchema } from '../access/index.ts';
 import { instantSchema } from '../calendar/index.ts';
 import { idSchema, nameSchema } from '../text/index.ts';
 import { STATE_CODES, TIME_ZONES } from './states.ts';
@@ -29,10 +29,14 @@ export const farmSchema = z.object({
 });
 export type Farm = z.infer<typeof farmSchema>;
 
-/** A farm as one of its members sees it. `coverage` is the owner's subscription. */
+/**
+ * A farm as one of its members sees it. `coverage` is the owner's subscription. A value that a newer
+ * server added gets a fallback, because refusing it would stop sign-in and sync on an older app.
+ */
 export const memberFarmSchema = farmSchema.extend({
-  role: z.enum(ROLES),
-  permissions: permissionsSchema,
+  timeZone: farmSchema.shape.timeZone.catch('America/Sao_Paulo'),
+  role: z.enum(ROLES).catch('field'),
+  permissions: reportedPermissionsSchema,
   coverage: subscriptionSchema,
 });
 export type MemberFarm = z.infer<typeof memberFarmSchema>;

@@ -1,10 +1,13 @@
-import { pick } from 'es-toolkit';
+import { pick, union } from 'es-toolkit';
 
 import type { Permissions } from '../access/index.ts';
+import { isDuplicate, mergeRepeatedCreate } from './existingRow.ts';
 import {
   createRecord,
   describeConflict,
+  type FieldStamp,
   mergeOperation,
+  type MergeResult,
   type ServerRecord,
 } from './mergeOperation.ts';
 import { getWriteKind, listReferences, type SyncOperation } from './operation.ts';
@@ -55,7 +58,7 @@ export function applyGroup(group: readonly SyncOperation[], context: GroupContex
     validOperations.push(operation);
 
     const stored = findRecord(operation.rowId);
-    if (stored && getWriteKind(operation) === 'create') {
+    if (stored && isDuplicate(stored, operation, deviceId)) {
       duplicatedRecord = stored;
       continue;
     }
@@ -66,9 +69,7 @@ export function applyGroup(group: readonly SyncOperation[], context: GroupContex
       sequence: operation.sequence,
       userId,
     };
-    const merged = stored
-      ? mergeOperation(stored, operation, stamp)
-      : { record: createRecord(operation, stamp), conflicts: [] };
+    const merged = applyOperation(stored, operation, stamp);
     stagedRecords.set(operation.rowId, merged.record);
     conflicts.push(...merged.conflicts);
     results.push({ id: operation.id, status: merged.conflicts.length > 0 ? 'conflict' : 'ok' });
@@ -81,6 +82,20 @@ export function applyGroup(group: readonly SyncOperation[], context: GroupContex
     return skipDuplicateGroup(validOperations, duplicatedRecord, context);
   }
   return { results, records: [...stagedRecords.values()], conflicts };
+}
+
+function applyOperation(
+  stored: ServerRecord | undefined,
+  operation: SyncOperation,
+  stamp: FieldStamp,
+): MergeResult {
+  if (!stored) {
+    return { record: createRecord(operation, stamp), conflicts: [] };
+  }
+  if (getWriteKind(operation) === 'create') {
+    return { record: mergeRepeatedCreate(stored, operation, stamp), conflicts: [] };
+  }
+  return mergeOperation(stored, operation, stamp);
 }
 
 /** Returns the op with a normalized payload, or the code that refuses it. */
@@ -131,7 +146,7 @@ function refuseGroup(group: readonly SyncOperation[], code: OperationErrorCode):
 function skipDuplicateGroup(
   group: readonly SyncOperation[],
   duplicatedRecord: ServerRecord,
-  { author, records }: GroupContext,
+  { author, records, allocateVersion }: GroupContext,
 ): GroupOutcome {
   const conflicts = group.map((operation) => {
     const storedRow = records.get(operation.rowId)?.row;
@@ -143,5 +158,17 @@ function skipDuplicateGroup(
       { values: operation.payload, userId: author.userId },
     );
   });
-  return { results: group.map(({ id }) => ({ id, status: 'conflict' })), records: [], conflicts };
+  const keptRecords = group
+    .filter((operation) => getWriteKind(operation) === 'create')
+    .flatMap(({ rowId }) => records.get(rowId) ?? [])
+    .map((record) => ({
+      ...record,
+      row: { ...record.row, version: allocateVersion() },
+      duplicateDeviceIds: union(record.duplicateDeviceIds, [author.deviceId]),
+    }));
+  return {
+    results: group.map(({ id }) => ({ id, status: 'conflict' })),
+    records: keptRecords,
+    conflicts,
+  };
 }

@@ -72,6 +72,8 @@ export function createServerWrittenRecord({
       deletedAt: null,
     },
     stamps: {},
+    isRestored: false,
+    duplicateDeviceIds: [],
   };
 }
 

@@ -1,12 +1,21 @@
 import type { Instant } from '../calendar/index.ts';
 
-/** Moves a future `timestamp` back by the phone's measured skew, and never past `serverTime`. */
+/** A smaller lag may be the time that the request took to upload. */
+const MAX_UNCORRECTED_LAG_MS = 5 * 60_000;
+
+/**
+ * Converts `timestamp` to the server's clock when it is in the future, or when the phone's clock is
+ * behind. The result is never past `serverTime`.
+ */
 export function correctClockSkew(
   timestamp: Instant,
   deviceTime: Instant,
   serverTime: Instant,
 ): Instant {
-  if (timestamp <= serverTime) {
+  const lagMs = Date.parse(serverTime) - Date.parse(deviceTime);
+  // A timestamp past `deviceTime` was taken before the clock was set back.
+  const isFromSlowClock = lagMs > MAX_UNCORRECTED_LAG_MS && timestamp <= deviceTime;
+  if (timestamp <= serverTime && !isFromSlowClock) {
     return timestamp;
   }
   const ageMs = Math.max(Date.parse(deviceTime) - Date.parse(timestamp), 0);

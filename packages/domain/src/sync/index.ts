@@ -1,6 +1,7 @@
 export * from './applyPush.ts';
 export * from './clockSkew.ts';
 export * from './cursor.ts';
+export * from './fieldDefaults.ts';
 export * from './mergeOperation.ts';
 export * from './operation.ts';
 export * from './protocol.ts';

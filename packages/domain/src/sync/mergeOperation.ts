@@ -22,6 +22,10 @@ export interface ServerRecord {
   row: SyncedRow;
   /** A field that still has its initial value has no stamp: whoever edits the row has seen it. */
   stamps: Record<string, FieldStamp>;
+  /** True from a `restore` op until the op that first created the row arrives again. */
+  isRestored: boolean;
+  /** The devices whose own create of this id was skipped as a duplicate. */
+  duplicateDeviceIds: string[];
 }
 
 export interface MergeResult {
@@ -40,6 +44,8 @@ export function createRecord(operation: SyncOperation, stamp: FieldStamp): Serve
     accessTableName: operation.table,
     row: { ...createRowFromOperation(operation, stamp.userId), version: stamp.version },
     stamps: {},
+    isRestored: operation.op === 'restore',
+    duplicateDeviceIds: [],
   };
 }
 
@@ -143,11 +149,11 @@ function listUnseenStamps(
   operation: SyncOperation,
   stamp: FieldStamp,
 ): [string, FieldStamp][] {
-  return Object.entries(record.stamps).filter(([, stored]) =>
-    // A failed op that is retried arrives after later ops of the same device.
-    stored.deviceId === stamp.deviceId
-      ? stored.sequence > stamp.sequence
-      : stored.version > (operation.baseVersion ?? 0),
+  return Object.entries(record.stamps).filter(
+    ([, stored]) =>
+      stored.version > (operation.baseVersion ?? 0) &&
+      // A failed op that is retried arrives after later ops of the same device.
+      (stored.deviceId !== stamp.deviceId || stored.sequence > stamp.sequence),
   );
 }
 

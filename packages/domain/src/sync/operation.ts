@@ -14,7 +14,8 @@ export const syncOperationSchema = z.object({
   sequence: z.int().nonnegative(),
   table: z.string().max(64),
   rowId: idSchema,
-  op: z.enum(['upsert', 'delete']),
+  /** `restore` returns a row that the server lost, from a phone that had pulled it. */
+  op: z.enum(['upsert', 'delete', 'restore']),
   /** The changed fields only. */
   payload: z.record(z.string(), z.unknown()),
   /** The version of the row that the author had pulled, or null when the op creates the row. */
@@ -40,7 +41,7 @@ export function getWriteKind(operation: SyncOperation): WriteKind {
   if (operation.op === 'delete') {
     return 'delete';
   }
-  return operation.baseVersion === null ? 'create' : 'update';
+  return operation.op === 'restore' || operation.baseVersion === null ? 'create' : 'update';
 }
 
 /** Returns the rows that the op's payload points to. */
