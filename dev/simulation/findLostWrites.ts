@@ -1,0 +1,63 @@
+import { type ConflictFields, getWriteKind, groupOperations } from '@aboio/domain/sync';
+import type { SyncedRow } from '@aboio/domain/tables';
+import { isEqual } from 'es-toolkit';
+
+import type { SavedOperation } from './SimulatedPhone.ts';
+
+// These rules use what each user saw and saved, and none of the versions or stamps of the merge.
+
+export interface History {
+  operations: SavedOperation[];
+  serverRows: SyncedRow[];
+  conflicts: ConflictFields[];
+}
+
+/** Describes each saved write that is not in effect, not listed, and not knowingly replaced. */
+export function findLostWrites({ operations, serverRows, conflicts }: History): string[] {
+  return operations.flatMap((operation) => {
+    const isSameRow = ({ rowId }: { rowId: string }): boolean => rowId === operation.rowId;
+    const row = serverRows.find(({ id }) => id === operation.rowId);
+    const rowConflicts = conflicts.filter(isSameRow);
+    const rowName = `${operation.table} ${operation.rowId}`;
+
+    if (operation.op === 'delete') {
+      const isSkipped = rowConflicts.some(
+        ({ kind, discardedBy }) => kind === 'duplicate' && discardedBy === operation.userId,
+      );
+      return row?.deletedAt || isSkipped ? [] : [`${rowName} was not deleted`];
+    }
+    return Object.entries(operation.payload)
+      .filter(([field, value]) => !(row?.deletedAt === null && isEqual(row[field], value)))
+      .filter(
+        ([field, value]) =>
+          !rowConflicts.some(({ discardedValues }) => isEqual(discardedValues[field], value)),
+      )
+      .filter(
+        ([field, value]) =>
+          !operations.filter(isSameRow).some((other) => replacesSeenValue(other, field, value)),
+      )
+      .map(([field, value]) => `${rowName} lost ${field} = ${JSON.stringify(value)}`);
+  });
+}
+
+function replacesSeenValue(
+  { op, payload, seenRow }: SavedOperation,
+  field: string,
+  value: unknown,
+): boolean {
+  return (op === 'delete' || field in payload) && isEqual(seenRow?.[field], value);
+}
+
+/** Returns the `duplicate` conflicts that no second phone explains: an op was applied twice. */
+export function findRepeatedWrites({ operations, conflicts }: History): ConflictFields[] {
+  const createdIds = operations
+    .filter((operation) => getWriteKind(operation) === 'create')
+    .map(({ rowId }) => rowId);
+  const contestedIds = createdIds.filter((rowId, index) => createdIds.indexOf(rowId) !== index);
+  const explainedIds = groupOperations(operations)
+    .filter((group) => group.some(({ rowId }) => contestedIds.includes(rowId)))
+    .flatMap((group) => group.map(({ rowId }) => rowId));
+  return conflicts.filter(
+    ({ kind, rowId }) => kind === 'duplicate' && !explainedIds.includes(rowId),
+  );
+}

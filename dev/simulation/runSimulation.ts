@@ -1,0 +1,71 @@
+import fc from 'fast-check';
+
+import { startTestServer, type TestServer } from '../server/testServer.ts';
+import { type ApiSession, signInToApi } from '../testing/apiSession.ts';
+import { assertInvariants } from './assertInvariants.ts';
+import type { History } from './findLostWrites.ts';
+import { MEMBER_COUNT, scenarioArbitrary, type Step } from './scenario.ts';
+import { SimulatedFarm, type SimulationEnvironment } from './SimulatedFarm.ts';
+
+interface SimulationOptions {
+  runCount: number;
+  seed: number;
+  /** Reduces a failing scenario to a minimal one, which takes many more runs. */
+  shrinks?: boolean;
+}
+
+interface SimulationTotals {
+  runCount: number;
+  operationCount: number;
+  conflictCount: number;
+}
+
+async function createSession(server: TestServer): Promise<ApiSession> {
+  return signInToApi(server.url, await server.createAccount());
+}
+
+async function runScenario(environment: SimulationEnvironment, steps: Step[]): Promise<History> {
+  const farm = await environment.owner.createFarm({
+    name: 'Fazenda Teste',
+    city: 'Goiânia',
+    state: 'GO',
+    areaHa: 500,
+  });
+  const simulatedFarm = new SimulatedFarm(environment, farm);
+  try {
+    await simulatedFarm.start();
+    for (const step of steps) {
+      await simulatedFarm.runStep(step);
+    }
+    await simulatedFarm.reachQuiescence();
+    return await assertInvariants(environment.server.pool, farm.id, simulatedFarm.phones);
+  } finally {
+    await simulatedFarm.stop();
+  }
+}
+
+/** Runs each scenario on a new farm of one server. Rejects with the first that violates an invariant. */
+export async function runSimulation({
+  runCount,
+  seed,
+  shrinks = false,
+}: SimulationOptions): Promise<SimulationTotals> {
+  const server = await startTestServer();
+  const totals = { runCount: 0, operationCount: 0, conflictCount: 0 };
+  try {
+    const owner = await createSession(server);
+    const members = await Promise.all(
+      Array.from({ length: MEMBER_COUNT }, () => createSession(server)),
+    );
+    const property = fc.asyncProperty(scenarioArbitrary, async (steps) => {
+      const { operations, conflicts } = await runScenario({ server, owner, members }, steps);
+      totals.runCount += 1;
+      totals.operationCount += operations.length;
+      totals.conflictCount += conflicts.length;
+    });
+    await fc.assert(property, { numRuns: runCount, seed, endOnFailure: !shrinks, unbiased: true });
+    return totals;
+  } finally {
+    await server.stop();
+  }
+}
