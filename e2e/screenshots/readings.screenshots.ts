@@ -32,14 +32,10 @@ test('readings of the demo farm', async ({ openDemoDevice }) => {
   await saveScreenshotsWithText(device, 'reading-photo-viewer', '1 de 1');
 });
 
-test('empty and failed states', async ({ device }) => {
+test('empty and denied states', async ({ device }) => {
   await device.openTab('Campo');
   await saveScreenshotsWithText(device, 'field-empty', 'Nada pendente');
-  await device.runControl('database.failReads');
   await device.tap('Ver leituras');
-  await saveScreenshotsWithText(device, 'reading-list-error', 'Não foi possível carregar');
-  await device.runControl('database.restore');
-  await device.tap('Tentar de novo');
   await saveScreenshotsWithText(device, 'reading-list-empty', 'Nenhuma leitura ainda');
 
   await device.runControl('location.deny');
@@ -77,4 +73,12 @@ test('draft and failed upload', async ({ nodePhone, openDevice }) => {
   await secondDevice.openTab('Campo');
   await secondDevice.tap('Animal mancando');
   await saveScreenshotsWithText(secondDevice, 'reading-detail-not-uploaded', 'A caminho');
+});
+
+test('failed read', async ({ device }) => {
+  await device.openTab('Campo');
+  await device.getText('Nada pendente').waitFor();
+  await device.runControl('database.failReads');
+  await device.tap('Ver leituras');
+  await saveScreenshotsWithText(device, 'reading-list-error', 'Não foi possível carregar');
 });

@@ -28,6 +28,7 @@ interface Stay {
 const DAY_COUNT = 60;
 const WATER_INTERVAL_DAYS = 3;
 const ROUND_START_UTC = '10:30:00.000Z';
+const ROUND_MINUTE_COUNT = 150;
 const TYPICAL_SCORES = [1, 1, 1, 2, 2, 2, 3, 4] as const;
 
 const PAST_PROBLEMS: readonly Observation[] = [
@@ -69,9 +70,11 @@ export async function seedReadings(
   const paddocks = await listRows(scope, paddockTable);
   const polygons = new Map(paddocks.map((paddock) => [paddock.id, paddock.polygon]));
   const stays = await listStays(scope);
+  const isRoundOver = getRoundTime(today, ROUND_MINUTE_COUNT) < scope.clock.now().toISOString();
+  const lastDate = isRoundOver ? today : addCalendarDays(today, -1);
 
   return range(DAY_COUNT).flatMap((ageDays) => {
-    const date = addCalendarDays(today, -ageDays);
+    const date = addCalendarDays(lastDate, -ageDays);
     const lots = uniqBy(
       stays.filter(
         ({ startDate, endDate }) => startDate <= date && (endDate === null || endDate > date),
@@ -80,9 +83,6 @@ export async function seedReadings(
     );
     return lots.flatMap(({ lotId, paddockId, animalId }, lotIndex) =>
       listObservations(random, { date, ageDays, lotIndex }).map((observation) => {
-        const plannedMs =
-          Date.parse(`${date}T${ROUND_START_UTC}`) +
-          random.nextInteger(0, 150) * millisecondsInMinute;
         return buildCreate(readingTable, {
           ...observation,
           ...pickPosition(random, polygons.get(paddockId)),
@@ -90,11 +90,16 @@ export async function seedReadings(
           lotId,
           paddockId,
           date,
-          takenAt: new Date(Math.min(plannedMs, scope.clock.now().getTime())).toISOString(),
+          takenAt: getRoundTime(date, random.nextInteger(0, ROUND_MINUTE_COUNT)),
         });
       }),
     );
   });
+}
+
+function getRoundTime(date: string, elapsedMinuteCount: number): string {
+  const startMs = Date.parse(`${date}T${ROUND_START_UTC}`);
+  return new Date(startMs + elapsedMinuteCount * millisecondsInMinute).toISOString();
 }
 
 function listStays({ database, farmId }: FarmScope): Promise<Stay[]> {

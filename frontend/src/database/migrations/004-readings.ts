@@ -30,9 +30,11 @@ export const READINGS_MIGRATION = `
   );
   CREATE INDEX readingsByTime ON readings (farmId, takenAt, id);
   CREATE INDEX readingsBySubject ON readings (subjectId, type, date);
+  CREATE INDEX readingsByType ON readings (farmId, type, takenAt, id);
   CREATE INDEX readingsByLot ON readings (farmId, lotId, takenAt, id);
   CREATE INDEX readingsByPaddock ON readings (farmId, paddockId, takenAt, id);
   CREATE INDEX readingsWithOpenProblem ON readings (farmId, takenAt, id) WHERE isOpenProblem;
+  CREATE INDEX readingsResolved ON readings (farmId, takenAt, id) WHERE resolvedAt IS NOT NULL;
 
   CREATE TABLE photos (
     ${SYNCED_COLUMNS},

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ListRow, RowGroup, SectionLabel } from '@/components/ui';
 import { MapPreview } from '@/features/paddocks/components/MapPreview';
+import { useListPaddockSummariesQuery } from '@/features/paddocks/store/paddocksApi';
 import { formatNumber } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
+import { useActiveFarmId } from '@/store';
 
 import { describeReading } from '../labels';
 import type { ReadingSummary } from '../repositories/readingRepository';
@@ -14,6 +17,8 @@ export function ReadingLocation({ reading }: { reading: ReadingSummary }): React
   const navigation = useAppNavigation();
   const { animalId, animalTag, lotId, lotName, paddockId, paddockName, lat, lng, accuracyM } =
     reading;
+  const { currentData: paddocks } = useListPaddockSummariesQuery({ farmId: useActiveFarmId() });
+  const hasMap = paddocks?.some((paddock) => paddock.polygon !== null);
   return (
     <>
       <SectionLabel
@@ -24,10 +29,12 @@ export function ReadingLocation({ reading }: { reading: ReadingSummary }): React
             : t('readings.target.located', { value: formatNumber(accuracyM, 0) })
         }
       />
-      {lat !== null && lng !== null && (
-        <MapPreview points={[{ ...describeReading(reading), latitude: lat, longitude: lng }]} />
-      )}
       <RowGroup>
+        {hasMap && lat !== null && lng !== null && (
+          <View className="py-4">
+            <MapPreview points={[{ ...describeReading(reading), latitude: lat, longitude: lng }]} />
+          </View>
+        )}
         {animalId && animalTag && (
           <ListRow
             icon="pricetag-outline"

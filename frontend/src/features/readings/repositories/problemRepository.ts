@@ -48,9 +48,10 @@ export function listProblemReports(
   scope: FarmScope,
   { type, score, status, subjectId, resolvedAt }: ProblemKey,
 ): Promise<ReadingSummary[]> {
+  // The unary plus makes the planner use the index on subjectId, not the one on type.
   return listReadingsWhere(
     scope,
-    `${HAS_SUBJECT} AND type = :type AND score IS :score AND readings.status IS :status
+    `${HAS_SUBJECT} AND +type = :type AND score IS :score AND readings.status IS :status
      AND resolvedAt IS :resolvedAt`,
     { type, score, status, subjectId, resolvedAt },
   );

@@ -84,7 +84,7 @@ export async function findReading(
 }
 
 export function listAnimalReadings(scope: FarmScope, animalId: string): Promise<ReadingSummary[]> {
-  return listReadingsWhere(scope, `${HAS_SUBJECT} AND type = 'animal'`, { subjectId: animalId });
+  return listReadingsWhere(scope, HAS_SUBJECT, { subjectId: animalId });
 }
 
 export function listLatestReadings(
@@ -102,7 +102,8 @@ export function listLatestReadings(
     }
   }
   if (filter.startDate) {
-    conditions.push('date >= :startDate');
+    // The bound on takenAt ends the index scan.
+    conditions.push(`date >= :startDate AND takenAt >= date(:startDate, '-1 day')`);
     parameters.startDate = filter.startDate;
   }
   if (filter.problemState) {

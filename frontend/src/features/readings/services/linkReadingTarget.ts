@@ -6,7 +6,11 @@ import { listRows } from '@/database/rowReader';
 import { type AnimalSummary, findAnimal } from '@/features/herd/repositories/animalRepository';
 
 import type { TargetChoice } from '../readingDraft';
-import { listOccupancies, type Occupancy } from '../repositories/occupancyRepository';
+import {
+  listOccupancies,
+  type Occupancy,
+  type OccupancyFilter,
+} from '../repositories/occupancyRepository';
 
 interface Link {
   id: string;
@@ -21,60 +25,70 @@ export interface LinkedTarget {
   headCount: number;
 }
 
-interface LinkSources {
+interface LinkRequest {
   choice: TargetChoice;
+  fix: Coordinates | null;
+}
+
+interface LinkSources extends LinkRequest {
   animal: AnimalSummary | null;
-  occupancies: Occupancy[];
 }
 
 /** Completes the user's choice from the animal, the GPS fix, and where the lots are grazing. */
 export async function linkReadingTarget(
   scope: FarmScope,
-  { choice, fix }: { choice: TargetChoice; fix: Coordinates | null },
+  { choice, fix }: LinkRequest,
 ): Promise<LinkedTarget> {
   const animal = choice.animalId ? await findAnimal(scope, choice.animalId) : null;
-  const occupancies = await listOccupancies(scope);
-  const paddockAtFix = fix && findPaddockAt(await listRows(scope, paddockTable), fix);
-
-  const sources = { choice, animal, occupancies };
-  const paddock = linkPaddock(sources, paddockAtFix?.id);
-  const lot = linkLot(sources, paddock?.id);
-  const occupancy = occupancies.find(
-    (row) => row.lotId === lot?.id && row.paddockId === paddock?.id,
-  );
+  const sources = { choice, fix, animal };
+  const paddock = await linkPaddock(scope, sources);
+  const lot = await linkLot(scope, sources, paddock);
+  const occupancy =
+    lot && paddock && (await findOnlyOccupancy(scope, { lotId: lot.id, paddockId: paddock.id }));
   return { animal, paddock, lot, headCount: occupancy?.headCount ?? 0 };
 }
 
-function linkPaddock(
-  { choice, animal, occupancies }: LinkSources,
-  paddockIdAtFix?: string,
-): Link | null {
+async function linkPaddock(
+  scope: FarmScope,
+  { choice, fix, animal }: LinkSources,
+): Promise<Link | null> {
   if (choice.paddockId !== undefined) {
     return createLink(choice.paddockId, 'user');
   }
-  const matches = occupancies.filter((row) => row.lotId === choice.lotId);
-  return (
-    createLink(animal?.paddockId, 'animal') ??
-    createLink(paddockIdAtFix, 'gps') ??
-    createLink(findOnlyItem(matches)?.paddockId, 'occupancy')
-  );
+  if (animal?.paddockId) {
+    return createLink(animal.paddockId, 'animal');
+  }
+  const paddockAtFix = fix && findPaddockAt(await listRows(scope, paddockTable), fix);
+  if (paddockAtFix) {
+    return createLink(paddockAtFix.id, 'gps');
+  }
+  const occupancy = choice.lotId ? await findOnlyOccupancy(scope, { lotId: choice.lotId }) : null;
+  return createLink(occupancy?.paddockId, 'occupancy');
 }
 
-function linkLot({ choice, animal, occupancies }: LinkSources, paddockId?: string): Link | null {
+async function linkLot(
+  scope: FarmScope,
+  { choice, animal }: LinkSources,
+  paddock: Link | null,
+): Promise<Link | null> {
   if (choice.lotId !== undefined) {
     return createLink(choice.lotId, 'user');
   }
   if (animal) {
     return createLink(animal.lotId, 'animal');
   }
-  const matches = occupancies.filter((row) => row.paddockId === paddockId);
-  return createLink(findOnlyItem(matches)?.lotId, 'occupancy');
+  const occupancy = paddock && (await findOnlyOccupancy(scope, { paddockId: paddock.id }));
+  return createLink(occupancy?.lotId, 'occupancy');
 }
 
 function createLink(id: string | null | undefined, source: Link['source']): Link | null {
   return id ? { id, source } : null;
 }
 
-function findOnlyItem<Item>(items: Item[]): Item | undefined {
-  return items.length === 1 ? items[0] : undefined;
+async function findOnlyOccupancy(
+  scope: FarmScope,
+  filter: OccupancyFilter,
+): Promise<Occupancy | undefined> {
+  const occupancies = await listOccupancies(scope, filter);
+  return occupancies.length === 1 ? occupancies[0] : undefined;
 }

@@ -45,6 +45,13 @@ export function PhotosField({
 
   return (
     <>
+      {Boolean(captureError) && (
+        <Notice
+          tone="warning"
+          message={translateError(captureError)}
+          action={getErrorCode(captureError) === 'camera_denied' ? settingsAction : undefined}
+        />
+      )}
       <Field
         label={t('readings.form.photos', {
           photoCount: photos.length,
@@ -63,13 +70,6 @@ export function PhotosField({
           )}
         </PhotoGrid>
       </Field>
-      {Boolean(captureError) && (
-        <Notice
-          tone="warning"
-          message={translateError(captureError)}
-          action={getErrorCode(captureError) === 'camera_denied' ? settingsAction : undefined}
-        />
-      )}
     </>
   );
 }
