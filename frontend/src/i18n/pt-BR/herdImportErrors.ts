@@ -83,8 +83,21 @@ export const rowErrors = {
     detail: 'ficou “{{value}}”; formate a coluna {{column}} como texto e digite de novo',
   },
   tag_missing: { title: 'Sem brinco', detail: 'preencha o brinco ou o chip' },
+  tag_retired: {
+    title: 'Brinco de animal que já saiu',
+    detail: 'ele saiu em {{value}}; se este é outro, cadastre-o com “Reutilizar brinco”',
+  },
+  tag_zeros_missing: {
+    title: 'Brinco sem os zeros',
+    detail:
+      'se é o {{value}} do rebanho, escreva-o assim, como texto; se é outro, cadastre-o no app',
+  },
   text_invalid: { title: 'Texto ilegível', detail: 'digite de novo a coluna {{column}}' },
   text_too_long: { title: 'Texto longo demais', detail: 'encurte “{{value}}” em {{column}}' },
+  weighing_before_birth: {
+    title: 'Pesagem antes do nascimento',
+    detail: 'confira as datas: o animal nasceu em {{value}}',
+  },
   weight_invalid: { title: 'Peso inválido', detail: '“{{value}}” não é um peso em kg' },
   weight_missing: { title: 'Sem peso', detail: 'preencha o peso em kg' },
   weight_out_of_range: {

@@ -3,13 +3,19 @@ import type { ParsedRow } from './parseSheet.ts';
 import type { HerdAnimal } from './plan.ts';
 import { RowError } from './RowError.ts';
 
+const PADDED_TAG_PATTERN = /^0+(\d+)$/;
+
 /** A tag or EID may have several holders, when two phones registered it offline. */
 export class HerdIndex {
   private readonly animalsByTagKey = new Map<string, HerdAnimal[]>();
   private readonly animalsByEid = new Map<string, HerdAnimal[]>();
+  private readonly paddedTagsByNumber = new Map<string, string>();
 
   constructor(animals: readonly HerdAnimal[]) {
     for (const animal of animals) {
+      if (PADDED_TAG_PATTERN.test(animal.tag)) {
+        this.paddedTagsByNumber.set(animal.tag.replace(PADDED_TAG_PATTERN, '$1'), animal.tag);
+      }
       this.animalsByTagKey.set(createTagKey(animal.tag), [...this.listByTag(animal.tag), animal]);
       if (animal.eid !== null) {
         this.animalsByEid.set(animal.eid, [...this.listByEid(animal.eid), animal]);
@@ -33,6 +39,11 @@ export class HerdIndex {
     }
     if (matches.length > 1) {
       throw new RowError('tag_ambiguous');
+    }
+    // A spreadsheet program saves the tag 007 as 7, which would register its animal again.
+    const paddedTag = this.paddedTagsByNumber.get(tag);
+    if (matches.length === 0 && paddedTag !== undefined) {
+      throw new RowError('tag_zeros_missing', { value: paddedTag });
     }
     return matches[0];
   }

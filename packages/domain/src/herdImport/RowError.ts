@@ -25,8 +25,11 @@ export type RowErrorCode =
   | 'tag_duplicate'
   | 'tag_is_date'
   | 'tag_missing'
+  | 'tag_retired'
+  | 'tag_zeros_missing'
   | 'text_invalid'
   | 'text_too_long'
+  | 'weighing_before_birth'
   | 'weight_invalid'
   | 'weight_missing'
   | 'weight_out_of_range';

@@ -1,7 +1,7 @@
 import { memoize } from 'es-toolkit';
 
 import type { CalendarDate } from '../calendar/index.ts';
-import { parseDate } from './dateCells.ts';
+import { parseDate, parsePartialDate } from './dateCells.ts';
 import { RowError } from './RowError.ts';
 import type { ImportSettings } from './settings.ts';
 import { type Cell, formatCell, type SheetRow } from './sheet.ts';
@@ -42,18 +42,33 @@ export function createColumnReader<Value>(
   return (row) => readCachedCell(row.cells[columnIndex] ?? '');
 }
 
+function validateDate(date: CalendarDate | null, today: CalendarDate): CalendarDate {
+  if (date === null) {
+    throw new RowError('date_invalid');
+  }
+  if (date > today) {
+    throw new RowError('date_in_future');
+  }
+  return date;
+}
+
 export function createDateReader(
   { table, settings, today }: ParseContext,
   columnIndex: number,
 ): ColumnReader<CalendarDate> {
+  return createColumnReader(table, columnIndex, (cell) =>
+    validateDate(parseDate(cell, settings.dateOrder), today),
+  );
+}
+
+/** A birth given as a month or a year is an estimate. */
+export function createBirthReader(
+  { table, settings, today }: ParseContext,
+  columnIndex: number,
+): ColumnReader<{ birthDate: CalendarDate; isBirthDateEstimated: boolean }> {
   return createColumnReader(table, columnIndex, (cell) => {
-    const date = parseDate(cell, settings.dateOrder);
-    if (date === null) {
-      throw new RowError('date_invalid');
-    }
-    if (date > today) {
-      throw new RowError('date_in_future');
-    }
-    return date;
+    const exactDate = parseDate(cell, settings.dateOrder);
+    const birthDate = validateDate(exactDate ?? parsePartialDate(cell, today), today);
+    return { birthDate, isBirthDateEstimated: exactDate === null };
   });
 }

@@ -2,6 +2,7 @@ import { RuleError } from '../errors/index.ts';
 import { RowError } from './RowError.ts';
 import type { ImportSettings } from './settings.ts';
 import {
+  createKeyword,
   formatCell,
   MAX_IMPORT_ROW_COUNT,
   MAX_SHEET_ROW_COUNT,
@@ -14,9 +15,12 @@ const TOTAL_PATTERN = /^(sub-? ?|grand )?tota(l|is|les|ls)\b/i;
 
 /** Unlike "Total", these are also names of lots and cows. */
 const STATISTIC_PATTERN =
-  /^((peso )?m[eé]di[ao]s?|soma|suma?|promedio|average|quantidade|qtde?)\b/i;
+  /^((peso )?m[eé]di[ao]s?|soma|suma?|promedio|average|quantidade|qtde?)\b| total$/i;
 
 const COMMENT_PATTERN = /: |(\S+ ){2}\S/;
+/** A heading or a count between groups of rows, such as `LOTE 1`, `Vacas secas` or `40 cabeças`. */
+const SECTION_PATTERN =
+  /^(\d+ )?(lote|pasto|piquete|curral|retiro|invernada|fazenda|gado|cab|cabecas|animais|machos|femeas|vacas|matrizes|novilh[ao]s|bezerr[ao]s|garrotes|bois|touros)\b/;
 const RULED_LINE_PATTERN = /^[-=_*`~ ]*$/;
 
 function isSummaryRow({ cells }: SheetRow, identifier: string): boolean {
@@ -70,7 +74,7 @@ export function createRowShapeCheck(sheet: Sheet, table: Table): (row: SheetRow)
     }
     if (table.headers.length > 1 && countFilledCells(row) === 1) {
       const value = row.cells.map(formatCell).join('');
-      if (COMMENT_PATTERN.test(value)) {
+      if (COMMENT_PATTERN.test(value) || SECTION_PATTERN.test(createKeyword(value))) {
         throw new RowError('row_is_comment', { value });
       }
     }

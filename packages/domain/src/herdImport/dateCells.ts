@@ -25,6 +25,8 @@ const TIME_PATTERN = /(t|,? )\d{1,2}[:h]\d{2}.*$/;
 const SERIAL_PATTERN = /^\d{5}([.,]\d+)?$/;
 const COMPACT_ISO_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
 const SEPARATOR_PATTERN = / de |[ ,./-]+/;
+const MONTH_YEAR_PATTERN = /^([a-z]+\.?( de |[ /-])\d{2}(\d{2})?|\d{1,2}[./-]\d{4})$/;
+const YEAR_PATTERN = /^(19|20)\d{2}$/;
 const CENTURY_PIVOT_YEAR = 50;
 
 export function convertDateSerial(serial: number, dateSystem: 1900 | 1904 = 1900): CalendarDate {
@@ -69,6 +71,15 @@ export function parseDate(cell: Cell, dateOrder: DateOrder): CalendarDate | null
       ? cell.date
       : convertToIsoText(normalizeCell(cell).replace(TIME_PATTERN, ''), dateOrder);
   return calendarDateSchema.safeParse(isoText).data ?? null;
+}
+
+/** Reads `03/2024` and `mar/24` as 1 March, as Excel does, and `2024` as the middle of the year. */
+export function parsePartialDate(cell: Cell, today: CalendarDate): CalendarDate | null {
+  const text = normalizeCell(cell);
+  if (YEAR_PATTERN.test(text)) {
+    return today.startsWith(text) ? `${text}-01-01` : `${text}-07-01`;
+  }
+  return MONTH_YEAR_PATTERN.test(text) ? parseDate(`1/${text}`, 'dayFirst') : null;
 }
 
 /** Returns `01/03/2024` for the header `Peso 01/03/2024`. */

@@ -12,8 +12,11 @@ type KeywordPatterns<Value> = [Value, RegExp][];
 
 /** The first word decides, so `Vaca com bezerro` is a cow. */
 const CATEGORY_PATTERNS: KeywordPatterns<CategoryTerm> = [
-  ['bezerra', /^((be[zc]err|ternei?r)(as?|os? femeas?)|heifer calf)\b/],
-  ['bezerro', /^((be[zc]err|ternei?r)os?|(bull )?calf|calves)\b/],
+  [
+    'bezerra',
+    /^((be[zc]err|ternei?r)as?|(bez|(be[zc]err|ternei?r)os?) (.* )?(f|fem|femeas?)|heifer calf)\b/,
+  ],
+  ['bezerro', /^(bez|(be[zc]err|ternei?r)os?|(bull )?calf|calves)\b/],
   ['novilha', /^(novi(lh|ll)(ot)?a|garrota|vaquill(on)?a|heifer)s?\b/],
   ['garrote', /^(garrote|novilho|novillito|torete)s?\b/],
   ['vaca', /^(vacas?|matriz(es)?|(primi|multi)paras?|cows?)\b/],

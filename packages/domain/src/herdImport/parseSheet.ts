@@ -3,6 +3,7 @@ import { RuleError } from '../errors/index.ts';
 import type { Sex } from '../herd/index.ts';
 import {
   type ColumnReader,
+  createBirthReader,
   createColumnReader,
   createDateReader,
   type ParseContext,
@@ -44,6 +45,7 @@ export interface ParsedRow {
   category?: { term: CategoryTerm; text: string };
   breedName?: string;
   birthDate?: CalendarDate;
+  isBirthDateEstimated?: boolean;
   ageMonths?: number;
   lotName?: string;
   paddockName?: string;
@@ -77,7 +79,7 @@ function createRowParser(context: ParseContext): (row: SheetRow) => ParsedRow {
       text: formatCell(cell),
     })),
     breedName: createReader('breed', parseName),
-    birthDate: createDateReader(context, columnFields.indexOf('birthDate')),
+    birth: createBirthReader(context, columnFields.indexOf('birthDate')),
     ageMonths: createReader('ageMonths', parseAgeMonths),
     lotName: createReader('lot', parseName),
     paddockName: createReader('paddock', parseName),
@@ -105,8 +107,8 @@ function createRowParser(context: ParseContext): (row: SheetRow) => ParsedRow {
       sex: readers.sex(row),
       category: readers.category(row),
       breedName: readers.breedName(row),
-      birthDate: readers.birthDate(row),
-      ageMonths: readers.birthDate(row) ? undefined : readers.ageMonths(row),
+      ...readers.birth(row),
+      ageMonths: readers.birth(row) ? undefined : readers.ageMonths(row),
       lotName: readers.lotName(row),
       paddockName: readers.paddockName(row),
       weights: readers.weights(row),

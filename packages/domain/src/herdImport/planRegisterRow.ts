@@ -1,6 +1,7 @@
 import { omitBy } from 'es-toolkit';
 
 import { addCalendarMonths, type CalendarDate } from '../calendar/index.ts';
+import type { Category } from '../herd/index.ts';
 import { createId } from '../ids/index.ts';
 import { classifyAnimal } from './classifyAnimal.ts';
 import type { NameCatalog } from './NameCatalog.ts';
@@ -8,6 +9,7 @@ import type { ParsedRow } from './parseSheet.ts';
 import type { AcceptedRow, HerdAnimal, ImportedFields, PlannedMovement } from './plan.ts';
 import { RowError } from './RowError.ts';
 import type { ImportSettings } from './settings.ts';
+import { formatCell } from './sheet.ts';
 import type { WeightHistory } from './WeightHistory.ts';
 
 export interface PlanContext {
@@ -18,6 +20,31 @@ export interface PlanContext {
   paddocks: NameCatalog;
   weightHistory: WeightHistory;
   findBreedName: (row: ParsedRow) => string | undefined;
+}
+
+/** Tags are reused, so a row that contradicts a sold or dead holder describes another animal. */
+function assertNotReusedTag(
+  row: ParsedRow,
+  category: Category,
+  stored: HerdAnimal | undefined,
+): void {
+  if (!stored?.exitDate || row.status !== undefined) {
+    return;
+  }
+  const hasOtherIdentity = (['eid', 'sex', 'birthDate'] as const).some(
+    (field) => row[field] && stored[field] && row[field] !== stored[field],
+  );
+  const hasUndatedWeight = row.weights.some(({ date }) => date === undefined);
+  const hasLaterEntry = row.entryDate !== undefined && row.entryDate > stored.exitDate;
+  if (hasOtherIdentity || category !== stored.category || hasUndatedWeight || hasLaterEntry) {
+    throw new RowError('tag_retired', { value: formatCell({ date: stored.exitDate }) });
+  }
+}
+
+function assertWeighedAfterBirth({ birthDate, isBirthDateEstimated, weights }: ParsedRow): void {
+  if (birthDate && !isBirthDateEstimated && weights.some(({ date }) => date && date < birthDate)) {
+    throw new RowError('weighing_before_birth', { value: formatCell({ date: birthDate }) });
+  }
 }
 
 function planExit(
@@ -48,14 +75,14 @@ function planPlacement(
   return isMoved ? { ...destination, reason: 'transfer' } : undefined;
 }
 
-/** An age goes stale with its file, so it only fills a missing birth date. */
+/** An age or a partial date is an estimate, so it only fills a missing birth date. */
 function planBirthDate(
-  { birthDate, ageMonths }: ParsedRow,
+  { birthDate, isBirthDateEstimated, ageMonths }: ParsedRow,
   stored: HerdAnimal | undefined,
   today: CalendarDate,
 ): AcceptedRow['fields'] {
   if (birthDate !== undefined && birthDate !== stored?.birthDate) {
-    return { birthDate, isBirthDateEstimated: false };
+    return isBirthDateEstimated && stored?.birthDate ? {} : { birthDate, isBirthDateEstimated };
   }
   if (ageMonths !== undefined && !stored?.birthDate) {
     return { birthDate: addCalendarMonths(today, -ageMonths), isBirthDateEstimated: true };
@@ -79,6 +106,8 @@ export function planRegisterRow(
   const defaults: Partial<ImportSettings> = stored ? {} : context.settings;
   const id = stored?.id ?? createId();
   const { sex, category } = classifyAnimal(row, stored, defaults.defaultCategory, today);
+  assertNotReusedTag(row, category, stored);
+  assertWeighedAfterBirth(row);
   const exit = planExit(row, stored, today);
   const exitDate = exit?.date ?? stored?.exitDate ?? null;
   const weighings = context.weightHistory.addWeights(id, row.weights, exitDate);

@@ -18,6 +18,10 @@ type ColumnFields = ImportSettings['columnFields'];
 const UNSUGGESTED_FIELDS: ImportField[] = ['status', 'exitDate'];
 const REGISTER_FIELDS: ImportField[] = ['name', 'sex', 'category', 'breed', 'birthDate'];
 const WEIGHING_SHEET_PATTERN = /\b(pesage[mn]s?|pesajes?|weighings?)\b/;
+const COW_HEADER_PATTERN = /\bvaca\b/;
+const CALF_HEADER_PATTERN = /^((no?|numero|brinco) )?(d[ao] )?(bezerr[ao]|cria)$/;
+/** More than a day's milk or a dose, which are also kept under date headers. */
+const MIN_UNLABELED_WEIGHT_KG = 100;
 const MIN_NUMBERED_ROW_COUNT = 20;
 const MIN_REWEIGHED_ROW_FRACTION = 0.25;
 
@@ -35,12 +39,30 @@ function isRowNumberColumn(
   );
 }
 
+/** A column whose header is only a date is a weighing when its values are large enough. */
+function matchColumn({ rows }: Table, header: string, columnIndex: number): HeaderMatch | null {
+  const isWeighing =
+    findDateText(header) === header &&
+    rows.some(
+      ({ cells }) => Number.parseFloat(formatCell(cells[columnIndex])) >= MIN_UNLABELED_WEIGHT_KG,
+    );
+  return matchHeader(isWeighing ? `peso ${header}` : header);
+}
+
+/** In `Vaca | Bezerro | Nascimento`, only the user knows which animal the row describes. */
+function isCowBesideCalf({ headers }: Table, columnIndex: number): boolean {
+  return (
+    COW_HEADER_PATTERN.test(createKeyword(headers[columnIndex])) &&
+    headers.some((header) => CALF_HEADER_PATTERN.test(createKeyword(header)))
+  );
+}
+
 function suggestColumnFields(table: Table): ColumnFields {
-  const matches = table.headers.map(matchHeader);
+  const matches = table.headers.map((header, index) => matchColumn(table, header, index));
   const matchedFields = new Set(matches.map((match) => match?.field));
 
   function isSuggested({ field, rank }: HeaderMatch, columnIndex: number): boolean {
-    if (UNSUGGESTED_FIELDS.includes(field)) {
+    if (UNSUGGESTED_FIELDS.includes(field) || isCowBesideCalf(table, columnIndex)) {
       return false;
     }
     if (field === 'weighingDate' && !matchedFields.has('weightKg')) {

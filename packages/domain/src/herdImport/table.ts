@@ -1,5 +1,6 @@
 import { maxBy, range } from 'es-toolkit';
 
+import { findDateText } from './dateCells.ts';
 import { matchHeader } from './headerPatterns.ts';
 import { createKeyword, formatCell, type Sheet, type SheetRow } from './sheet.ts';
 
@@ -7,6 +8,7 @@ export const HEADER_SEARCH_ROW_COUNT = 30;
 
 const IDENTIFIER_SCORE = 2;
 const UNIT_PATTERN = /^(kg|@|arrobas?|lbs?|meses|anos|dias|r|kg dia|dd mm a+)$/;
+const SUBHEADER_PATTERN = /^(data|peso( kg)?|gmd|dias|ganho)$/;
 
 export interface Table {
   /** One for each column. Empty for a column with no header. */
@@ -36,23 +38,26 @@ export function findHeaderRow(sheet: Sheet): SheetRow | undefined {
   return widestRow?.cells.some((cell) => /\d/.test(formatCell(cell))) ? undefined : widestRow;
 }
 
-function isUnitRow(row: SheetRow): boolean {
-  const keywords = row.cells.map(createKeyword).filter((keyword) => keyword !== '');
-  return keywords.length > 0 && keywords.every((keyword) => UNIT_PATTERN.test(keyword));
+function hasOnlyKeywords(row: SheetRow | undefined, pattern: RegExp): boolean {
+  const keywords = (row?.cells ?? []).map(createKeyword).filter((keyword) => keyword !== '');
+  return keywords.length > 0 && keywords.every((keyword) => pattern.test(keyword));
 }
 
-/** A row of units below the header becomes part of the header. */
+/** Below the header, a row of units extends it, and a row such as `Data | Peso` replaces it. */
 export function extractTable(sheet: Sheet, headerLineNumber: number | null): Table {
   const headerRow = sheet.rows.find((row) => row.lineNumber === headerLineNumber);
   const rows = sheet.rows.filter((row) => row.lineNumber > (headerLineNumber ?? 0));
-  const unitRow = rows[0] && isUnitRow(rows[0]) ? rows.shift() : undefined;
+  const unitRow = hasOnlyKeywords(rows[0], UNIT_PATTERN) ? rows.shift() : undefined;
+  const subheaderRow = hasOnlyKeywords(rows[0], SUBHEADER_PATTERN) ? rows.shift() : undefined;
   const columnCount = rows.reduce(
     (maxCount, row) => Math.max(maxCount, row.cells.length),
     headerRow?.cells.length ?? 0,
   );
-  const headers = range(columnCount).map((index) =>
-    `${formatCell(headerRow?.cells[index])} ${formatCell(unitRow?.cells[index])}`.trim(),
-  );
+  const headers = range(columnCount).map((index) => {
+    const header = formatCell(subheaderRow?.cells[index] || headerRow?.cells[index]);
+    const date = subheaderRow && findDateText(formatCell(headerRow?.cells[index]));
+    return `${header} ${date ?? formatCell(unitRow?.cells[index])}`.trim();
+  });
   return { headers, headerRow, rows };
 }
 

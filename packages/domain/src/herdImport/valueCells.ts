@@ -16,7 +16,7 @@ const UNPADDED_EID_PATTERN = /^(32|36|40|56|68|76)\d{12}$/;
 const ROUNDED_EID_PATTERN = /0{9}$/;
 
 const PLACEHOLDER_PATTERN =
-  /^\(?([-–—?._* ]*|a definir|n\/[adi]|s\/[nb]|null|nao (informad[oa]|tem)|desconhecid[oa]|sem (brinco|chip|nome|lote|piquete|pasto|peso|data|informacao|raca( definida)?)|srd)\)?$/;
+  /^\(?([-–—?._* ]*|a definir|n\/[adi]|s\/[nb]|null|nao (informad[oa]|tem)|desconhecid[oa]|perdeu|caiu|(sem |s\/ ?)(brinco|numero|chip|nome|lote|piquete|pasto|peso|data|informacao|raca( definida)?)|srd)\)?$/;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+\d+$|^\d[.,]\d+e\d+$/i;
 const ENGLISH_NUMBER_PATTERN = /^(\d{1,3}(,\d{3})+|\d+)(\.\d+)?$/;
 const AGE_PATTERN =

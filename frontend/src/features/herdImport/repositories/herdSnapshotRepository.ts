@@ -19,6 +19,7 @@ function listAnimals(
        status, lotId, paddockId, exitDate
      FROM animals
      WHERE (tagKey IN (SELECT value FROM json_each(:tagKeys))
+         OR (tagKey GLOB '0*' AND ltrim(tagKey, '0') IN (SELECT value FROM json_each(:tagKeys)))
          OR eid IN (SELECT value FROM json_each(:eids)))
        AND +farmId = :farmId AND status <> 'deleted'`,
     { farmId, tagKeys: JSON.stringify(tags.map(createTagKey)), eids: JSON.stringify(eids) },
