@@ -19,6 +19,9 @@ const ANCHOR_PRECISION_DEGREES = 0.00005;
 const LABEL_GAP = 2;
 /** A label that is much wider than its polygon would seem to name the neighbors. */
 const MAX_LABEL_WIDTH_IN_RADII = 3.5;
+/** In order of preference. Each keeps the center of a label inside its polygon. */
+const LABEL_OFFSETS_IN_RADII = [0, -0.25, 0.25, -0.5, 0.5, -0.75, 0.75];
+const MARKER_SIZE: Size = { width: 18, height: 18 };
 
 /** Prefers the mean of the vertices, because polylabel's point is off center in a long rectangle. */
 export function findLabelAnchor(polygon: Polygon): LabelAnchor {
@@ -41,18 +44,29 @@ function hasClearance(center: Coordinates, clearanceDegrees: number, polygon: Po
 }
 
 /**
- * Returns the labels that are readable in `viewport`, each with the pixel of its center. Of two
- * that would overlap, the one of the larger polygon stays.
+ * Returns the labels that are readable in `viewport`, each with the pixel of its center. A label
+ * moves up or down to clear `markers`. Of two that would overlap, the larger polygon's stays.
  */
 export function layOutLabels<Label extends AnchoredLabel>(
   labels: readonly Label[],
   viewport: Viewport,
+  markers: readonly Coordinates[] = [],
 ): (Label & Pixel)[] {
+  const markerBoxes = markers.map((marker) => ({
+    ...MARKER_SIZE,
+    ...projectCoordinates(viewport, marker),
+  }));
   const visibleLabels: (Label & Pixel)[] = [];
   for (const label of orderBy(labels, [({ anchor }) => anchor.radiusDegrees], ['desc'])) {
-    const box = { ...label, ...projectCoordinates(viewport, label.anchor) };
+    const { x, y } = projectCoordinates(viewport, label.anchor);
     const radius = label.anchor.radiusDegrees * viewport.pixelsPerDegreeLatitude;
+    const box = LABEL_OFFSETS_IN_RADII.map((offset) => ({
+      ...label,
+      x,
+      y: y + offset * radius,
+    })).find((candidate) => !markerBoxes.some((markerBox) => isOverlapping(candidate, markerBox)));
     if (
+      box &&
       label.width <= radius * MAX_LABEL_WIDTH_IN_RADII &&
       isOnScreen(box, viewport) &&
       !visibleLabels.some((other) => isOverlapping(box, other))

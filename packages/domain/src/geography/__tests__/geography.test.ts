@@ -110,6 +110,14 @@ describe('labels', () => {
     expect(isInsidePolygon(findLabelAnchor(HORSESHOE), HORSESHOE)).toBe(true);
   });
 
+  it('moves a label clear of a marker at its anchor', () => {
+    const label = createLabel('pasture', 0, 0.006);
+
+    const [{ y }] = layOutLabels([label], VIEWPORT, [label.anchor]);
+
+    expect(VIEWPORT.height / 2 - y).toBeGreaterThan(15);
+  });
+
   it('keeps the label of the larger paddock when two overlap', () => {
     const labels = [createLabel('small', 0, 0.002), createLabel('large', 0.004, 0.003)];
 

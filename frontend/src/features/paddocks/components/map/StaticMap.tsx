@@ -26,7 +26,7 @@ export function StaticMap({
       {(viewport) => (
         <>
           <ShapeLayer shapes={shapes} fittedViewport={viewport} />
-          <LabelLayer labels={labels} viewport={viewport} />
+          <LabelLayer labels={labels} markers={markers} viewport={viewport} />
           <MarkerLayer markers={markers} viewport={viewport} />
         </>
       )}

@@ -52,7 +52,7 @@ function MovableMap({
       <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pan, pinch), tap)}>
         <View collapsable={false} testID="vector-map">
           <ShapeLayer shapes={shapes} fittedViewport={fittedViewport} viewport={viewport} />
-          <LabelLayer labels={labels} viewport={viewport} />
+          <LabelLayer labels={labels} markers={markers} viewport={viewport} />
         </View>
       </GestureDetector>
       <MarkerLayer markers={markers} viewport={viewport} />
