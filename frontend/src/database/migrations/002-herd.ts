@@ -30,6 +30,13 @@ export const HERD_MIGRATION = `
     vertices TEXT NOT NULL
   );
 
+  -- Local: two random letters, so that offline phones create different provisional tags.
+  CREATE TABLE provisionalTagSeries (series TEXT NOT NULL);
+  INSERT INTO provisionalTagSeries
+    SELECT substr(letters, 1 + abs(random() % length(letters)), 1)
+      || substr(letters, 1 + abs(random() % length(letters)), 1)
+    FROM (SELECT 'BCDFGHJKLNPQRSTVXYZ' AS letters);
+
   CREATE TABLE animals (
     ${SYNCED_COLUMNS},
     tag TEXT NOT NULL,

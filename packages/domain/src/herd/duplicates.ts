@@ -9,7 +9,7 @@ type Identity = Pick<Animal, 'tag' | 'eid' | 'sex'> & { status: AnimalStatus };
 
 /**
  * True when nothing tells the two records apart, so they may be merged without a closer look. Two
- * offline phones give the same provisional tag to different animals, so that tag proves nothing.
+ * offline phones may share a series of provisional tags, so such a tag proves nothing.
  */
 export function areIndistinguishable(left: Identity, right: Identity): boolean {
   return (

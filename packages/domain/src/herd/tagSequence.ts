@@ -27,10 +27,11 @@ export function createTagSequence(firstTag: string, tagCount: number): string[] 
   });
 }
 
-export function createProvisionalTag(serialNumber: number): string {
-  return `${PROVISIONAL_TAG_PREFIX}${String(serialNumber).padStart(3, '0')}`;
+/** `series` is two letters that tell one phone's provisional tags from another's. */
+export function createProvisionalTag(series: string, serialNumber: number): string {
+  return `${PROVISIONAL_TAG_PREFIX}${series}${String(serialNumber).padStart(2, '0')}`;
 }
 
 export function isProvisionalTag(tag: string): boolean {
-  return new RegExp(`^${PROVISIONAL_TAG_PREFIX}\\d+$`, 'i').test(tag);
+  return new RegExp(`^${PROVISIONAL_TAG_PREFIX}[A-Z]{2}\\d+$`, 'i').test(tag);
 }

@@ -1,14 +1,14 @@
 import { isSameCalving } from '@aboio/domain/breeding';
 import type { CalendarDate } from '@aboio/domain/calendar';
 import { RuleError } from '@aboio/domain/errors';
-import { createProvisionalTag, createTagKey, type Sex } from '@aboio/domain/herd';
+import { createTagKey, type Sex } from '@aboio/domain/herd';
 
 import type { Change } from '@/database/changes';
 import type { FarmContext, FarmScope } from '@/database/context';
 import { getFarmToday } from '@/database/farms';
 import { saveChanges } from '@/database/saveChanges';
 import { type AnimalSummary, getAnimal } from '@/features/herd/repositories/animalRepository';
-import { getLastProvisionalSerial } from '@/features/herd/repositories/tagRepository';
+import { getNextProvisionalTag } from '@/features/herd/repositories/tagRepository';
 import { buildAnimalRegistration } from '@/features/herd/services/registerAnimal';
 import { formatDate } from '@/i18n';
 
@@ -39,11 +39,10 @@ async function buildCalves(
   { id: damId, breedId, lotId, paddockId }: AnimalSummary,
   { date, calves }: CalvingInput,
 ): Promise<Change[]> {
-  const firstSerial = (await getLastProvisionalSerial(scope)) + 1;
   const tagKeys = new Set<string>();
   const changes: Change[] = [];
   for (const [index, calf] of calves.entries()) {
-    const tag = calf.tag ?? createProvisionalTag(firstSerial + index);
+    const tag = calf.tag ?? (await getNextProvisionalTag(scope, index));
     if (tagKeys.has(createTagKey(tag))) {
       throw new RuleError('tag_in_use', { field: 'tag', tag });
     }

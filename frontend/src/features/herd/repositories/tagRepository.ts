@@ -1,4 +1,4 @@
-import { createTagKey, PROVISIONAL_TAG_PREFIX } from '@aboio/domain/herd';
+import { createProvisionalTag, createTagKey, PROVISIONAL_TAG_PREFIX } from '@aboio/domain/herd';
 
 import type { FarmScope } from '@/database/context';
 
@@ -18,14 +18,20 @@ export async function listTagsInUse(
   return rows.map((row) => row.tag);
 }
 
-/** Returns 0 when no animal has a provisional tag. */
-export async function getLastProvisionalSerial({ database, farmId }: FarmScope): Promise<number> {
-  const prefix = createTagKey(PROVISIONAL_TAG_PREFIX);
-  const { serial } = await database.getOne<{ serial: number }>(
-    `SELECT ifnull(MAX(CAST(substr(tagKey, length(:prefix) + 1) AS INTEGER)), 0) AS serial
+/** Returns the next tag of this phone's series, after `skippedCount` that are not saved yet. */
+export async function getNextProvisionalTag(
+  { database, farmId }: FarmScope,
+  skippedCount = 0,
+): Promise<string> {
+  const { series } = await database.getOne<{ series: string }>(
+    'SELECT series FROM provisionalTagSeries',
+  );
+  const prefix = createTagKey(PROVISIONAL_TAG_PREFIX + series);
+  const { lastSerial } = await database.getOne<{ lastSerial: number }>(
+    `SELECT ifnull(MAX(CAST(substr(tagKey, length(:prefix) + 1) AS INTEGER)), 0) AS lastSerial
      FROM animals
      WHERE tagKey GLOB :pattern AND +farmId = :farmId`,
     { farmId, prefix, pattern: `${prefix}[0-9]*` },
   );
-  return serial;
+  return createProvisionalTag(series, lastSerial + 1 + skippedCount);
 }

@@ -1,12 +1,12 @@
 import { RuleError } from '@aboio/domain/errors';
-import { animalTable, createProvisionalTag, createTagSequence } from '@aboio/domain/herd';
+import { animalTable, createTagSequence } from '@aboio/domain/herd';
 import type { FieldsInput } from '@aboio/domain/tables';
 
 import { buildCreate, type Change } from '@/database/changes';
 import type { FarmContext, FarmScope } from '@/database/context';
 import { saveChanges } from '@/database/saveChanges';
 
-import { getLastProvisionalSerial, listTagsInUse } from '../repositories/tagRepository';
+import { getNextProvisionalTag, listTagsInUse } from '../repositories/tagRepository';
 import { assertValidTraits } from './assertValidTraits';
 import { buildHerdEntry, type HerdEntry, omitHerdEntry } from './buildHerdEntry';
 
@@ -28,10 +28,7 @@ export async function listBatchTags(
   scope: FarmScope,
   { firstTag, headCount }: BatchTags,
 ): Promise<string[]> {
-  const tags = createTagSequence(
-    firstTag ?? createProvisionalTag((await getLastProvisionalSerial(scope)) + 1),
-    headCount,
-  );
+  const tags = createTagSequence(firstTag ?? (await getNextProvisionalTag(scope)), headCount);
   const [tagInUse] = await listTagsInUse(scope, tags);
   if (tagInUse !== undefined) {
     throw new RuleError('tag_in_use', { field: 'firstTag', tag: tagInUse });

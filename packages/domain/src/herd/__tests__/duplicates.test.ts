@@ -17,7 +17,7 @@ describe('areIndistinguishable', () => {
   });
 
   it('is false for a provisional tag', () => {
-    const untaggedAnimal = { ...ANIMAL, tag: 'SB001', eid: null };
+    const untaggedAnimal = { ...ANIMAL, tag: 'SBKX01', eid: null };
 
     expect(areIndistinguishable(untaggedAnimal, untaggedAnimal)).toBe(false);
   });
