@@ -14,6 +14,7 @@ import {
   findAnimalRecord,
   hasAnimals,
 } from '../repositories/animalRepository';
+import { getLastOperationSequence } from '../repositories/operationRepository';
 import { attachEid } from '../services/attachEid';
 import { deleteAnimals } from '../services/deleteAnimals';
 import { registerAnimal } from '../services/registerAnimal';
@@ -35,6 +36,7 @@ export const {
   useLazyFindAnimalByEidQuery,
   useLazyFindScannedAnimalQuery,
   useListBatchTagsQuery,
+  useGetLastOperationSequenceQuery,
   useRegisterAnimalMutation,
   useRegisterAnimalBatchMutation,
   useAttachEidMutation,
@@ -68,6 +70,9 @@ export const {
     findScannedAnimal: build.query(defineFarmQuery(findScannedAnimal, [])),
     hasAnimals: build.query(defineFarmQuery(hasAnimals, ['animals'])),
     listBatchTags: build.query(defineFarmQuery(listBatchTags, ['animals'])),
+    getLastOperationSequence: build.query(
+      defineFarmQuery(getLastOperationSequence, ['syncOperations']),
+    ),
     registerAnimal: build.mutation(defineFarmMutation(registerAnimal)),
     registerAnimalBatch: build.mutation(defineFarmMutation(registerAnimalBatch)),
     attachEid: build.mutation(defineFarmMutation(attachEid)),

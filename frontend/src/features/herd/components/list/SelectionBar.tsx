@@ -8,6 +8,7 @@ import { useContributions } from '@/registry/useContributions';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAnimalDeletion } from '../../hooks/useAnimalDeletion';
 import { useHerdActions } from '../../hooks/useHerdActions';
+import { useNextSave } from '../../hooks/useNextSave';
 
 interface SelectionBarProps {
   animalIds: string[];
@@ -20,13 +21,15 @@ export function SelectionBar({ animalIds, onClose }: SelectionBarProps): ReactNo
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const deletionActions = useAnimalDeletion(animalIds, onClose);
   const contributedActions = useHerdActions(useContributions('selectionActions'), animalIds).map(
-    (action) => ({ ...action, onPress: () => closeAfter(action.onPress) }),
+    (action) => ({ ...action, onPress: () => openForm(action.onPress) }),
   );
+  const closeOnNextSave = useNextSave(onClose);
   const count = animalIds.length;
 
-  function closeAfter(openScreen: () => unknown): void {
-    openScreen();
-    onClose();
+  /** The selection outlasts a form that the user leaves without saving. */
+  function openForm(navigate: () => unknown): void {
+    closeOnNextSave();
+    navigate();
   }
 
   useAndroidBack(onClose);
@@ -43,7 +46,7 @@ export function SelectionBar({ animalIds, onClose }: SelectionBarProps): ReactNo
         icon="swap-horizontal"
         label={t('herd.selection.move', { count })}
         isDisabled={count === 0}
-        onPress={() => closeAfter(() => navigation.navigate('MovementForm', { animalIds }))}
+        onPress={() => openForm(() => navigation.navigate('MovementForm', { animalIds }))}
         className="flex-1"
       />
       <IconButton
