@@ -1,16 +1,18 @@
 import { kebabCase } from 'es-toolkit';
 
+import { getFarmToday } from '@/database/farms';
 import { REPORT_DEFINITIONS } from '@/features/reports/definitions';
 import { createLotLink, insertEntry } from '@dev/testing/financeFixtures.ts';
 import { insertAnimal, insertLot, insertWeighing } from '@dev/testing/herdFixtures.ts';
 
 import type { Device } from '../support/Device.ts';
 import { saveScreenshotsWithText } from '../support/devices.ts';
+import { SMALL_PHONE_VIEWPORT } from '../support/environment.ts';
 import { test } from '../support/fixtures.ts';
 import { openReport } from '../support/reports.ts';
-import { getFarmToday } from '@/database/farms';
 
 async function scrollToTable(device: Device) {
+  await device.page.setViewportSize(SMALL_PHONE_VIEWPORT);
   await device.page
     .getByRole('button', { name: 'Inverter a ordem' })
     .evaluate((button) => button.scrollIntoView());
@@ -55,7 +57,8 @@ test('report states and sheets', async ({ nodePhone, openDevice }) => {
     await saveScreenshotsWithText(device, name, text);
     await device.confirm('Fechar');
   }
-  await device.select('Período', 'Escolher datas');
+  await device.tap('Período');
+  await device.confirm('Escolher datas');
   await device.pickDate('Até', '2020-01-01');
   await device.confirm('Aplicar');
   await saveScreenshotsWithText(device, 'reports-custom-period', 'A data final');

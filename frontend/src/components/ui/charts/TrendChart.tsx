@@ -11,6 +11,7 @@ import { type ChartProps, type ChartSeries, getSeriesColor, listKnownValues } fr
 const EDGE_PADDING = 14;
 const MARKER_SIZE = 10;
 const MAX_MARKER_COUNT = 14;
+const MAX_MARKED_SERIES_COUNT = 3;
 
 /** gifted-charts clips at its baseline, which would cut a marker on the lowest rule in half. */
 const BOTTOM_PADDING = 6;
@@ -24,6 +25,8 @@ interface TrendChartProps extends ChartProps {
 export function TrendChart({ positions, ...chartProps }: TrendChartProps): ReactNode {
   const { labels, series } = chartProps;
   const axis = createAxis(listKnownValues(series));
+  // Among many lines, only a lone point keeps its marker, without which it would not show.
+  const maxMarkerCount = series.length > MAX_MARKED_SERIES_COUNT ? 1 : MAX_MARKER_COUNT;
 
   function getOffset(index: number): number {
     return (positions?.[index] ?? index) - (positions?.[0] ?? 0);
@@ -67,7 +70,7 @@ export function TrendChart({ positions, ...chartProps }: TrendChartProps): React
           endFillColor={line.color ?? colors.brand.light}
           startOpacity={0.26}
           endOpacity={0.02}
-          hideDataPoints={points.length > MAX_MARKER_COUNT}
+          hideDataPoints={points.length > maxMarkerCount}
           dataPointsWidth={MARKER_SIZE}
           dataPointsHeight={MARKER_SIZE}
           customDataPoint={() => (

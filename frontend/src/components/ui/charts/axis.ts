@@ -53,7 +53,7 @@ export function selectLabelIndexes(labels: readonly AxisLabelBox[]): number[] {
   const indexes: number[] = [];
   let previousX = Infinity;
   for (const [index, { x }] of [...labels.entries()].reverse()) {
-    if (previousX - x >= maxWidth) {
+    if (Math.round(previousX - x) >= maxWidth) {
       indexes.unshift(index);
       previousX = x;
     }

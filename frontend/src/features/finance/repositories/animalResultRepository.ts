@@ -26,8 +26,7 @@ interface ResultAnimal {
   exitDate: CalendarDate | null;
 }
 
-export interface AnimalResult {
-  animal: ResultAnimal;
+interface AnimalAmounts {
   saleCents: number;
   ownIncomeCents: number;
   purchaseCents: number;
@@ -35,6 +34,10 @@ export interface AnimalResult {
   lotCostCents: number;
   /** purchase + own costs + lot costs */
   totalCostCents: number;
+}
+
+export interface AnimalResult extends AnimalAmounts {
+  animal: ResultAnimal;
   /** Null while the animal is in the herd: its costs so far are not a loss. */
   resultCents: number | null;
 }
@@ -85,11 +88,11 @@ async function getTradedCents(
   return tradedCents;
 }
 
-/** Follows each animal across its lots, from its entry into the herd. The order is unspecified. */
-export async function listAnimalResults(
+/** Returns a lookup of what each animal cost and earned, from its entry into the herd. */
+export async function loadAnimalAmounts(
   scope: FarmScope,
   { endDate, animalId = null, costCentreId }: AnimalResultFilter,
-): Promise<AnimalResults> {
+): Promise<{ getAmounts: (animalId: string) => AnimalAmounts; unallocatedCents: number }> {
   const parameters = {
     endDate,
     animalId,
@@ -98,6 +101,30 @@ export async function listAnimalResults(
   const { centsByAnimal, unallocatedCents } = await getLotCostAllocation(scope, parameters);
   const ownTotals = await getOwnTotals(scope, parameters);
   const tradedCents = await getTradedCents(scope, parameters);
+
+  function getAmounts(id: string): AnimalAmounts {
+    const purchaseCents = tradedCents.purchase.get(id) ?? 0;
+    const ownCostCents = ownTotals.get(id)?.expenseCents ?? 0;
+    const lotCostCents = centsByAnimal.get(id) ?? 0;
+    return {
+      saleCents: tradedCents.sale.get(id) ?? 0,
+      ownIncomeCents: ownTotals.get(id)?.incomeCents ?? 0,
+      purchaseCents,
+      ownCostCents,
+      lotCostCents,
+      totalCostCents: purchaseCents + ownCostCents + lotCostCents,
+    };
+  }
+  return { getAmounts, unallocatedCents };
+}
+
+/** Follows each animal across its lots. The order is unspecified. */
+export async function listAnimalResults(
+  scope: FarmScope,
+  filter: AnimalResultFilter,
+): Promise<AnimalResults> {
+  const { animalId = null } = filter;
+  const { getAmounts, unallocatedCents } = await loadAnimalAmounts(scope, filter);
   const animals = await scope.database.getAll<ResultAnimal>(
     `SELECT id AS animalId, tag, category, status, lotId, exitDate
      FROM animals
@@ -106,24 +133,9 @@ export async function listAnimalResults(
   );
 
   const results = animals.map((animal) => {
-    const saleCents = tradedCents.sale.get(animal.animalId) ?? 0;
-    const purchaseCents = tradedCents.purchase.get(animal.animalId) ?? 0;
-    const ownIncomeCents = ownTotals.get(animal.animalId)?.incomeCents ?? 0;
-    const ownCostCents = ownTotals.get(animal.animalId)?.expenseCents ?? 0;
-    const lotCostCents = centsByAnimal.get(animal.animalId) ?? 0;
-    const totalCostCents = purchaseCents + ownCostCents + lotCostCents;
-    const resultCents =
-      animal.status === 'active' ? null : saleCents + ownIncomeCents - totalCostCents;
-    return {
-      animal,
-      saleCents,
-      ownIncomeCents,
-      purchaseCents,
-      ownCostCents,
-      lotCostCents,
-      totalCostCents,
-      resultCents,
-    };
+    const amounts = getAmounts(animal.animalId);
+    const balanceCents = amounts.saleCents + amounts.ownIncomeCents - amounts.totalCostCents;
+    return { animal, resultCents: animal.status === 'active' ? null : balanceCents, ...amounts };
   });
   return { results, unallocatedCents };
 }

@@ -16,7 +16,7 @@ export type CostCentreNode = TreeNode<CostCentre>;
 /** The totals include those of the centre's descendants. */
 type CostCentreTotals = CostCentreNode & FlowTotals;
 
-interface CostCentreSummary {
+export interface CostCentreSummary {
   centres: CostCentreTotals[];
   unassigned: FlowTotals;
   total: FlowTotals;

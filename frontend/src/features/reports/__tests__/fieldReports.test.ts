@@ -42,7 +42,7 @@ it('counts the readings of each type, with and without a problem', async () => {
     labels: ['Cocho', 'Água', 'Animal', 'Estrutura'],
     series: [
       { name: 'Em ordem', values: [2, 0, 0, 0] },
-      { name: 'Com problema', values: [1, 2, 0, 2] },
+      { name: 'Problemas', values: [1, 2, 0, 2] },
     ],
   });
 });

@@ -84,8 +84,8 @@ it('shares lot costs by head-days, and shows no loss for an unsold animal', asyn
     report.listCells('Lote final', 'Brinco', 'Custos dos lotes', 'Custo acumulado', 'Resultado'),
   ).toEqual([
     ['Engorda', '2', 75_00, '', 4925_00],
-    ['Engorda', '1', 525_00, 575_00, ''],
     ['Recria', '10', 150_00, 2150_00, ''],
+    ['Engorda', '1', 525_00, 575_00, ''],
   ]);
 });
 

@@ -42,7 +42,7 @@ describe('gain by lot', () => {
     expect(figures).toEqual({
       'GMD no período': 1.065,
       'Animais avaliados': 3,
-      'Ganho em arrobas vivas': 5.5,
+      'Ganho em @ vivas': 5.5,
     });
   });
 

@@ -14,10 +14,12 @@ const MAX_NARROW_HEADER_LENGTH = 15;
 
 const ROW_CLASS_NAME = 'min-h-14 justify-center gap-2 py-3';
 
+/** Amounts always take half a row, so that they line up from one row to the next. */
 function DetailGrid({ details }: { details: Figure[] }): ReactNode {
   const { fontScale } = useWindowDimensions();
   const isNarrow = details.every(
-    ({ header, text }) =>
+    ({ header, text, isMoney }) =>
+      !isMoney &&
       text.length * fontScale <= MAX_NARROW_TEXT_LENGTH &&
       header.length * fontScale <= MAX_NARROW_HEADER_LENGTH,
   );

@@ -2,15 +2,11 @@ import { chunk } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { HeroMetric, ListRow, MetricRow, MetricTile, Notice, RowGroup } from '@/components/ui';
-import { formatCompactCentsParts } from '@/i18n';
 import type { ForegroundColor } from '@/theme';
 
 import { usePushLink } from '../hooks/usePushLink';
 import { formatBareValue, getValueUnit, isNegative, type Kpi, type Report } from '../model';
 import { ReportChartCard } from './ReportChartCard';
-
-/** From R$ 100.000,00 on, a whole amount is too wide for a tile. */
-const MIN_COMPACT_CENTS = 10_000_000;
 
 interface MetricProps {
   label: string;
@@ -28,13 +24,6 @@ function getMetricProps({ label, value, format }: Kpi): MetricProps {
   };
 }
 
-function KpiTile({ kpi }: { kpi: Kpi }): ReactNode {
-  const { value, format } = kpi;
-  const isCompact =
-    format.type === 'currency' && typeof value === 'number' && Math.abs(value) >= MIN_COMPACT_CENTS;
-  return <MetricTile {...getMetricProps(kpi)} {...(isCompact && formatCompactCentsParts(value))} />;
-}
-
 export function ReportSummary({ report }: { report: Report }): ReactNode {
   const { hero, kpis, notice, chart, links = [] } = report;
   const pushLink = usePushLink();
@@ -47,7 +36,7 @@ export function ReportSummary({ report }: { report: Report }): ReactNode {
       {tileRows.map((rowKpis, rowIndex) => (
         <MetricRow key={rowIndex}>
           {rowKpis.map((kpi) => (
-            <KpiTile key={kpi.label} kpi={kpi} />
+            <MetricTile key={kpi.label} {...getMetricProps(kpi)} />
           ))}
         </MetricRow>
       ))}

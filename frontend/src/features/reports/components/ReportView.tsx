@@ -57,7 +57,11 @@ export function ReportView({ definition, initialSelection }: ReportViewProps): R
 
   function renderFallback(): ReactElement {
     if (error) {
-      return <QueryErrorView error={error} onRetry={refetch} />;
+      return (
+        <View className="pt-8">
+          <QueryErrorView error={error} onRetry={refetch} />
+        </View>
+      );
     }
     if (!report) {
       return <DetailSkeleton isPadded={false} />;
@@ -66,7 +70,7 @@ export function ReportView({ definition, initialSelection }: ReportViewProps): R
       return (
         <NoResultsView
           title={t('reports.noResultsTitle')}
-          message={texts.empty}
+          message={definition.defaultCategory ? texts.empty : t('reports.noResultsMessage')}
           onClear={() => changeSelection(CLEARED_FILTERS)}
         />
       );

@@ -11,6 +11,7 @@ export interface Figure {
   header: string;
   text: string;
   isNegative: boolean;
+  isMoney: boolean;
 }
 
 /** The texts of one table row on a phone. */
@@ -40,7 +41,12 @@ function joinCells(cells: Cell[]): string {
 }
 
 function createFigure(cell: Cell): Figure {
-  return { header: cell.header, text: formatCell(cell), isNegative: isNegative(cell.value) };
+  return {
+    header: cell.header,
+    text: formatCell(cell),
+    isNegative: isNegative(cell.value),
+    isMoney: cell.format.type === 'currency',
+  };
 }
 
 export function layOutRow(columns: ReportColumn[], row: ReportRow): RowLayout {

@@ -53,8 +53,9 @@ const PERIOD_WEIGHTS = `(
   FROM (
     SELECT animalId, date, weightKg, gainKg, dayCount,
       (
-        SELECT lotId FROM placements
+        SELECT lotId FROM placements INDEXED BY lotChangesByAnimal
         WHERE animalId = dailyWeights.animalId AND (startDate < date OR fromLotId IS NULL)
+          AND (lotId IS NOT fromLotId OR status <> 'active')
         ORDER BY position DESC LIMIT 1
       ) AS lotId,
       (

@@ -35,9 +35,8 @@ const SELECT_STOCK_FLOWS = `
     FROM placements AS arrival
     LEFT JOIN placements AS departure
       ON departure.animalId = arrival.animalId AND departure.position = (
-        SELECT MIN(position) FROM placements
+        SELECT MIN(position) FROM lotChanges
         WHERE animalId = arrival.animalId AND position > arrival.position
-          AND (lotId IS NOT fromLotId OR status <> 'active')
       )
     WHERE (arrival.position = 0 OR arrival.lotId IS NOT arrival.fromLotId)
       AND arrival.farmId = :farmId AND arrival.startDate <= :endDate

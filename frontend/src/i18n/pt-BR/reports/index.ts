@@ -43,6 +43,7 @@ export const reports = {
   emptyTitle: 'Ainda não há o que mostrar',
   emptyPeriodTitle: 'Nada neste período',
   noResultsTitle: 'Nada com estes filtros',
+  noResultsMessage: 'Escolha outros filtros ou limpe todos para ver a fazenda inteira.',
   forbiddenTitle: 'Relatório restrito',
   reverseOrder: 'Inverter a ordem',
   rowCount_one: '1 linha',
@@ -79,7 +80,7 @@ export const reports = {
     action: 'Exportar PDF, XLSX ou CSV',
     title: 'Exportar relatório',
     pdf: { label: 'PDF', description: 'Com gráfico, para imprimir ou enviar' },
-    xlsx: { label: 'XLSX', description: 'Para o Excel, com brincos e chips intactos' },
+    xlsx: { label: 'XLSX', description: 'Para o Excel, com os chips intactos' },
     csv: { label: 'CSV', description: 'Só a tabela, para outros sistemas' },
     tooLongTitle: 'Grande demais para PDF',
     tooLongMessage:

@@ -11,7 +11,7 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, createSubmitHandler, DateField, type Option, OptionSheet } from '@/components/ui';
+import { Button, Chip, createSubmitHandler, DateField, OptionSheet } from '@/components/ui';
 import { useToday } from '@/store';
 
 import { type FilterSelection, formatPeriod } from '../../model';
@@ -77,10 +77,6 @@ export function PeriodChip({
   }
 
   const label = typeof value === 'string' ? formatPreset(value) : formatPeriod(value);
-  const options: Option<PeriodPreset | 'custom'>[] = [
-    ...PERIOD_PRESETS.map((preset) => ({ value: preset, label: formatPreset(preset) })),
-    { value: 'custom', label: t('reports.periods.custom') },
-  ];
 
   return (
     <>
@@ -94,9 +90,17 @@ export function PeriodChip({
       <OptionSheet
         isOpen={openSheet === 'presets'}
         title={t('reports.filters.period')}
-        options={options}
-        value={typeof value === 'string' ? value : 'custom'}
-        onSelect={(option) => (option === 'custom' ? setOpenSheet('custom') : onChange(option))}
+        options={PERIOD_PRESETS.map((preset) => ({ value: preset, label: formatPreset(preset) }))}
+        value={typeof value === 'string' ? value : null}
+        onSelect={onChange}
+        footer={
+          <Button
+            variant="outline"
+            icon="calendar-outline"
+            label={t('reports.periods.custom')}
+            onPress={() => setOpenSheet('custom')}
+          />
+        }
         onClose={() => setOpenSheet(null)}
       />
       {openSheet === 'custom' && (

@@ -3,6 +3,7 @@ import {
   calculateFarmStocking,
   calculateStockingRate,
   getOccupancyLevel,
+  type Occupancy,
 } from '@aboio/domain/stocking';
 import { compact, orderBy, sumBy } from 'es-toolkit';
 
@@ -16,6 +17,7 @@ import {
   defineNumberFormat,
   FORMATS,
   getPaddockLink,
+  NOT_APPLICABLE,
   type ReportDefinition,
 } from '../../model';
 import { describeUnweighed, joinNotices, LABELS } from '../labels';
@@ -23,6 +25,10 @@ import { describeUnweighed, joinNotices, LABELS } from '../labels';
 const TEXTS = t('reports.field.stocking', { returnObjects: true });
 const ANIMAL_UNIT_RATE_FORMAT = defineNumberFormat(2, t('reports.units.animalUnitsPerHa'));
 const HEAD_RATE_FORMAT = defineNumberFormat(2, t('reports.units.headPerHa'));
+
+function isOverCapacity(occupancy: Occupancy): boolean {
+  return getOccupancyLevel(occupancy) === 'overCapacity';
+}
 
 export const stockingReport: ReportDefinition = {
   id: 'stocking',
@@ -37,9 +43,7 @@ export const stockingReport: ReportDefinition = {
       .filter(({ groups }) => lotId === null || groups.some((group) => group.lotId === lotId))
       .map((paddock) => ({ ...paddock, ...calculateStockingRate(paddock), paddockId: paddock.id }));
     const total = calculateFarmStocking(paddocks);
-    const overCapacityCount = paddocks.filter(
-      (paddock) => getOccupancyLevel(paddock) === 'overCapacity',
-    ).length;
+    const overCapacityCount = paddocks.filter(isOverCapacity).length;
     const unmeasuredCount = paddocks.filter((paddock) => paddock.areaHa === null).length;
 
     return {
@@ -81,6 +85,9 @@ export const stockingReport: ReportDefinition = {
               TEXTS.area,
               (row) => row.areaHa ?? TEXTS.noArea,
               FORMATS.hectares,
+            ),
+            defineColumn('subtitle', LABELS.status, (row) =>
+              isOverCapacity(row) ? TEXTS.overCapacity : NOT_APPLICABLE,
             ),
             defineColumn('detail', LABELS.headCount, (row) => row.headCount, FORMATS.count),
             defineColumn(

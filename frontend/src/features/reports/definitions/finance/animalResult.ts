@@ -1,5 +1,4 @@
 import { calculateRatio, isInPeriod } from '@aboio/domain/reports';
-import { compareNaturally } from '@aboio/domain/text';
 import { groupBy, partition, sumBy } from 'es-toolkit';
 
 import {
@@ -18,7 +17,7 @@ import {
   type ReportDefinition,
 } from '../../model';
 import { LEDGER_TABLES } from '../../repositories/ledgerRepository';
-import { loadNameLookup, type NameLookup } from '../../repositories/nameLookup';
+import { loadNameLookup } from '../../repositories/nameLookup';
 import { LABELS } from '../labels';
 
 const TEXTS = t('reports.finance.animalResult', { returnObjects: true });
@@ -32,13 +31,12 @@ function getShownCents({ resultCents, totalCostCents }: AnimalResult): number {
   return resultCents ?? totalCostCents;
 }
 
-/** Orders by the name of the final lot, and within it from the highest amount. */
-function sortByFinalLot(results: AnimalResult[], getLotName: NameLookup): AnimalResult[] {
-  return Object.entries(groupBy(results, ({ animal }) => String(animal.lotId)))
-    .sort(([leftId], [rightId]) => compareNaturally(getLotName(leftId), getLotName(rightId)))
-    .flatMap(([, lotResults]) =>
-      lotResults.sort((left, right) => getShownCents(right) - getShownCents(left)),
-    );
+/** Orders the lots, and the animals within each, from the highest amount. */
+function sortByFinalLot(results: AnimalResult[]): AnimalResult[] {
+  const rankedResults = [...results].sort(
+    (left, right) => getShownCents(right) - getShownCents(left),
+  );
+  return Object.values(groupBy(rankedResults, ({ animal }) => String(animal.lotId))).flat();
 }
 
 export const animalResultReport: ReportDefinition = {
@@ -85,35 +83,32 @@ export const animalResultReport: ReportDefinition = {
         getLabel: ({ animal }) => getLotName(animal.lotId),
         getValue: getShownCents,
       }),
-      table: buildTable(
-        [exited, active].flatMap((group) => sortByFinalLot(group, getLotName)),
-        {
-          title: LABELS.animals,
-          getLink: ({ animal }) => getAnimalLink(animal),
-          columns: [
-            defineColumn('section', TEXTS.finalLot, (row) => getLotName(row.animal.lotId)),
-            defineColumn('tag', LABELS.tag, (row) => row.animal.tag),
-            defineColumn('title', LABELS.status, (row) => TEXTS.statuses[row.animal.status]),
-            defineColumn('term', TEXTS.sale, (row) => row.saleCents, FORMATS.cents),
-            defineColumn('term', TEXTS.ownIncome, (row) => row.ownIncomeCents, FORMATS.cents),
-            defineColumn('term', TEXTS.purchase, (row) => row.purchaseCents, FORMATS.cents),
-            defineColumn('term', TEXTS.ownCost, (row) => row.ownCostCents, FORMATS.cents),
-            defineColumn('term', TEXTS.lotCost, (row) => row.lotCostCents, FORMATS.cents),
-            defineColumn(
-              'namedValue',
-              TEXTS.accumulatedCost,
-              (row) => (row.resultCents === null ? row.totalCostCents : NOT_APPLICABLE),
-              FORMATS.cents,
-            ),
-            defineColumn(
-              'namedValue',
-              LABELS.result,
-              (row) => row.resultCents ?? NOT_APPLICABLE,
-              FORMATS.cents,
-            ),
-          ],
-        },
-      ),
+      table: buildTable([exited, active].flatMap(sortByFinalLot), {
+        title: LABELS.animals,
+        getLink: ({ animal }) => getAnimalLink(animal),
+        columns: [
+          defineColumn('section', TEXTS.finalLot, (row) => getLotName(row.animal.lotId)),
+          defineColumn('tag', LABELS.tag, (row) => row.animal.tag),
+          defineColumn('title', LABELS.status, (row) => TEXTS.statuses[row.animal.status]),
+          defineColumn('term', TEXTS.sale, (row) => row.saleCents, FORMATS.cents),
+          defineColumn('term', TEXTS.ownIncome, (row) => row.ownIncomeCents, FORMATS.cents),
+          defineColumn('term', TEXTS.purchase, (row) => row.purchaseCents, FORMATS.cents),
+          defineColumn('term', TEXTS.ownCost, (row) => row.ownCostCents, FORMATS.cents),
+          defineColumn('term', TEXTS.lotCost, (row) => row.lotCostCents, FORMATS.cents),
+          defineColumn(
+            'namedValue',
+            TEXTS.accumulatedCost,
+            (row) => (row.resultCents === null ? row.totalCostCents : NOT_APPLICABLE),
+            FORMATS.cents,
+          ),
+          defineColumn(
+            'namedValue',
+            LABELS.result,
+            (row) => row.resultCents ?? NOT_APPLICABLE,
+            FORMATS.cents,
+          ),
+        ],
+      }),
     };
   },
 };

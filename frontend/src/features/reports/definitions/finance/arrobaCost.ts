@@ -2,7 +2,7 @@ import { calculateRatio, sumProducedArrobas } from '@aboio/domain/reports';
 import { convertToCarcassArrobas } from '@aboio/domain/weight';
 import { orderBy, sumBy, uniq } from 'es-toolkit';
 
-import { listAnimalResults } from '@/features/finance/repositories/animalResultRepository';
+import { loadAnimalAmounts } from '@/features/finance/repositories/animalResultRepository';
 import { t } from '@/i18n';
 
 import {
@@ -51,13 +51,10 @@ function calculateBreakEven({ investedCents, carcassArrobas }: CostTotals): numb
 async function listLotCosts(scope: ReportScope, filters: ReportFilters): Promise<LotCosts[]> {
   const flows = await listStockFlows(scope, filters);
   const expenses = await listLotExpenses(scope, filters);
-  const { results } = await listAnimalResults(scope, {
+  const { getAmounts } = await loadAnimalAmounts(scope, {
     endDate: filters.period.endDate,
     costCentreId: filters.costCentreId,
   });
-  const centsByAnimal = new Map(
-    results.map((result) => [result.animal.animalId, result.totalCostCents]),
-  );
 
   return uniq([...flows, ...expenses].map(({ lotId }) => lotId)).map((lotId) => {
     const lotFlows = flows.filter((flow) => flow.lotId === lotId);
@@ -69,7 +66,7 @@ async function listLotCosts(scope: ReportScope, filters: ReportFilters): Promise
       costCents,
       producedArrobas: sumProducedArrobas(lotFlows),
       investedCents:
-        unlinkedCents + sumBy(animalIds, (animalId) => centsByAnimal.get(animalId) ?? 0),
+        unlinkedCents + sumBy(animalIds, (animalId) => getAmounts(animalId).totalCostCents),
       carcassArrobas: convertToCarcassArrobas(liveKg, scope.farm.carcassYieldPercent),
       unweighedCount: sumBy(lotFlows, (flow) => flow.unweighedCount),
     };

@@ -1,7 +1,10 @@
 import { calculateRatio } from '@aboio/domain/reports';
 import { orderBy, sumBy } from 'es-toolkit';
 
-import { getCostCentreSummary } from '@/features/finance/repositories/costCentreRepository';
+import {
+  type CostCentreSummary,
+  getCostCentreSummary,
+} from '@/features/finance/repositories/costCentreRepository';
 import { t } from '@/i18n';
 
 import {
@@ -15,8 +18,6 @@ import { LEDGER_TABLES } from '../../repositories/ledgerRepository';
 import { LABELS } from '../labels';
 
 const TEXTS = t('reports.finance.costCentres', { returnObjects: true });
-
-type CostCentreSummary = Awaited<ReturnType<typeof getCostCentreSummary>>;
 
 interface CentreExpense {
   costCentreId: string | null;
