@@ -12,12 +12,12 @@ import { Text } from './Text';
 const EAR_TAG_PATH =
   'M28 1c4 0 5.8 2.6 7 6.2 1.3 3.9 3.4 6 7.6 7.6l7.2 2.7c3.5 1.3 5.2 3.7 5.2 7.2V44c0 4.4-2.6 7-7 7H8c-4.4 0-7-2.6-7-7V24.7c0-3.5 1.7-5.9 5.2-7.2l7.2-2.7c4.2-1.6 6.3-3.7 7.6-7.6C22.2 3.6 24 1 28 1Z';
 
-const MAX_PRINTED_TAG_LENGTH = 6;
+const MAX_PRINTED_TAG_WIDTH_EM = 4.35;
 const WIDTHS = { small: 44, medium: 56, large: 84 };
 
 /** When this is false the shape shows a cow, and the caller prints `tag` whole as its title. */
 export function canPrintOnEarTag(tag: string): boolean {
-  return tag.length > 0 && tag.length <= MAX_PRINTED_TAG_LENGTH;
+  return tag.length > 0 && estimateTextWidthEm(tag) <= MAX_PRINTED_TAG_WIDTH_EM;
 }
 
 interface EarTagProps {
