@@ -18,6 +18,7 @@ it("lists only the sections of a field worker's jobs", () => {
 
   expect(uniq(entries.map((entry) => entry.sectionTitle))).toEqual([
     'No curral e no pasto',
+    'Sanidade, reprodução e leite',
     'Conta e celular',
   ]);
 });
