@@ -10,6 +10,7 @@ const FINANCE_ACCESS = { readers: ['owner', 'finance'], writers: ['owner', 'fina
 
 const date = '2026-03-01';
 const recordedAt = '2026-03-01T12:00:00.000Z';
+const labelFields = { doseUnit: 'ml', meatWithdrawalDays: 28, milkWithdrawalDays: 0 };
 
 /**
  * Who may read, create and delete the rows of each table that a phone writes. `deleters` defaults
@@ -53,6 +54,28 @@ export const TABLE_CASES = {
     buildFields: (ids) => ({ type: 'trough', lotId: ids.lots, takenAt: recordedAt, date }),
   },
   photos: { ...FIELD_ACCESS, buildFields: (ids) => ({ readingId: ids.readings }) },
+  healthProducts: {
+    ...FIELD_ACCESS,
+    buildFields: () => ({ name: 'Ivermectina', kind: 'dewormer', ...labelFields }),
+  },
+  treatments: {
+    ...FIELD_ACCESS,
+    buildFields: (ids) => ({
+      productId: ids.healthProducts,
+      animalIds: [ids.animals],
+      date,
+      ...labelFields,
+    }),
+  },
+  breedingEvents: {
+    ...FIELD_ACCESS,
+    buildFields: (ids) => ({ animalId: ids.animals, kind: 'insemination', date, recordedAt }),
+  },
+  milkings: {
+    ...FIELD_ACCESS,
+    buildFields: (ids) => ({ animalId: ids.animals, shift: 'morning', volumeLitres: 12, date }),
+  },
+  tankTotals: { ...FIELD_ACCESS, buildFields: () => ({ volumeLitres: 400, date }) },
   financialAccounts: {
     ...FINANCE_ACCESS,
     buildFields: () => ({ name: SECRET_TEXT, type: 'bank', openingBalanceCents: SECRET_CENTS }),
