@@ -1,5 +1,5 @@
 import { type BreedingFact, type BreedingState, deriveBreedingState } from '@aboio/domain/breeding';
-import type { CalendarDate } from '@aboio/domain/calendar';
+import { type CalendarDate, countCompletedMonths } from '@aboio/domain/calendar';
 import { DEFAULT_GESTATION_DAYS } from '@aboio/domain/herd';
 import { groupBy } from 'es-toolkit';
 
@@ -8,8 +8,12 @@ import type { AnimalSummary } from '@/features/herd/repositories/animalRepositor
 import type { SqlParameters } from '@/platform/database';
 
 export const FEMALE_TABLES = ['breedingEvents', 'animals', 'breeds'];
+const MIN_BREEDING_AGE_MONTHS = 12;
 
-type FemaleIdentity = Pick<AnimalSummary, 'id' | 'tag' | 'name' | 'category' | 'lotId'>;
+type FemaleIdentity = Pick<
+  AnimalSummary,
+  'id' | 'tag' | 'name' | 'category' | 'birthDate' | 'lotId'
+>;
 export type Female = FemaleIdentity & BreedingState;
 
 interface FemaleRow extends FemaleIdentity {
@@ -29,7 +33,7 @@ export async function listFemalesWhere(
   parameters: SqlParameters & { date: CalendarDate },
 ): Promise<Female[]> {
   const females = await database.getAll<FemaleRow>(
-    `SELECT animals.id, tag, animals.name, category, lotId, gestationDays,
+    `SELECT animals.id, tag, animals.name, category, birthDate, lotId, gestationDays,
        (
          SELECT group_concat(calf.birthDate)
          FROM animals AS member
@@ -65,7 +69,15 @@ export async function listFemalesWhere(
   }));
 }
 
-/** Lists the active females, without the calves that have no breeding event. */
+/** A category never changes by itself, so an age or a breeding status overrides `bezerro`. */
+function canBreed({ category, birthDate, breedingStatus }: Female, date: CalendarDate): boolean {
+  if (category !== 'bezerro' || breedingStatus !== null) {
+    return true;
+  }
+  return birthDate !== null && countCompletedMonths(birthDate, date) >= MIN_BREEDING_AGE_MONTHS;
+}
+
+/** Lists the active females, without the calves. */
 export async function listFemales(
   scope: FarmScope,
   { date, lotId }: { date: CalendarDate; lotId: string | null },
@@ -76,9 +88,7 @@ export async function listFemales(
      AND (:lotId IS NULL OR animals.lotId = :lotId)`,
     { date, lotId },
   );
-  return females.filter(
-    ({ category, breedingStatus }) => category !== 'bezerro' || breedingStatus !== null,
-  );
+  return females.filter((female) => canBreed(female, date));
 }
 
 export async function findFemale(

@@ -75,6 +75,17 @@ it.each([
   expect(await listWithdrawals(phone, { date: '2027-01-09' })).toMatchObject([{ milkEndDate }]);
 });
 
+it.each([
+  ['2024-06-01', '2027-03-05'],
+  ['2026-06-01', null],
+])('gives a bezerra born on %s the milk end date %s', async (birthDate, milkEndDate) => {
+  await insertLot(phone, { purpose: 'leite' });
+
+  await treatAnimal(await insertCow(phone, { category: 'bezerro', birthDate }), '2027-03-01');
+
+  expect(await listWithdrawals(phone, { date: '2027-03-01' })).toMatchObject([{ milkEndDate }]);
+});
+
 it('warns of a sale with the tags and their release dates', async () => {
   const animalIds = [animalId, await insertAnimal(phone)];
   const draft = createMovementDraft({ reason: 'sale', date: '2027-02-02', animalIds });

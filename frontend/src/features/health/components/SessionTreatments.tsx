@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@aboio/domain/calendar';
 import type { WeighingSession } from '@aboio/domain/weighingSessions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,13 @@ import { useActiveFarmId, useCanEdit } from '@/store';
 import { useListSessionTreatmentsQuery } from '../store/healthApi';
 import { TreatmentRow } from './TreatmentRow';
 
-export function SessionTreatments({ sessionId }: { sessionId: string }): ReactNode {
+export function SessionTreatments({
+  sessionId,
+  date,
+}: {
+  sessionId: string;
+  date?: CalendarDate;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canRecord = useCanEdit('herd', 'field');
@@ -32,7 +39,7 @@ export function SessionTreatments({ sessionId }: { sessionId: string }): ReactNo
           icon={treatments.length > 0 ? 'add' : 'needle'}
           title={t(treatments.length > 0 ? 'health.session.addAnother' : 'health.treat')}
           subtitle={t('health.session.scope')}
-          onPress={() => navigation.navigate('TreatmentForm', { sessionId })}
+          onPress={() => navigation.navigate('TreatmentForm', { sessionId, date })}
         />
       )}
     </RowGroup>
@@ -40,5 +47,5 @@ export function SessionTreatments({ sessionId }: { sessionId: string }): ReactNo
 }
 
 export function SessionSummaryTreatments({ session }: { session: WeighingSession }): ReactNode {
-  return <SessionTreatments sessionId={session.id} />;
+  return <SessionTreatments sessionId={session.id} date={session.date} />;
 }

@@ -72,7 +72,7 @@ export function TreatmentForm({ prefill, products }: TreatmentFormProps): ReactN
   const today = useToday();
   const [recordTreatment] = useRecordTreatmentMutation();
   const [deleteTreatments] = useDeleteTreatmentsMutation();
-  const { animalIds = [], lotId = null, sessionId = null, productId } = prefill;
+  const { animalIds = [], lotId = null, sessionId = null, productId, date = today } = prefill;
   const herdTargetKind = animalIds.length > 0 ? 'animals' : 'lot';
   const form = useForm<TreatmentFormValues, unknown, TreatmentFormOutput>({
     resolver: zodResolver(treatmentFormSchema),
@@ -82,7 +82,7 @@ export function TreatmentForm({ prefill, products }: TreatmentFormProps): ReactN
       lotId,
       sessionId,
       productId,
-      date: today,
+      date,
       dose: null,
       nextDoseDate: null,
       notes: '',

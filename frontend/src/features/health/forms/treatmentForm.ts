@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@aboio/domain/calendar';
 import { treatmentTable } from '@aboio/domain/health';
 import { idSchema } from '@aboio/domain/text';
 import { z } from 'zod';
@@ -11,6 +12,7 @@ export interface TreatmentPrefill {
   lotId?: string;
   sessionId?: string;
   productId?: string;
+  date?: CalendarDate;
 }
 
 export const treatmentFormSchema = treatmentTable.fields

@@ -19,9 +19,11 @@ export interface Withdrawal {
 
 const MEAT_DAYS = 'treatments.meatWithdrawalDays';
 
-/** Milk withdrawal applies only to the cows and heifers of a farm that has a dairy lot. */
+/** Applies on a farm with a dairy lot, to females that are not known to be under a year old. */
 const MILK_DAYS = `iif(
-  animals.category IN ('vaca', 'novilha') AND EXISTS (
+  animals.sex = 'F'
+  AND (animals.birthDate IS NULL OR animals.birthDate <= date(:date, '-1 year'))
+  AND EXISTS (
     SELECT 1 FROM lots WHERE farmId = :farmId AND purpose = 'leite' AND deletedAt IS NULL
   ),
   treatments.milkWithdrawalDays,

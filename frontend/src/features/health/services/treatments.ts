@@ -5,6 +5,7 @@ import {
   treatmentTable,
 } from '@aboio/domain/health';
 import type { FieldsInput } from '@aboio/domain/tables';
+import { weighingSessionTable } from '@aboio/domain/weighingSessions';
 import { chunk, pick } from 'es-toolkit';
 
 import { buildCreate, buildDelete, buildUpdate, type Change } from '@/database/changes';
@@ -42,7 +43,8 @@ async function buildTreatments(
     ...pick(product, ['doseUnit', 'meatWithdrawalDays', 'milkWithdrawalDays']),
   };
   if ('sessionId' in target) {
-    return [buildCreate(treatmentTable, { ...fields, ...target, animalIds: [] })];
+    const { date } = await getRow(scope, weighingSessionTable, target.sessionId);
+    return [buildCreate(treatmentTable, { ...fields, ...target, date, animalIds: [] })];
   }
 
   const targetIds =

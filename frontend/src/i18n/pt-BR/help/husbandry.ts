@@ -39,4 +39,4 @@ export const husbandryHelp = {
       tip: 'Leite só aparece quando a fazenda tem um lote com essa finalidade.',
     },
   },
-} as const satisfies HelpSection;
+} satisfies HelpSection;
