@@ -29,7 +29,7 @@ export interface AxisChart {
 
 export type ReportChart = RankingChart | AxisChart;
 
-export interface ReportLink {
+interface ReportLink {
   title: string;
   subtitle: string;
   icon: IconName;

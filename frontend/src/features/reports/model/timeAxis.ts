@@ -14,7 +14,7 @@ export interface TimeBucket {
   title: string;
 }
 
-export interface TimeAxis {
+interface TimeAxis {
   buckets: TimeBucket[];
   keyLength: number;
   getKey: (date: CalendarDate) => string;
