@@ -113,24 +113,6 @@ export function formatCompactNumber(value: number): string {
     : formatNumber(value, 2);
 }
 
-/** Returns `{ value: 'R$ 820,0', unit: 'mil' }`, which are props of `MetricTile`. */
-export function formatCompactCentsParts(amountCents: OptionalNumber): {
-  value: string;
-  unit?: string;
-} {
-  const amount = (amountCents ?? 0) / 100;
-  const scale = findCompactScale(amount);
-  if (!scale) {
-    return { value: formatCents(amountCents) };
-  }
-  return { value: prependCurrency(formatFixed(amount / scale.divisor, 1)), unit: scale.unit };
-}
-
-export function formatCompactCents(amountCents: OptionalNumber): string {
-  const { value, unit } = formatCompactCentsParts(amountCents);
-  return unit ? appendUnit(value, unit) : value;
-}
-
 /** Separates the country or manufacturer code: `076 000123456789`. */
 export function formatEid(eid: string | null | undefined): string {
   return eid ? `${eid.slice(0, 3)}${NO_BREAK_SPACE}${eid.slice(3)}` : UNKNOWN_VALUE;

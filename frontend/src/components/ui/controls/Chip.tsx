@@ -34,11 +34,11 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
-      className="max-w-full py-1.5"
+      className="max-w-full py-1"
     >
       <View
         className={clsx(
-          'min-h-9 min-w-touch flex-row items-center justify-center gap-1 rounded-full border px-3',
+          'min-h-10 min-w-touch flex-row items-center justify-center gap-1 rounded-full border px-3',
           isSelected
             ? 'border-brand-primary bg-brand-subtle'
             : 'border-surface-outline bg-surface-card',
@@ -57,7 +57,7 @@ export function Chip({
 /** A line of chips that scrolls to the screen's edges from inside a padded body or list header. */
 export function ChipRow({ children }: PropsWithChildren): ReactNode {
   return (
-    <View className="-mx-4 -my-1.5">
+    <View className="-mx-4 -my-1">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -34,7 +34,7 @@ function ScoreTile({ option, isSelected, onPress }: ChoiceProps): ReactNode {
       aria-checked={isSelected}
       onPress={onPress}
       className={clsx(
-        'my-1.5 min-h-chute flex-1 items-center justify-center rounded-control border px-0.5 py-2',
+        'my-1 min-h-chute flex-1 items-center justify-center rounded-control border px-0.5 py-2',
         isSelected
           ? 'border-brand-primary bg-brand-primary'
           : 'border-surface-border bg-surface-card',
@@ -80,7 +80,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
       <View
         role="radiogroup"
         aria-label={fieldProps.label}
-        className="-my-1.5 flex-row flex-wrap gap-x-2"
+        className="-my-1 flex-row flex-wrap gap-x-2"
       >
         {options.map((option) => {
           const isSelected = option.value === field.value;
