@@ -45,7 +45,7 @@ export function startEpoch(pool: pg.Pool): Promise<void> {
   );
 }
 
-export async function listWritableColumns(pool: pg.Pool, tableName: string): Promise<string[]> {
+async function listWritableColumns(pool: pg.Pool, tableName: string): Promise<string[]> {
   const { rows } = await pool.query<{ name: string }>(
     `SELECT attname AS name
      FROM pg_attribute

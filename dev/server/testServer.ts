@@ -9,6 +9,7 @@ import pg from 'pg';
 
 import type { ServerConfig } from '@backend/config/config.ts';
 import { createApp } from '@backend/createApp.ts';
+import { runWithClient } from '@backend/database/runWithClient.ts';
 import type { Mail, Mailer } from '@backend/mail/mailer.ts';
 
 import { createDatabaseIfAbsent, dropDatabase } from './databaseLifecycle.ts';
@@ -27,6 +28,8 @@ interface TestServerOptions extends Partial<
   hasMailer?: boolean;
   /** The server drops this database when it starts and when it stops. */
   throwawayDatabaseUrl?: string;
+  /** Runs on the empty database, before the server migrates it. */
+  initialSql?: string;
   logDestination?: { write: (line: string) => void };
 }
 
@@ -57,10 +60,14 @@ export async function startTestServer({
   ),
   logDestination,
   smtp,
+  initialSql,
   hasMailer = true,
 }: TestServerOptions = {}): Promise<TestServer> {
   await dropDatabase(databaseUrl);
   await createDatabaseIfAbsent(databaseUrl);
+  if (initialSql) {
+    await runWithClient(databaseUrl, (client) => client.query(initialSql));
+  }
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'aboio-media-'));
   const jwtSecret = randomBytes(32).toString('hex');
   const mails: Mail[] = [];

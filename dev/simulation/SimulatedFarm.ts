@@ -11,7 +11,7 @@ import { createFarmBackup, type FarmBackup, restoreFarmBackup } from '../server/
 import type { TestServer } from '../server/testServer.ts';
 import type { ApiSession } from '../testing/apiSession.ts';
 import type { Step } from './scenario.ts';
-import { SimulatedPhone } from './SimulatedPhone.ts';
+import type { SimulatedPhone } from './SimulatedPhone.ts';
 import type { ActionName } from './userActions.ts';
 
 const MAX_SYNC_ROUND_COUNT = 40;
@@ -30,6 +30,7 @@ export interface SimulationEnvironment {
   server: TestServer;
   owner: ApiSession;
   members: ApiSession[];
+  phones: SimulatedPhone[];
 }
 
 function getItem<Item>(items: Item[], index: number): Item {
@@ -42,7 +43,7 @@ function getItem<Item>(items: Item[], index: number): Item {
 
 /** One farm on the real server, and the phones of its owner and members. */
 export class SimulatedFarm {
-  readonly phones: SimulatedPhone[];
+  private readonly phones: SimulatedPhone[];
   private backup: FarmBackup = {};
   private isRestored = false;
   private serial = 0;
@@ -51,10 +52,7 @@ export class SimulatedFarm {
     private readonly environment: SimulationEnvironment,
     private readonly farm: MemberFarm,
   ) {
-    const { owner, members } = environment;
-    this.phones = [owner, owner, ...members].map(
-      (session) => new SimulatedPhone(session, farm, () => (this.serial += 1)),
-    );
+    this.phones = environment.phones;
   }
 
   /** Gives every phone the same few rows, and every member all permissions. */
@@ -64,7 +62,9 @@ export class SimulatedFarm {
       await server.addMember(this.farm.id, user.id, 'manager', DEFAULT_PERMISSIONS.owner);
     }
     this.backup = await createFarmBackup(server.pool, this.farm.id);
-    await Promise.all(this.phones.map((phone) => phone.start()));
+    await Promise.all(
+      this.phones.map((phone) => phone.openFarm(this.farm, () => (this.serial += 1))),
+    );
     for (const [choice, name] of INITIAL_ACTION_NAMES.entries()) {
       await getItem(this.phones, 0).runAction({ name, choice });
     }
@@ -123,7 +123,6 @@ export class SimulatedFarm {
   }
 
   async stop(): Promise<void> {
-    await Promise.all(this.phones.map((phone) => phone.database.close()));
     const { pool } = this.environment.server;
     await pool.query('DELETE FROM memberships WHERE farm_id = $1', [this.farm.id]);
     await pool.query('DELETE FROM farms WHERE id = $1', [this.farm.id]);

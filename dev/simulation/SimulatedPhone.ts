@@ -16,7 +16,7 @@ import { openDatabase } from '@/database/openDatabase';
 import { selectOperations } from '@/database/operationLog';
 import { listRows } from '@/database/rowReader';
 import { discardFailedGroup, listFailedGroups, listGroupsToDiscard } from '@/sync/failedGroups';
-import { storeFarms } from '@/sync/farmAccess';
+import { storeFarms, wipeFarm } from '@/sync/farmAccess';
 import { syncFarm } from '@/sync/syncFarm';
 
 import type { ApiSession } from '../testing/apiSession.ts';
@@ -41,10 +41,11 @@ export class SimulatedPhone implements FarmContext {
   savedOperations: SavedOperation[] = [];
   readonly clock = { now: (): Date => new Date(Date.now() + this.clockOffsetMs) };
   readonly userId: string;
-  readonly farmId: string;
+  farmId = '';
 
   private readonly transport: SyncTransport;
-  private readonly delayedRequests: PushRequest[] = [];
+  private delayedRequests: PushRequest[] = [];
+  private createSerial = (): number => 0;
   private statementCountUntilCrash = Infinity;
   private readonly connection = observeStatements(openNodeSqlConnection(), () => {
     this.statementCountUntilCrash -= 1;
@@ -54,19 +55,21 @@ export class SimulatedPhone implements FarmContext {
   });
   database = new Database(this.connection);
 
-  constructor(
-    readonly session: ApiSession,
-    private readonly farm: MemberFarm,
-    private readonly createSerial: () => number,
-  ) {
+  constructor(session: ApiSession) {
     this.userId = session.user.id;
-    this.farmId = farm.id;
     this.transport = createSyncTransport(session.client);
   }
 
-  async start(): Promise<void> {
+  /** Forgets the previous farm, which costs less than a new database for each run. */
+  async openFarm(farm: MemberFarm, createSerial: () => number): Promise<void> {
     this.database = await openDatabase(this.connection);
-    await storeFarms(this, [this.farm]);
+    await wipeFarm(this);
+    this.farmId = farm.id;
+    this.createSerial = createSerial;
+    this.clockOffsetMs = 0;
+    this.savedOperations = [];
+    this.delayedRequests = [];
+    await storeFarms(this, [farm]);
   }
 
   async runAction({ name, choice }: Action): Promise<void> {
@@ -119,8 +122,9 @@ export class SimulatedPhone implements FarmContext {
       } else if (!(error instanceof ConnectionError)) {
         throw error;
       }
+    } finally {
+      this.statementCountUntilCrash = Infinity;
     }
-    this.statementCountUntilCrash = Infinity;
     await Promise.all(dueRequests.map((request) => this.deliverDuplicate(request)));
   }
 

@@ -12,6 +12,7 @@ import type pg from 'pg';
 import { getFarm } from '@/database/farms';
 import { transactFarm } from '@/database/farmTransaction';
 import { writeRows } from '@/database/rowWriter';
+import { wipeFarm } from '@/sync/farmAccess';
 import { getOutboxCounts } from '@/sync/outbox';
 
 import { dumpFarmRows } from '../testing/dumpFarmRows.ts';
@@ -52,19 +53,18 @@ export async function assertInvariants(
   return history;
 }
 
-/** Compares synced rows and derived state with an empty database that is given the server's rows at once. */
+/** Compares synced rows and derived state with those after a wipe and one write of the server's rows. */
 async function assertEqualsRebuild(phone: SimulatedPhone, records: StoredRecord[]): Promise<void> {
   const farm = await getFarm(phone);
   const readableNames = listReadableTableNames(farm.permissions);
   const upserted = groupRowsByTable(
     records.filter(({ accessTableName }) => readableNames.includes(accessTableName)),
   );
-  const rebuiltPhone = await phone.session.openPhone(farm);
-  await transactFarm(rebuiltPhone, (scope) => writeRows(scope, { upserted }));
-  const expectedRows = await dumpFarmRows(rebuiltPhone);
-  await rebuiltPhone.database.close();
-
   const actualRows = await dumpFarmRows(phone);
+  await wipeFarm(phone);
+  await transactFarm(phone, (scope) => writeRows(scope, { upserted }));
+  const expectedRows = await dumpFarmRows(phone);
+
   assert.deepEqual(
     {
       missingRows: difference(expectedRows, actualRows),

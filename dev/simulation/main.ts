@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { randomInt } from 'node:crypto';
 import { parseArgs } from 'node:util';
 
@@ -6,6 +7,8 @@ import { z } from 'zod';
 import { parseOperatorInput } from '@backend/process/operatorError.ts';
 import { runEntryPoint } from '@backend/process/runEntryPoint.ts';
 
+import { drainBacklog } from '../reliability/drainBacklog.ts';
+import { startTestServer, type TestServer } from '../server/testServer.ts';
 import { runSimulation } from './runSimulation.ts';
 
 const optionsSchema = z.object({
@@ -15,13 +18,56 @@ const optionsSchema = z.object({
     .int()
     .default(randomInt(2 ** 31)),
   shrink: z.boolean().default(false),
+  backlog: z.boolean().default(false),
 });
+
+async function checkFullBacklog(server: TestServer): Promise<void> {
+  const options = {
+    animalCount: 625,
+    photoCount: 200,
+    photoByteCount: 150_000,
+    linkBytesPerSecond: 250_000,
+  };
+  console.log('Draining 30 days offline:', options);
+  const { failedSyncCount, ...result } = await drainBacklog(server, options);
+  assert.deepEqual(result, {
+    weighingCount: 18_750,
+    conflictCount: 0,
+    intactPhotoCount: 200,
+    unsentCount: 0,
+    agreesWithNewPhone: true,
+  });
+  console.log(`Drained through ${failedSyncCount} lost connections:`, result);
+}
 
 await runEntryPoint(async () => {
   const { values } = parseArgs({
-    options: { runs: { type: 'string' }, seed: { type: 'string' }, shrink: { type: 'boolean' } },
+    options: {
+      runs: { type: 'string' },
+      seed: { type: 'string' },
+      shrink: { type: 'boolean' },
+      backlog: { type: 'boolean' },
+    },
   });
-  const { runs, seed, shrink } = parseOperatorInput(optionsSchema, values);
-  console.log(`Simulating ${runs} runs with --seed ${seed}`);
-  console.log('No violation:', await runSimulation({ runCount: runs, seed, shrinks: shrink }));
+  const { runs, seed, shrink, backlog } = parseOperatorInput(optionsSchema, values);
+  const server = await startTestServer();
+  try {
+    if (backlog) {
+      await checkFullBacklog(server);
+      return;
+    }
+    console.log(`Simulating ${runs} runs with --seed ${seed}`);
+    await runSimulation(server, {
+      runCount: runs,
+      seed,
+      shrinks: shrink,
+      onRunPassed(totals) {
+        if (totals.runCount % 25 === 0 || totals.runCount === runs) {
+          console.log('No violation:', totals);
+        }
+      },
+    });
+  } finally {
+    await server.stop();
+  }
 });

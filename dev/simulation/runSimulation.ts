@@ -1,17 +1,20 @@
 import fc from 'fast-check';
 
-import { startTestServer, type TestServer } from '../server/testServer.ts';
+import { FARM_REQUEST } from '../reliability/serverFarm.ts';
+import type { TestServer } from '../server/testServer.ts';
 import { type ApiSession, signInToApi } from '../testing/apiSession.ts';
 import { assertInvariants } from './assertInvariants.ts';
 import type { History } from './findLostWrites.ts';
 import { MEMBER_COUNT, scenarioArbitrary, type Step } from './scenario.ts';
 import { SimulatedFarm, type SimulationEnvironment } from './SimulatedFarm.ts';
+import { SimulatedPhone } from './SimulatedPhone.ts';
 
 interface SimulationOptions {
   runCount: number;
   seed: number;
   /** Reduces a failing scenario to a minimal one, which takes many more runs. */
   shrinks?: boolean;
+  onRunPassed?: (totals: SimulationTotals) => void;
 }
 
 interface SimulationTotals {
@@ -25,12 +28,7 @@ async function createSession(server: TestServer): Promise<ApiSession> {
 }
 
 async function runScenario(environment: SimulationEnvironment, steps: Step[]): Promise<History> {
-  const farm = await environment.owner.createFarm({
-    name: 'Fazenda Teste',
-    city: 'Goiânia',
-    state: 'GO',
-    areaHa: 500,
-  });
+  const farm = await environment.owner.createFarm(FARM_REQUEST);
   const simulatedFarm = new SimulatedFarm(environment, farm);
   try {
     await simulatedFarm.start();
@@ -38,34 +36,30 @@ async function runScenario(environment: SimulationEnvironment, steps: Step[]): P
       await simulatedFarm.runStep(step);
     }
     await simulatedFarm.reachQuiescence();
-    return await assertInvariants(environment.server.pool, farm.id, simulatedFarm.phones);
+    return await assertInvariants(environment.server.pool, farm.id, environment.phones);
   } finally {
     await simulatedFarm.stop();
   }
 }
 
 /** Runs each scenario on a new farm of one server. Rejects with the first that violates an invariant. */
-export async function runSimulation({
-  runCount,
-  seed,
-  shrinks = false,
-}: SimulationOptions): Promise<SimulationTotals> {
-  const server = await startTestServer();
+export async function runSimulation(
+  server: TestServer,
+  { runCount, seed, shrinks = false, onRunPassed }: SimulationOptions,
+): Promise<SimulationTotals> {
   const totals = { runCount: 0, operationCount: 0, conflictCount: 0 };
-  try {
-    const owner = await createSession(server);
-    const members = await Promise.all(
-      Array.from({ length: MEMBER_COUNT }, () => createSession(server)),
-    );
-    const property = fc.asyncProperty(scenarioArbitrary, async (steps) => {
-      const { operations, conflicts } = await runScenario({ server, owner, members }, steps);
-      totals.runCount += 1;
-      totals.operationCount += operations.length;
-      totals.conflictCount += conflicts.length;
-    });
-    await fc.assert(property, { numRuns: runCount, seed, endOnFailure: !shrinks, unbiased: true });
-    return totals;
-  } finally {
-    await server.stop();
-  }
+  const owner = await createSession(server);
+  const members = await Promise.all(
+    Array.from({ length: MEMBER_COUNT }, () => createSession(server)),
+  );
+  const phones = [owner, owner, ...members].map((session) => new SimulatedPhone(session));
+  const property = fc.asyncProperty(scenarioArbitrary, async (steps) => {
+    const { operations, conflicts } = await runScenario({ server, owner, members, phones }, steps);
+    totals.runCount += 1;
+    totals.operationCount += operations.length;
+    totals.conflictCount += conflicts.length;
+    onRunPassed?.(totals);
+  });
+  await fc.assert(property, { numRuns: runCount, seed, endOnFailure: !shrinks, unbiased: true });
+  return totals;
 }

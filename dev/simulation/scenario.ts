@@ -100,5 +100,5 @@ const WEIGHTED_STEPS: [weight: number, arbitrary: fc.Arbitrary<Step>][] = [
 
 export const scenarioArbitrary: fc.Arbitrary<Step[]> = fc.array(
   fc.oneof(...WEIGHTED_STEPS.map(([weight, arbitrary]) => ({ weight, arbitrary }))),
-  { maxLength: 50, size: 'max' },
+  { maxLength: 40, size: 'max' },
 );

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
 import SqliteDatabase from 'better-sqlite3-multiple-ciphers';
+import { memoize } from 'es-toolkit';
 
 import { CONNECTION_PRAGMAS } from '@/database/connectionPragmas';
 import type { SqlConnection, SqlParameters } from '@/platform/database';
@@ -20,11 +21,15 @@ export function openNodeSqlConnection(filePath?: string): SqlConnection {
     return (filePath ? setImmediate() : Promise.resolve()).then(work);
   }
 
+  // Benchmarks use a file, and prepare every statement as the phone does.
+  const prepare = (sql: string): SqliteDatabase.Statement<SqlParameters> => database.prepare(sql);
+  const getStatement = filePath ? prepare : memoize(prepare);
+
   return {
     execute: (sql) => runAsync(() => void database.exec(sql)),
-    run: (sql, parameters) => runAsync(() => void database.prepare(sql).run(parameters)),
+    run: (sql, parameters) => runAsync(() => void getStatement(sql).run(parameters)),
     getAll: <Row>(sql: string, parameters: SqlParameters) =>
-      runAsync(() => database.prepare<SqlParameters, Row>(sql).all(parameters)),
+      runAsync(() => getStatement(sql).all(parameters) as Row[]),
     isInTransaction: () => runAsync(() => database.inTransaction),
     close: () => runAsync(() => void database.close()),
   };

@@ -2,12 +2,14 @@ import { cashTransactionTable } from '@aboio/domain/finance';
 import { lotTable } from '@aboio/domain/herd';
 import { FakeClock } from '@dev/testing/FakeClock.ts';
 import { insertAccount, insertEntry } from '@dev/testing/financeFixtures.ts';
-import { insertLot, updateRow } from '@dev/testing/herdFixtures.ts';
+import { insertAnimal, insertLot, updateRow } from '@dev/testing/herdFixtures.ts';
 import { createTestFarm, syncPhones } from '@dev/testing/testFarm.ts';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { getRow, listRows } from '@/database/rowReader';
 import { reverseSettlement, settleEntry } from '@/features/finance/services/settleEntry';
+import { deleteAnimals } from '@/features/herd/services/deleteAnimals';
+import { mergeAnimals } from '@/features/herd/services/mergeAnimals';
 import { listConflicts } from '@/sync/conflicts';
 
 it('keeps a settlement when another offline phone makes and reverses its own', async () => {
@@ -71,4 +73,34 @@ it('applies an edit from a phone whose own backup has set its sequence back', as
   await phone.sync();
 
   expect((await getRow(phone, lotTable, lotId)).name).toBe('Later');
+});
+
+describe('deleting the survivor of a merge', () => {
+  async function mergePair() {
+    const { phone, addPhone } = await createTestFarm();
+    const [survivorId, duplicateId] = [await insertAnimal(phone), await insertAnimal(phone)];
+    await phone.sync();
+    const otherPhone = await addPhone();
+    await mergeAnimals(phone, { idPairs: [[survivorId, duplicateId]] });
+    const listActiveAnimals = () =>
+      phone.database.getAll("SELECT id FROM animals WHERE status = 'active'");
+    return { phone, otherPhone, survivorId, duplicateId, listActiveAnimals };
+  }
+
+  it('keeps the duplicate when the delete had not seen the merge', async () => {
+    const { phone, otherPhone, survivorId, duplicateId, listActiveAnimals } = await mergePair();
+    await deleteAnimals(otherPhone, { animalIds: [survivorId] });
+
+    await syncPhones(phone, otherPhone);
+
+    expect(await listActiveAnimals()).toEqual([{ id: duplicateId }]);
+  });
+
+  it('removes the duplicate too when it had', async () => {
+    const { phone, survivorId, listActiveAnimals } = await mergePair();
+
+    await deleteAnimals(phone, { animalIds: [survivorId] });
+
+    expect(await listActiveAnimals()).toEqual([]);
+  });
 });

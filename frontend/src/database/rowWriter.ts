@@ -1,4 +1,3 @@
-import { movementTable } from '@aboio/domain/herd';
 import { findTable, type RowsByTable } from '@aboio/domain/sync';
 import type { SyncedRow, TableDefinition } from '@aboio/domain/tables';
 import { mergeWith } from 'es-toolkit';
@@ -6,8 +5,7 @@ import { mergeWith } from 'es-toolkit';
 import { insertMany } from './bulkWrite';
 import type { FarmTransaction } from './farmTransaction';
 import { refreshProjections } from './projections';
-import { listChangedRows } from './projections/changedRows';
-import { unindexMovementAnimals } from './projections/placements';
+import { deleteStateOfRemovedRows } from './projections/removedRows';
 import { listSyncedColumns } from './rowReader';
 
 interface RowWrites {
@@ -35,7 +33,7 @@ export async function writeRows(
     );
   }
   await refreshProjections(scope, mergeRowsByTable(upserted, removed));
-  await unindexMovementAnimals(scope, listChangedRows(removed, movementTable));
+  await deleteStateOfRemovedRows(scope, removed);
 }
 
 function mergeRowsByTable(left: RowsByTable, right: RowsByTable): RowsByTable {

@@ -1,8 +1,8 @@
-import { ApiError, RuleError } from '@aboio/domain/errors';
 import { debounce } from 'es-toolkit';
 
 import type { Database } from '@/database/Database';
 import { listFarms } from '@/database/farms';
+import { getErrorCode } from '@/i18n/errors';
 import type { NetworkMonitor } from '@/platform/network';
 
 import { getPendingFingerprint } from './outbox';
@@ -116,7 +116,7 @@ export class SyncScheduler {
             this.updateStatus({ pull: progress < 1 ? { farmId, progress } : null }),
           )
           .catch((error: unknown) => {
-            errorCodes[farmId] = this.getErrorCode(error);
+            errorCodes[farmId] = this.classifyFailure(error);
           });
       }
     } catch (error) {
@@ -132,15 +132,12 @@ export class SyncScheduler {
     this.scheduleNextRun(codes.length > 0);
   }
 
-  private getErrorCode(error: unknown): string {
-    if (error instanceof RuleError) {
-      return error.code;
+  private classifyFailure(error: unknown): string {
+    const code = getErrorCode(error);
+    if (code === 'unexpected') {
+      this.options.onUnexpectedError(error);
     }
-    if (error instanceof ApiError) {
-      return error.body.code;
-    }
-    this.options.onUnexpectedError(error);
-    return 'unknown';
+    return code;
   }
 
   /** A server outage fires no network event, so a failed run is retried with exponential backoff. */

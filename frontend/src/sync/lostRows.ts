@@ -1,18 +1,15 @@
 import type { Permissions } from '@aboio/domain/access';
-import { conflictTable, type NewOperation, SYNCED_TABLES } from '@aboio/domain/sync';
+import { createId } from '@aboio/domain/ids';
+import { type NewOperation, SYNCED_TABLES } from '@aboio/domain/sync';
 import type { SyncedRow, TableDefinition } from '@aboio/domain/tables';
 import { mapValues } from 'es-toolkit';
-import { v7 as createId } from 'uuid';
 
 import type { FarmContext, FarmScope } from '@/database/context';
 import { getFarm } from '@/database/farms';
 import { type FarmTransaction, transactFarm } from '@/database/farmTransaction';
 import { appendOperations } from '@/database/operationLog';
 import { listRows } from '@/database/rowReader';
-import { writeRows } from '@/database/rowWriter';
 import { getServerCopies } from '@/database/serverCopies';
-
-import { clearUnconfirmedRows } from './unconfirmedRows';
 
 /**
  * Call after a complete pull, when an unconfirmed row is one that the server has lost. Queues each
@@ -55,13 +52,14 @@ function listLostRows(scope: FarmScope, table: TableDefinition): Promise<SyncedR
 }
 
 /** The server lists these again, under new ids, when it merges the ops that caused them. */
-async function removeLostConflicts(scope: FarmTransaction): Promise<void> {
-  const conflicts = await listLostRows(scope, conflictTable);
-  await writeRows(scope, { removed: { [conflictTable.name]: conflicts } });
-  await clearUnconfirmedRows(
-    scope,
-    conflicts.map(({ id }) => id),
+async function removeLostConflicts({ database, farmId }: FarmTransaction): Promise<void> {
+  const lostConflicts = "unconfirmedRows WHERE farmId = :farmId AND tableName = 'conflicts'";
+  await database.write(
+    'conflicts',
+    `DELETE FROM conflicts WHERE id IN (SELECT rowId FROM ${lostConflicts})`,
+    { farmId },
   );
+  await database.write('unconfirmedRows', `DELETE FROM ${lostConflicts}`, { farmId });
 }
 
 /** Returns no ops when `permissions` do not allow them. A deleted row returns as deleted. */

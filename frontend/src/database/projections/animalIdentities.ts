@@ -16,7 +16,8 @@ interface IdentityRow {
 
 /**
  * Refreshes the search keys and `survivorId`: the end of an animal's chain of merges, or its own
- * id. Returns the ids of the animals whose history must be recomputed.
+ * id. A merge into an animal that another phone deleted has no effect, or both would disappear.
+ * Returns the ids of the animals whose history must be recomputed.
  */
 export async function refreshAnimalIdentities(
   { database }: FarmTransaction,
@@ -37,7 +38,9 @@ export async function refreshAnimalIdentities(
          UNION ALL
          SELECT chain.id, animals.mergedIntoId
          FROM chain CROSS JOIN animals ON animals.id = chain.targetId
+         LEFT JOIN animals AS target ON target.id = animals.mergedIntoId
          WHERE animals.mergedIntoId < animals.id
+           AND (target.deletedAt IS NULL OR animals.deletedAt IS NOT NULL)
        )
      SELECT animals.id, tag, eid, name, MIN(targetId) AS survivorId,
        animals.survivorId AS previousSurvivorId

@@ -63,20 +63,6 @@ export function indexMovementAnimals(
   });
 }
 
-export async function unindexMovementAnimals(
-  { database }: FarmTransaction,
-  removedMovements: Movement[],
-): Promise<void> {
-  for (const { id, animalIds } of removedMovements) {
-    await database.write(
-      'movementAnimals',
-      `DELETE FROM movementAnimals
-       WHERE movementId = :id AND animalId IN (SELECT value FROM json_each(:animalIds))`,
-      { id, animalIds: JSON.stringify(animalIds) },
-    );
-  }
-}
-
 export async function refreshPlacements(
   scope: FarmTransaction,
   animalIds: string[],

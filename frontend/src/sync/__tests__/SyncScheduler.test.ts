@@ -64,6 +64,18 @@ describe('SyncScheduler', () => {
     expect(state.runCount).toBe(2);
   });
 
+  it('leaves the next attempt at a refused group to the timer', async () => {
+    const { phone, state } = await startScheduler();
+    const { push } = phone.transport;
+    phone.transport.push = (request) =>
+      push({ ...request, operations: [{ ...request.operations[0], payload: {} }] });
+    await insertLot(phone);
+
+    await vi.advanceTimersByTimeAsync(30_000);
+
+    expect(state.runCount).toBe(2);
+  });
+
   it('reports offline when the server is unreachable', async () => {
     const { state } = await startWithFailedRun();
 

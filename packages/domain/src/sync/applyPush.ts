@@ -1,8 +1,8 @@
 import { groupBy, mapValues, uniq, uniqBy } from 'es-toolkit';
-import { v7 as createId } from 'uuid';
 
 import type { Permissions } from '../access/index.ts';
 import type { Instant } from '../calendar/index.ts';
+import { createId } from '../ids/index.ts';
 import type { Fields } from '../tables/index.ts';
 import { idSchema } from '../text/index.ts';
 import { applyGroup } from './applyGroup.ts';

@@ -4,7 +4,7 @@ import { keyBy } from 'es-toolkit';
 
 import { buildUpdate, type Change } from '@/database/changes';
 import type { FarmContext } from '@/database/context';
-import { listRowsByIds } from '@/database/rowReader';
+import { listRows } from '@/database/rowReader';
 import { saveChangeGroups } from '@/database/saveChanges';
 
 /** The lesser id survives, so two phones that merge the same pair agree. */
@@ -22,12 +22,15 @@ export function mergeAnimals(
   { idPairs }: { idPairs: [string, string][] },
 ): Promise<void> {
   return saveChangeGroups(context, async (scope) => {
-    const animals = await listRowsByIds(scope, animalTable, idPairs.flat());
+    const animals = await listRows(scope, animalTable, {
+      where: 'id IN (SELECT value FROM json_each(:animalIds)) AND survivorId = id',
+      parameters: { animalIds: JSON.stringify(idPairs.flat()) },
+    });
     const animalsById = keyBy(animals, (animal) => animal.id);
 
     function getUnmergedAnimal(rowId: string): Animal {
       const animal = animalsById[rowId];
-      if (animal?.mergedIntoId !== null) {
+      if (!animal) {
         throw new RuleError('row_not_found', { tableName: animalTable.name, rowId });
       }
       return animal;

@@ -1,11 +1,12 @@
 import { RuleError } from '@aboio/domain/errors';
-import { animalTable, movementTable } from '@aboio/domain/herd';
+import { movementTable } from '@aboio/domain/herd';
 import { pick } from 'es-toolkit';
 
 import { buildCreate, buildDelete, type Change } from '@/database/changes';
 import type { FarmContext, FarmScope } from '@/database/context';
 import { getRow } from '@/database/rowReader';
 import { saveChanges } from '@/database/saveChanges';
+import { buildAnimalDeletions } from '@/features/herd/services/deleteAnimals';
 
 import { listDependentAnimalIds } from '../repositories/detailRepository';
 
@@ -46,7 +47,7 @@ async function buildUndo(
     return [deletion];
   }
   if (deletesAnimals) {
-    return [deletion, ...animalIds.map((animalId) => buildDelete(animalTable, animalId))];
+    return [deletion, ...(await buildAnimalDeletions(scope, animalIds))];
   }
   const entry = pick(movement, ['date', 'recordedAt', 'toLotId', 'toPaddockId']);
   return [deletion, buildCreate(movementTable, { ...entry, animalIds, reason: 'registration' })];
