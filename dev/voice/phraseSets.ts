@@ -12,7 +12,6 @@ export interface LabelledPhrase {
   expected: VoiceAction;
 }
 
-/** Sent with the phrases of each file whose name ends in `-with-names.txt`. */
 const FARM_NAMES = {
   lotNames: [
     'Engorda 1',
@@ -54,13 +53,33 @@ const FARM_NAMES = {
   ],
 };
 
+const SECOND_FARM_NAMES = {
+  lotNames: ['Engorda 1', 'Engorda 2', 'Recria 1', 'Recria 2', 'Vacas Paridas', 'Desmama'],
+  paddockNames: [
+    'Pasto 4',
+    'Pasto 14',
+    'Pasto da Sede',
+    'Buriti',
+    'Baixada',
+    'Córrego Fundo',
+    'Maternidade',
+  ],
+  breedNames: ['Nelore', 'Angus', 'Senepol', 'Tabapuã', 'Girolando', 'Caracu'],
+};
+
+/** The names that are sent with the phrases of each file. */
+const NAMES_BY_FILE: Record<string, typeof FARM_NAMES> = {
+  'commands-with-names.txt': FARM_NAMES,
+  'second-farm.txt': SECOND_FARM_NAMES,
+};
+
 const NUMERIC_FIELDS = new Set(['weightKg', 'score']);
 
 /** Each line of a file is `text | expected action`, optionally followed by `| pending action`. */
 export function loadPhraseSet(setName: 'development' | 'held-out'): LabelledPhrase[] {
   const directory = new URL(`phrases/${setName}/`, import.meta.url);
   return readdirSync(directory).flatMap((fileName) => {
-    const names = fileName.endsWith('-with-names.txt') ? FARM_NAMES : {};
+    const names = NAMES_BY_FILE[fileName];
     const lines = readFileSync(new URL(fileName, directory), 'utf8').trim().split('\n');
     return lines.map((line) => {
       const [text, expected = '', pending] = line.split(' | ');

@@ -1,4 +1,4 @@
-import { type ReadingStatus, TROUGH_SCORES } from '@aboio/domain/readings';
+import { type ReadingStatus, TROUGH_SCORES, type TroughScore } from '@aboio/domain/readings';
 import type { ReadingAction } from '@aboio/domain/voice';
 
 import {
@@ -98,7 +98,7 @@ function selectStatus(
 }
 
 /** In "cocho 2 vazio" the number identifies the trough, so a word outranks a number with no cue. */
-function extractScore(segments: Segment[], conditions: Condition[]): number | undefined {
+function extractScore(segments: Segment[], conditions: Condition[]): TroughScore | undefined {
   const uncuedNumbers = listNumbers(segments, 'bare', 'likelyWeight').filter(
     (number) => !isKind(segments[segments.indexOf(number) + 1], 'word'),
   );

@@ -1,3 +1,23 @@
+import { canEdit } from '@aboio/domain/access';
+
 import type { Feature } from '@/registry/feature';
 
-export const voiceFeature: Feature = {};
+import { SpeakAction } from './components/SpeakAction';
+import { VoiceScreen } from './screens/VoiceScreen';
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    Voice: undefined;
+  }
+}
+
+export const voiceFeature: Feature = {
+  screens: [
+    {
+      name: 'Voice',
+      component: VoiceScreen,
+      isAllowed: (permissions) => canEdit(permissions, 'herd', 'field'),
+    },
+  ],
+  fieldFloatingActions: [SpeakAction],
+};

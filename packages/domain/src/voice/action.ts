@@ -31,7 +31,7 @@ export type RegisterAction = z.infer<typeof registerActionSchema>;
 const readingActionSchema = z.object({
   action: z.literal('reading'),
   type: z.enum(READING_TYPES),
-  score: z.int().min(TROUGH_SCORES.empty).max(TROUGH_SCORES.full).optional(),
+  score: z.enum(TROUGH_SCORES).optional(),
   status: z.enum(READING_STATUSES).optional(),
   tag: tagSchema.optional(),
   lotName: nameSchema.optional(),
@@ -50,7 +50,7 @@ const moveActionSchema = z.object({
 });
 export type MoveAction = z.infer<typeof moveActionSchema>;
 
-const voiceCommandSchema = z.discriminatedUnion('action', [
+export const voiceCommandSchema = z.discriminatedUnion('action', [
   weighActionSchema,
   registerActionSchema,
   readingActionSchema,

@@ -3,6 +3,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../buttons/IconButton';
+import { DictationTextBox } from '../controls/DictationTextBox';
 import { TextBox, type TextBoxProps } from '../controls/TextBox';
 import { Field, type FormFieldProps } from './Field';
 
@@ -12,7 +13,7 @@ interface TextFieldProps<Values extends FieldValues, Output>
   isNullable?: boolean;
 }
 
-/** Takes the props of `TextInput`, such as `multiline`, and a `trailing` slot for a button. */
+/** Takes the props of `TextInput` and a `trailing` slot. A `multiline` field also takes dictation. */
 export function TextField<Values extends FieldValues, Output>({
   control,
   name,
@@ -27,9 +28,10 @@ export function TextField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  const Input = inputProps.multiline ? DictationTextBox : TextBox;
   return (
     <Field label={label} hint={hint} isOptional={isOptional} error={error} className={className}>
-      <TextBox
+      <Input
         ref={ref}
         aria-label={label}
         value={value ?? ''}

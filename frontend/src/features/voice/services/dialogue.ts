@@ -1,0 +1,144 @@
+import {
+  classifyReply,
+  type InterpretRequest,
+  parseChoiceIndex,
+  type VoiceAction,
+  type VoiceCommand,
+} from '@aboio/domain/voice';
+import { isEqual } from 'es-toolkit';
+
+import { t, translateError } from '@/i18n';
+import { logUnexpectedError } from '@/i18n/errors';
+
+import type { ReviewContext, Undo } from './commandPlan';
+import { type CommandReview, reviewCommand } from './reviewCommand';
+
+export interface DialogueContext extends ReviewContext {
+  interpret: (request: InterpretRequest) => Promise<VoiceAction>;
+}
+
+export interface SavedRecord {
+  command: VoiceCommand;
+  values: string;
+  undo: Undo;
+}
+
+/** What has been said so far. Each exported function returns the dialogue after one user action. */
+export interface Dialogue {
+  pending: CommandReview | null;
+  /** The outcome of the last user action. */
+  feedback: { text: string; tone: 'success' | 'neutral' | 'error' } | null;
+  lastSaved: SavedRecord | null;
+  savedCount: number;
+}
+
+export const EMPTY_DIALOGUE: Dialogue = {
+  pending: null,
+  feedback: null,
+  lastSaved: null,
+  savedCount: 0,
+};
+
+export function addFeedback(
+  dialogue: Dialogue,
+  key: 'notUnderstood' | 'cancelled' | 'replaced' | 'undone' | 'muted',
+): Dialogue {
+  return { ...dialogue, feedback: { text: t(`voice.feedback.${key}`), tone: 'neutral' } };
+}
+
+export async function setCommand(
+  context: DialogueContext,
+  dialogue: Dialogue,
+  command: VoiceCommand,
+  chosenIds = dialogue.pending?.chosenIds,
+): Promise<Dialogue> {
+  return { ...dialogue, pending: await reviewCommand(context, command, chosenIds) };
+}
+
+export async function selectChoice(
+  context: DialogueContext,
+  dialogue: Dialogue,
+  choiceIndex: number,
+): Promise<Dialogue> {
+  const { pending } = dialogue;
+  const choice = pending?.choices[choiceIndex];
+  if (!pending || !choice) {
+    return addFeedback(dialogue, 'notUnderstood');
+  }
+  return setCommand(context, dialogue, pending.command, [...pending.chosenIds, choice.id]);
+}
+
+export function cancelCommand(dialogue: Dialogue): Dialogue {
+  return addFeedback({ ...dialogue, pending: null }, 'cancelled');
+}
+
+/** The only function that saves. After a failure the command stays pending, reviewed again. */
+export async function confirmCommand(
+  context: DialogueContext,
+  dialogue: Dialogue,
+): Promise<Dialogue> {
+  if (!dialogue.pending?.plan) {
+    return dialogue;
+  }
+  const { command, plan } = dialogue.pending;
+  try {
+    const undo = await plan.save();
+    return {
+      pending: null,
+      feedback: { text: t(`voice.saved.${command.action}`), tone: 'success' },
+      lastSaved: { command, values: plan.values, undo },
+      savedCount: dialogue.savedCount + 1,
+    };
+  } catch (error) {
+    logUnexpectedError(error);
+    const text = t('voice.feedback.saveFailed', { reason: translateError(error) });
+    return setCommand(context, { ...dialogue, feedback: { text, tone: 'error' } }, command);
+  }
+}
+
+export async function undoLastSave(dialogue: Dialogue): Promise<Dialogue> {
+  if (!dialogue.lastSaved?.undo) {
+    return dialogue;
+  }
+  await dialogue.lastSaved.undo();
+  return addFeedback(
+    { ...dialogue, lastSaved: null, savedCount: dialogue.savedCount - 1 },
+    'undone',
+  );
+}
+
+/** A correction keeps the action, and changes either the tag or the other values. */
+function isCorrection(previous: VoiceCommand, next: VoiceCommand): boolean {
+  const keepsTag = previous.tag === undefined || previous.tag === next.tag;
+  return (
+    previous.action === next.action &&
+    (keepsTag || isEqual(previous, { ...next, tag: previous.tag }))
+  );
+}
+
+export async function handleUtterance(
+  context: DialogueContext,
+  dialogue: Dialogue,
+  text: string,
+): Promise<Dialogue> {
+  const { pending } = dialogue;
+  const reply = classifyReply(text);
+  if (reply === 'confirm') {
+    return confirmCommand(context, dialogue);
+  }
+  if (reply === 'cancel' && pending) {
+    return cancelCommand(dialogue);
+  }
+  const choiceIndex = parseChoiceIndex(text);
+  if (choiceIndex !== null) {
+    return selectChoice(context, dialogue, choiceIndex);
+  }
+  const action = await context.interpret({ text, pendingAction: pending?.command });
+  if (action.action === 'unknown') {
+    return addFeedback(dialogue, 'notUnderstood');
+  }
+  if (pending?.plan && !isCorrection(pending.command, action)) {
+    return setCommand(context, addFeedback(dialogue, 'replaced'), action, []);
+  }
+  return setCommand(context, dialogue, action);
+}

@@ -1,0 +1,74 @@
+import { RuleError } from '@aboio/domain/errors';
+import { isCategoryOfSex, SEXES } from '@aboio/domain/herd';
+import { canEdit } from '@aboio/domain/access';
+import type { RegisterAction } from '@aboio/domain/voice';
+import { weightKgSchema } from '@aboio/domain/weight';
+
+import { getFarm } from '@/database/farms';
+import { deleteAnimals } from '@/features/herd/services/deleteAnimals';
+import {
+  type AnimalRegistration,
+  buildAnimalRegistration,
+  registerAnimal,
+} from '@/features/herd/services/registerAnimal';
+import { formatKg, joinDetails, t } from '@/i18n';
+
+import { formatTraits, joinSpoken } from '../labels';
+import { listAnimalsBySpokenTag } from '../repositories/spokenTagRepository';
+import type { CommandPlan, PlanContext } from './commandPlan';
+import { resolveName } from './resolveReferences';
+
+function getRequiredFields({
+  tag,
+  category,
+  sex: spokenSex,
+}: RegisterAction): Pick<AnimalRegistration, 'tag' | 'category' | 'sex'> {
+  if (tag === undefined) {
+    throw new RuleError('voice_tag_required');
+  }
+  if (category === undefined) {
+    throw new RuleError('voice_category_required');
+  }
+  const possibleSexes = SEXES.filter((candidate) => isCategoryOfSex(category, candidate));
+  const sex = spokenSex ?? (possibleSexes.length === 1 ? possibleSexes[0] : undefined);
+  if (sex === undefined) {
+    throw new RuleError('voice_sex_required');
+  }
+  return { tag, category, sex };
+}
+
+export async function planRegistration(
+  context: PlanContext,
+  command: RegisterAction,
+): Promise<CommandPlan> {
+  const fields = getRequiredFields(command);
+  const weightKg = weightKgSchema.optional().parse(command.weightKg);
+  const breed = await resolveName(context, 'breeds', command.breedName);
+  const lot = await resolveName(context, 'lots', command.lotName);
+  const registration: AnimalRegistration = {
+    ...fields,
+    breedId: breed?.id,
+    lotId: lot?.id,
+    weightKg,
+  };
+  // Checks the registration's rules before the read-back. It writes nothing.
+  await buildAnimalRegistration(context, registration);
+  const similarAnimals = await listAnimalsBySpokenTag(context, fields.tag);
+  const { permissions } = await getFarm(context);
+  const weight = weightKg !== undefined && formatKg(weightKg);
+
+  return {
+    values: joinSpoken(
+      t('voice.tag', { tag: fields.tag }),
+      formatTraits({ ...fields, breedName: breed?.name }),
+      lot?.name,
+      weight,
+    ),
+    detail: joinDetails(lot?.name ?? t('herd.named.lots.none'), weight),
+    warnings: similarAnimals.map(({ tag }) => t('voice.similarTag', { tag })),
+    async save() {
+      const animalIds = [await registerAnimal(context, registration)];
+      return canEdit(permissions, 'herd') ? () => deleteAnimals(context, { animalIds }) : null;
+    },
+  };
+}
