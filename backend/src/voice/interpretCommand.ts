@@ -3,12 +3,15 @@ import { dropWhile } from 'es-toolkit';
 
 import { classifyIntent } from './intent/classifyIntent.ts';
 import type { FarmNames } from './segments/FarmNames.ts';
-import { hasKind, isKind, type Segment } from './segments/segment.ts';
+import { hasKind, isKind, listNumbers, type Segment } from './segments/segment.ts';
 import { applySelfCorrections } from './segments/selfCorrection.ts';
 import { extractMove } from './slots/move.ts';
 import { extractReading } from './slots/reading.ts';
 import { extractRegistration } from './slots/register.ts';
 import { extractWeighing } from './slots/weigh.ts';
+
+/** Adverbs of progress, "tem", and verbs in the plural or the first person past. */
+const COUNT_CUE_PATTERN = /^(ja|ainda|mais|tem|pesei|cadastrei|\w+(amos|aram))$/;
 
 /** Interprets `phrase`, the segments of `text`, with no regard to a pending action. */
 export function interpretCommand(
@@ -16,7 +19,7 @@ export function interpretCommand(
   text: string,
   names: FarmNames,
 ): VoiceCommand | undefined {
-  const segments = removeOpeningRefusal(applySelfCorrections(phrase, names));
+  const segments = removeOpeningRefusal(applySelfCorrections(removePurposeClause(phrase), names));
   if (isNonCommand(segments) || hasKind(segments, 'no')) return undefined;
 
   switch (classifyIntent(segments)) {
@@ -48,8 +51,46 @@ export function isNonCommand(segments: Segment[]): boolean {
     hasKind(segments, 'condition') &&
     !hasKind(segments, 'recordVerb');
   return (
-    isPlan || isForecast || hasKind(segments, 'question', 'doubt', 'negation', 'past', 'otherTask')
+    isPlan ||
+    isForecast ||
+    isHeadCount(segments) ||
+    hasKind(segments, 'question', 'doubt', 'negation', 'past', 'otherTask')
   );
+}
+
+/** In "ainda tem 30" and "já pesamos 120" the only number counts animals, and is not a tag. */
+function isHeadCount(segments: Segment[]): boolean {
+  const [number, ...otherNumbers] = listNumbers(
+    segments,
+    'bare',
+    'tag',
+    'likelyTag',
+    'weight',
+    'likelyWeight',
+  );
+  if (number?.role !== 'bare' || number.groups.length > 1 || otherNumbers.length > 0) return false;
+  const preceding = segments.slice(0, segments.indexOf(number));
+  return (
+    !hasKind(segments, 'subject') && preceding.some(({ value }) => COUNT_CUE_PATTERN.test(value))
+  );
+}
+
+/** Removes "pra beber água", which gives a reason and reports nothing about water. */
+function removePurposeClause(segments: Segment[]): Segment[] {
+  const startIndex = segments.findIndex((segment, index) => {
+    const next = segments[index + 1];
+    return (
+      segment.kind === 'to' &&
+      isKind(next, 'word', 'otherTask') &&
+      /[aei]r$/.test(next?.value ?? '')
+    );
+  });
+  if (startIndex < 0) return segments;
+  const rest = dropWhile(
+    segments.slice(startIndex),
+    (segment) => !isKind(segment, 'pause', 'question', 'future'),
+  );
+  return [...segments.slice(0, startIndex), ...rest];
 }
 
 /** "Não, pesar o 13" is a command, whereas "não pesar o 13" is not. */

@@ -25,8 +25,8 @@ const CORPUS: [Intent, string][] = [
   ['unknown', UNKNOWN_PHRASES],
 ];
 
-/** Trains on the first call. */
-const getClassifier = once(() => {
+/** Trains on the first call, and returns the same classifier afterwards. */
+export const loadClassifier = once(() => {
   const names = new FarmNames({});
   return new LogisticClassifier(
     CORPUS.map(([label, phrases]) => ({
@@ -40,11 +40,11 @@ const getClassifier = once(() => {
 });
 
 export function classifyIntent(segments: Segment[]): Intent {
-  const predictions = getClassifier().predictLabels(extractFeatures(segments));
+  const predictions = loadClassifier().predictLabels(extractFeatures(segments));
   return predictions.find(({ probability }) => probability >= MIN_PROBABILITY)?.label ?? 'unknown';
 }
 
-/** Returns segment classes, their bigrams and the words. Names and numbers count only by class. */
+/** Returns segment classes, their bigrams and pairs, and the words other than names and numbers. */
 function extractFeatures(phrase: Segment[]): string[] {
   const segments = phrase.filter(
     (segment) => !isKind(segment, 'filler', 'article', 'pause', 'correction'),
@@ -53,10 +53,15 @@ function extractFeatures(phrase: Segment[]): string[] {
   const bigrams = [...classes, 'end'].map(
     (name, index) => `${classes[index - 1] ?? 'start'} ${name}`,
   );
+  // A tag with a weight is a weighing, whatever unknown words come between them.
+  const knownClasses = uniq(classes.filter((name) => name !== 'word')).sort();
+  const pairs = knownClasses.flatMap((name, index) =>
+    knownClasses.slice(index + 1).map((otherName) => `${name}+${otherName}`),
+  );
   const words = segments
     .filter((segment) => !isKind(segment, 'number', 'lot', 'paddock', 'breed', 'category'))
     .map(({ value }) => `=${value}`);
-  return uniq(['bias', ...classes, ...bigrams, ...words]);
+  return uniq(['bias', ...classes, ...bigrams, ...pairs, ...words]);
 }
 
 function getSegmentClass(segment: Segment): string {

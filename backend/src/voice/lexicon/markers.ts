@@ -8,14 +8,15 @@ const VERBS = [
   definePhrases(
     'registerVerb',
     `cadastro, incluir, inclui, inclua, inserir, insere, insira, criar, crie, nasceu, nascido,
-    nascida, nascimento, brincar, brinquei`,
+    nascida, nascimento, nascer, pariu, deu cria, brincar, brinquei, brincamos`,
     conjugateVerbs('cadastrar, cadastar'),
     combinePhrases('dar, da, dei', 'entrada'),
+    combinePhrases('abre, abrir, faz, fazer', 'ficha, a ficha, uma ficha'),
     combinePhrases('nasceu, nascido, nascida', 'ontem'),
   ),
   definePhrases(
     'addVerb',
-    'novo, nova, chegou, que comprei, que eu comprei',
+    'novo, nova, chegou, que comprei, que eu comprei, no sistema, no aplicativo, no app',
     conjugateVerbs('adicionar, acrescentar'),
   ),
   definePhrases(
@@ -30,12 +31,14 @@ const VERBS = [
     transferi, transferiu, transferimos, transferencia, mudanca, movimentacao, remanejo, troque,
     troquei, toque, toquei, coloque, coloquei, poe, ponha, pus, conduzir, conduz, devolve, devolver,
     devolvi, recolhe, recolher, recolhi, traz, trazer, trouxe, descer, desci, sobe, subir, subi,
-    desceu, subiu, saiu`,
+    desceu, subiu, saiu, joguei, larguei, tange, tanger, tangi`,
     inflectAdjectives('movido, transferido'),
     // Alone, "solta" is an adjective and "desce" sounds like "desse".
-    combinePhrases('solta, desce', 'o, a, os, as'),
+    combinePhrases('solta, desce', 'o, a, os, as, ele, ela'),
+    ['e solta'],
     conjugateVerbs(`mudar, passar, levar, mandar, trocar, tocar, botar, colocar, jogar, soltar, apartar,
-      remanejar, movimentar, tirar, juntar, voltar, entrar, separar, deslocar, rodar, manejar`),
+      remanejar, movimentar, tirar, juntar, voltar, entrar, separar, deslocar, rodar, manejar,
+      largar, empurrar, encaminhar, retornar`),
   ),
 ];
 
@@ -49,7 +52,12 @@ const NOUNS = [
     'peso, pesa, pesou, pesando, deu, dando, bateu, batendo, marcou, marcando, fechou, acusou',
   ),
   definePhrases('scoreCue', 'nota, escore, score, escor, pontuacao, grau, nivel'),
-  definePhrases('animal', 'animal, bicho, res, cabeca'),
+  definePhrases(
+    'animal',
+    'animal, bicho, res, cabeca',
+    inflectAdjectives('pintado, malhado, preto, vermelho, chifrudo'),
+    ['mocha'],
+  ),
   definePhrases(
     'herd',
     `gado, boiada, rebanho, vacada, bezerrada, garrotada, novilhada, animais, cabecas, bichos,
@@ -62,6 +70,7 @@ const FUNCTION_WORDS = [
   definePhrases(
     'to',
     'para, pra, pro, pras, pros, pa, ao, ate',
+    combinePhrases('vao', 'para, pra, pro'),
     combinePhrases('pra junto, para junto, pra dentro, para dentro', 'do, da, dos, das'),
   ),
   definePhrases('from', 'do, da, dos, das, desse, dessa'),
@@ -78,13 +87,15 @@ const FUNCTION_WORDS = [
     de volta, outra vez, vivo, atual, certo, correto, sexo, categoria, raca, lote, pasto, piquete,
     isso, como, ainda, tambem, mais uma,
     obrigado, patrao, a gente, falei, disse, rapaz, pessoal, outro, outra, proximo, proxima,
-    no sistema, no aplicativo, acabei de, acabou de, junto, pela, pelo`,
+    acabei de, acabou de, junto, pela, pelo, sem cadastro, nao tem cadastro, nao ta cadastrado,
+    nao ta cadastrada, vixe, oxente, visse, puro, pura, moco, compadre, chefe, nossa, pronto, agorinha`,
   ),
-  definePhrases('no', 'nao'),
+  definePhrases('no', 'nao, negativo'),
   definePhrases(
     'correction',
     `quer dizer, quis dizer, digo, alias, ou melhor, na verdade, corrigindo, corrige, corrigir,
     corrija, correcao, desculpa, perdao, errei, errado, minto, ops, opa, pera, perai, espera`,
+    combinePhrases('entendeu, voce entendeu, ouviu, escutou, anotou, li', 'errado, mal'),
   ),
   definePhrases('pause', 'virgula, ponto final', [',']),
 ];
@@ -123,7 +134,7 @@ const NON_COMMAND_WORDS = [
     'otherTask',
     `comprei, comprar, compra, compramos, comprou, vendi, vender, vende, venda, vendeu,
     vendemos, vendido, vendida, paguei, pagar, pagamento, recebi, despesa, reais, preco, custa, custou,
-    frigorifico, abate, leilao, morreu, morte, morto, morta, pariu, cio, ganhou, perdeu, engordou, emagreceu,
+    frigorifico, abate, leilao, morreu, morte, morto, morta, cio, ganhou, perdeu, engordou, emagreceu,
     excluir, exclui, remover, remove, desfazer, desfaz, esquece, limpei, lavei`,
     combinePhrases('limpa, baixa, seca, cancela', 'o, a, esse, essa'),
     ['solta a porteira'],

@@ -1,21 +1,22 @@
 import { combinePhrases, definePhrases, inflectAdjectives } from './phraseLists.ts';
 
 const FEEDS = 'sal, racao, trato, comida, silagem, suplemento, mineral, proteinado, milho, feno';
-const LACK_PREFIXES = 'sem, nao tem, nao tem mais, falta, falta de, faltando, faltou, nada de';
+const LACK_PREFIXES = `sem, nao tem, nao tem mais, falta, falta de, faltando, faltou, nada de,
+  sem nada de, num tem, nao chega, nao ta chegando, nao sai, nao ta saindo, nao ta caindo`;
 const NOT_PREFIXES = 'nao, nao ta, nao esta, nao quer, parou de, sem';
 
 export const SUBJECT_PHRASES = [
-  definePhrases('trough', 'cocho, cochos, cocha, colcho, coucho, cocheira, comedouro, saleiro'),
+  definePhrases('trough', 'cocho, cocha, colcho, coucho, cocheira, comedouro, saleiro'),
   definePhrases('feed', FEEDS),
   definePhrases(
     'water',
-    `agua, d agua, aguada, bebedouro, bebedouros, bebedor, bebedoro, acude, assude, represa,
+    `agua, d agua, aguada, bebedouro, bebedor, bebedoro, acude, assude, represa,
     barragem, tanque, caixa d agua, caixa de agua, reservatorio, cacimba, poco, corrego, riacho, sanga,
     lagoa, nascente, barreiro, pileta, boia, cano, cocho de agua, cocho d agua, ponto de agua`,
   ),
   definePhrases(
     'fence',
-    'cerca, cercas, arame, aramado, alambrado, mourao, moirao, palanque, lasca, fio',
+    'cerca, arame, aramado, alambrado, mourao, mouroes, moirao, palanque, estaca, lasca, fio',
   ),
   definePhrases('gate', 'porteira, portera, portao, cancela, colchete, tronqueira'),
   definePhrases(
@@ -58,12 +59,13 @@ export const CONDITION_PHRASES = [
     'lodo, limo, lama, barro, sujeira, verde, espuma, fedendo',
     inflectAdjectives('sujo, imundo, barrento, turvo, esverdeado, enlameado'),
   ),
-  definePhrases('dry', 'secou', inflectAdjectives('seco, sequinho')),
+  definePhrases('dry', 'secou', inflectAdjectives('seco, sequinho, esturricado')),
   definePhrases('noWater', 'sem uma gota', combinePhrases(LACK_PREFIXES, 'agua')),
   definePhrases(
     'leaking',
     'vazando, vazamento, vazou, vaza, pingando, transbordando, derramando, furou',
     inflectAdjectives('furado'),
+    combinePhrases('perdendo, jorrando, escorrendo, minando', 'agua'),
   ),
   definePhrases(
     'lame',
@@ -79,14 +81,18 @@ export const CONDITION_PHRASES = [
   definePhrases(
     'sick',
     `doente, doentes, adoeceu, febre, diarreia, tosse, tossindo, triste, tristeza, babando,
-    mastite, pneumonia, passando mal`,
-    inflectAdjectives('amuado, empanzinado, intoxicado'),
+    mastite, pneumonia, passando mal, caganeira, mamite, timpanismo`,
+    inflectAdjectives('amuado, abatido, adoentado, empanzinado, intoxicado'),
     combinePhrases(NOT_PREFIXES, 'come, comer, comendo, levanta, levantar'),
   ),
-  definePhrases('thin', 'emagrecendo, magreza', inflectAdjectives('magro, magrinho, magrelo')),
+  definePhrases(
+    'thin',
+    'emagrecendo, magreza, couro e osso, couro e o osso, pele e osso, so o osso, costela aparecendo',
+    inflectAdjectives('magro, magrinho, magrelo, desnutrido'),
+  ),
   definePhrases(
     'parasites',
-    'carrapato, carrapatos, bicheira, berne, bernes, mosca, moscas, verme, vermes, piolho, sarna, parasita, parasitas',
+    'carrapato, carrapatos, carrapatado, carrapatada, bicheira, bichera, berne, bernes, mosca, moscas, verme, vermes, piolho, sarna, parasita, parasitas',
   ),
   definePhrases(
     'missing',
@@ -97,9 +103,10 @@ export const CONDITION_PHRASES = [
     'broken',
     `quebrou, quebraram, caiu, caindo, arrebentou, rebentou, arrebentaram, estourou, rompeu,
     rachou, derrubou, derrubaram, desabou, cedeu, queimou, estragou, pifou, podre, buraco, defeito,
-    no chao, sem choque`,
+    no chao, sem choque, dano, arrancou, destelhou, entortou, apodreceu, partiu, torou, tombou, despencou, soltou, trincou`,
     inflectAdjectives(`quebrado, caido, arrebentado, rebentado, estourado, rompido, rachado, trincado,
-      danificado, estragado, derrubado, cortado, queimado, frouxo, bambo, solto, emperrado`),
+      danificado, estragado, derrubado, cortado, queimado, frouxo, bambo, solto, emperrado, partido,
+      torado, tombado`),
     combinePhrases(NOT_PREFIXES, 'funciona, funcionar, funcionando, fecha, fechar, fechando, liga'),
   ),
   definePhrases(

@@ -83,7 +83,7 @@ function createLookupKey(kind: NameKind, { terms }: NameKey): string {
 
 /** A breed agrees with its animal: a "vaca holandesa" is of the breed "Holandês". */
 function removeGender<Key extends NameKey>(key: Key): Key {
-  return { ...key, terms: key.terms.map((term) => term.replace(/(esa|[aeio])$/, '')) };
+  return { ...key, terms: key.terms.map((term) => term.replace(/(esa|[aeiou])$/, '')) };
 }
 
 function formatName(tokens: SpeechToken[]): string {

@@ -25,7 +25,10 @@ function buildLexicon(): PhraseNode {
     phrases.forEach((phrase) => insertPhrase(root, phrase, { kind: 'sex', value }));
   }
   for (const [value, phrases] of SUBJECT_PHRASES) {
-    phrases.forEach((phrase) => insertPhrase(root, phrase, { kind: 'subject', value }));
+    const plurals = phrases.map((phrase) => `${phrase}s`);
+    [...phrases, ...plurals].forEach((phrase) =>
+      insertPhrase(root, phrase, { kind: 'subject', value }),
+    );
   }
   for (const [value, phrases] of CONDITION_PHRASES) {
     phrases.forEach((phrase) => insertPhrase(root, phrase, { kind: 'condition', value }));

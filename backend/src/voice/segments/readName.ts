@@ -27,6 +27,7 @@ const COMMON_PADDOCK_NAMES = new Set(
 export function readName(cursor: Cursor, names: FarmNames): SegmentMatch | undefined {
   return (
     readAfterNoun(cursor, names) ??
+    readSplitName(cursor, names) ??
     readListedName(cursor, names) ??
     readCommonName(cursor, names) ??
     readMisspelledName(cursor, names)
@@ -80,7 +81,12 @@ function readListedName({ previous, tokens }: Cursor, names: FarmNames): Segment
   const isDestination = isKind(introducer, 'to') && !isKind(meaning, 'article');
   if (meaning && meaning.kind !== 'herd' && !isDestination) return undefined;
   // Likewise "novilha 2" is an animal, although a lot is called "Novilhas 2".
-  if (isKind(keyword?.segments[0], 'category') && !isDestination) return undefined;
+  const isAnimal =
+    isKind(keyword?.segments[0], 'category') &&
+    (name.some(isIntegerToken) ||
+      isIntegerToken(tokens[name.length]) ||
+      isKind(findKeywordAt(tokens, name.length), 'tagCue'));
+  if (isAnimal && !isDestination) return undefined;
 
   const kinds = names.listKinds(name);
   const [locationKind, otherLocationKind] = kinds.filter((kind) => kind !== 'breed');
@@ -90,6 +96,16 @@ function readListedName({ previous, tokens }: Cursor, names: FarmNames): Segment
   return otherLocationKind
     ? undefined
     : createMatch(locationKind, appendDesignator(name, tokens), names);
+}
+
+/** Dictation splits a word that it does not know: "giro lando". */
+function readSplitName({ previous, tokens }: Cursor, names: FarmNames): SegmentMatch | undefined {
+  const [first, second, ...rest] = tokens;
+  if (!first || !second || !/^[a-z]+$/.test(first.text + second.text) || findKeywordAt(tokens, 1))
+    return undefined;
+  const joined = { text: first.text + second.text, spoken: first.spoken + second.spoken };
+  const match = readListedName({ previous, tokens: [joined, ...rest] }, names);
+  return match && { ...match, tokenCount: match.tokenCount + 1 };
 }
 
 function readCommonName({ previous, tokens }: Cursor, names: FarmNames): SegmentMatch | undefined {
@@ -113,7 +129,7 @@ function readMisspelledName(
     return createMatch('breed', words, names);
   }
   const introducer = previous.findLast((segment) => segment.kind !== 'article');
-  if (introducer && !isKind(introducer, 'to', 'in', 'from')) return undefined;
+  if (introducer && !isKind(introducer, 'to', 'in', 'from', 'moveVerb')) return undefined;
   const name = appendDesignator(words, tokens);
   const [kind, otherKind] = (['lot', 'paddock'] as const).filter((candidate) =>
     names.findName(candidate, name),

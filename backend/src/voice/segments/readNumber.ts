@@ -56,7 +56,7 @@ export function isIndefiniteArticle(tokens: SpeechToken[]): boolean {
   const nextWord = tokens[1]?.text ?? '';
   const keyword = findKeywordAt(tokens, 1);
   return (
-    isKind(keyword, 'category', 'animal', 'sex', 'addVerb') ||
+    isKind(keyword, 'category', 'animal', 'sex', 'addVerb', 'registerVerb') ||
     /^(pouco|pouquinho|resto|restinho)$/.test(nextWord)
   );
 }

@@ -23,7 +23,10 @@ export function extractMove(phrase: Segment[], names: FarmNames): MoveAction | u
 
   const hasSubject = (move.tag ?? move.lotName) !== undefined;
   const hasDestination = (move.toLotName ?? move.toPaddockName) !== undefined;
-  const isOrder = hasKind(segments, 'moveVerb') && (hasSubject || !hasKind(segments, 'word'));
+  const isOrder =
+    hasKind(segments, 'moveVerb') &&
+    !hasKind(segments, 'addVerb') &&
+    (hasSubject || !hasKind(segments, 'word'));
   return (hasSubject && hasDestination) || isOrder ? move : undefined;
 }
 

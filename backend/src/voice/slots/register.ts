@@ -5,10 +5,13 @@ import { hasKind, isKind, type Segment } from '../segments/segment.ts';
 import { assignNumbers, listAnimalNumbers } from './animalNumbers.ts';
 import { findName, hasConflictingValues } from './names.ts';
 
+const CALVING_VERBS = new Set(['pariu', 'deu cria']);
 const PARENT_WORDS = new Set(['mae', 'pai', 'filho', 'filha', 'cria']);
 
 export function extractRegistration(phrase: Segment[]): RegisterAction | undefined {
-  const segments = removeParents(phrase);
+  // What precedes "pariu" describes the dam.
+  const calvingIndex = phrase.findIndex(({ value }) => CALVING_VERBS.has(value));
+  const segments = removeParents(phrase.slice(Math.max(calvingIndex, 0)));
   const numbers = assignNumbers(listAnimalNumbers(segments));
   if (
     !numbers ||
@@ -23,10 +26,14 @@ export function extractRegistration(phrase: Segment[]): RegisterAction | undefin
   const isVerbOnly = !hasKind(segments, 'word', 'lot', 'paddock', 'herd', 'number', 'filler');
   const isRegistration = namesAnimal
     ? hasVerb || describesAnimal
-    : hasKind(segments, 'registerVerb') && isVerbOnly;
-  return isRegistration
-    ? { action: 'register', ...numbers, ...extractTraits(segments) }
-    : undefined;
+    : hasKind(segments, 'registerVerb') && isVerbOnly && calvingIndex < 0;
+  if (!isRegistration) return undefined;
+
+  const traits = extractTraits(segments);
+  const isNewborn =
+    calvingIndex >= 0 || segments.some(({ value }) => /^nasc(eu|imento)/.test(value));
+  const category = traits.category ?? (isNewborn ? 'bezerro' : undefined);
+  return { action: 'register', ...numbers, ...traits, category };
 }
 
 /** A category implies its sex. When the two contradict each other, both are left to be asked. */

@@ -65,7 +65,7 @@ function readCardinal(tokens: SpeechToken[], startIndex: number): Cardinal | und
     const previous = tokens[endIndex - 1];
     const hasConjunction = tokens[endIndex]?.spoken.toLowerCase() === 'e';
     const termIndex = hasConjunction ? endIndex + 1 : endIndex;
-    const term = getValue(tokens[termIndex]);
+    const term = isOneArroba(tokens, termIndex) ? 1 : getValue(tokens[termIndex]);
     if (!term) break;
     const isInWords = !isIntegerToken(previous) && !isIntegerToken(tokens[termIndex]);
     const isJoined = hasConjunction || (isInWords && previous?.text !== 'cem');
@@ -79,6 +79,11 @@ function readCardinal(tokens: SpeechToken[], startIndex: number): Cardinal | und
     endIndex = termIndex + 1;
   }
   return { value, endIndex };
+}
+
+/** "Uma" is a number in "vinte e uma arrobas", and an article in "brinco vinte e uma vaca". */
+function isOneArroba(tokens: SpeechToken[], index: number): boolean {
+  return tokens[index]?.text === 'uma' && /^(@|arr?obas?)$/.test(tokens[index + 1]?.text ?? '');
 }
 
 /** 400 can continue with a term under 100, 420 with one under 10, and 410 or 412 with none. */

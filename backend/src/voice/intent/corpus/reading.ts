@@ -74,4 +74,11 @@ o raio queimou a bomba do poço
 o trator quebrou a porteira
 a enxurrada arrebentou a cerca
 um galho caiu no cocho do lote 4
+a vaca 71 tá com o olho ferido
+o boi 140 anda com a barbela cheia de berne
+o 28 levou um corte no pescoço
+a 93 voltou do pasto mancando
+o 47 tá machucado na perna direita
+a 160 tá manca da mão esquerda
+o 305 tá doente desde cedinho coitado
 `;

@@ -59,4 +59,9 @@ no lote engorda cadastrar boi 15
 registrar fêmea 31
 registrar brinco 66 fêmea nelore peso 180
 entrou um garrote novo no lote recria brinco 3
+coloca a novilha 52 no sistema
+bota no aplicativo o garrote 118
+a 44 pariu um macho brinco 305
+adiciona a vaca 63 com 410 quilos
+acrescenta o garrote 208 de 9 arrobas
 `;

@@ -85,4 +85,6 @@ boi 26 castrado 480 quilos
 escreve aí brinco 93, 364 quilos
 brinco 10 20 três oitenta
 atualizar peso do 74 para 360
+a barrosa 27 pesou 430 quilos
+o grandão 310 deu 19 arrobas
 `;
