@@ -46,6 +46,7 @@ test('voice assistant', async ({ nodePhone, openDevice }) => {
   await device.tap('Corrigir valores');
   await saveScreenshotsWithText(device, 'voice-edit', 'Usar estes valores');
   await device.tap('Usar estes valores');
+  await device.page.getByRole('dialog').waitFor({ state: 'hidden' });
 
   await device.goOffline();
   await saveScreenshotsWithText(device, 'voice-offline', 'Sem sinal');

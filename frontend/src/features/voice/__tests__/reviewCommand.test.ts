@@ -1,4 +1,5 @@
 import { readingTable } from '@aboio/domain/readings';
+import { weighingTable } from '@aboio/domain/weight';
 import { beforeEach, expect, it } from 'vitest';
 
 import {
@@ -102,6 +103,14 @@ it('registers an animal with its breed, lot and weight', async () => {
   });
 });
 
+it('gives the weight of a registration the source voice', async () => {
+  await saveCommand({ action: 'register', tag: '77', category: 'boi', weightKg: 280 });
+
+  expect(await listRows(context, weighingTable, { where: 'weightKg = 280' })).toMatchObject([
+    { source: 'voice' },
+  ]);
+});
+
 it('offers a field worker no undo of a registration', async () => {
   context = createVoiceContext(await farm.addPhone({ role: 'field' }));
 
@@ -109,6 +118,7 @@ it('offers a field worker no undo of a registration', async () => {
 });
 
 it('refuses to save for a member with no permission', async () => {
+  await farm.phone.sync();
   context = createVoiceContext(await farm.addPhone({ role: 'finance' }));
 
   await expect(saveCommand({ action: 'weigh', tag: '12', weightKg: 410 })).rejects.toMatchObject({

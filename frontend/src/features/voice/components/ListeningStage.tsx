@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -62,13 +63,19 @@ export function ListeningStage({
   return (
     <ScrollView
       className="flex-1"
-      contentContainerClassName="grow items-center justify-center gap-2 px-6 pb-4"
+      contentContainerClassName={clsx(
+        'grow items-center gap-2 px-6 pb-4',
+        isTallScreen && 'pt-4',
+        errorCode !== null && 'justify-center',
+      )}
     >
-      <MicrophoneButton
-        phase={phase}
-        diameter={isTallScreen ? 164 : 96}
-        onPress={() => (phase === 'paused' ? void loop.start() : loop.pause('user'))}
-      />
+      {(errorCode === null || !dialogue.pending) && (
+        <MicrophoneButton
+          phase={phase}
+          diameter={isTallScreen ? 164 : 96}
+          onPress={() => (phase === 'paused' ? void loop.start() : loop.pause('user'))}
+        />
+      )}
       {errorCode === null ? (
         <>
           <Text variant="helper" color="inverseMuted" className="mt-2 text-center">

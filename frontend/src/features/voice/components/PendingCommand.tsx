@@ -72,15 +72,17 @@ export function PendingCommand({
   return (
     <>
       <SectionLabel title={t(`voice.actions.${command.action}`)} />
-      <View className="-mr-3 flex-row items-center">
-        <CommandValues review={review} />
-        <IconButton
-          icon="create-outline"
-          label={t('voice.edit.title')}
-          isDisabled={isDisabled}
-          onPress={onEdit}
-        />
-      </View>
+      {choices.length === 0 && (
+        <View className="-mr-3 flex-row items-center">
+          <CommandValues review={review} />
+          <IconButton
+            icon="create-outline"
+            label={t('voice.edit.title')}
+            isDisabled={isDisabled}
+            onPress={onEdit}
+          />
+        </View>
+      )}
       {plan?.warnings.map((warning) => (
         <Notice key={warning} tone="warning" message={warning} />
       ))}

@@ -2,14 +2,15 @@ import { RuleError } from '@aboio/domain/errors';
 import { isCategoryOfSex, SEXES } from '@aboio/domain/herd';
 import { canEdit } from '@aboio/domain/access';
 import type { RegisterAction } from '@aboio/domain/voice';
-import { weightKgSchema } from '@aboio/domain/weight';
+import { weighingTable, weightKgSchema } from '@aboio/domain/weight';
 
-import { getFarm } from '@/database/farms';
+import { buildCreate } from '@/database/changes';
+import { getFarm, getFarmToday } from '@/database/farms';
+import { saveChanges } from '@/database/saveChanges';
 import { deleteAnimals } from '@/features/herd/services/deleteAnimals';
 import {
   type AnimalRegistration,
   buildAnimalRegistration,
-  registerAnimal,
 } from '@/features/herd/services/registerAnimal';
 import { formatKg, joinDetails, t } from '@/i18n';
 
@@ -35,6 +36,23 @@ function getRequiredFields({
     throw new RuleError('voice_sex_required');
   }
   return { tag, category, sex };
+}
+
+/** Saves the animal and its first weighing, with source `voice`, as one action. */
+async function saveRegistration(
+  context: PlanContext,
+  { weightKg, ...registration }: AnimalRegistration,
+): Promise<string> {
+  const [animal] = await saveChanges(context, async (scope) => {
+    const changes = await buildAnimalRegistration(scope, registration);
+    if (weightKg) {
+      const time = { date: await getFarmToday(scope), recordedAt: scope.clock.now().toISOString() };
+      const animalId = changes[0].rowId;
+      changes.push(buildCreate(weighingTable, { ...time, animalId, weightKg, source: 'voice' }));
+    }
+    return changes;
+  });
+  return animal.rowId;
 }
 
 export async function planRegistration(
@@ -67,7 +85,7 @@ export async function planRegistration(
     detail: joinDetails(lot?.name ?? t('herd.named.lots.none'), weight),
     warnings: similarAnimals.map(({ tag }) => t('voice.similarTag', { tag })),
     async save() {
-      const animalIds = [await registerAnimal(context, registration)];
+      const animalIds = [await saveRegistration(context, registration)];
       return canEdit(permissions, 'herd') ? () => deleteAnimals(context, { animalIds }) : null;
     },
   };
