@@ -140,11 +140,13 @@ export class FakeBleManager implements BleClient {
     return { remove: this.getPeripheral(bleId).disconnections.subscribe(listener) };
   }
 
-  discoverAllServicesAndCharacteristicsForDevice(
-    bleId: string,
-  ): Promise<{ serviceUUIDs: string[] }> {
+  discoverAllServicesAndCharacteristicsForDevice(): Promise<void> {
+    return Promise.resolve();
+  }
+
+  servicesForDevice(bleId: string): Promise<{ uuid: string }[]> {
     const { profiles } = this.getPeripheral(bleId);
-    return Promise.resolve({ serviceUUIDs: profiles.map(({ serviceUuid }) => serviceUuid) });
+    return Promise.resolve(profiles.map(({ serviceUuid }) => ({ uuid: serviceUuid })));
   }
 
   characteristicsForDevice(bleId: string, serviceUuid: string): Promise<BleCharacteristic[]> {

@@ -15,6 +15,8 @@ import type { BleCharacteristic, BleClient, BleSubscription } from './bleClient'
 const MAX_ATTEMPT_COUNT = 3;
 const RETRY_DELAY_MS = 2000;
 const CONNECT_TIMEOUT_MS = 10_000;
+/** A link that ends sooner with no data is a failed attempt, as when the device refuses to bond. */
+const MIN_LINK_DURATION_MS = 5000;
 
 interface ConnectionListener {
   onStatus: (status: ConnectionStatus) => void;
@@ -81,12 +83,14 @@ export class BleConnection {
   private async openChannel(): Promise<Channel | 'incompatible'> {
     const { bleId, protocol } = this.address;
     await this.client.connectToDevice(bleId, { timeout: CONNECT_TIMEOUT_MS });
-    const { serviceUUIDs } = await withTimeout(
+    await withTimeout(
       () => this.client.discoverAllServicesAndCharacteristicsForDevice(bleId),
       CONNECT_TIMEOUT_MS,
     );
+    // The discovered device's `serviceUUIDs` is null on iOS, which fills it only in scan results.
+    const services = await this.client.servicesForDevice(bleId);
     const profiles = listBleProfiles(protocol).filter(({ serviceUuid }) =>
-      serviceUUIDs?.includes(serviceUuid),
+      services.some(({ uuid }) => uuid === serviceUuid),
     );
     for (const { serviceUuid, notifyUuid, writeUuid } of profiles) {
       const characteristics = await this.client.characteristicsForDevice(bleId, serviceUuid);
@@ -105,9 +109,14 @@ export class BleConnection {
     const subscriptions: BleSubscription[] = [];
     const handleChunk = this.createChunkHandler();
     let hasReceivedChunk = false;
+    const startTimeMs = Date.now();
     const linkEnd = new Promise<AttemptOutcome>((resolve) => {
+      function handleLinkEnd(): void {
+        const hasWorked = hasReceivedChunk || Date.now() - startTimeMs >= MIN_LINK_DURATION_MS;
+        resolve(hasWorked ? 'dropped' : 'failed');
+      }
       subscriptions.push(
-        this.client.onDeviceDisconnected(this.address.bleId, () => resolve('dropped')),
+        this.client.onDeviceDisconnected(this.address.bleId, handleLinkEnd),
         // Removing a monitor also reports an error (code 2), after this promise has settled.
         notify.monitor((error, characteristic) => {
           if (error) {

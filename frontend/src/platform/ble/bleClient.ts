@@ -39,8 +39,7 @@ export interface BleClient {
   connectToDevice: (bleId: string, options: { timeout: number }) => Promise<unknown>;
   cancelDeviceConnection: (bleId: string) => Promise<unknown>;
   onDeviceDisconnected: (bleId: string, listener: () => void) => BleSubscription;
-  discoverAllServicesAndCharacteristicsForDevice: (
-    bleId: string,
-  ) => Promise<{ serviceUUIDs: string[] | null }>;
+  discoverAllServicesAndCharacteristicsForDevice: (bleId: string) => Promise<unknown>;
+  servicesForDevice: (bleId: string) => Promise<{ uuid: string }[]>;
   characteristicsForDevice: (bleId: string, serviceUuid: string) => Promise<BleCharacteristic[]>;
 }

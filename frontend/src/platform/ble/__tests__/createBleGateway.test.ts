@@ -30,6 +30,7 @@ async function connectDevice(protocol, profiles) {
 }
 
 async function dropConnection(peripheral, { isInRange }) {
+  await vi.advanceTimersByTimeAsync(60_000);
   peripheral.isInRange = isInRange;
   peripheral.connectionAttemptCount = 0;
   peripheral.dropConnection();
@@ -155,6 +156,15 @@ describe('connection', () => {
     const { peripheral, statuses } = await connectDevice('eid_text');
 
     await dropConnection(peripheral, { isInRange: false });
+
+    expect([peripheral.connectionAttemptCount, statuses.at(-1)]).toEqual([3, 'disconnected']);
+  });
+
+  it('stops after 3 links that the device closes at once', async () => {
+    const { peripheral, statuses } = await connectDevice('eid_text');
+
+    setInterval(() => peripheral.dropConnection(), 500);
+    await vi.advanceTimersByTimeAsync(60_000);
 
     expect([peripheral.connectionAttemptCount, statuses.at(-1)]).toEqual([3, 'disconnected']);
   });
