@@ -71,6 +71,14 @@ function applyUndo<A extends Identified>(state: State<A>, visitId: number): Stat
   );
 }
 
+/** A discarded animal may stay on the scale while the chip of the one behind it is read. */
+function applyDiscard<A extends Identified>(state: State<A>, visitId: number): State<A> {
+  const { current, residualKg } = state;
+  return current.id === visitId
+    ? resetCurrent({ ...state, residualKg: current.weightKg ?? residualKg })
+    : removeQueued(state, visitId);
+}
+
 function applyEvent<A extends Identified>(state: State<A>, event: PairingEvent<A>): State<A> {
   switch (event.type) {
     case 'chipRead':
@@ -96,9 +104,7 @@ function applyEvent<A extends Identified>(state: State<A>, event: PairingEvent<A
     case 'undone':
       return applyUndo(state, event.visitId);
     case 'discarded':
-      return state.current.id === event.visitId
-        ? resetCurrent(state)
-        : removeQueued(state, event.visitId);
+      return applyDiscard(state, event.visitId);
   }
 }
 

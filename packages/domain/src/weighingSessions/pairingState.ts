@@ -35,7 +35,7 @@ export interface PairingState<Animal extends Identified> {
   stableKg: number | null;
   /** The visit that used the load. No other visit gets a weight until the scale unloads. */
   loadOwnerId: number | null;
-  /** The last paired weight, until the scale has been stable and empty. */
+  /** The weight of an earlier animal that may still be on the scale, or be on it again. */
   residualKg: number | null;
   /** True when an animal may have crossed the scale unnoticed since the last pair was made. */
   mayHaveMissedAnimal: boolean;

@@ -94,11 +94,20 @@ function applySecondChip<A extends Identified>(state: State<A>, animal: A): Stat
   return updateCurrent(resetCurrent(state), { animal, isAnimalUncertain: true });
 }
 
+/** The animal that was just weighed is still in range, so the next load may be that animal again. */
+function applyLateChip<A extends Identified>(state: State<A>, animal: A): State<A> {
+  const isStillOnScale = state.isLoaded && state.loadOwnerId !== null;
+  if (isStillOnScale) {
+    return state;
+  }
+  const next = { ...state, residualKg: state.stableKg ?? state.previous?.weightKg ?? null };
+  return state.current.animal ? next : applyFirstChip(next, animal);
+}
+
 export function applyChip<A extends Identified>(state: State<A>, animal: A): State<A> {
   const { current } = state;
   if (isJustWeighed(state, animal)) {
-    const isStillOnScale = state.isLoaded && state.loadOwnerId !== null;
-    return current.animal || isStillOnScale ? state : applyFirstChip(state, animal);
+    return applyLateChip(state, animal);
   }
   if (current.animal === null || isJustWeighed(state, current.animal)) {
     return applyFirstChip(state, animal);
@@ -125,8 +134,11 @@ export function applyWeight<A extends Identified>(
       : loaded;
   }
   const next = state.isLoaded && state.loadOwnerId === null ? endVisit(state) : state;
-  // An animal that jumps also gives an unstable zero, and then its own weight again.
-  const residualKg = stable ? null : next.residualKg;
+  // An animal that jumps gives an unstable zero, and then its own weight again. One that backs off
+  // and returns gives a stable zero, which therefore proves nothing about a chip read before it.
+  const { animal } = next.current;
+  const hasEarlyChip = animal !== null && !isJustWeighed(next, animal);
+  const residualKg = stable && !hasEarlyChip ? null : next.residualKg;
   return { ...next, isLoaded: false, stableKg: null, loadOwnerId: null, residualKg };
 }
 
