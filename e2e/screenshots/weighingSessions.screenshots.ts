@@ -91,6 +91,11 @@ test('weighing session with devices', async ({ nodePhone, openDevice }) => {
   await device.tap('Voltar');
   await device.tap('Todas as pesagens');
   await saveState('list', '5 animais');
+  await device.getText('5 animais').click();
+  await device.tap('Excluir');
+  await saveState('deletion', 'Excluir esta pesagem?');
+  await device.confirm('Excluir');
+  await saveState('deleted', 'Nenhuma pesagem ainda');
 });
 
 test('weighing session by keypad', async ({ nodePhone, openDevice }) => {

@@ -140,8 +140,17 @@ export const weighingSessions = {
     noneMissing: 'Todos os animais do lote passaram.',
     emptyTitle: 'Nenhum animal pesado',
     emptyMessage: 'Os pesos salvos nesta pesagem aparecem aqui.',
-    reopen: 'Reabrir',
+    reopen: 'Reabrir pesagem',
     resume: 'Continuar pesagem',
+  },
+  deletion: {
+    title: 'Excluir esta pesagem?',
+    message_zero: 'Ela não tem nenhum peso salvo.',
+    message_one:
+      'O peso e os tratamentos desta pesagem saem do histórico de 1 animal. Ele continua no lote em que está.',
+    message_other:
+      'Os pesos e os tratamentos desta pesagem saem do histórico de {{count, number}} animais. Eles continuam nos lotes em que estão.',
+    deleted: 'Pesagem excluída',
   },
   list: {
     title: 'Todas as pesagens',

@@ -107,7 +107,7 @@ function ProgressCard({
         onPress: () => navigation.navigate('Chute', { sessionId: session.id }),
       }}
     >
-      {expectedCount !== null && (
+      {expectedCount !== null && expectedCount > 0 && (
         <ProgressBar progress={weighedCount / expectedCount} accessibilityLabel={title} />
       )}
     </CardFrame>

@@ -57,6 +57,18 @@ export function listSessionWeighings(
   return database.getAll(selectWithGain(SELECT_LATEST_PER_ANIMAL), { farmId, sessionId });
 }
 
+/** Includes the weighings that a repeat has superseded. */
+export async function listWeighingIds(
+  { database, farmId }: FarmScope,
+  { sessionId }: SessionArgs,
+): Promise<string[]> {
+  const rows = await database.getAll<{ id: string }>(
+    `SELECT weighings.id ${FROM_SESSION_WEIGHINGS}`,
+    { farmId, sessionId },
+  );
+  return rows.map(({ id }) => id);
+}
+
 export function getWeightTotals(
   { database, farmId }: FarmScope,
   { sessionId }: SessionArgs,

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar, Button, HeaderAction, Screen, ScreenHeader } from '@/components/ui';
+import { ActionBar, Button, Screen, ScreenHeader } from '@/components/ui';
 import { formatDate, joinDetails } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId, useCanEdit } from '@/store';
 
 import { PendingScreen } from '../components/PendingScreen';
+import { DeleteSessionAction } from '../components/summary/DeleteSessionAction';
 import { SummaryList } from '../components/summary/SummaryList';
 import {
   useGetWeighingSessionSummaryQuery,
@@ -36,24 +37,23 @@ export function WeighingSummaryScreen(): ReactNode {
     return <PendingScreen title={title} error={error} onRetry={refetch} />;
   }
   const { date, lotName, endedAt } = summary.session;
+  const isOpen = endedAt === null;
   return (
     <Screen>
       <ScreenHeader
         title={title}
         subtitle={joinDetails(lotName, formatDate(date))}
-        actions={
-          canWeigh &&
-          endedAt !== null && (
-            <HeaderAction label={t('weighingSessions.summary.reopen')} onPress={resumeSession} />
-          )
-        }
+        actions={canWeigh && <DeleteSessionAction summary={summary} />}
       />
       <SummaryList summary={summary} />
-      {canWeigh && endedAt === null && (
+      {canWeigh && (
         <ActionBar>
           <Button
             icon="scale"
-            label={t('weighingSessions.summary.resume')}
+            variant={isOpen ? 'primary' : 'outline'}
+            label={t(
+              isOpen ? 'weighingSessions.summary.resume' : 'weighingSessions.summary.reopen',
+            )}
             onPress={resumeSession}
           />
         </ActionBar>

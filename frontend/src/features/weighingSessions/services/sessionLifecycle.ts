@@ -1,11 +1,14 @@
+import { MAX_PUSH_OPERATION_COUNT } from '@aboio/domain/sync';
 import { type SessionSettings, weighingSessionTable } from '@aboio/domain/weighingSessions';
+import { weighingTable } from '@aboio/domain/weight';
+import { chunk } from 'es-toolkit';
 
-import { buildCreate, buildUpdate } from '@/database/changes';
+import { buildCreate, buildDelete, buildUpdate } from '@/database/changes';
 import type { FarmContext } from '@/database/context';
 import { getFarmToday } from '@/database/farms';
-import { saveChanges } from '@/database/saveChanges';
+import { saveChangeGroups, saveChanges } from '@/database/saveChanges';
 
-import type { SessionArgs } from '../repositories/sessionWeighingRepository';
+import { listWeighingIds, type SessionArgs } from '../repositories/sessionWeighingRepository';
 
 /** Resolves with the id of the session. */
 export async function startSession(
@@ -25,7 +28,6 @@ export async function updateSession(
   await saveChanges(context, () => [buildUpdate(weighingSessionTable, sessionId, settings)]);
 }
 
-/** An empty session is kept too, because an offline phone may have weighed animals in it. */
 export async function endSession(context: FarmContext, { sessionId }: SessionArgs): Promise<void> {
   const endedAt = context.clock.now().toISOString();
   await saveChanges(context, () => [buildUpdate(weighingSessionTable, sessionId, { endedAt })]);
@@ -38,4 +40,16 @@ export async function reopenSession(
   await saveChanges(context, () => [
     buildUpdate(weighingSessionTable, sessionId, { endedAt: null }),
   ]);
+}
+
+/** Also deletes its weighings. Its draft movements stay, because the animals did change lots. */
+export function deleteSession(context: FarmContext, { sessionId }: SessionArgs): Promise<void> {
+  return saveChangeGroups(context, async (scope) => {
+    const weighingIds = await listWeighingIds(scope, { sessionId });
+    const deletions = weighingIds.map((weighingId) => buildDelete(weighingTable, weighingId));
+    return chunk(
+      [buildDelete(weighingSessionTable, sessionId), ...deletions],
+      MAX_PUSH_OPERATION_COUNT,
+    );
+  });
 }

@@ -3,6 +3,7 @@ import { appApi, defineFarmMutation, defineFarmPagedQuery, defineFarmQuery } fro
 import { findOwnSession, getSessionDetail, listSessions } from '../repositories/sessionRepository';
 import { getSessionProgress, getSessionSummary } from '../repositories/sessionSummaryRepository';
 import {
+  deleteSession,
   endSession,
   reopenSession,
   startSession,
@@ -21,6 +22,7 @@ export const {
   useUpdateWeighingSessionMutation,
   useEndWeighingSessionMutation,
   useReopenWeighingSessionMutation,
+  useDeleteWeighingSessionMutation,
 } = appApi.injectEndpoints({
   endpoints: (build) => ({
     findOwnWeighingSession: build.query(defineFarmQuery(findOwnSession, ['weighingSessions'])),
@@ -38,5 +40,6 @@ export const {
     updateWeighingSession: build.mutation(defineFarmMutation(updateSession)),
     endWeighingSession: build.mutation(defineFarmMutation(endSession)),
     reopenWeighingSession: build.mutation(defineFarmMutation(reopenSession)),
+    deleteWeighingSession: build.mutation(defineFarmMutation(deleteSession)),
   }),
 });

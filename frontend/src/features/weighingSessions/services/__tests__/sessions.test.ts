@@ -17,7 +17,7 @@ import { createTestFarm, syncPhones } from '@dev/testing/testFarm.ts';
 import { findOwnSession, listSessions } from '../../repositories/sessionRepository';
 import { getSessionProgress, getSessionSummary } from '../../repositories/sessionSummaryRepository';
 import { saveSessionWeighing, undoSessionWeighing } from '../saveSessionWeighing';
-import { endSession, startSession } from '../sessionLifecycle';
+import { deleteSession, endSession, startSession } from '../sessionLifecycle';
 
 /** A field worker's session on a lot of three, which drafts from 450 kg to "Cabeceira". */
 async function startDraftingSession() {
@@ -178,4 +178,41 @@ it('lists sessions in pages, newest first', async () => {
   expect([...firstPage.items, ...secondPage.items].map(({ id }) => id)).toEqual(
     sessionIds.reverse(),
   );
+});
+
+describe('deletion', () => {
+  it('removes an empty session from the list of another phone', async () => {
+    const { ownerPhone, phone, sessionId } = await startDraftingSession();
+    await syncPhones(phone, ownerPhone);
+
+    await deleteSession(phone, { sessionId });
+    await syncPhones(phone, ownerPhone);
+
+    expect((await listSessions(ownerPhone, {}, null)).items).toEqual([]);
+  });
+
+  it('deletes every weighing of an animal and keeps its transfer', async () => {
+    const { phone, sessionId, animalIds, heavyLotId, weighAnimal } = await startDraftingSession();
+    await weighAnimal(0, 460);
+    await weighAnimal(0, 462);
+
+    await deleteSession(phone, { sessionId });
+
+    expect(await getAnimal(phone, animalIds[0])).toMatchObject({
+      lastWeightKg: null,
+      lotId: heavyLotId,
+    });
+  });
+
+  it('keeps a weighing that an offline phone made in the session', async () => {
+    const { ownerPhone, phone, sessionId, animalIds, weighAnimal } = await startDraftingSession();
+    await syncPhones(phone, ownerPhone);
+    await weighAnimal(0, 400);
+
+    await deleteSession(ownerPhone, { sessionId });
+    await ownerPhone.sync();
+    await syncPhones(phone, ownerPhone);
+
+    expect(await getAnimal(ownerPhone, animalIds[0])).toMatchObject({ lastWeightKg: 400 });
+  });
 });
