@@ -36,7 +36,7 @@ export class AppModule {
         MailModule.forRoot(mailer, logger),
         DatabaseModule.forRoot(config.databaseUrl, logger),
         JwtModule.register({ global: true, secret: config.jwtSecret }),
-        MediaModule.forRoot(config.mediaDirectory),
+        MediaModule.forRoot(config.mediaDirectory, logger),
       ],
     };
   }

@@ -1,9 +1,12 @@
 import { type DynamicModule, Module } from '@nestjs/common';
+import type { Logger } from 'pino';
 
 import { AccessModule } from '../access/access.module.ts';
+import { DatabaseService } from '../database/database.service.ts';
 import { SyncModule } from '../sync/sync.module.ts';
 import { MediaController } from './media.controller.ts';
 import { MediaService } from './media.service.ts';
+import { MediaCleanupService } from './mediaCleanup.service.ts';
 import { MediaStorage } from './mediaStorage.ts';
 import { PhotosRepository } from './photos.repository.ts';
 
@@ -13,10 +16,19 @@ import { PhotosRepository } from './photos.repository.ts';
   providers: [MediaService, PhotosRepository],
 })
 export class MediaModule {
-  static forRoot(mediaDirectory: string): DynamicModule {
+  static forRoot(mediaDirectory: string, logger: Logger): DynamicModule {
+    const storage = new MediaStorage(mediaDirectory);
     return {
       module: MediaModule,
-      providers: [{ provide: MediaStorage, useValue: new MediaStorage(mediaDirectory) }],
+      providers: [
+        { provide: MediaStorage, useValue: storage },
+        {
+          provide: MediaCleanupService,
+          inject: [DatabaseService, PhotosRepository],
+          useFactory: (database: DatabaseService, photos: PhotosRepository) =>
+            new MediaCleanupService(database, photos, storage, logger),
+        },
+      ],
     };
   }
 }

@@ -12,7 +12,7 @@ import { requireActiveMembership } from '../access/membership.ts';
 import { MembershipsRepository } from '../access/memberships.repository.ts';
 import { DatabaseService } from '../database/database.service.ts';
 import { ServerRowsService } from '../sync/serverRows.service.ts';
-import { MediaStorage } from './mediaStorage.ts';
+import { getRemoteKey, MediaStorage } from './mediaStorage.ts';
 import { PhotosRepository } from './photos.repository.ts';
 
 const IMAGE_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
@@ -85,10 +85,6 @@ export class MediaService {
     }
     return photo;
   }
-}
-
-function getRemoteKey({ farmId, photoId }: PhotoReference): string {
-  return `${farmId}/${photoId}`;
 }
 
 async function getImageMimeType(content: Buffer): Promise<string> {

@@ -1,20 +1,37 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+
+import type { PhotoReference } from '@aboio/domain/readings';
+import { idSchema } from '@aboio/domain/text';
+
+export function getRemoteKey({ farmId, photoId }: PhotoReference): string {
+  return `${farmId}/${photoId}`;
+}
+
+function ignoreMissingPath(error: unknown): null {
+  if (error instanceof Error && 'code' in error && error.code === 'ENOENT') {
+    return null;
+  }
+  throw error;
+}
 
 /** Stores each file at `<mediaDirectory>/<remoteKey>`. */
 export class MediaStorage {
   constructor(private readonly mediaDirectory: string) {}
 
-  async findFile(remoteKey: string): Promise<Buffer | null> {
-    try {
-      return await readFile(join(this.mediaDirectory, remoteKey));
-    } catch (error) {
-      if (error instanceof Error && 'code' in error && error.code === 'ENOENT') {
-        return null;
-      }
-      throw error;
-    }
+  findFile(remoteKey: string): Promise<Buffer | null> {
+    return readFile(join(this.mediaDirectory, remoteKey)).catch(ignoreMissingPath);
+  }
+
+  /** Returns the names in `<mediaDirectory>/<directory>` that are ids. */
+  async listIds(directory = '.'): Promise<string[]> {
+    const names = await readdir(join(this.mediaDirectory, directory)).catch(ignoreMissingPath);
+    return (names ?? []).filter((name) => idSchema.safeParse(name).success);
+  }
+
+  deleteFile(remoteKey: string): Promise<void> {
+    return rm(join(this.mediaDirectory, remoteKey), { force: true });
   }
 
   /** Renames a flushed temporary file, so that a crash never leaves part of an image. */

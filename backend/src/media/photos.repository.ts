@@ -3,6 +3,14 @@ import { Injectable } from '@nestjs/common';
 
 import type { SqlExecutor } from '../database/database.service.ts';
 
+const FROM_FARM_PHOTOS = `
+  FROM synced_rows AS photos
+  JOIN synced_rows AS readings
+    ON readings.farm_id = photos.farm_id AND readings.id = (photos.data ->> 'readingId')::uuid
+  WHERE photos.farm_id = $1 AND photos.table_name = $2`;
+
+const IS_LIVE = `photos.data ->> 'deletedAt' IS NULL AND readings.data ->> 'deletedAt' IS NULL`;
+
 @Injectable()
 export class PhotosRepository {
   /** Returns undefined when the row has not synced, or when it or its reading is deleted. */
@@ -11,14 +19,22 @@ export class PhotosRepository {
     { farmId, photoId }: PhotoReference,
   ): Promise<Photo | undefined> {
     const { rows } = await executor.query<{ data: Photo }>(
-      `SELECT photos.data
-       FROM synced_rows AS photos
-       JOIN synced_rows AS readings
-         ON readings.farm_id = photos.farm_id AND readings.id = (photos.data ->> 'readingId')::uuid
-       WHERE photos.farm_id = $1 AND photos.id = $2 AND photos.table_name = $3
-         AND photos.data ->> 'deletedAt' IS NULL AND readings.data ->> 'deletedAt' IS NULL`,
-      [farmId, photoId, photoTable.name],
+      `SELECT photos.data ${FROM_FARM_PHOTOS} AND photos.id = $3 AND ${IS_LIVE}`,
+      [farmId, photoTable.name, photoId],
     );
     return rows[0]?.data;
+  }
+
+  /** Returns those of `photoIds` whose row or reading is deleted. An id with no row is left out. */
+  async listDeletedIds(
+    executor: SqlExecutor,
+    farmId: string,
+    photoIds: string[],
+  ): Promise<string[]> {
+    const { rows } = await executor.query<{ id: string }>(
+      `SELECT photos.id ${FROM_FARM_PHOTOS} AND photos.id = ANY($3) AND NOT (${IS_LIVE})`,
+      [farmId, photoTable.name, photoIds],
+    );
+    return rows.map(({ id }) => id);
   }
 }

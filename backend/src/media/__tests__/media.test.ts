@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
+import { readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { MAX_PHOTO_BYTES, photoTable, readingTable } from '@aboio/domain/readings';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { getRow } from '@/database/rowReader';
 import { recordReading } from '@/features/readings/services/recordReading';
@@ -12,9 +12,12 @@ import { signInToApi } from '@dev/testing/apiSession.ts';
 import { deleteRow, insertPaddock, insertRow } from '@dev/testing/herdFixtures.ts';
 import { createJpeg } from '@dev/testing/readingFixtures.ts';
 
+import { CLEANUP_INTERVAL_MS } from '../mediaCleanup.service.ts';
+
 let server, owner, otherUser, phone, readingId, photoId;
 
 beforeAll(async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
   server = await startTestServer();
   owner = await signInToApi(server.url, await server.createAccount());
   otherUser = await signInToApi(server.url, await server.createAccount());
@@ -167,5 +170,27 @@ describe('GET /media/:farmId/:photoId', () => {
     await phone.sync();
 
     expect((await downloadPhoto()).status).toBe(404);
+  });
+});
+
+describe('the daily cleanup', () => {
+  it.each([
+    ['photo', () => deleteRow(phone, photoTable, photoId)],
+    ['reading', () => deleteRow(phone, readingTable, readingId)],
+  ])('deletes only the file of a deleted %s', async (_name, deleteTarget) => {
+    const directory = join(server.mediaDirectory, phone.farmId);
+    const target = { paddockId: await insertPaddock(phone, { name: 'Outro' }) };
+    const otherReadingId = await recordReading(phone, { type: 'trough', score: 1, target });
+    const livePhotoId = await insertRow(phone, photoTable, { readingId: otherReadingId });
+    const unsyncedPhotoId = randomUUID();
+    const expectedIds = [livePhotoId, unsyncedPhotoId].sort();
+    await uploadPhoto();
+    await Promise.all(expectedIds.map((id) => writeFile(join(directory, id), createJpeg(2))));
+    await deleteTarget();
+    await phone.sync();
+
+    vi.advanceTimersByTime(CLEANUP_INTERVAL_MS);
+
+    await expect.poll(() => readdir(directory), { timeout: 10_000 }).toEqual(expectedIds);
   });
 });
