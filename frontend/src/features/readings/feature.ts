@@ -8,6 +8,7 @@ import { AttentionSection } from './components/AttentionSection';
 import { DraftRecovery } from './components/DraftRecovery';
 import { LatestReadingsSection } from './components/LatestReadingsSection';
 import { NewReadingSection } from './components/NewReadingSection';
+import { UnsentPhotosSection } from './components/UnsentPhotosSection';
 import { READING_DESCRIBER } from './describer';
 import type { ReadingFilter } from './repositories/readingRepository';
 import { OpenProblemsScreen } from './screens/OpenProblemsScreen';
@@ -43,6 +44,7 @@ export const readingsFeature: Feature = {
   ],
   farmProviders: [DraftRecovery],
   tableDescribers: [READING_DESCRIBER],
+  syncStatusSections: [UnsentPhotosSection],
   animalTimelineSources: [READING_TIMELINE_SOURCE],
   animalActions: [
     {

@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 import { t } from '@/i18n';
 import type { Feature } from '@/registry/feature';
 
@@ -6,6 +8,13 @@ import { SyncStatusScreen } from './screens/SyncStatusScreen';
 declare module '@/navigation/routes' {
   interface RouteParams {
     SyncStatus: undefined;
+  }
+}
+
+declare module '@/registry/feature' {
+  interface Contributions {
+    /** Lists on the sync screen what a feature's `SyncTask.countPending` counts. */
+    syncStatusSections: ComponentType;
   }
 }
 

@@ -21,6 +21,11 @@ export const photos = {
   pending_other: '{{count}} fotos aguardando envio',
   failed_one: '1 foto não foi enviada. Ela continua guardada neste celular.',
   failed_other: '{{count}} fotos não foram enviadas. Elas continuam guardadas neste celular.',
+  unsent: {
+    title: 'Fotos aguardando envio',
+    unlisted_one: '1 foto de outra leitura ou fazenda.',
+    unlisted_other: '{{count, number}} fotos de outras leituras ou fazendas.',
+  },
   errors: {
     camera_denied: 'O Aboio está sem acesso à câmera. Você pode salvar a leitura sem foto.',
   },

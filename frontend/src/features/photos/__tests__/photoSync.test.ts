@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { ConnectionError } from '@/api/errors';
+import { getUnsentPhotos } from '@/features/readings/repositories/unsentPhotoRepository';
 import { deleteReading } from '@/features/readings/services/deleteReading';
 import { submitReadingDraft } from '@/features/readings/services/submitReadingDraft';
 import { prepareForNewEpoch } from '@/sync/epochChange';
@@ -124,6 +125,19 @@ describe('upload', () => {
     await syncRowsOnly();
 
     expect(await countUnsentPhotos(phone)).toBe(1);
+  });
+
+  it('lists only the readings whose photos are unsent', async () => {
+    await saveReadingWithImages(createJpeg(1));
+    await phone.sync();
+
+    const { readingId } = await saveReadingWithImages(createJpeg(2), createJpeg(3));
+
+    expect(await getUnsentPhotos(phone)).toMatchObject({
+      photoCount: 2,
+      unlistedPhotoCount: 0,
+      readings: [{ id: readingId, unsentPhotoCount: 2 }],
+    });
   });
 
   it('retries on the run after a lost connection', async () => {

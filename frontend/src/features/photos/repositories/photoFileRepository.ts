@@ -31,6 +31,9 @@ const HAS_UNSENT_OPERATION = `EXISTS (
   WHERE syncOperations.rowId IN (photoId, photos.readingId) AND acknowledgedAt IS NULL
 )`;
 
+/** Selects the `readingId` of each photo that this phone has yet to upload. */
+export const SELECT_UNSENT_READING_IDS = `SELECT readingId FROM ${FILES_WITH_ROWS} WHERE ${IS_UNSENT}`;
+
 export function savePhotoFile(
   { database, farmId }: FarmTransaction,
   file: PhotoFile,

@@ -8,6 +8,7 @@ import {
   listRecentTroughScores,
   READING_SUMMARY_TABLES,
 } from '../repositories/readingRepository';
+import { getUnsentPhotos } from '../repositories/unsentPhotoRepository';
 import { deleteReading } from '../services/deleteReading';
 import { linkReadingTarget } from '../services/linkReadingTarget';
 import { setProblemResolved } from '../services/problems';
@@ -19,6 +20,7 @@ export const {
   useListOpenProblemsQuery,
   useListRecentTroughScoresQuery,
   useFindReadingDetailQuery,
+  useGetUnsentPhotosQuery,
   useLinkReadingTargetQuery,
   useSetProblemResolvedMutation,
   useDeleteReadingMutation,
@@ -30,6 +32,9 @@ export const {
     listRecentTroughScores: build.query(defineFarmQuery(listRecentTroughScores, ['readings'])),
     findReadingDetail: build.query(
       defineFarmQuery(findReadingDetail, [...READING_SUMMARY_TABLES, 'photoFiles']),
+    ),
+    getUnsentPhotos: build.query(
+      defineFarmQuery(getUnsentPhotos, [...READING_SUMMARY_TABLES, 'photoFiles']),
     ),
     linkReadingTarget: build.query(defineFarmQuery(linkReadingTarget, ANIMAL_SUMMARY_TABLES)),
     setProblemResolved: build.mutation(defineFarmMutation(setProblemResolved)),

@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup, SectionLabel, Text } from '@/components/ui';
 import { formatCount } from '@/i18n';
-import { useUnsentCounts } from '@/store';
 
 import type { UnsentChange } from '../services/describeOutbox';
 import { ChangeRow } from './ChangeRow';
 
-export function PendingSection({ changes }: { changes: UnsentChange[] }): ReactNode {
+interface PendingSectionProps {
+  changes: UnsentChange[];
+  pendingCount: number;
+}
+
+export function PendingSection({ changes, pendingCount }: PendingSectionProps): ReactNode {
   const { t } = useTranslation();
-  const { pendingCount } = useUnsentCounts();
   const unlistedCount = pendingCount - changes.length;
 
   if (pendingCount === 0) {

@@ -10,6 +10,7 @@ import {
   ScreenHeader,
   ScrollBody,
 } from '@/components/ui';
+import { useContributions } from '@/registry/useContributions';
 import { useActiveFarm, useActiveFarmId, useSyncNow, useSyncStatus } from '@/store';
 
 import { ConflictSection } from '../components/ConflictSection';
@@ -21,6 +22,7 @@ import { useGetSyncDetailsQuery } from '../store/syncApi';
 function SyncStatusBody(): ReactNode {
   const farmId = useActiveFarmId();
   const syncNow = useSyncNow();
+  const sections = useContributions('syncStatusSections');
   const { currentData: details, error, refetch } = useGetSyncDetailsQuery({ farmId });
 
   if (error) return <QueryErrorView error={error} onRetry={refetch} />;
@@ -30,7 +32,10 @@ function SyncStatusBody(): ReactNode {
       <SyncSummaryCard lastSyncedAt={details.lastSyncedAt} />
       <FailedSection changes={details.failedChanges} />
       <ConflictSection {...details.conflicts} />
-      <PendingSection changes={details.pendingChanges} />
+      <PendingSection changes={details.pendingChanges} pendingCount={details.pendingChangeCount} />
+      {sections.map((Section, index) => (
+        <Section key={index} />
+      ))}
     </ScrollBody>
   );
 }

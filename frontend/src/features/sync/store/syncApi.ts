@@ -4,6 +4,7 @@ import { listContributions } from '@/registry/feature';
 import { appApi, defineFarmMutation, defineFarmQuery, type FarmEndpointContext } from '@/store';
 import { dismissConflicts } from '@/sync/conflicts';
 import { discardFailedGroup, listGroupsToDiscard, retryFailedGroups } from '@/sync/failedGroups';
+import { getOutboxCounts } from '@/sync/outbox';
 import { getSyncState } from '@/sync/syncState';
 
 import { type ConflictList, describeConflicts } from '../services/describeConflicts';
@@ -12,6 +13,8 @@ import { describeOutbox, type UnsentChange } from '../services/describeOutbox';
 export interface SyncDetails {
   lastSyncedAt: Instant | null;
   pendingChanges: UnsentChange[];
+  /** Also counts the changes that `pendingChanges` leaves out. */
+  pendingChangeCount: number;
   failedChanges: UnsentChange[];
   conflicts: ConflictList;
 }
@@ -26,6 +29,7 @@ async function getSyncDetails(context: FarmEndpointContext): Promise<SyncDetails
     conflicts: await describeConflicts(context, describers),
     lastSyncedAt: (await getSyncState(context)).lastSyncedAt,
     pendingChanges: await describeOutbox(context, describers, 'pending'),
+    pendingChangeCount: (await getOutboxCounts(context.database)).pendingGroupCount,
     failedChanges: await describeOutbox(context, describers, 'failed'),
   };
 }
