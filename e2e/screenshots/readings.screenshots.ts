@@ -1,6 +1,7 @@
 import { saveScreenshotsWithText } from '../support/devices.ts';
 import { test } from '../support/fixtures.ts';
 import { insertGrazingLot, openReadingForm, waitForPhoto } from '../support/readings.ts';
+import { setSubscriptionState } from '../support/teamScenarios.ts';
 
 test('readings of the demo farm', async ({ openDemoDevice }) => {
   const device = await openDemoDevice();
@@ -68,11 +69,22 @@ test('draft and failed upload', async ({ nodePhone, openDevice }) => {
   await device.tap('Salvar leitura');
   await device.tap('Animal mancando');
   await saveScreenshotsWithText(device, 'reading-detail-upload-failed', 'guardada');
+  await device.tap('Voltar');
+  await device.page.getByTestId('sync-badge').last().click();
+  await saveScreenshotsWithText(device, 'reading-unsent-photos', 'Fotos aguardando envio');
 
   const secondDevice = await openDevice();
   await secondDevice.openTab('Campo');
   await secondDevice.tap('Animal mancando');
   await saveScreenshotsWithText(secondDevice, 'reading-detail-not-uploaded', 'A caminho');
+  await secondDevice.tap('Editar');
+  await secondDevice.fill('Observações', 'Pata traseira esquerda');
+  await secondDevice.saveScreenshots('reading-form-edit');
+  await secondDevice.tap('Salvar leitura');
+  await secondDevice.tap('Excluir');
+  await saveScreenshotsWithText(secondDevice, 'reading-deletion', 'Pata traseira esquerda');
+  await secondDevice.confirm('Excluir');
+  await saveScreenshotsWithText(secondDevice, 'reading-deleted', 'Nada pendente');
 });
 
 test('failed read', async ({ device }) => {
@@ -81,4 +93,44 @@ test('failed read', async ({ device }) => {
   await device.runControl('database.failReads');
   await device.tap('Ver leituras');
   await saveScreenshotsWithText(device, 'reading-list-error', 'Não foi possível carregar');
+});
+
+test('lot and paddock sections, stale fix, loading and read-only', async ({
+  nodePhone,
+  openDevice,
+}) => {
+  await insertGrazingLot(nodePhone);
+  const device = await openDevice();
+  await device.runControl('location.loseSignal');
+  await device.openTab('Lotes');
+  await device.tap('Recria 2');
+  await device.tap('Nova leitura');
+  await device.choose('0 Vazio');
+  await device.page
+    .getByRole('button', { name: 'Buscar GPS de novo' })
+    .waitFor({ timeout: 30_000 });
+  await device.saveScreenshots('reading-form-stale-fix');
+  await device.tap('Salvar leitura');
+  await device.getText('Cocho vazio').scrollIntoViewIfNeeded();
+  await device.saveScreenshots('reading-lot-section');
+  await device.tap('Voltar');
+  await device.openTab('Piquetes');
+  await device.tap('Pasto 5');
+  await device.getText('Cocho vazio').scrollIntoViewIfNeeded();
+  await device.saveScreenshots('reading-paddock-section');
+  await device.tap('Voltar');
+
+  await device.runControl('database.pause');
+  await device.openTab('Campo');
+  await device.saveScreenshots('field-loading');
+  await device.tap('Ver leituras');
+  await device.saveScreenshots('reading-list-loading');
+  await device.runControl('database.restore');
+  await device.tap('Voltar');
+
+  await setSubscriptionState(device, 'expire');
+  await device.page.getByRole('button', { name: 'Iniciar pesagem' }).waitFor({ state: 'hidden' });
+  await saveScreenshotsWithText(device, 'field-read-only', 'Cocho vazio');
+  await device.tap('Cocho vazio');
+  await saveScreenshotsWithText(device, 'reading-detail-read-only', 'sem GPS');
 });
