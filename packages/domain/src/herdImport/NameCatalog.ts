@@ -1,6 +1,6 @@
-import { createId } from '../ids/index.ts';
 import { memoize } from 'es-toolkit';
 
+import { createId } from '../ids/index.ts';
 import type { NamedRow } from './plan.ts';
 import { normalizeCell } from './sheet.ts';
 
