@@ -2,7 +2,8 @@ import type { CalendarDate } from '@aboio/domain/calendar';
 import { RuleError } from '@aboio/domain/errors';
 import { type Paddock, paddockTable } from '@aboio/domain/herd';
 import { type GrazingPeriod, type HerdTotals, sumHerdTotals } from '@aboio/domain/stocking';
-import { compareNaturally } from '@aboio/domain/text';
+import { createNaturalSortKey } from '@aboio/domain/text';
+import { groupBy, memoize, sortBy } from 'es-toolkit';
 
 import type { FarmScope } from '@/database/context';
 import { listRows, listRowsByIds } from '@/database/rowReader';
@@ -24,9 +25,9 @@ export interface PaddockDetail extends PaddockSummary {
 /** Includes a deleted paddock that holds animals, which an offline move or an undo can cause. */
 export async function listPaddockSummaries(scope: FarmScope): Promise<PaddockSummary[]> {
   const paddocks = await listRows(scope, paddockTable, { includeDeleted: true });
-  return (await summarizePaddocks(scope, paddocks))
-    .filter(({ deletedAt, headCount }) => deletedAt === null || headCount > 0)
-    .sort((left, right) => compareNaturally(left.name, right.name));
+  const getSortKey = memoize(({ name }: Paddock) => createNaturalSortKey(name));
+  const summaries = await summarizePaddocks(scope, sortBy(paddocks, [getSortKey]));
+  return summaries.filter(({ deletedAt, headCount }) => deletedAt === null || headCount > 0);
 }
 
 export async function getPaddockDetail(
@@ -42,10 +43,10 @@ export async function getPaddockDetail(
 }
 
 async function summarizePaddocks(scope: FarmScope, paddocks: Paddock[]): Promise<PaddockSummary[]> {
-  const farmGroups = await listHerdGroups(scope);
+  const groupsByPaddock = groupBy(await listHerdGroups(scope), ({ paddockId }) => paddockId ?? '');
   const stateStartDates = await getStateStartDates(scope);
   return paddocks.map((paddock) => {
-    const groups = farmGroups.filter(({ paddockId }) => paddockId === paddock.id);
+    const groups = groupsByPaddock[paddock.id] ?? [];
     const stateStartDate = stateStartDates.get(paddock.id) ?? null;
     return { ...paddock, ...sumHerdTotals(groups), groups, stateStartDate };
   });
