@@ -99,11 +99,11 @@ export const FINANCE_MIGRATION = `
   CREATE INDEX cashTransactionsByTransfer ON cashTransactions (transferId)
     WHERE transferId IS NOT NULL;
 
-  -- The placements that change an animal's lot or end its time in the herd. Most placements only
+  -- The placements that change an animal's lot, or start or end its time in the herd. Most only
   -- change the paddock, and on a large farm the whole table exceeds the page cache.
   CREATE INDEX lotChangesByAnimal
-    ON placements (animalId, position, startDate, status, lotId, fromLotId, movementId)
-    WHERE lotId IS NOT fromLotId OR status <> 'active';
+    ON placements (animalId, position, startDate, status, lotId, fromLotId, movementId, reason, farmId)
+    WHERE (lotId IS NOT fromLotId OR status <> 'active') OR position = 0;
   CREATE VIEW lotChanges AS
     SELECT animalId, position, startDate, status, lotId, movementId
     FROM placements INDEXED BY lotChangesByAnimal
