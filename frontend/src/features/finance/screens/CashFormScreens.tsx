@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/ui';
+import { pickChangedFields } from '@/components/ui/forms/pickChangedFields';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId, useToday } from '@/store';
 
@@ -13,7 +14,6 @@ import {
   readClassificationValues,
 } from '../forms/classificationValues';
 import { getOnlyAccountId } from '../forms/getOnlyAccountId';
-import { pickChangedFields } from '../forms/pickChangedFields';
 import type { CashItem } from '../repositories/statementRepository';
 import type { CashInput } from '../services/cashTransactions';
 import { useListAccountBalancesQuery } from '../store/accountsApi';

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { FormScreen, SelectField, TextField } from '@/components/ui';
+import { pickChangedFields } from '@/components/ui/forms/pickChangedFields';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
 import { QueryScreen } from '../components/QueryScreen';
 import { RemovalButton } from '../components/RemovalButton';
-import { pickChangedFields } from '../forms/pickChangedFields';
 import { useCostCentreOptions } from '../hooks/useFinanceOptions';
 import type { CostCentreNode } from '../repositories/costCentreRepository';
 import {

@@ -5,6 +5,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen, RowGroup, SwitchRow, useToast } from '@/components/ui';
+import { pickChangedFields } from '@/components/ui/forms/pickChangedFields';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
@@ -12,7 +13,6 @@ import { EntryFields } from '../components/entries/EntryFields';
 import { QueryScreen } from '../components/QueryScreen';
 import { readClassificationValues } from '../forms/classificationValues';
 import { convertToEntryFields, type EntryValues, entryValuesSchema } from '../forms/entryValues';
-import { pickChangedFields } from '../forms/pickChangedFields';
 import { formatEntryTitle } from '../labels';
 import type { EntryDetails } from '../repositories/entryRepository';
 import { useGetEntryDetailsQuery, useUpdateEntryMutation } from '../store/entriesApi';

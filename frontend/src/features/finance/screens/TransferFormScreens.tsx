@@ -5,12 +5,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DateField, FormScreen, MoneyField, Notice, TextField, useToast } from '@/components/ui';
+import { pickChangedFields } from '@/components/ui/forms/pickChangedFields';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId, useToday } from '@/store';
 
 import { AccountField } from '../components/fields/AccountField';
 import { QueryScreen } from '../components/QueryScreen';
-import { pickChangedFields } from '../forms/pickChangedFields';
 import type { Transfer } from '../repositories/statementRepository';
 import {
   useDeleteAccountTransferMutation,

@@ -13,7 +13,7 @@ import { View } from 'react-native';
 import type { z } from 'zod';
 
 import { Button, ChoiceField, IntegerField, Text, TextField, useConfirm } from '@/components/ui';
-import { pickChangedFields } from '@/features/finance/forms/pickChangedFields';
+import { pickChangedFields } from '@/components/ui/forms/pickChangedFields';
 import { FormSheet } from '@/features/herd/components/FormSheet';
 import { useActiveFarmId } from '@/store';
 

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/ui';
+import { pickChangedFields } from '@/components/ui/forms/pickChangedFields';
 import { QueryScreen } from '@/features/finance/components/QueryScreen';
-import { pickChangedFields } from '@/features/finance/forms/pickChangedFields';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
