@@ -20,6 +20,9 @@ import { createLogger, createRequestLogger } from './logging/logger.ts';
 import type { Mailer } from './mail/mailer.ts';
 import { createSmtpMailer } from './mail/smtpMailer.ts';
 
+/** Longer than the idle timeout of common proxies, which would otherwise reuse a closing socket. */
+const KEEP_ALIVE_TIMEOUT_MS = 125_000;
+
 /** What an entry point can hand in. Production uses the defaults. */
 interface AppOptions {
   /** Allows every browser origin. Phones send no origin and do not need it. */
@@ -46,6 +49,7 @@ export async function createApp(
     rawBody: true,
     logger: ['fatal', 'error', 'warn'],
   });
+  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   app.set('trust proxy', config.trustedProxyCount);
   app.set('etag', false);
   app.use(createRequestLogger(logger), helmet(), forbidCaching, compression());
