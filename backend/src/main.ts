@@ -1,10 +1,8 @@
 import { parseServerConfig } from './config/config.ts';
-import { createApp } from './createApp.ts';
 import { runEntryPoint } from './process/runEntryPoint.ts';
+import { startServer } from './process/startServer.ts';
 
 await runEntryPoint(async () => {
-  const config = parseServerConfig(process.env);
-  const app = await createApp(config);
+  const app = await startServer(parseServerConfig(process.env));
   app.enableShutdownHooks(['SIGINT', 'SIGTERM'], { useProcessExit: true });
-  await app.listen(config.port);
 });
