@@ -23,6 +23,7 @@ import { SyncScheduler, type SyncStatus } from '@/sync/SyncScheduler';
 
 import { type Account, AccountStore } from './AccountStore';
 import { AppLock } from './AppLock';
+import { countDrafts } from './draftsRepository';
 import { getUnsentCounts, listSessionFarms, type SessionSnapshot } from './sessionSnapshot';
 import type { SyncTask } from './syncTask';
 
@@ -99,12 +100,14 @@ export class UserSession {
   async getSnapshot(): Promise<SessionSnapshot> {
     const farms = await listSessionFarms(this.context);
     const unsentCounts = await getUnsentCounts(this.context, this.options.syncTasks);
-    return { account: this.account, farms, unsentCounts };
+    const draftCount = await countDrafts(this.context.database);
+    return { account: this.account, farms, unsentCounts, draftCount };
   }
 
   async hasUnsentWork(): Promise<boolean> {
     const counts = await getUnsentCounts(this.context, this.options.syncTasks);
-    return counts.pendingCount + counts.failedCount > 0;
+    const draftCount = await countDrafts(this.context.database);
+    return counts.pendingCount + counts.failedCount + draftCount > 0;
   }
 
   async refreshFarms(): Promise<void> {

@@ -27,6 +27,7 @@ export interface SessionSnapshot {
   account: Account;
   farms: SessionFarm[];
   unsentCounts: UnsentCounts;
+  draftCount: number;
 }
 
 export function listSessionFarms(context: UserContext): Promise<SessionFarm[]> {

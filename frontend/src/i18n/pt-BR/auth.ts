@@ -17,6 +17,11 @@ export const auth = {
       '1 registro ainda não foi enviado. Ele fica guardado neste celular até você entrar de novo com esta conta.',
     unsentMessage_other:
       '{{count, number}} registros ainda não foram enviados. Eles ficam guardados neste celular até você entrar de novo com esta conta.',
+    draftMessage_one:
+      '1 registro ficou pela metade, numa leitura, pesagem ou contorno. Ele fica guardado neste celular até você entrar de novo com esta conta.',
+    draftMessage_other:
+      '{{count, number}} registros ficaram pela metade, em leituras, pesagens ou contornos. Eles ficam guardados neste celular até você entrar de novo com esta conta.',
+    uncoveredWarning: 'A assinatura venceu: você só entra de novo depois da renovação.',
   },
   reset: {
     action: 'Esqueci a senha',
@@ -32,6 +37,8 @@ export const auth = {
     resend: 'Enviar outro código',
     resent: 'Pedido enviado. Use o código mais recente.',
     submit: 'Salvar senha e entrar',
+    signInFailure: 'Sua nova senha foi salva. {{reason}}',
+    contact: 'Sem acesso ao e-mail?',
   },
   errors: {
     account_deleted: 'Esta conta foi excluída.',

@@ -2,6 +2,8 @@ import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { createId } from '@aboio/domain/ids';
+import { weighingSessionTable } from '@aboio/domain/weighingSessions';
 import { millisecondsInDay } from 'date-fns/constants';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
@@ -12,15 +14,19 @@ import {
   signInMember,
 } from '@dev/server/__tests__/apiClient.ts';
 import { setSubscription } from '@dev/server/testAccounts.ts';
-import { insertLot } from '@dev/testing/herdFixtures.ts';
+import { insertLot, insertPaddock, insertRow } from '@dev/testing/herdFixtures.ts';
 import { InMemorySecureStorage } from '@dev/testing/InMemorySecureStorage.ts';
 import { openNodeSqlConnection } from '@dev/testing/nodeSqlConnection.ts';
 
+import { transactFarm } from '@/database/farmTransaction';
+import { writeFenceDraft } from '@/features/paddocks/repositories/fenceDraftRepository';
+import { upsertDraft } from '@/features/readings/repositories/draftRepository';
 import {
   changePassword,
   enableLock,
   unlockWithPassword,
 } from '@/features/security/store/securityThunks';
+import { storeUnsavedPairs } from '@/features/weighingSessions/repositories/chuteRepository';
 import { reportedSubscriptionStatus } from '@/platform/subscriptionStatus';
 import { openFarm, signIn, signOut, syncNow } from '@/store';
 import { createStore } from '@/store/createStore';
@@ -128,6 +134,17 @@ it('syncs the pending work of a farm that is not open', async () => {
   expect(await listServerLotNames(otherFarm.id)).toEqual(['A']);
 });
 
+it('uploads the unsent work before it refuses a sign-in with an inactive subscription', async () => {
+  await saveLotsOffline(['A']);
+  await store.dispatch(signOut());
+  await setSubscription(server.pool, owner.account.id, '2020-01-01');
+  isConnected = true;
+
+  await expect(signInAndSync(owner.account)).rejects.toThrow('subscription_inactive');
+
+  expect(await listServerLotNames()).toEqual(['A']);
+});
+
 it('deletes the database when the account was deleted on another phone', async () => {
   await saveLotsOffline(['A']);
   await owner.api.post('/auth/delete-account', owner.account);
@@ -135,6 +152,49 @@ it('deletes the database when the account was deleted on another phone', async (
   await reconnect();
 
   await expect.poll(() => readdirSync(databaseDirectory), { timeout: 20_000 }).toEqual([]);
+});
+
+describe('sign-out', () => {
+  const vertex = [-20.5, -48.5];
+  const pair = {
+    animal: { id: '982000123456789', animalId: null, date: '2026-03-01' },
+    weightKg: 412,
+  };
+
+  function saveReadingDraft(context) {
+    return transactFarm(context, (scope) => upsertDraft(scope, { readingId: createId() }));
+  }
+
+  async function saveFenceDraft(context, vertices) {
+    const paddockId = await insertPaddock(context);
+    await transactFarm(context, (scope) => writeFenceDraft(scope, { paddockId, vertices }));
+  }
+
+  async function saveChutePairs(context, pairs) {
+    const sessionId = await insertRow(context, weighingSessionTable, {
+      date: '2026-03-01',
+      lotId: null,
+      isAutoSaveEnabled: false,
+      isWeightSpoken: false,
+      draftRanges: [],
+    });
+    await storeUnsavedPairs(context, sessionId, pairs);
+  }
+
+  it.each([
+    ['a reading draft', 1, saveReadingDraft],
+    ['a fence walk', 1, (context) => saveFenceDraft(context, [vertex])],
+    ['a pair held at the chute', 1, (context) => saveChutePairs(context, [pair])],
+    ['a cleared fence walk', 0, (context) => saveFenceDraft(context, [])],
+    ['an empty chute', 0, (context) => saveChutePairs(context, [])],
+  ])('with %s leaves %i databases', async (_title, expectedCount, saveDraft) => {
+    await saveDraft({ ...getSession().context, farmId: owner.farm.id });
+    await store.dispatch(syncNow());
+
+    await store.dispatch(signOut());
+
+    expect(readdirSync(databaseDirectory)).toHaveLength(expectedCount);
+  });
 });
 
 it('stays locked offline when the clock is set back', async () => {

@@ -1,23 +1,26 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/components/ui';
-import { signOut, useAppDispatch, useUnsentCounts } from '@/store';
+import { signOut, useAppDispatch, useAppSelector } from '@/store';
+
+import { describeSignOut } from '../describeSignOut';
 
 /** Returns a function that asks for confirmation and then signs out. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const dispatch = useAppDispatch();
-  const { pendingCount, failedCount } = useUnsentCounts();
-  const unsentCount = pendingCount + failedCount;
+  const snapshot = useAppSelector(({ session }) =>
+    session.phase === 'signedIn' ? session.snapshot : null,
+  );
 
   return async () => {
+    if (!snapshot) {
+      return;
+    }
     const isConfirmed = await confirm({
       title: t('auth.signOut.title'),
-      message:
-        unsentCount > 0
-          ? t('auth.signOut.unsentMessage', { count: unsentCount })
-          : t('auth.signOut.message'),
+      message: describeSignOut(snapshot),
       confirmLabel: t('auth.signOut.action'),
       isDestructive: true,
     });
