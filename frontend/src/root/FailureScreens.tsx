@@ -11,6 +11,7 @@ import {
   StateView,
   TitleHeader,
 } from '@/components/ui';
+import { SupportContacts } from '@/features/auth/components/SupportContacts';
 import { type AppError, translateError } from '@/i18n';
 import { restoreSession, useAppDispatch } from '@/store';
 
@@ -33,6 +34,7 @@ function FailureScreen({ title, message, onRetry }: FailureScreenProps): ReactNo
         >
           <Button icon="refresh" label={t('common.actions.retry')} onPress={onRetry} />
         </StateView>
+        <SupportContacts title={t('support.title')} />
       </ScrollBody>
     </Screen>
   );

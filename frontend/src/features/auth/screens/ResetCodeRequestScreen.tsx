@@ -10,6 +10,7 @@ import { useAppDispatch } from '@/store';
 
 import { EmailField } from '../components/EmailField';
 import { IntroCard } from '../components/IntroCard';
+import { SupportContacts } from '../components/SupportContacts';
 import { sendResetCode } from '../store/passwordResetThunks';
 
 export function ResetCodeRequestScreen(): ReactNode {
@@ -41,6 +42,7 @@ export function ResetCodeRequestScreen(): ReactNode {
         message={t('auth.reset.requestMessage')}
       />
       <EmailField control={form.control} name="email" />
+      <SupportContacts title={t('auth.reset.contact')} />
     </FormScreen>
   );
 }

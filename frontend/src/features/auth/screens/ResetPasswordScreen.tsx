@@ -1,19 +1,25 @@
-import { RESET_CODE_LIFETIME_MINUTES, resetPasswordRequestSchema } from '@aboio/domain/auth';
+import {
+  RESET_CODE_LIFETIME_MINUTES,
+  type ResetPasswordRequest,
+  resetPasswordRequestSchema,
+} from '@aboio/domain/auth';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FormScreen, TextField, useToast } from '@/components/ui';
-import { useRouteParams } from '@/navigation/routes';
-import { useAppDispatch } from '@/store';
+import { translateError } from '@/i18n';
+import { useAppNavigation, useRouteParams } from '@/navigation/routes';
+import { signIn, useAppDispatch } from '@/store';
 
 import { IntroCard } from '../components/IntroCard';
 import { NewPasswordField } from '../components/NewPasswordField';
-import { resetPasswordAndSignIn, sendResetCode } from '../store/passwordResetThunks';
+import { resetPassword, sendResetCode } from '../store/passwordResetThunks';
 
 export function ResetPasswordScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
   const { email } = useRouteParams('ResetPassword');
@@ -21,6 +27,20 @@ export function ResetPasswordScreen(): ReactNode {
     resolver: zodResolver(resetPasswordRequestSchema),
     defaultValues: { email, code: '', newPassword: '' },
   });
+
+  async function savePassword(request: ResetPasswordRequest): Promise<void> {
+    await dispatch(resetPassword(request));
+    try {
+      await dispatch(signIn({ email, password: request.newPassword }));
+    } catch (error) {
+      // The code is consumed, so submitting this form again could only fail.
+      showToast({
+        tone: 'error',
+        message: t('auth.reset.signInFailure', { reason: translateError(error) }),
+      });
+      navigation.goBack();
+    }
+  }
 
   async function resendCode(): Promise<void> {
     await dispatch(sendResetCode({ email }));
@@ -32,7 +52,7 @@ export function ResetPasswordScreen(): ReactNode {
       form={form}
       title={t('auth.reset.title')}
       submitLabel={t('auth.reset.submit')}
-      onSubmit={(request) => dispatch(resetPasswordAndSignIn(request))}
+      onSubmit={savePassword}
       errorFields={{ reset_code_invalid: 'code' }}
     >
       <IntroCard

@@ -1,7 +1,6 @@
 import type { ResetCodeRequest, ResetPasswordRequest } from '@aboio/domain/auth';
 import { z } from 'zod';
 
-import { signIn } from '@/store';
 import type { AppThunk } from '@/store/rootReducer';
 
 export function sendResetCode(data: ResetCodeRequest): AppThunk {
@@ -10,9 +9,8 @@ export function sendResetCode(data: ResetCodeRequest): AppThunk {
   };
 }
 
-export function resetPasswordAndSignIn(data: ResetPasswordRequest): AppThunk {
-  return async (dispatch, _getState, { httpClient }) => {
+export function resetPassword(data: ResetPasswordRequest): AppThunk {
+  return async (_dispatch, _getState, { httpClient }) => {
     await httpClient.request({ method: 'POST', url: '/auth/reset-password', data }, z.unknown());
-    await dispatch(signIn({ email: data.email, password: data.newPassword }));
   };
 }

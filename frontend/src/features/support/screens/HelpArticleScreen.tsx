@@ -2,15 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  Card,
-  Notice,
-  Screen,
-  ScreenHeader,
-  ScrollBody,
-  SectionLabel,
-  Text,
-} from '@/components/ui';
+import { Card, Notice, Screen, ScreenHeader, ScrollBody, Text } from '@/components/ui';
 import { useRouteParams } from '@/navigation/routes';
 
 import { ContactRow } from '../components/ContactRow';
@@ -47,8 +39,7 @@ export function HelpArticleScreen(): ReactNode {
           ))}
         </Card>
         <Notice icon="bulb-outline" message={article.tip} />
-        <SectionLabel title={t('support.contact.moreHelp')} />
-        <ContactRow />
+        <ContactRow title={t('support.contact.moreHelp')} />
       </ScrollBody>
     </Screen>
   );
