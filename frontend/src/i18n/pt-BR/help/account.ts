@@ -52,7 +52,7 @@ export const accountHelp = {
       icon: 'ribbon-outline',
       keywords: 'renovar bloqueada somente leitura cópia backup',
       steps: [
-        'Por 7 dias, a equipe ainda consulta tudo e pode usar *Exportar dados*, em *Mais*.',
+        'Por 7 dias, a equipe ainda consulta tudo. Quem vê relatórios pode usar *Exportar dados*, em *Mais*.',
         'Depois disso, a fazenda fica bloqueada até o proprietário renovar no site.',
         'Renovou? Toque em *Verificar assinatura*.',
       ],

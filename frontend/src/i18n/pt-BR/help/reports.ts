@@ -11,7 +11,7 @@ export const reportsHelp = {
       steps: [
         'Na aba *Relatórios*, escolha a pergunta que quer responder.',
         'Ajuste o período e os filtros.',
-        'Toque em *Exportar* e escolha PDF, XLSX ou CSV.',
+        'Toque em *Exportar PDF, XLSX ou CSV* e escolha o formato.',
       ],
       tip: 'Os relatórios funcionam sem internet. Os financeiros também exigem acesso a Finanças.',
     },
