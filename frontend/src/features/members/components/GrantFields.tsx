@@ -33,7 +33,7 @@ export function GrantFields(): ReactNode {
         <View
           role="radiogroup"
           aria-label={t('members.role')}
-          className="-my-1.5 flex-row flex-wrap gap-x-2"
+          className="-my-1 flex-row flex-wrap gap-x-2"
         >
           {grantSchema.shape.role.options.map((option) => (
             <Chip
