@@ -2,6 +2,7 @@ import { t } from '@/i18n';
 import type { HelpArticle } from '@/i18n/pt-BR/help/helpArticle';
 import type { Feature } from '@/registry/feature';
 
+import { canExportFarm } from './canExportFarm';
 import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
 import { DiagnosticsScreen } from './screens/DiagnosticsScreen';
 import { FarmExportScreen } from './screens/FarmExportScreen';
@@ -29,7 +30,7 @@ export const supportFeature: Feature = {
     { name: 'FirstSteps', component: FirstStepsScreen },
     { name: 'Diagnostics', component: DiagnosticsScreen, scope: 'account' },
     { name: 'Privacy', component: PrivacyScreen, scope: 'account' },
-    { name: 'FarmExport', component: FarmExportScreen },
+    { name: 'FarmExport', component: FarmExportScreen, isAllowed: canExportFarm },
     { name: 'DeleteAccount', component: DeleteAccountScreen, scope: 'account' },
   ],
   moreItems: [

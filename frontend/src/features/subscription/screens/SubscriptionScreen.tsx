@@ -13,6 +13,7 @@ import {
   ScrollBody,
   SectionLabel,
 } from '@/components/ui';
+import { canExportFarm } from '@/features/support/canExportFarm';
 import { formatDate } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarm } from '@/store';
@@ -28,10 +29,14 @@ const RULES = [
 export function SubscriptionScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { name: farmName, access, coverage, role, timeZone } = useActiveFarm();
+  const { name: farmName, access, coverage, permissions, role, timeZone } = useActiveFarm();
   const date = formatDate(
     coverage.expiresAt && getDateInTimeZone(new Date(coverage.expiresAt), timeZone),
   );
+  const exportAction = {
+    label: t('support.export.title'),
+    onPress: () => navigation.navigate('FarmExport'),
+  };
 
   return (
     <Screen>
@@ -50,10 +55,7 @@ export function SubscriptionScreen(): ReactNode {
             tone="warning"
             title={t('subscription.remaining', { count: access.remainingDayCount })}
             message={t(role === 'owner' ? 'subscription.ownerAdvice' : 'subscription.memberAdvice')}
-            action={{
-              label: t('support.export.title'),
-              onPress: () => navigation.navigate('FarmExport'),
-            }}
+            action={canExportFarm(permissions) ? exportAction : undefined}
           />
         )}
         <SectionLabel title={t('subscription.rules.title')} />

@@ -13,6 +13,7 @@ import {
 import { IntroCard } from '@/features/auth/components/IntroCard';
 import { useAppNavigation } from '@/navigation/routes';
 
+import { canExportFarm } from '../canExportFarm';
 import { useUnlockedFarm } from '../hooks/useUnlockedFarm';
 
 const TOPICS = ['storage', 'access', 'location', 'voice'] as const;
@@ -33,7 +34,7 @@ export function PrivacyScreen(): ReactNode {
         />
         <SectionLabel title={t('support.privacy.rights')} />
         <RowGroup>
-          {farm && (
+          {farm && canExportFarm(farm.permissions) && (
             <ListRow
               icon="download-outline"
               title={t('support.export.title')}
