@@ -1,6 +1,7 @@
-import { type ConflictFields, getWriteKind, groupOperations } from '@aboio/domain/sync';
+import { type ConflictFields, groupOperations } from '@aboio/domain/sync';
 import type { SyncedRow } from '@aboio/domain/tables';
 import { isEqual } from 'es-toolkit';
+import { version as getUuidVersion } from 'uuid';
 
 import type { SavedOperation } from './SimulatedPhone.ts';
 
@@ -48,14 +49,10 @@ function replacesSeenValue(
   return (op === 'delete' || field in payload) && isEqual(seenRow?.[field], value);
 }
 
-/** Returns the `duplicate` conflicts that no second phone explains: an op was applied twice. */
+/** Only a derived id can be created by two phones. Any other `duplicate` is an op applied twice. */
 export function findRepeatedWrites({ operations, conflicts }: History): ConflictFields[] {
-  const createdIds = operations
-    .filter((operation) => getWriteKind(operation) === 'create')
-    .map(({ rowId }) => rowId);
-  const contestedIds = createdIds.filter((rowId, index) => createdIds.indexOf(rowId) !== index);
   const explainedIds = groupOperations(operations)
-    .filter((group) => group.some(({ rowId }) => contestedIds.includes(rowId)))
+    .filter((group) => group.some(({ rowId }) => getUuidVersion(rowId) === 5))
     .flatMap((group) => group.map(({ rowId }) => rowId));
   return conflicts.filter(
     ({ kind, rowId }) => kind === 'duplicate' && !explainedIds.includes(rowId),

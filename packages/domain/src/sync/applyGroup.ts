@@ -1,7 +1,7 @@
 import { pick, union } from 'es-toolkit';
 
 import type { Permissions } from '../access/index.ts';
-import { isDuplicate, mergeRepeatedCreate } from './existingRow.ts';
+import { createsSuccessorOf, isDuplicate, mergeRepeatedCreate } from './existingRow.ts';
 import {
   createRecord,
   describeConflict,
@@ -25,6 +25,8 @@ export interface PushAuthor {
 interface GroupContext {
   author: PushAuthor;
   records: ReadonlyMap<string, ServerRecord>;
+  /** The rows whose delete was skipped earlier in this push. Their replacements are duplicates too. */
+  undeletedRecords: readonly ServerRecord[];
   allocateVersion: () => number;
 }
 
@@ -32,6 +34,7 @@ interface GroupOutcome {
   results: OperationResult[];
   records: ServerRecord[];
   conflicts: ConflictFields[];
+  undeletedRecords?: ServerRecord[];
 }
 
 type RecordFinder = (rowId: string) => ServerRecord | undefined;
@@ -58,6 +61,11 @@ export function applyGroup(group: readonly SyncOperation[], context: GroupContex
     validOperations.push(operation);
 
     const stored = findRecord(operation.rowId);
+    if (!stored) {
+      duplicatedRecord ??= context.undeletedRecords.find((record) =>
+        createsSuccessorOf(record, operation),
+      );
+    }
     if (stored && isDuplicate(stored, operation, deviceId)) {
       duplicatedRecord = stored;
       continue;
@@ -169,6 +177,10 @@ function skipDuplicateGroup(
   return {
     results: group.map(({ id }) => ({ id, status: 'conflict' })),
     records: keptRecords,
+    undeletedRecords: group
+      .filter(({ op }) => op === 'delete')
+      .flatMap(({ rowId }) => records.get(rowId) ?? [])
+      .filter(({ row }) => row.deletedAt === null),
     conflicts,
   };
 }

@@ -100,8 +100,10 @@ export function applyPush(request: PushRequest, state: PushState): PushOutcome {
     }));
 
   const groupResults: OperationResult[] = [];
+  const undeletedRecords: ServerRecord[] = [];
   for (const group of groupOperations(newOperations)) {
-    const outcome = applyGroup(group, { author, records, allocateVersion });
+    const outcome = applyGroup(group, { author, records, undeletedRecords, allocateVersion });
+    undeletedRecords.push(...(outcome.undeletedRecords ?? []));
     const conflictRecords = outcome.conflicts.map((fields) => ({
       ...createServerWrittenRecord({
         tableName: conflictTable.name,

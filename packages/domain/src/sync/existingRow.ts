@@ -1,8 +1,11 @@
 import { isEqual } from 'es-toolkit';
+import { version as getUuidVersion } from 'uuid';
 
 import type { FieldStamp, ServerRecord } from './mergeOperation.ts';
 import { getWriteKind, type SyncOperation } from './operation.ts';
 import { findTable } from './registry.ts';
+
+const NAME_BASED_UUID_VERSION = 5;
 
 /** Returns true when `operation` is about the device's own row, and `stored` is another with its id. */
 export function isDuplicate(
@@ -18,6 +21,23 @@ export function isDuplicate(
   }
   // With version 0, the author had not pulled the row that was kept.
   return operation.baseVersion === 0 && stored.duplicateDeviceIds.includes(deviceId);
+}
+
+/** Returns true when `operation` creates the next derived id under the parent of `record`. */
+export function createsSuccessorOf(record: ServerRecord, operation: SyncOperation): boolean {
+  const { references = {}, immutableFields = [] } = findTable(record.tableName) ?? {};
+  return (
+    operation.table === record.tableName &&
+    operation.op === 'upsert' &&
+    operation.baseVersion === null &&
+    getUuidVersion(operation.rowId) === NAME_BASED_UUID_VERSION &&
+    immutableFields.some(
+      (field) =>
+        field in references &&
+        record.row[field] !== null &&
+        record.row[field] === operation.payload[field],
+    )
+  );
 }
 
 /** A restored row keeps its values, which are newer than its first op's, and regains its author. */
