@@ -36,3 +36,16 @@ export function formatAge(
 export function formatAnimalLabel({ tag, name }: Pick<AnimalSummary, 'tag' | 'name'>): string {
   return joinDetails(t('herd.tagTitle', { tag }), name);
 }
+
+/** A name such as `4` or `4-TN` means nothing without its noun. */
+function qualifyNumericName(noun: string, name: string | null): string {
+  return name !== null && /^\d\S*$/.test(name) ? `${noun} ${name}` : (name ?? '');
+}
+
+export function formatLotName(name: string | null): string {
+  return qualifyNumericName(t('herd.labels.lot'), name);
+}
+
+export function formatPaddockName(name: string | null): string {
+  return qualifyNumericName(t('herd.labels.paddock'), name);
+}

@@ -6,7 +6,13 @@ import { ActionSheet, EarTag, HeaderAction, ScreenHeader, Text } from '@/compone
 import type { AnimalProps } from '@/features/herd/contributions';
 import { useAnimalDeletion } from '@/features/herd/hooks/useAnimalDeletion';
 import { useHerdActions } from '@/features/herd/hooks/useHerdActions';
-import { formatAge, formatAnimalLabel, formatCategory } from '@/features/herd/labels';
+import {
+  formatAge,
+  formatAnimalLabel,
+  formatCategory,
+  formatLotName,
+  formatPaddockName,
+} from '@/features/herd/labels';
 import { useIsTallScreen } from '@/hooks/useIsTallScreen';
 import { formatEid, joinDetails } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
@@ -58,8 +64,8 @@ export function AnimalHeader({ animal }: AnimalProps): ReactNode {
   const details = joinDetails(
     animal.name && description,
     formatAge(animal, today),
-    animal.lotName,
-    animal.paddockName,
+    formatLotName(animal.lotName),
+    formatPaddockName(animal.paddockName),
   );
 
   return (

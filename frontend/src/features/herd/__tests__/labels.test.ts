@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { formatAge, formatCategory } from '../labels';
+import { formatAge, formatCategory, formatPaddockName } from '../labels';
 
 it('names a female calf "Bezerra"', () => {
   expect(formatCategory('bezerro', 'F')).toBe('Bezerra');
@@ -21,4 +21,12 @@ it('stops the age at the exit from the herd', () => {
   expect(formatAge({ birthDate: '2025-01-01', exitDate: '2026-01-01' }, '2027-03-15')).toBe(
     '12 meses',
   );
+});
+
+it.each([
+  ['4-TN', 'Piquete 4-TN'],
+  ['Pasto 4', 'Pasto 4'],
+  ['3 Barras', '3 Barras'],
+])('shows the paddock %s as %s', (name, expected) => {
+  expect(formatPaddockName(name)).toBe(expected);
 });

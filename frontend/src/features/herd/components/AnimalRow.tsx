@@ -14,7 +14,13 @@ import { formatAdg, formatKg, formatNumber, joinDetails, UNKNOWN_VALUE } from '@
 import { useToday } from '@/store';
 
 import type { AnimalProps } from '../contributions';
-import { formatAge, formatAnimalLabel, formatCategory } from '../labels';
+import {
+  formatAge,
+  formatAnimalLabel,
+  formatCategory,
+  formatLotName,
+  formatPaddockName,
+} from '../labels';
 
 function AnimalFigures({ animal }: AnimalProps): ReactNode {
   const { t } = useTranslation();
@@ -46,7 +52,10 @@ export function AnimalRow({ animal, ...rowProps }: AnimalProps & Partial<ListRow
   const today = useToday();
   const description = joinDetails(formatCategory(animal.category, animal.sex), animal.breedName);
   const identity = joinDetails(!canPrintOnEarTag(animal.tag) && animal.tag, animal.name);
-  const details = joinDetails(formatAge(animal, today), animal.paddockName ?? animal.lotName);
+  const details = joinDetails(
+    formatAge(animal, today),
+    formatPaddockName(animal.paddockName) || formatLotName(animal.lotName),
+  );
 
   return (
     <ListRow

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui';
+import { formatLotName, formatPaddockName } from '@/features/herd/labels';
 import { HeadCount, WeightLine } from '@/features/paddocks/components/HerdFigures';
 import { joinDetails, t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
@@ -9,7 +10,7 @@ import type { LotSummary } from '../repositories/lotRepository';
 
 /** `Pasto 4` or `3 piquetes` */
 function formatPaddocks({ groups }: LotSummary): string | undefined {
-  const names = groups.flatMap(({ paddockName }) => paddockName ?? []);
+  const names = groups.flatMap(({ paddockName }) => paddockName ?? []).map(formatPaddockName);
   return names.length > 1 ? t('paddocks.count', { count: names.length }) : names[0];
 }
 
@@ -20,8 +21,11 @@ export function LotRow({ lot }: { lot: LotSummary }): ReactNode {
       testID="lot-row"
       icon="layers-outline"
       iconTone={lot.headCount > 0 ? 'success' : 'neutral'}
-      title={joinDetails(lot.name, lot.deletedAt && t('lots.deleted'))}
-      subtitle={joinDetails(t(`herd.lotPurposes.${lot.purpose}`), formatPaddocks(lot))}
+      title={joinDetails(formatLotName(lot.name), lot.deletedAt && t('lots.deleted'))}
+      subtitle={joinDetails(
+        lot.purpose !== 'outro' && t(`herd.lotPurposes.${lot.purpose}`),
+        formatPaddocks(lot),
+      )}
       trailing={<HeadCount headCount={lot.headCount} />}
       onPress={() => navigation.navigate('LotDetail', { lotId: lot.id })}
     >

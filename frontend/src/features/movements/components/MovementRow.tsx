@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { ListRow, Text } from '@/components/ui';
+import { formatLotName, formatPaddockName } from '@/features/herd/labels';
 import { HeadCount } from '@/features/paddocks/components/HerdFigures';
 import { formatDayMonth, joinDetails, t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
@@ -11,10 +12,15 @@ import type { MovementSummary } from '../repositories/historyRepository';
 
 function formatSubtitle(movement: MovementSummary): string {
   const { headCount, firstTag, deathCause, fromLotName, toLotName, toPaddockName } = movement;
-  const destination = compact([toLotName !== fromLotName && toLotName, toPaddockName]).join(', ');
+  const destination = compact([
+    toLotName !== fromLotName && formatLotName(toLotName),
+    formatPaddockName(toPaddockName),
+  ]).join(', ');
   return joinDetails(
     headCount === 1 && firstTag && t('herd.tagTitle', { tag: firstTag }),
-    deathCause ? t(`herd.deathCauses.${deathCause}`) : formatRoute(fromLotName, destination),
+    deathCause
+      ? t(`herd.deathCauses.${deathCause}`)
+      : formatRoute(formatLotName(fromLotName), destination),
   );
 }
 

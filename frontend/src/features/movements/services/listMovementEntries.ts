@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 
 import type { FarmScope } from '@/database/context';
 import type { TimelineEntry } from '@/features/herd/contributions';
+import { formatLotName, formatPaddockName } from '@/features/herd/labels';
 import { joinDetails, t } from '@/i18n';
 
 import { formatRoute, REASON_STYLES } from '../labels';
@@ -23,7 +24,11 @@ export async function listMovementEntries(
 }
 
 function describePlacement(placement: NamedPlacement): Pick<TimelineEntry, 'title' | 'detail'> {
-  const { reason, deathCause, lotName, paddockName, fromLotName, fromPaddockName } = placement;
+  const { reason, deathCause } = placement;
+  const lotName = formatLotName(placement.lotName);
+  const fromLotName = formatLotName(placement.fromLotName);
+  const paddockName = formatPaddockName(placement.paddockName);
+  const fromPaddockName = formatPaddockName(placement.fromPaddockName);
   const reasonLabel = t(`herd.movementReasons.${reason}`);
   if (reason !== 'transfer') {
     return {

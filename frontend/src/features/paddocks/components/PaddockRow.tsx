@@ -1,10 +1,8 @@
-import {
-  calculateOccupancyPercent,
-  calculateStockingRate,
-} from '@aboio/domain/stocking';
+import { calculateOccupancyPercent, calculateStockingRate } from '@aboio/domain/stocking';
 import type { ReactNode } from 'react';
 
 import { ListRow, StatusPill, Text } from '@/components/ui';
+import { formatPaddockName } from '@/features/herd/labels';
 import { formatHectares, formatNumber, formatPercent, joinDetails, t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { useToday } from '@/store';
@@ -43,7 +41,10 @@ export function PaddockRow({ paddock }: { paddock: PaddockSummary }): ReactNode 
     <ListRow
       testID="paddock-row"
       leading={<PolygonThumbnail polygon={paddock.polygon} tone={tone} />}
-      title={joinDetails(paddock.name, paddock.deletedAt && t('paddocks.deleted'))}
+      title={joinDetails(
+        formatPaddockName(paddock.name),
+        paddock.deletedAt && t('paddocks.deleted'),
+      )}
       subtitle={formatPaddockState(paddock, today)}
       trailing={paddock.headCount > 0 ? figures : undefined}
       onPress={() => navigation.navigate('PaddockDetail', { paddockId: paddock.id })}
