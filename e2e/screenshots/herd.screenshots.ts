@@ -104,7 +104,7 @@ test.describe('on a seeded ranch', () => {
   test('animal detail', async () => {
     await device.select('Categoria', 'Boi');
     await openFirstAnimal(device, 'Boi');
-    await expect(device.getText('Evolução do peso')).toBeVisible();
+    await expect(device.getText('Movimentos')).toBeVisible();
     await device.saveScreenshots('animal-detail');
 
     await device.tap('Pesar');
@@ -132,6 +132,7 @@ test.describe('on a seeded ranch', () => {
   test('cow and sold animal', async () => {
     await device.select('Categoria', 'Vaca');
     await openFirstAnimal(device, 'Vaca');
+    await expect(device.getText('Movimentos')).toBeVisible();
     await device.getText(/^\d crias?$/).scrollIntoViewIfNeeded();
     await device.saveScreenshots('animal-facts');
     await device.tap('Voltar');

@@ -83,6 +83,8 @@ export function AnimalBrowser({
   if (!list.animals) return <ListSkeleton />;
 
   const hasResults = list.animals.length > 0;
+  // It would cover the buttons that widen a search with no results.
+  const showsFloatingAction = hasResults || !Object.values(filter).some(Boolean);
   const header = (
     <>
       {notice}
@@ -139,7 +141,7 @@ export function AnimalBrowser({
       {isSelecting ? (
         <SelectionBar animalIds={[...selection.selectedIds]} onClose={stopSelecting} />
       ) : (
-        floatingAction
+        showsFloatingAction && floatingAction
       )}
     </>
   );
