@@ -47,8 +47,12 @@ export function watchFreshFixes(
 /**
  * Resolves with the first fresh fix within `TARGET_ACCURACY_M`. After `FIX_TIMEOUT_MS`, resolves
  * with the best one within `MAX_ACCURACY_M`, or with the reason that there is none. Never rejects.
+ * Until then, `onProvisionalFix` gets each fix that it would resolve with at the timeout.
  */
-export function getFreshFix(provider: LocationProvider): Promise<FixResult> {
+export function getFreshFix(
+  provider: LocationProvider,
+  onProvisionalFix?: (fix: LocationFix) => void,
+): Promise<FixResult> {
   return new Promise((resolve) => {
     let bestFix: LocationFix | null = null;
     let timeout: ReturnType<typeof setTimeout> | undefined;
@@ -61,6 +65,9 @@ export function getFreshFix(provider: LocationProvider): Promise<FixResult> {
           resolveWith({ status: 'located', fix });
         } else if (bestFix === null || fix.accuracyM <= bestFix.accuracyM) {
           bestFix = fix;
+          if (fix.accuracyM <= MAX_ACCURACY_M) {
+            onProvisionalFix?.(fix);
+          }
         }
       },
       onUnavailable: (status) => resolveWith({ status }),

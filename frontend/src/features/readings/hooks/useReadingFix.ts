@@ -31,7 +31,9 @@ export function useReadingFix(initialDraft: ReadingDraft): {
 
   useEffect(() => {
     if (isLocating) {
-      void getFreshFix(locationProvider).then(setFixState);
+      // The form may be saved before the receiver reaches its target accuracy.
+      const setProvisionalFix = (fix: ReadingFix): void => setFixState({ status: 'located', fix });
+      void getFreshFix(locationProvider, setProvisionalFix).then(setFixState);
     }
   }, [isLocating, locationProvider]);
 

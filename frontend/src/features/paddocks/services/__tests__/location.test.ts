@@ -55,6 +55,16 @@ it('returns the most accurate fix when none reaches the target accuracy', async 
   expect(result.fix.accuracyM).toBe(40);
 });
 
+it('reports a fix within 100 m before the timeout', async () => {
+  const accuraciesM = [];
+  const provider = createProvider([{ accuracyM: 300 }, { accuracyM: 60 }]);
+
+  getFreshFix(provider, (fix) => accuraciesM.push(fix.accuracyM));
+  await vi.advanceTimersByTimeAsync(2000);
+
+  expect(accuraciesM).toEqual([60]);
+});
+
 it.each([
   [100, 'located'],
   [101, 'inaccurate'],
