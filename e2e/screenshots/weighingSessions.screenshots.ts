@@ -82,6 +82,9 @@ test('weighing session with devices', async ({ nodePhone, openDevice }) => {
   await device.tap('Voltar');
   await saveState('card-open', 'Pesagem em andamento');
   await device.tap('Continuar pesagem');
+  await device.tap('Desfazer');
+  await saveState('undo', 'Desfazer a pesagem do brinco 1301?');
+  await device.confirm('Cancelar');
   await device.tap('Encerrar');
   await device.confirm('Encerrar');
   await saveState('summary', 'Distribuição dos pesos');

@@ -68,6 +68,8 @@ export const weighingSessions = {
     typeWeight: 'Digitar peso',
     save: 'Salvar peso',
     savedWeight: '{{weight}} salvo',
+    undoTitle: 'Desfazer a pesagem do brinco {{tag}}?',
+    undoMessage: 'O peso de {{weight}} sai do histórico do animal.',
     undone: 'Pesagem desfeita: brinco {{tag}}, {{weight}}.',
     discard: 'Descartar esta leitura',
     discardTitle: 'Descartar {{weight}}?',
