@@ -105,7 +105,7 @@ export const FINANCE_MIGRATION = `
     ON placements (animalId, position, startDate, status, lotId, fromLotId, movementId, reason, farmId)
     WHERE (lotId IS NOT fromLotId OR status <> 'active') OR position = 0;
   CREATE VIEW lotChanges AS
-    SELECT animalId, position, startDate, status, lotId, movementId
+    SELECT animalId, position, startDate, status, lotId, movementId, reason
     FROM placements INDEXED BY lotChangesByAnimal
     WHERE lotId IS NOT fromLotId OR status <> 'active';
 

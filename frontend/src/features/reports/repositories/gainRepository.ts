@@ -48,22 +48,24 @@ interface MeanWeight {
 
 // A weight belongs where its animal was on the day before. If it had no lot or paddock yet, that
 // is its first one: the last placement with no origin.
+const WEIGHT_LOT_ID = `(
+  SELECT lotId FROM placements INDEXED BY lotChangesByAnimal
+  WHERE animalId = weights.animalId AND (startDate < date OR fromLotId IS NULL)
+    AND (lotId IS NOT fromLotId OR status <> 'active')
+  ORDER BY position DESC LIMIT 1
+)`;
+
 const PERIOD_WEIGHTS = `(
   SELECT *
   FROM (
     SELECT animalId, date, weightKg, gainKg, dayCount,
-      (
-        SELECT lotId FROM placements INDEXED BY lotChangesByAnimal
-        WHERE animalId = dailyWeights.animalId AND (startDate < date OR fromLotId IS NULL)
-          AND (lotId IS NOT fromLotId OR status <> 'active')
-        ORDER BY position DESC LIMIT 1
-      ) AS lotId,
+      ${WEIGHT_LOT_ID} AS lotId,
       (
         SELECT paddockId FROM placements
-        WHERE animalId = dailyWeights.animalId AND (startDate < date OR fromPaddockId IS NULL)
+        WHERE animalId = weights.animalId AND (startDate < date OR fromPaddockId IS NULL)
         ORDER BY position DESC LIMIT 1
       ) AS paddockId
-    FROM dailyWeights
+    FROM dailyWeights AS weights
     WHERE date BETWEEN :startDate AND :endDate AND farmId = :farmId
   )
   WHERE ${LOCATION_CONDITION} AND ${CATEGORY_CONDITION}
@@ -114,14 +116,14 @@ export function listAnimalGains(
 ): Promise<(ListedAnimal & WeightAndGain)[]> {
   // With a single MAX, SQLite takes the ungrouped columns from the row that holds the maximum.
   return scope.database.getAll(
-    `SELECT gains.*, tag, sex, category
+    `SELECT weights.*, ${WEIGHT_LOT_ID} AS lotId, tag, sex, category
      FROM (
        SELECT animalId, SUM(gainKg) AS gainKg, SUM(dayCount) AS dayCount,
-         MAX(date) AS date, weightKg, lotId
+         MAX(date) AS date, weightKg
        FROM ${PERIOD_WEIGHTS}
        WHERE dayCount >= ${MIN_RELIABLE_INTERVAL_DAYS}
        GROUP BY animalId
-     ) AS gains
+     ) AS weights
      CROSS JOIN animals ON animals.id = animalId
      ORDER BY gainKg / dayCount DESC, tagSortKey`,
     getFilterParameters(scope, filters),

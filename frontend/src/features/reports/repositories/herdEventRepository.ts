@@ -57,17 +57,25 @@ export interface AnimalEvent {
 const PERIOD_PLACEMENT_CONDITION = `farmId = :farmId AND startDate BETWEEN :startDate AND :endDate
   AND ${CATEGORY_CONDITION}`;
 
+// Every placement but the changes of paddock alone, read from an index a fifth of the table's size.
+// `change` adds the animal to the lot that it enters and takes it from the one that it left.
+const HERD_CHANGES = `(
+  SELECT *,
+    (status = 'active' AND (:lotId IS NULL OR lotId IS :lotId))
+      - (position > 0 AND (:lotId IS NULL OR fromLotId IS :lotId)) AS change
+  FROM placements INDEXED BY lotChangesByAnimal
+  WHERE (lotId IS NOT fromLotId OR status <> 'active') OR position = 0
+)`;
+
 /** Counts the herd on the eve of the period. An animal with no movement has always been there. */
 export async function countOpeningHerd(scope: FarmScope, filters: HerdFilters): Promise<number> {
   const { headCount } = await scope.database.getOne<{ headCount: number }>(
-    `SELECT COUNT(*) + (
+    `SELECT TOTAL(change) + (
        SELECT COUNT(*) FROM animals
        WHERE ${ACTIVE_ANIMAL_CONDITION} AND lotId IS NULL AND entryDate IS NULL
      ) AS headCount
-     FROM placements
-     WHERE startDate < :startDate AND (endDate IS NULL OR endDate >= :startDate)
-       AND +status = 'active' AND farmId = :farmId
-       AND ${LOCATION_CONDITION} AND ${CATEGORY_CONDITION}`,
+     FROM ${HERD_CHANGES}
+     WHERE startDate < :startDate AND farmId = :farmId AND ${CATEGORY_CONDITION}`,
     getFilterParameters(scope, filters),
   );
   return headCount;
@@ -86,21 +94,14 @@ export async function countExposedAnimals(scope: FarmScope, filters: HerdFilters
   return headCount;
 }
 
-/** A placement adds its animal to the lot that it enters and takes it from the one that it left. */
 export function listHeadCountChanges(
   scope: FarmScope,
   filters: HerdFilters,
 ): Promise<HeadCountChange[]> {
   return scope.database.getAll(
-    `SELECT date, reason, SUM(change) AS headCount
-     FROM (
-       SELECT startDate AS date, reason,
-         (status = 'active' AND (:lotId IS NULL OR lotId IS :lotId))
-           - (position > 0 AND (:lotId IS NULL OR fromLotId IS :lotId)) AS change
-       FROM placements
-       WHERE ${PERIOD_PLACEMENT_CONDITION}
-     )
-     WHERE change <> 0
+    `SELECT startDate AS date, reason, SUM(change) AS headCount
+     FROM ${HERD_CHANGES}
+     WHERE change <> 0 AND ${PERIOD_PLACEMENT_CONDITION}
      GROUP BY date, reason`,
     getFilterParameters(scope, filters),
   );
@@ -133,7 +134,10 @@ export function listAnimalEvents(
        animals.lastWeightKg, dams.tag AS damTag
      FROM (
        SELECT * FROM placements
-       WHERE reason = :reason AND ${PERIOD_PLACEMENT_CONDITION} AND ${LOCATION_CONDITION}
+       WHERE ${LOCATION_CONDITION} AND (animalId, position) IN (
+         SELECT animalId, position FROM ${HERD_CHANGES}
+         WHERE reason = :reason AND ${PERIOD_PLACEMENT_CONDITION}
+       )
      ) AS events
      CROSS JOIN animals ON animals.id = animalId
      CROSS JOIN movements ON movements.id = movementId

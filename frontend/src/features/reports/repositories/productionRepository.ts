@@ -26,19 +26,21 @@ function buildLastWeightSql(dateCondition: string): string {
 
 // A stay is one animal's time in one lot. A weighing on the day of a transfer closes the old stay
 // and opens the new one. A stay with no lot joins the animal's first lot, as its gain does.
+// The second condition on `arrival` is redundant, and selects the partial index.
 const SELECT_STOCK_FLOWS = `
   WITH stays AS (
     SELECT arrival.animalId, COALESCE(arrival.lotId, departure.lotId) AS lotId, arrival.reason,
       arrival.startDate, departure.position AS endPosition,
       IIF(departure.startDate <= :endDate, departure.reason, NULL) AS exitReason,
       IIF(departure.startDate <= :endDate, departure.startDate, :endDate) AS lastDate
-    FROM placements AS arrival
-    LEFT JOIN placements AS departure
+    FROM placements AS arrival INDEXED BY lotChangesByAnimal
+    LEFT JOIN lotChanges AS departure
       ON departure.animalId = arrival.animalId AND departure.position = (
         SELECT MIN(position) FROM lotChanges
         WHERE animalId = arrival.animalId AND position > arrival.position
       )
-    WHERE (arrival.position = 0 OR arrival.lotId IS NOT arrival.fromLotId)
+    WHERE (arrival.position = 0 OR arrival.lotId IS NOT fromLotId)
+      AND (arrival.lotId IS NOT fromLotId OR arrival.status <> 'active' OR arrival.position = 0)
       AND arrival.farmId = :farmId AND arrival.startDate <= :endDate
       AND (departure.startDate IS NULL OR departure.startDate >= :startDate)
   ),
@@ -49,22 +51,24 @@ const SELECT_STOCK_FLOWS = `
         WHEN reason = 'transfer' THEN ${buildLastWeightSql('date <= stays.startDate')}
       END AS startKg,
       ${buildLastWeightSql('date <= lastDate')} AS endKg,
-      (
+      (SELECT weightKg FROM dailyWeights WHERE animalId = stays.animalId ORDER BY date) AS firstKg,
+      IIF(:isByPaddock, (
         SELECT paddockId FROM placements
         WHERE animalId = stays.animalId AND startDate <= lastDate
           AND (endPosition IS NULL OR position < endPosition)
         ORDER BY position DESC LIMIT 1
-      ) AS paddockId
+      ), NULL) AS paddockId
     FROM stays
     WHERE :lotId IS NULL OR lotId = :lotId
   )
   SELECT lotId, paddockId,
     TOTAL(startKg) FILTER (WHERE isOpening) AS openingKg,
-    TOTAL((
-      SELECT firstWeightKg
-      FROM placements CROSS JOIN animals ON id = placements.animalId
-      WHERE placements.animalId = weighedStays.animalId AND position = 0 AND reason <> 'birth'
-    )) FILTER (WHERE startKg IS NULL AND endKg IS NOT NULL) AS inflowKg,
+    TOTAL(firstKg) FILTER (
+      WHERE startKg IS NULL AND endKg IS NOT NULL AND EXISTS (
+        SELECT 1 FROM placements INDEXED BY lotChangesByAnimal
+        WHERE animalId = weighedStays.animalId AND position = 0 AND reason <> 'birth'
+      )
+    ) AS inflowKg,
     TOTAL(startKg) FILTER (WHERE NOT isOpening)
       - TOTAL(endKg) FILTER (WHERE exitReason = 'transfer') AS netTransferKg,
     TOTAL(endKg) FILTER (WHERE exitReason = 'sale') AS soldKg,
@@ -78,13 +82,18 @@ const SELECT_STOCK_FLOWS = `
   FROM weighedStays
   GROUP BY lotId, paddockId`;
 
+/** Without `isByPaddock`, every `paddockId` is null and the query reads half as many pages. */
 export async function listStockFlows(
   scope: FarmScope,
   filters: HerdFilters,
+  { isByPaddock }: { isByPaddock: boolean },
 ): Promise<GroupStockFlow[]> {
   const rows = await scope.database.getAll<
     Omit<GroupStockFlow, 'finalAnimalIds'> & { finalAnimalIds: string }
-  >(SELECT_STOCK_FLOWS, getFilterParameters(scope, filters));
+  >(SELECT_STOCK_FLOWS, {
+    ...getFilterParameters(scope, filters),
+    isByPaddock: Number(isByPaddock),
+  });
   return rows.map((row) => ({
     ...row,
     finalAnimalIds: JSON.parse(row.finalAnimalIds) as string[],

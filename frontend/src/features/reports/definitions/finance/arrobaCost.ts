@@ -49,7 +49,7 @@ function calculateBreakEven({ investedCents, carcassArrobas }: CostTotals): numb
 
 /** The row with no lot also holds the expenses that are linked to no lot or animal. */
 async function listLotCosts(scope: ReportScope, filters: ReportFilters): Promise<LotCosts[]> {
-  const flows = await listStockFlows(scope, filters);
+  const flows = await listStockFlows(scope, filters, { isByPaddock: false });
   const expenses = await listLotExpenses(scope, filters);
   const { getAmounts } = await loadAnimalAmounts(scope, {
     endDate: filters.period.endDate,

@@ -75,7 +75,7 @@ export const productionReport: ReportDefinition = {
   defaultPeriod: 'last12Months',
   tableNames: PRODUCTION_TABLES,
   async build(scope, filters) {
-    const allFlows = await listStockFlows(scope, filters);
+    const allFlows = await listStockFlows(scope, filters, { isByPaddock: true });
     const flows = allFlows.filter(hasWeight);
     const getLotName = await loadNameLookup(scope, 'lots');
     // One lot does not graze the whole farm, so it has no figure per hectare.
