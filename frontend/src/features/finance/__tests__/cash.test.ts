@@ -206,6 +206,14 @@ describe('removing an account', () => {
     expect(await findAccount()).toBeUndefined();
   });
 
+  it('leaves the opening balance of a deleted one out of the statement', async () => {
+    await removeFinancialAccount(phone, { accountId });
+
+    const summary = await getStatementSummary(phone, { period: MARCH, accountId: null });
+
+    expect(summary.closingCents).toBe(0);
+  });
+
   it('archives one that is in use', async () => {
     await insertCashTransaction(phone, { accountId });
 

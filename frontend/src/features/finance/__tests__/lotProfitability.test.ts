@@ -14,6 +14,8 @@ import { createTestFarm } from '@dev/testing/testFarm.ts';
 
 import { recordMovement } from '@/features/herd/services/recordMovement';
 
+import { listEntries } from '../repositories/entryListRepository';
+import { listLedgerItems } from '../repositories/ledgerRepository';
 import { listLotProfitability } from '../repositories/lotProfitabilityRepository';
 import { createCostCentre } from '../services/costCentres';
 import { settleEntry } from '../services/settleEntry';
@@ -121,5 +123,26 @@ describe('a bill of an animal, due on 10 March', () => {
     await updateRow(phone, animalTable, duplicateId, { mergedIntoId: animalId });
 
     expect(await getResultsByLot()).toEqual({ A: -500 });
+  });
+});
+
+describe("a bill of one of the lot's animals", () => {
+  beforeEach(async () => {
+    await insertEntry(phone, { description: 'Consulta', ...createAnimalLink(animalId) });
+    await insertEntry(phone, createAnimalLink(await insertAnimal(phone)));
+  });
+
+  it("is among the items behind the lot's result", async () => {
+    const { items } = await listLedgerItems(phone, { target: { linkType: 'lot', linkId: lotId } });
+
+    expect(items).toMatchObject([{ description: 'Consulta' }]);
+  });
+
+  it('is among the entries filtered by the lot', async () => {
+    const filter = { kind: 'payable', status: 'open', today: '2027-03-15', lotId };
+
+    const { items } = await listEntries(phone, filter);
+
+    expect(items).toMatchObject([{ description: 'Consulta' }]);
   });
 });

@@ -9,9 +9,17 @@ export interface AccountBalance extends FinancialAccount {
   balanceCents: number;
 }
 
+/** For a row of `financialAccounts`. A deleted account counts only if it has a transaction. */
+export const LISTED_ACCOUNT_CONDITION = `(deletedAt IS NULL OR EXISTS (
+  SELECT 1 FROM cashTransactions WHERE accountId = financialAccounts.id AND deletedAt IS NULL
+))`;
+
 /** An account that was deleted while another phone used it is listed as archived. */
 export async function listAccountBalances(scope: FarmScope): Promise<AccountBalance[]> {
-  const accounts = await listRows(scope, financialAccountTable, { includeDeleted: true });
+  const accounts = await listRows(scope, financialAccountTable, {
+    where: LISTED_ACCOUNT_CONDITION,
+    includeDeleted: true,
+  });
   const totals = await scope.database.getAll<{ id: string; totalCents: number | null }>(
     `SELECT id, (
        SELECT SUM(amountCents)
@@ -25,7 +33,6 @@ export async function listAccountBalances(scope: FarmScope): Promise<AccountBala
   const totalsById = keyBy(totals, ({ id }) => id);
 
   return accounts
-    .filter(({ id, deletedAt }) => deletedAt === null || totalsById[id]?.totalCents !== null)
     .map((account) => ({
       ...account,
       isArchived: account.isArchived || account.deletedAt !== null,

@@ -38,7 +38,7 @@ interface AnimalAmounts {
 
 export interface AnimalResult extends AnimalAmounts {
   animal: ResultAnimal;
-  /** Null while the animal is in the herd: its costs so far are not a loss. */
+  /** Null while the animal is in the herd or its sale has no price: its costs are not a loss. */
   resultCents: number | null;
 }
 
@@ -118,6 +118,12 @@ export async function loadAnimalAmounts(
   return { getAmounts, unallocatedCents };
 }
 
+function calculateResultCents(status: AnimalStatus, amounts: AnimalAmounts): number | null {
+  const incomeCents = amounts.saleCents + amounts.ownIncomeCents;
+  const isSaleUnpriced = status === 'sold' && incomeCents === 0;
+  return status === 'active' || isSaleUnpriced ? null : incomeCents - amounts.totalCostCents;
+}
+
 /** Follows each animal across its lots. The order is unspecified. */
 export async function listAnimalResults(
   scope: FarmScope,
@@ -134,8 +140,7 @@ export async function listAnimalResults(
 
   const results = animals.map((animal) => {
     const amounts = getAmounts(animal.animalId);
-    const balanceCents = amounts.saleCents + amounts.ownIncomeCents - amounts.totalCostCents;
-    return { animal, resultCents: animal.status === 'active' ? null : balanceCents, ...amounts };
+    return { animal, resultCents: calculateResultCents(animal.status, amounts), ...amounts };
   });
   return { results, unallocatedCents };
 }

@@ -8,6 +8,8 @@ import type { SqlParameters } from '@/platform/database';
 import { COST_CENTRE_CONDITION, getCostCentreParameter } from './costCentreRepository';
 import { type EntryItem, selectEntries } from './entryRepository';
 import { createPage, type Page, PAGE_SIZE } from './paging';
+import { buildLotCondition } from './placementSql';
+import { getLotParameters } from './tradeShareRepository';
 
 /** For `entryStates`. The first term is redundant, and selects the partial index. */
 export const OPEN_ENTRY_CONDITION = "settledCents < amountCents AND state = 'open'";
@@ -58,7 +60,7 @@ async function buildFilterSql(
     condition: `farmId = :farmId AND kind = :kind AND ${STATUS_CONDITIONS[status]}
       AND dueDate BETWEEN :startDate AND :endDate
       AND (:search = '' OR instr(searchText, :search) > 0)
-      AND (:lotId IS NULL OR linkId = :lotId)
+      AND ${buildLotCondition('dueDate')}
       AND ${COST_CENTRE_CONDITION}
       AND (:accountId IS NULL OR instr(settlementAccountIds, :accountId) > 0
         OR (state <> 'paid' AND accountId = :accountId))`,
@@ -68,7 +70,7 @@ async function buildFilterSql(
       kind,
       today,
       accountId,
-      lotId,
+      ...(await getLotParameters(scope, lotId)),
       search: normalizeText(search),
       costCentreIds: await getCostCentreParameter(scope, filter.costCentreId),
     },

@@ -6,8 +6,8 @@ import type { SqlParameters } from '@/platform/database';
 
 import { getCostCentreParameter } from './costCentreRepository';
 import { createPage, type Page, PAGE_SIZE } from './paging';
-import { ANIMAL_LINK_CONDITION } from './placementSql';
-import { listAnimalTradeIds, listLotTradeIds } from './tradeShareRepository';
+import { ANIMAL_LINK_CONDITION, buildLotCondition } from './placementSql';
+import { getLotParameters, listAnimalTradeIds } from './tradeShareRepository';
 
 export interface LinkTarget {
   linkType: 'lot' | 'animal';
@@ -40,18 +40,24 @@ const SELECT_ITEMS = `
   SELECT id, source, date, description, incomeCents - expenseCents AS amountCents
   FROM ledgerItems`;
 
-async function selectByLink(
-  scope: FarmScope,
-  { linkType, linkId }: LinkTarget,
-): Promise<Selection> {
-  const listTradeIds = linkType === 'lot' ? listLotTradeIds : listAnimalTradeIds;
-  const tradeIds = JSON.stringify(await listTradeIds(scope, linkId));
+async function selectByLot(scope: FarmScope, lotId: string): Promise<Selection> {
   return {
-    sql: `${SELECT_ITEMS} WHERE ${linkType === 'lot' ? 'linkId = :lotId' : ANIMAL_LINK_CONDITION}
+    sql: `${SELECT_ITEMS} WHERE farmId = :farmId AND ${buildLotCondition('date')}`,
+    parameters: { farmId: scope.farmId, ...(await getLotParameters(scope, lotId)) },
+  };
+}
+
+async function selectByAnimal(scope: FarmScope, animalId: string): Promise<Selection> {
+  return {
+    sql: `${SELECT_ITEMS} WHERE ${ANIMAL_LINK_CONDITION}
       UNION
       ${SELECT_ITEMS} WHERE source = 'entry' AND tradeId IN (SELECT value FROM json_each(:tradeIds))`,
-    parameters: { lotId: linkId, animalId: linkId, tradeIds },
+    parameters: { animalId, tradeIds: JSON.stringify(await listAnimalTradeIds(scope, animalId)) },
   };
+}
+
+function selectByLink(scope: FarmScope, { linkType, linkId }: LinkTarget): Promise<Selection> {
+  return linkType === 'lot' ? selectByLot(scope, linkId) : selectByAnimal(scope, linkId);
 }
 
 async function selectByCostCentre(

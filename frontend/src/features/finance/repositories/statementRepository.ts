@@ -10,6 +10,7 @@ import type { FarmScope } from '@/database/context';
 import { listRows } from '@/database/rowReader';
 import type { SqlParameters } from '@/platform/database';
 
+import { LISTED_ACCOUNT_CONDITION } from './accountRepository';
 import { buildLabelColumns, type ClassificationLabels } from './classificationRepository';
 import { createPage, type Page, PAGE_SIZE } from './paging';
 
@@ -110,7 +111,8 @@ async function getClosingCents(
        WHERE accountId = financialAccounts.id AND deletedAt IS NULL AND date <= :endDate
      )) AS closingCents
      FROM financialAccounts
-     WHERE farmId = :farmId AND (:accountId IS NULL OR id = :accountId)`,
+     WHERE farmId = :farmId AND (:accountId IS NULL OR id = :accountId)
+       AND ${LISTED_ACCOUNT_CONDITION}`,
     { farmId, accountId, endDate: period.endDate },
   );
   return closingCents;

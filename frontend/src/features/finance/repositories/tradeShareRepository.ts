@@ -2,6 +2,7 @@ import { allocateTradeCents, type Period, type TradeKind } from '@aboio/domain/f
 import { groupBy } from 'es-toolkit';
 
 import type { FarmScope } from '@/database/context';
+import type { SqlParameters } from '@/platform/database';
 
 import { COST_CENTRE_CONDITION } from './costCentreRepository';
 import { buildLotOnDateSql } from './placementSql';
@@ -32,12 +33,14 @@ interface TradedAnimal {
 }
 
 // The movement's own placement comes first: the animal may have changed lots later on that date.
+const TRADED_LOT_ID = `COALESCE(
+  (SELECT lotId FROM lotChanges WHERE animalId = animals.survivorId AND movementId = movements.id),
+  ${buildLotOnDateSql('animals.survivorId', 'movements.date')}
+)`;
+
 const SELECT_TRADED_ANIMALS = `
   SELECT trades.id AS tradeId, animals.survivorId AS animalId,
-    COALESCE(
-      (SELECT lotId FROM lotChanges WHERE animalId = animals.survivorId AND movementId = movements.id),
-      ${buildLotOnDateSql('animals.survivorId', 'movements.date')}
-    ) AS lotId,
+    ${TRADED_LOT_ID} AS lotId,
     IIF(trades.priceUnit = 'head', NULL, (
       SELECT weightKg
       FROM dailyWeights
@@ -89,14 +92,31 @@ export async function listTradeShares(
   });
 }
 
-export async function listLotTradeIds({ database }: FarmScope, lotId: string): Promise<string[]> {
+export async function listLotTradeIds(
+  { database, farmId }: FarmScope,
+  lotId: string,
+): Promise<string[]> {
   const rows = await database.getAll<{ tradeId: string }>(
     `SELECT DISTINCT tradeId
      FROM tradeMovements
-     WHERE movementId IN (SELECT movementId FROM lotChanges WHERE lotId = :lotId)`,
-    { lotId },
+     CROSS JOIN movements ON movements.id = tradeMovements.movementId
+     WHERE tradeMovements.farmId = :farmId AND movements.deletedAt IS NULL AND EXISTS (
+       SELECT 1
+       FROM json_each(movements.animalIds) AS member
+       CROSS JOIN animals ON animals.id = member.value
+       WHERE ${TRADED_LOT_ID} = :lotId
+     )`,
+    { farmId, lotId },
   );
   return rows.map(({ tradeId }) => tradeId);
+}
+
+/** Returns the parameters of `buildLotCondition`. A null `lotId` matches every row. */
+export async function getLotParameters(
+  scope: FarmScope,
+  lotId: string | null,
+): Promise<SqlParameters> {
+  return { lotId, lotTradeIds: JSON.stringify(lotId ? await listLotTradeIds(scope, lotId) : []) };
 }
 
 export async function listAnimalTradeIds(

@@ -13,6 +13,7 @@ import { cancelEntry, restoreEntries, updateEntry } from '../services/updateEntr
 import { ENTRY_STATE_TABLES, LABEL_TABLES, LEDGER_TABLES } from './tableNames';
 
 const ENTRY_ITEM_TABLES = [...LEDGER_TABLES, ...LABEL_TABLES];
+const ENTRY_LIST_TABLES = [...ENTRY_ITEM_TABLES, 'placements'];
 
 export const {
   useListEntriesInfiniteQuery,
@@ -28,10 +29,8 @@ export const {
   useReverseSettlementMutation,
 } = appApi.injectEndpoints({
   endpoints: (build) => ({
-    listEntries: build.infiniteQuery(defineFarmPagedQuery(listEntries, ENTRY_ITEM_TABLES)),
-    listDueDateTotals: build.query(
-      defineFarmQuery(listDueDateTotals, [...LEDGER_TABLES, 'costCentres']),
-    ),
+    listEntries: build.infiniteQuery(defineFarmPagedQuery(listEntries, ENTRY_LIST_TABLES)),
+    listDueDateTotals: build.query(defineFarmQuery(listDueDateTotals, ENTRY_LIST_TABLES)),
     getEntryOverview: build.query(defineFarmQuery(getEntryOverview, ENTRY_STATE_TABLES)),
     getEntryDetails: build.query(defineFarmQuery(getEntryDetails, ENTRY_ITEM_TABLES)),
     listActivities: build.query(defineFarmQuery(listActivities, ['entries', 'cashTransactions'])),

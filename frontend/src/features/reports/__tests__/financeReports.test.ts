@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
 import { listAccountBalances } from '@/features/finance/repositories/accountRepository';
+import { recordMovement } from '@/features/herd/services/recordMovement';
 import { createLotLink, insertEntry } from '@dev/testing/financeFixtures.ts';
 
 import { listSourceItems } from '../repositories/ledgerRepository';
@@ -87,6 +88,19 @@ it('shares lot costs by head-days, and shows no loss for an unsold animal', asyn
     ['Recria', '10', 150_00, 2150_00, ''],
     ['Engorda', '1', 525_00, 575_00, ''],
   ]);
+});
+
+it('counts no loss for an animal whose sale has no price yet', async () => {
+  const farm = await createSampleFarm();
+  await recordMovement(farm.phone, {
+    animalIds: [farm.steerId],
+    reason: 'sale',
+    date: '2027-03-10',
+  });
+
+  const { hero } = await readReport(farm.phone, 'animalResult');
+
+  expect(hero.value).toBe(4925_00);
 });
 
 it('sums an activity whatever its letter case', async () => {

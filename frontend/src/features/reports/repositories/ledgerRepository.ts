@@ -12,8 +12,8 @@ import {
   listCostCentreNodes,
 } from '@/features/finance/repositories/costCentreRepository';
 import type { LedgerItem } from '@/features/finance/repositories/ledgerRepository';
-import { buildLotOnDateSql } from '@/features/finance/repositories/placementSql';
-import { listLotTradeIds } from '@/features/finance/repositories/tradeShareRepository';
+import { buildLinkedLotSql, buildLotCondition } from '@/features/finance/repositories/placementSql';
+import { getLotParameters } from '@/features/finance/repositories/tradeShareRepository';
 import type { SqlParameters } from '@/platform/database';
 
 import type { ReportFilters, ReportScope } from '../model';
@@ -62,20 +62,6 @@ interface LotExpenses {
   unlinkedCents: number;
 }
 
-/** For a row with `linkId`. `date` is a SQL expression. */
-function buildLinkedLotSql(date: string): string {
-  const animalId = '(SELECT survivorId FROM animals WHERE id = linkId)';
-  return `IIF(linkId IN (SELECT id FROM lots), linkId, ${buildLotOnDateSql(animalId, date)})`;
-}
-
-function buildLotCondition(date: string): string {
-  return `(:lotId IS NULL OR IIF(
-    tradeId IS NULL,
-    ${buildLinkedLotSql(date)} = :lotId,
-    tradeId IN (SELECT value FROM json_each(:lotTradeIds))
-  ))`;
-}
-
 const LEDGER_CONDITION = `farmId = :farmId AND date BETWEEN :startDate AND :endDate
   AND ${COST_CENTRE_CONDITION} AND ${buildLotCondition('date')}`;
 
@@ -88,8 +74,7 @@ async function getLedgerParameters(
   return {
     farmId: scope.farmId,
     ...period,
-    lotId,
-    lotTradeIds: JSON.stringify(lotId ? await listLotTradeIds(scope, lotId) : []),
+    ...(await getLotParameters(scope, lotId)),
     costCentreIds: await getCostCentreParameter(scope, costCentreId),
   };
 }

@@ -87,6 +87,15 @@ describe('one sale recorded on two offline phones', () => {
     expect(await listUnpricedBatches(phone)).toEqual([]);
   });
 
+  it('gives a lot the same result alone as among all lots', async () => {
+    await recordPricedMovement(otherPhone, { draft: { ...SALE, animalIds }, price });
+    await syncPhones(phone, otherPhone);
+
+    const [lot] = await listLotProfitability(phone, { period: UNBOUNDED_PERIOD, lotId });
+
+    expect(await listLotProfitability(phone, { period: UNBOUNDED_PERIOD })).toContainEqual(lot);
+  });
+
   it('is flagged when both priced it', async () => {
     await recordPricedMovement(otherPhone, { draft: { ...SALE, animalIds }, price });
     await syncPhones(phone, otherPhone);

@@ -1,5 +1,5 @@
 const LEDGER =
-  'Os lançamentos contam pelo vencimento, com ou sem baixa, e os cancelados ficam de fora. Do caixa entra só o que não é baixa nem transferência, para nada contar duas vezes.';
+  'Os lançamentos contam pelo vencimento, com ou sem baixa, e os cancelados ficam de fora. Do caixa entra só o que não é baixa nem transferência, para nada contar duas vezes. Juros e descontos das baixas entram só no fluxo de caixa.';
 const AGING_LOT =
   'O filtro de lote traz o que está vinculado a ele ou aos seus animais. Compras e vendas aparecem pelo valor inteiro.';
 
@@ -87,6 +87,9 @@ export const finance = {
     lotCost: 'Custos dos lotes',
     resultChart: 'Resultado por lote final',
     costChart: 'Custo acumulado por lote',
+    unpriced_one: '1 animal vendido sem preço fica fora do resultado. Informe o preço em Finanças.',
+    unpriced_other:
+      '{{count, number}} animais vendidos sem preço ficam fora do resultado. Informe o preço em Finanças.',
     unallocated: '{{amount}} de custos ficaram sem rateio, porque o lote estava vazio no mês.',
   },
   activityResult: {

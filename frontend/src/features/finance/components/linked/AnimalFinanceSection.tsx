@@ -1,5 +1,4 @@
 import type { CalendarDate } from '@aboio/domain/calendar';
-import { getMonthPeriod } from '@aboio/domain/finance';
 import type { ReactNode } from 'react';
 
 import type { AnimalProps } from '@/features/herd/contributions';
@@ -10,14 +9,11 @@ import type { AnimalResult } from '../../repositories/animalResultRepository';
 import { useListAnimalResultsQuery } from '../../store/resultsApi';
 import { type FinanceSummary, LinkedFinanceCard } from './LinkedFinanceCard';
 
-function summarizeAnimal(result: AnimalResult, endDate: CalendarDate): FinanceSummary | null {
+/** An animal with no cost yet has a summary too, since a bill linked to it may be due later. */
+function summarizeAnimal(result: AnimalResult, endDate: CalendarDate): FinanceSummary {
   const { animal, saleCents, ownIncomeCents, totalCostCents, resultCents } = result;
-  const incomeCents = saleCents + ownIncomeCents;
-  if (incomeCents + totalCostCents === 0) {
-    return null;
-  }
-  const isSaleUnpriced = animal.status === 'sold' && incomeCents === 0;
-  const hasResult = resultCents !== null && !isSaleUnpriced;
+  const hasResult = resultCents !== null;
+  const isSaleUnpriced = animal.status === 'sold' && !hasResult;
   const costSign = hasResult ? -1 : 1;
   return {
     name: t('herd.tagTitle', { tag: animal.tag }),
@@ -41,7 +37,7 @@ function summarizeAnimal(result: AnimalResult, endDate: CalendarDate): FinanceSu
 
 export function AnimalFinanceSection({ animal }: AnimalProps): ReactNode {
   const canView = useCanView('finance');
-  const { endDate } = getMonthPeriod(useToday());
+  const endDate = useToday();
   const query = useListAnimalResultsQuery(
     { farmId: useActiveFarmId(), animalId: animal.id, endDate },
     { skip: !canView },

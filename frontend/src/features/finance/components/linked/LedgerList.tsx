@@ -1,7 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardList, EmptyView, ListRow, ListSkeleton, QueryErrorView } from '@/components/ui';
+import {
+  CardList,
+  EmptyView,
+  ListRow,
+  ListSkeleton,
+  Notice,
+  QueryErrorView,
+} from '@/components/ui';
 import { formatDate } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
@@ -45,6 +52,9 @@ export function LedgerList({ target }: { target: LedgerTarget }): ReactNode {
           onPress={() => openItem(item)}
         />
       )}
+      footer={
+        'linkId' in target && <Notice message={t(`finance.linked.notes.${target.linkType}`)} />
+      }
       empty={
         <EmptyView
           icon="wallet-outline"

@@ -79,7 +79,8 @@ export function LinkedFinanceCard<Data>({
 }
 
 function SummaryFigures({ summary }: { summary: FinanceSummary }): ReactNode {
-  const { label, totalCents, caption, lines } = summary;
+  const { label, totalCents, caption } = summary;
+  const lines = summary.lines.filter(([, amountCents]) => amountCents !== 0);
   return (
     <View className="gap-2">
       <View role="group" aria-label={label}>
@@ -94,12 +95,10 @@ function SummaryFigures({ summary }: { summary: FinanceSummary }): ReactNode {
           {caption}
         </Text>
       </View>
-      <Divider />
-      {lines
-        .filter(([, amountCents]) => amountCents !== 0)
-        .map(([lineLabel, amountCents]) => (
-          <AmountLine key={lineLabel} label={lineLabel} amountCents={amountCents} />
-        ))}
+      {lines.length > 0 && <Divider />}
+      {lines.map(([lineLabel, amountCents]) => (
+        <AmountLine key={lineLabel} label={lineLabel} amountCents={amountCents} />
+      ))}
     </View>
   );
 }

@@ -18,7 +18,7 @@ import {
 } from '../../model';
 import { LEDGER_TABLES } from '../../repositories/ledgerRepository';
 import { loadNameLookup } from '../../repositories/nameLookup';
-import { LABELS } from '../labels';
+import { joinNotices, LABELS } from '../labels';
 
 const TEXTS = t('reports.finance.animalResult', { returnObjects: true });
 
@@ -26,7 +26,7 @@ function hasAmount({ saleCents, ownIncomeCents, totalCostCents }: AnimalResult):
   return saleCents + ownIncomeCents + totalCostCents > 0;
 }
 
-/** The result of an animal that has left the herd, and otherwise its accumulated cost. */
+/** The result of an animal that has one, and otherwise its accumulated cost. */
 function getShownCents({ resultCents, totalCostCents }: AnimalResult): number {
   return resultCents ?? totalCostCents;
 }
@@ -55,7 +55,8 @@ export const animalResultReport: ReportDefinition = {
       .filter(({ animal }) => animal.exitDate === null || isInPeriod(animal.exitDate, period))
       .filter(({ animal }) => lotId === null || animal.lotId === lotId)
       .filter(({ animal }) => category === null || animal.category === category);
-    const [active, exited] = partition(listedResults, (result) => result.resultCents === null);
+    const [pending, exited] = partition(listedResults, (result) => result.resultCents === null);
+    const [active, unpriced] = partition(pending, ({ animal }) => animal.status === 'active');
     const resultCents = exited.length > 0 ? sumBy(exited, getShownCents) : null;
 
     return {
@@ -73,17 +74,19 @@ export const animalResultReport: ReportDefinition = {
         },
         { label: TEXTS.herdCost, value: sumBy(active, getShownCents), format: FORMATS.cents },
       ],
-      notice:
-        unallocatedCents > 0
-          ? t('reports.finance.animalResult.unallocated', { amount: formatCents(unallocatedCents) })
-          : null,
-      chart: buildTotalsRanking(exited.length > 0 ? exited : active, {
+      notice: joinNotices(
+        unpriced.length > 0 &&
+          t('reports.finance.animalResult.unpriced', { count: unpriced.length }),
+        unallocatedCents > 0 &&
+          t('reports.finance.animalResult.unallocated', { amount: formatCents(unallocatedCents) }),
+      ),
+      chart: buildTotalsRanking(exited.length > 0 ? exited : pending, {
         title: exited.length > 0 ? TEXTS.resultChart : TEXTS.costChart,
         format: FORMATS.cents,
         getLabel: ({ animal }) => getLotName(animal.lotId),
         getValue: getShownCents,
       }),
-      table: buildTable([exited, active].flatMap(sortByFinalLot), {
+      table: buildTable([exited, unpriced, active].flatMap(sortByFinalLot), {
         title: LABELS.animals,
         getLink: ({ animal }) => getAnimalLink(animal),
         columns: [
