@@ -13,6 +13,12 @@ export const notificationsControls: DevControlGroup[] = [
         run: () => fakeNotifications.listPending(),
       },
       {
+        id: 'notifications.tap',
+        label: 'Tap the pending one at index',
+        defaultInput: '0',
+        run: (index) => fakeNotifications.tapPending(Number(index)),
+      },
+      {
         id: 'notifications.grant',
         label: 'Allow',
         run: () => void (fakeNotifications.isPermitted = true),

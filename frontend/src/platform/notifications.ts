@@ -1,6 +1,8 @@
 export interface LocalNotification {
   /** Scheduling an id that is pending replaces that notification. */
   id: string;
+  /** The farm that a tap opens. */
+  farmId: string;
   title: string;
   body: string;
   deliveryTime: Date;
@@ -14,4 +16,9 @@ export interface Notifications {
   listPendingIds: () => Promise<string[]>;
   schedule: (notification: LocalNotification) => Promise<void>;
   cancel: (notificationId: string) => Promise<void>;
+  /** The farm of the last tapped notification, also one that launched the app, until `clearTap`. */
+  getTappedFarmId: () => string | null;
+  clearTap: () => void;
+  /** Returns a function that unsubscribes. */
+  subscribeToTaps: (listener: () => void) => () => void;
 }

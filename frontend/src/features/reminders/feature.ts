@@ -3,6 +3,7 @@ import { t } from '@/i18n';
 import type { Feature, MoreItem } from '@/registry/feature';
 
 import { ReminderScheduler } from './components/ReminderScheduler';
+import { ReminderTapHandler } from './components/ReminderTapHandler';
 import { RemindersScreen } from './screens/RemindersScreen';
 import { cancelReminders, refreshReminders } from './services/scheduleReminders';
 
@@ -24,6 +25,6 @@ export const remindersFeature: Feature = {
   screens: [{ name: 'Reminders', component: RemindersScreen, isAllowed: canViewFinance }],
   moreItems: [REMINDERS_ITEM],
   financeShortcuts: [REMINDERS_ITEM],
-  farmProviders: [ReminderScheduler],
+  farmProviders: [ReminderScheduler, ReminderTapHandler],
   syncTasks: [{ run: refreshReminders, endSession: cancelReminders }],
 };

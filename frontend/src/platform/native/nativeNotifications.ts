@@ -1,7 +1,10 @@
 import {
+  addNotificationResponseReceivedListener,
   AndroidImportance,
   cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
   getAllScheduledNotificationsAsync,
+  getLastNotificationResponse,
   getPermissionsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
@@ -33,10 +36,10 @@ export const nativeNotifications: Notifications = {
     return (await getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier);
   },
 
-  async schedule({ id, title, body, deliveryTime }) {
+  async schedule({ id, farmId, title, body, deliveryTime }) {
     await scheduleNotificationAsync({
       identifier: id,
-      content: { title, body },
+      content: { title, body, data: { farmId } },
       trigger: {
         type: SchedulableTriggerInputTypes.DATE,
         date: deliveryTime,
@@ -46,4 +49,16 @@ export const nativeNotifications: Notifications = {
   },
 
   cancel: cancelScheduledNotificationAsync,
+
+  getTappedFarmId() {
+    const farmId = getLastNotificationResponse()?.notification.request.content.data?.farmId;
+    return typeof farmId === 'string' ? farmId : null;
+  },
+
+  clearTap: clearLastNotificationResponse,
+
+  subscribeToTaps(listener) {
+    const subscription = addNotificationResponseReceivedListener(listener);
+    return () => subscription.remove();
+  },
 };

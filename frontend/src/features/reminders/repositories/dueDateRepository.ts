@@ -6,6 +6,9 @@ import { canViewFinance } from '@/features/finance/permissions';
 import { OPEN_ENTRY_CONDITION } from '@/features/finance/repositories/entryListRepository';
 
 export interface DueDateCounts {
+  farmId: string;
+  /** Null when the user sees the finance of only one farm. */
+  farmName: string | null;
   dueDate: CalendarDate;
   payableCount: number;
   receivableCount: number;
@@ -17,14 +20,16 @@ export async function listDueDateCounts(
   startDate: CalendarDate,
 ): Promise<DueDateCounts[]> {
   const farms = (await listFarms(database)).filter((farm) => canViewFinance(farm.permissions));
-  return database.getAll(
-    `SELECT dueDate, SUM(kind = 'payable') AS payableCount,
+  const rows = await database.getAll<Omit<DueDateCounts, 'farmName'>>(
+    `SELECT farmId, dueDate, SUM(kind = 'payable') AS payableCount,
        SUM(kind = 'receivable') AS receivableCount
      FROM entryStates
      WHERE farmId IN (SELECT value FROM json_each(:farmIds)) AND dueDate >= :startDate
        AND ${OPEN_ENTRY_CONDITION}
-     GROUP BY dueDate
+     GROUP BY dueDate, farmId
      ORDER BY dueDate`,
     { farmIds: JSON.stringify(farms.map(({ id }) => id)), startDate },
   );
+  const farmNames = new Map(farms.length > 1 ? farms.map(({ id, name }) => [id, name]) : []);
+  return rows.map((row) => ({ ...row, farmName: farmNames.get(row.farmId) ?? null }));
 }

@@ -34,17 +34,19 @@ function getPhoneDate(time: Date): CalendarDate {
   return lightFormat(time, 'yyyy-MM-dd');
 }
 
-/** The text shows on the lock screen, so it holds counts only. The id changes with the content. */
+/** The text shows on the lock screen, so it holds no amount. The id changes with the counts. */
 function buildReminder(
-  { dueDate, payableCount, receivableCount }: DueDateCounts,
+  { farmId, farmName, dueDate, payableCount, receivableCount }: DueDateCounts,
   advanceDayCount: number,
 ): LocalNotification {
   const deliveryDate = addCalendarDays(dueDate, -advanceDayCount);
   const deliveryTime = setHours(parseISO(deliveryDate), REMINDER_HOUR);
   return {
-    id: [deliveryTime.getTime(), dueDate, payableCount, receivableCount].join('_'),
+    id: [deliveryTime.getTime(), farmId, dueDate, payableCount, receivableCount].join('_'),
+    farmId,
     title: t('reminders.notification.title', { when: formatRelativeDate(dueDate, deliveryDate) }),
     body: joinDetails(
+      farmName,
       payableCount > 0 && t('reminders.notification.payable', { count: payableCount }),
       receivableCount > 0 && t('reminders.notification.receivable', { count: receivableCount }),
     ),

@@ -1,5 +1,6 @@
 import {
   getAllScheduledNotificationsAsync,
+  getLastNotificationResponse,
   requestPermissionsAsync,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
@@ -11,6 +12,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   getAllScheduledNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -33,11 +35,17 @@ it('resolves with false when the permission is denied', async () => {
 it('schedules a notification under its own id for its delivery time', async () => {
   const deliveryTime = new Date('2027-03-16T11:00:00Z');
 
-  await nativeNotifications.schedule({ id: 'due', title: 'Title', body: 'Body', deliveryTime });
+  await nativeNotifications.schedule({
+    id: 'due',
+    farmId: 'farm',
+    title: 'Title',
+    body: 'Body',
+    deliveryTime,
+  });
 
   expect(scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'due',
-    content: { title: 'Title', body: 'Body' },
+    content: { title: 'Title', body: 'Body', data: { farmId: 'farm' } },
     trigger: { type: 'date', date: deliveryTime, channelId: 'reminders' },
   });
 });
@@ -46,4 +54,11 @@ it('lists the ids of the pending notifications', async () => {
   getAllScheduledNotificationsAsync.mockResolvedValue([{ identifier: 'a' }, { identifier: 'b' }]);
 
   expect(await nativeNotifications.listPendingIds()).toEqual(['a', 'b']);
+});
+
+it('reads the farm of the tapped notification', () => {
+  const request = { content: { data: { farmId: 'farm' } } };
+  getLastNotificationResponse.mockReturnValue({ notification: { request } });
+
+  expect(nativeNotifications.getTappedFarmId()).toBe('farm');
 });

@@ -4,7 +4,9 @@ import { FakeNotifications } from '@dev/testing/FakeNotifications.ts';
 import { insertEntry } from '@dev/testing/financeFixtures.ts';
 import { createTestFarm } from '@dev/testing/testFarm.ts';
 
+import { listFarms } from '@/database/farms';
 import { cancelEntry } from '@/features/finance/services/updateEntries';
+import { storeFarms } from '@/sync/farmAccess';
 
 import { cancelReminders, changeReminderSettings, refreshReminders } from '../scheduleReminders';
 
@@ -43,6 +45,15 @@ it('words one reminder per due date, with counts only', async () => {
   expect(notifications.listPending()).toMatchObject([
     { body: '2 contas a pagar · 1 conta a receber' },
   ]);
+});
+
+it('names the farm to a user who has several', async () => {
+  const otherFarm = server.addFarm({ id: context.userId, name: 'member' }, { name: 'Sítio' });
+  await storeFarms(context, [...(await listFarms(context.database)), otherFarm]);
+
+  await changeReminderSettings(context, ENABLED);
+
+  expect(notifications.listPending()).toMatchObject([{ body: 'Fazenda Teste · 1 conta a pagar' }]);
 });
 
 it.each([

@@ -1,0 +1,42 @@
+import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent } from 'react';
+
+import { useToast } from '@/components/ui';
+import { canViewFinance } from '@/features/finance/permissions';
+import { useAppNavigation } from '@/navigation/routes';
+import { usePlatformServices } from '@/platform/PlatformContext';
+import { openFarm, useActiveFarmId, useAppDispatch, useFarms } from '@/store';
+
+/** Opens Finanças on the farm of a tapped reminder. */
+export function ReminderTapHandler({ children }: PropsWithChildren): ReactNode {
+  const { notifications } = usePlatformServices();
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const { showError } = useToast();
+  const activeFarmId = useActiveFarmId();
+  const farms = useFarms();
+
+  const openTappedFarm = useEffectEvent(() => {
+    const farmId = notifications.getTappedFarmId();
+    if (farmId === null) {
+      return;
+    }
+    const farm = farms.find(({ id, permissions }) => id === farmId && canViewFinance(permissions));
+    // Switching farms closes every screen with no question, so it needs all of them closed.
+    if (farm && farm.id !== activeFarmId && !navigation.canGoBack()) {
+      // The tap stays, for the handler that the other farm mounts.
+      dispatch(openFarm(farm.id)).catch(showError);
+      return;
+    }
+    notifications.clearTap();
+    if (farm?.id === activeFarmId) {
+      navigation.navigate('Tabs', { screen: 'Finance' }, { pop: true });
+    }
+  });
+
+  useEffect(() => {
+    openTappedFarm();
+    return notifications.subscribeToTaps(() => openTappedFarm());
+  }, [notifications]);
+
+  return children;
+}
