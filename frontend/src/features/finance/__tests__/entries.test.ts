@@ -101,6 +101,22 @@ describe('series', () => {
     expect(await listValues('dueDate')).toEqual(['2027-03-12', '2027-04-10', '2027-05-10']);
   });
 
+  it('replaces the whole link of a following entry that had another kind of link', async () => {
+    const link = createLotLink(await insertLot(phone));
+    const [entryId, nextId] = await insertEntries(phone, { ...monthly, ...link });
+    const activityLink = { linkType: 'activity', linkId: null, activity: 'Leite' };
+    await updateEntry(phone, { entryId: nextId, fields: activityLink });
+    const linkId = await insertLot(phone, { name: 'Recria' });
+
+    await updateEntry(phone, { entryId, fields: { linkId }, includesFollowing: true });
+
+    expect(await getEntry(phone, { entryId: nextId })).toMatchObject({
+      linkType: 'lot',
+      linkId,
+      activity: null,
+    });
+  });
+
   it('cancels an entry with the following ones', async () => {
     const [, entryId] = await insertEntries(phone, monthly);
 

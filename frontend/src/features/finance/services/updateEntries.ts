@@ -1,6 +1,6 @@
 import { RuleError } from '@aboio/domain/errors';
-import { entryTable } from '@aboio/domain/finance';
-import { omit } from 'es-toolkit';
+import { type Entry, entryTable } from '@aboio/domain/finance';
+import { omit, pick } from 'es-toolkit';
 
 import { buildUpdate } from '@/database/changes';
 import type { FarmContext } from '@/database/context';
@@ -18,7 +18,15 @@ interface EntryUpdate extends SeriesArgs {
   fields: Partial<Omit<EntryInput, 'kind' | 'seriesKind' | 'seriesLength' | 'tradeId'>>;
 }
 
-/** The following entries keep their own due dates. */
+const LINK_FIELDS = ['linkType', 'linkId', 'activity'] as const;
+
+/** The following entries keep their due dates, and take a changed link whole: theirs may differ. */
+function getFollowingFields(entry: Entry, fields: EntryUpdate['fields']): EntryUpdate['fields'] {
+  const isLinkChanged = LINK_FIELDS.some((name) => name in fields);
+  const link = isLinkChanged ? pick(entry, LINK_FIELDS) : {};
+  return { ...link, ...omit(fields, ['dueDate']) };
+}
+
 export async function updateEntry(
   context: FarmContext,
   { entryId, fields, includesFollowing }: EntryUpdate,
@@ -37,7 +45,7 @@ export async function updateEntry(
     const following = includesFollowing ? await listFollowingEntries(scope, entry) : [];
     return [
       buildUpdate(entryTable, entryId, fields),
-      ...following.map(({ id }) => buildUpdate(entryTable, id, omit(fields, ['dueDate']))),
+      ...following.map(({ id }) => buildUpdate(entryTable, id, getFollowingFields(entry, fields))),
     ];
   });
 }

@@ -8,7 +8,9 @@ import { createTestFarm, syncPhones } from '@dev/testing/testFarm.ts';
 
 import { listLedgerItems } from '@/features/finance/repositories/ledgerRepository';
 import { listLotProfitability } from '@/features/finance/repositories/lotProfitabilityRepository';
+import { createCostCentre } from '@/features/finance/services/costCentres';
 import { settleEntry } from '@/features/finance/services/settleEntry';
+import { updateEntry } from '@/features/finance/services/updateEntries';
 import { recordMovement } from '@/features/herd/services/recordMovement';
 
 import { getTradeDetails } from '../repositories/tradeRepository';
@@ -55,6 +57,17 @@ describe('a sale recorded with no price', () => {
     await priceMovements(bookkeeper, { movementIds, price });
 
     expect(await listUnpricedBatches(bookkeeper)).toEqual([]);
+  });
+
+  it('keeps the cost centre chosen for its entries when its price changes', async () => {
+    const tradeId = await priceMovements(phone, { movementIds, price });
+    const costCentreId = await createCostCentre(phone, { name: 'Descarte' });
+    const [{ id: entryId }] = await listReceivables(phone);
+    await updateEntry(phone, { entryId, fields: { costCentreId } });
+
+    await updateTrade(phone, { tradeId, fields: { unitPriceCents: 600_000 } });
+
+    expect(await listReceivables(phone)).toMatchObject([{ costCentreId }]);
   });
 
   it('refuses a second price', async () => {

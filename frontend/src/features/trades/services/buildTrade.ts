@@ -22,6 +22,8 @@ import { listPricings } from '../repositories/tradeRepository';
 export interface TradeInput extends Omit<FieldsInput<typeof tradeTable>, 'kind' | 'headCount'> {
   /** The account that the entries are expected to be settled in. */
   accountId?: string | null;
+  /** Defaults to the farm's centre for purchases or for sales. */
+  costCentreId?: string | null;
 }
 
 interface TradeSubject {
@@ -45,7 +47,7 @@ async function findCostCentreId(scope: FarmScope, kind: TradeKind): Promise<stri
 export async function buildTrade(
   scope: FarmScope,
   { kind, movementIds, headCount }: TradeSubject,
-  { accountId, ...input }: TradeInput,
+  { accountId, costCentreId, ...input }: TradeInput,
 ): Promise<[trade: Change, ...Change[]]> {
   const [firstMovementId] = [...movementIds].sort();
   if (firstMovementId === undefined) {
@@ -78,7 +80,7 @@ export async function buildTrade(
       amountCents: netCents,
       dueDate: fields.firstDueDate,
       counterparty: fields.counterparty,
-      costCentreId: await findCostCentreId(scope, kind),
+      costCentreId: costCentreId ?? (await findCostCentreId(scope, kind)),
       seriesKind: 'installments',
       seriesLength: fields.installmentCount,
     },

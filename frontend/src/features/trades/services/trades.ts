@@ -96,6 +96,7 @@ export async function updateTrade(
     const price = {
       ...pick(trade, ['counterparty', 'gtaNumber']),
       accountId: entries[0]?.accountId,
+      costCentreId: entries[0]?.costCentreId,
       ...fields,
       ...terms,
     };
