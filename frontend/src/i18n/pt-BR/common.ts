@@ -47,6 +47,8 @@ export const common = {
     noResultsTitle: 'Nada encontrado',
     noResultsMessage: 'Confira o que foi digitado ou tente outra busca.',
     errorTitle: 'Não foi possível carregar',
+    missingTitle: 'Registro não encontrado',
+    missingMessage: 'Ele foi excluído ou ainda não chegou a este celular.',
     crashTitle: 'O Aboio encontrou um problema',
     crashMessage: 'Tudo o que você salvou continua guardado neste celular.',
     databaseFailureTitle: 'Não foi possível abrir seus dados',

@@ -128,10 +128,6 @@ export const herd = {
     done_one: 'Animal excluído',
     done_other: '{{count, number}} animais excluídos',
   },
-  missing: {
-    title: 'Registro não encontrado',
-    message: 'Ele foi excluído ou ainda não chegou a este celular.',
-  },
   duplicates: {
     title: 'Cadastros repetidos',
     notice_one: '1 brinco ou chip está em mais de um animal.',

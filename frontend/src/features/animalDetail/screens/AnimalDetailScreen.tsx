@@ -3,9 +3,8 @@ import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar, Button, Notice, Screen } from '@/components/ui';
+import { ActionBar, Button, Notice, RecordFallbackScreen, Screen } from '@/components/ui';
 import { AnimalNotices } from '@/features/herd/components/AnimalNotices';
-import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
 import { formatDate } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useContributions } from '@/registry/useContributions';

@@ -4,12 +4,11 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen } from '@/components/ui';
+import { FormScreen, IntroCard } from '@/components/ui';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useAppDispatch } from '@/store';
 
 import { EmailField } from '../components/EmailField';
-import { IntroCard } from '../components/IntroCard';
 import { SupportContacts } from '../components/SupportContacts';
 import { sendResetCode } from '../store/passwordResetThunks';
 

@@ -8,12 +8,11 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormScreen, TextField, useToast } from '@/components/ui';
+import { Button, FormScreen, IntroCard, TextField, useToast } from '@/components/ui';
 import { translateError } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { signIn, useAppDispatch } from '@/store';
 
-import { IntroCard } from '../components/IntroCard';
 import { NewPasswordField } from '../components/NewPasswordField';
 import { resetPassword, sendResetCode } from '../store/passwordResetThunks';
 

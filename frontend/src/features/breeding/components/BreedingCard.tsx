@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Text } from '@/components/ui';
+import { Card, SectionErrorNotice, Text } from '@/components/ui';
 import type { AnimalProps } from '@/features/herd/contributions';
-import { SectionErrorNotice } from '@/features/readings/components/SectionErrorNotice';
 import { formatDate, formatRelativeDate } from '@/i18n';
 import { useActiveFarmId, useCanView, useToday } from '@/store';
 

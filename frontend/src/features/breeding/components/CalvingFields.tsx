@@ -4,9 +4,17 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, ChoiceField, DecimalField, Notice, TextField } from '@/components/ui';
+import {
+  Button,
+  Card,
+  ChoiceField,
+  DecimalField,
+  Notice,
+  TextField,
+  Toolbar,
+  ToolbarButton,
+} from '@/components/ui';
 import { AnimalField } from '@/features/herd/components/pickers/AnimalFields';
-import { Toolbar, ToolbarButton } from '@/features/herd/components/Toolbar';
 
 import { BLANK_CALF, type BreedingFieldsProps } from '../forms/breedingForm';
 

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionBar,
   Button,
+  DetailGroup,
+  RecordFallbackScreen,
   RowGroup,
   Screen,
   ScreenHeader,
   ScrollBody,
   useConfirm,
 } from '@/components/ui';
-import { DetailGroup } from '@/features/finance/components/DetailGroup';
 import { AnimalRow } from '@/features/herd/components/AnimalRow';
-import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
 import { formatDate } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId, useCanEdit } from '@/store';

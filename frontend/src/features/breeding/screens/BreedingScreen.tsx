@@ -14,10 +14,10 @@ import {
   HeaderMetric,
   MetricRow,
   NoResultsView,
+  RecordFallbackScreen,
   Screen,
   ScreenHeader,
 } from '@/components/ui';
-import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
 import { useNameOptions } from '@/features/herd/hooks/useNameOptions';
 import { formatCount } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';

@@ -10,11 +10,11 @@ import {
   ListSkeleton,
   MetricRow,
   NoResultsView,
+  RecordFallbackScreen,
   Screen,
   ScreenHeader,
 } from '@/components/ui';
 import { AnimalSearchField } from '@/features/herd/components/AnimalSearchField';
-import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
 import { useNameOptions } from '@/features/herd/hooks/useNameOptions';
 import { formatCount, formatPercent } from '@/i18n';
 import { useRouteParams } from '@/navigation/routes';

@@ -5,13 +5,13 @@ import {
   ActionBar,
   Button,
   DetailRow,
+  IntroCard,
   Notice,
   RowGroup,
   Screen,
   ScreenHeader,
   ScrollBody,
 } from '@/components/ui';
-import { IntroCard } from '@/features/auth/components/IntroCard';
 import { formatHectares, formatPercent } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarm } from '@/store';

@@ -2,13 +2,11 @@ import { pick } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components/ui';
-import { pickChangedFields } from '@/components/ui/forms/pickChangedFields';
+import { pickChangedFields, QueryScreen, useToast } from '@/components/ui';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId, useToday } from '@/store';
 
 import { CashForm, type CashValues, convertToCashFields } from '../components/cash/CashForm';
-import { QueryScreen } from '../components/QueryScreen';
 import {
   createClassificationValues,
   readClassificationValues,

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionBar,
   Button,
+  DetailGroup,
   HeroMetric,
   Notice,
+  QueryScreen,
   Screen,
   ScreenHeader,
   ScrollBody,
@@ -16,8 +18,7 @@ import { formatCents, formatDate, formatSigned } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId, useCanEdit } from '@/store';
 
-import { DetailGroup, listClassificationDetails } from '../components/DetailGroup';
-import { QueryScreen } from '../components/QueryScreen';
+import { listClassificationDetails } from '../components/classificationDetails';
 import type { CashItem } from '../repositories/statementRepository';
 import {
   useDeleteAccountTransferMutation,

@@ -5,12 +5,16 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { FormScreen, SelectField, TextField } from '@/components/ui';
-import { pickChangedFields } from '@/components/ui/forms/pickChangedFields';
+import {
+  FormScreen,
+  pickChangedFields,
+  QueryScreen,
+  SelectField,
+  TextField,
+} from '@/components/ui';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
-import { QueryScreen } from '../components/QueryScreen';
 import { RemovalButton } from '../components/RemovalButton';
 import { useCostCentreOptions } from '../hooks/useFinanceOptions';
 import type { CostCentreNode } from '../repositories/costCentreRepository';

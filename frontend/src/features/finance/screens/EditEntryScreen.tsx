@@ -4,13 +4,18 @@ import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, RowGroup, SwitchRow, useToast } from '@/components/ui';
-import { pickChangedFields } from '@/components/ui/forms/pickChangedFields';
+import {
+  FormScreen,
+  pickChangedFields,
+  QueryScreen,
+  RowGroup,
+  SwitchRow,
+  useToast,
+} from '@/components/ui';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
 import { EntryFields } from '../components/entries/EntryFields';
-import { QueryScreen } from '../components/QueryScreen';
 import { readClassificationValues } from '../forms/classificationValues';
 import { convertToEntryFields, type EntryValues, entryValuesSchema } from '../forms/entryValues';
 import { formatEntryTitle } from '../labels';

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionBar,
   Button,
+  DetailGroup,
   HeroMetric,
   ListRow,
   Notice,
   ProgressBar,
+  QueryScreen,
   RowGroup,
   Screen,
   ScreenHeader,
@@ -18,11 +20,10 @@ import { formatCents, formatDate, joinDetails } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId, useCanEdit } from '@/store';
 
-import { DetailGroup, listClassificationDetails } from '../components/DetailGroup';
+import { listClassificationDetails } from '../components/classificationDetails';
 import { EntryMenu } from '../components/entries/EntryMenu';
 import { EntryStatusPill } from '../components/entries/EntryStatusPill';
 import { SettlementRow } from '../components/entries/SettlementRow';
-import { QueryScreen } from '../components/QueryScreen';
 import { formatEntryTitle } from '../labels';
 import type { EntryDetails, EntryItem } from '../repositories/entryRepository';
 import { useGetEntryDetailsQuery, useRestoreEntriesMutation } from '../store/entriesApi';

@@ -10,12 +10,17 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { ChoiceField, FormScreen, MoneyField, TextField } from '@/components/ui';
-import { pickChangedFields } from '@/components/ui/forms/pickChangedFields';
+import {
+  ChoiceField,
+  FormScreen,
+  MoneyField,
+  pickChangedFields,
+  QueryScreen,
+  TextField,
+} from '@/components/ui';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
-import { QueryScreen } from '../components/QueryScreen';
 import { RemovalButton } from '../components/RemovalButton';
 import {
   useCreateFinancialAccountMutation,

@@ -14,6 +14,7 @@ import {
   HeaderMetric,
   MetricRow,
   MoneyField,
+  QueryScreen,
   useToast,
 } from '@/components/ui';
 import { formatCents } from '@/i18n';
@@ -21,7 +22,6 @@ import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId, useToday } from '@/store';
 
 import { AccountField } from '../components/fields/AccountField';
-import { QueryScreen } from '../components/QueryScreen';
 import { getOnlyAccountId } from '../forms/getOnlyAccountId';
 import { optionalCentsSchema } from '../forms/optionalCentsSchema';
 import { formatEntryTitle } from '../labels';

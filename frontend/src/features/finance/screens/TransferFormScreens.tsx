@@ -4,13 +4,20 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateField, FormScreen, MoneyField, Notice, TextField, useToast } from '@/components/ui';
-import { pickChangedFields } from '@/components/ui/forms/pickChangedFields';
+import {
+  DateField,
+  FormScreen,
+  MoneyField,
+  Notice,
+  pickChangedFields,
+  QueryScreen,
+  TextField,
+  useToast,
+} from '@/components/ui';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId, useToday } from '@/store';
 
 import { AccountField } from '../components/fields/AccountField';
-import { QueryScreen } from '../components/QueryScreen';
 import type { Transfer } from '../repositories/statementRepository';
 import {
   useDeleteAccountTransferMutation,

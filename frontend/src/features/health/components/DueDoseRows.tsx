@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { RowGroup, SectionLabel } from '@/components/ui';
-import { SectionErrorNotice } from '@/features/readings/components/SectionErrorNotice';
+import { RowGroup, SectionErrorNotice, SectionLabel } from '@/components/ui';
 import { useActiveFarmId, useToday } from '@/store';
 
 import { useListDueDosesQuery } from '../store/healthApi';

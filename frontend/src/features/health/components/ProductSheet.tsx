@@ -12,9 +12,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { z } from 'zod';
 
-import { Button, ChoiceField, IntegerField, Text, TextField, useConfirm } from '@/components/ui';
-import { pickChangedFields } from '@/components/ui/forms/pickChangedFields';
-import { FormSheet } from '@/features/herd/components/FormSheet';
+import {
+  Button,
+  ChoiceField,
+  FormSheet,
+  IntegerField,
+  pickChangedFields,
+  Text,
+  TextField,
+  useConfirm,
+} from '@/components/ui';
 import { useActiveFarmId } from '@/store';
 
 import {

@@ -3,8 +3,7 @@ import type { WeighingSession } from '@aboio/domain/weighingSessions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowGroup } from '@/components/ui';
-import { SectionErrorNotice } from '@/features/readings/components/SectionErrorNotice';
+import { ListRow, RowGroup, SectionErrorNotice } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId, useCanEdit } from '@/store';
 

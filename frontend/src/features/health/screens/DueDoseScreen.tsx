@@ -1,8 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar, Button, Notice, Screen, ScreenHeader, useConfirm } from '@/components/ui';
-import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
+import {
+  ActionBar,
+  Button,
+  Notice,
+  RecordFallbackScreen,
+  Screen,
+  ScreenHeader,
+  useConfirm,
+} from '@/components/ui';
 import { formatDate } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId, useCanEdit, useToday } from '@/store';

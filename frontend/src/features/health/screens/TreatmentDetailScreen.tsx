@@ -2,9 +2,15 @@ import type { CalendarDate } from '@aboio/domain/calendar';
 import { getWithdrawalEndDate } from '@aboio/domain/health';
 import type { ReactNode } from 'react';
 
-import { HeaderAction, Screen, ScreenHeader, useConfirm, useToast } from '@/components/ui';
-import { DetailGroup } from '@/features/finance/components/DetailGroup';
-import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
+import {
+  DetailGroup,
+  HeaderAction,
+  RecordFallbackScreen,
+  Screen,
+  ScreenHeader,
+  useConfirm,
+  useToast,
+} from '@/components/ui';
 import { formatDate, t } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId, useCanEdit } from '@/store';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
+import { RecordFallbackScreen } from '@/components/ui';
 import { useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 

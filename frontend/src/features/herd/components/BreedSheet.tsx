@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { Button, IntegerField, TextField, useConfirm } from '@/components/ui';
+import { Button, FormSheet, IntegerField, TextField, useConfirm } from '@/components/ui';
 import { useActiveFarmId } from '@/store';
 
 import type { BreedSummary } from '../repositories/breedRepository';
@@ -15,7 +15,6 @@ import {
   useDeleteBreedMutation,
   useUpdateBreedMutation,
 } from '../store/breedsApi';
-import { FormSheet } from './FormSheet';
 
 interface BreedSheetProps {
   /** Absent for a new breed. */

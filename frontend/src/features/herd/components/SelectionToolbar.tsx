@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Toolbar, ToolbarButton } from '@/components/ui';
+
 import type { AnimalList } from '../hooks/useAnimalList';
 import type { IdSelection } from '../hooks/useIdSelection';
-import { Toolbar, ToolbarButton } from './Toolbar';
 
 interface SelectionToolbarProps {
   list: AnimalList;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecordFallbackScreen } from '@/components/ui';
 import { useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
 import { EditAnimalForm } from '../components/form/EditAnimalForm';
 import { NewAnimalForm } from '../components/form/NewAnimalForm';
-import { RecordFallbackScreen } from '../components/RecordFallbackScreen';
 import { useFindAnimalRecordQuery } from '../store/animalsApi';
 
 function EditAnimalScreen({ animalId }: { animalId: string }): ReactNode {

@@ -6,12 +6,12 @@ import {
   Button,
   ListRow,
   Notice,
+  RecordFallbackScreen,
   RowGroup,
   Screen,
   ScreenHeader,
   ScrollBody,
 } from '@/components/ui';
-import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
 import { HerdMetrics } from '@/features/paddocks/components/HerdFigures';
 import { joinDetails } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';

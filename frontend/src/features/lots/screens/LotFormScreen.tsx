@@ -7,8 +7,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { ChoiceField, FormScreen, TextField, useToast } from '@/components/ui';
-import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
+import {
+  ChoiceField,
+  FormScreen,
+  RecordFallbackScreen,
+  TextField,
+  useToast,
+} from '@/components/ui';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 

@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, TextField } from '@/components/ui';
-import { IntroCard } from '@/features/auth/components/IntroCard';
+import { FormScreen, IntroCard, TextField } from '@/components/ui';
 
 interface InviteCodeFormProps {
   submitLabel: string;

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   FormScreen,
+  IntroCard,
   Notice,
   PasswordField,
   SegmentedControl,
@@ -13,7 +14,6 @@ import {
   TextField,
 } from '@/components/ui';
 import { EmailField } from '@/features/auth/components/EmailField';
-import { IntroCard } from '@/features/auth/components/IntroCard';
 import { NewPasswordField } from '@/features/auth/components/NewPasswordField';
 import { useRouteParams } from '@/navigation/routes';
 import { useAppDispatch } from '@/store';

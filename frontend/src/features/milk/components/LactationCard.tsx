@@ -4,9 +4,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, MetricRow, MetricTile, StatusPill, Text, TrendChart } from '@/components/ui';
+import {
+  Button,
+  Card,
+  MetricRow,
+  MetricTile,
+  SectionErrorNotice,
+  StatusPill,
+  Text,
+  TrendChart,
+} from '@/components/ui';
 import type { AnimalProps } from '@/features/herd/contributions';
-import { SectionErrorNotice } from '@/features/readings/components/SectionErrorNotice';
 import { useHasDairyLotQuery } from '@/features/reports/store/reportsApi';
 import { formatCount, formatDayMonth, formatNumber } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';

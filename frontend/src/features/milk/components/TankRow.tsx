@@ -5,8 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowGroup } from '@/components/ui';
-import { FormSheet } from '@/features/herd/components/FormSheet';
+import { FormSheet, ListRow, RowGroup } from '@/components/ui';
 import { formatDate, joinDetails } from '@/i18n';
 import { useActiveFarmId, useCanEdit } from '@/store';
 

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardList, Screen, ScreenHeader } from '@/components/ui';
+import { CardList, RecordFallbackScreen, Screen, ScreenHeader } from '@/components/ui';
 import { AnimalRow } from '@/features/herd/components/AnimalRow';
-import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
 import { formatDate } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useFarmScreens } from '@/navigation/useFarmScreens';

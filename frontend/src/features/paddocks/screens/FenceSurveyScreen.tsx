@@ -7,11 +7,11 @@ import {
   HeaderAction,
   HeaderPill,
   PermissionDeniedView,
+  RecordFallbackScreen,
   Screen,
   ScreenHeader,
   useConfirm,
 } from '@/components/ui';
-import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
 import { formatCount } from '@/i18n';
 import { useRouteParams } from '@/navigation/routes';
 import type { LocationFix } from '@/platform/locationProvider';

@@ -1,8 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar, Button, Notice, Screen, ScreenHeader, ScrollBody } from '@/components/ui';
-import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
+import {
+  ActionBar,
+  Button,
+  Notice,
+  RecordFallbackScreen,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+} from '@/components/ui';
 import { formatHectares, joinDetails } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useContributions } from '@/registry/useContributions';

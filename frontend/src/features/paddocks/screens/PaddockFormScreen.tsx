@@ -14,10 +14,10 @@ import {
   FormScreen,
   IntegerField,
   Notice,
+  RecordFallbackScreen,
   TextField,
   useToast,
 } from '@/components/ui';
-import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
 import { formatHectares } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';

@@ -2,8 +2,15 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { Button, EmptyView, HeaderAction, Screen, ScreenHeader, ScrollBody } from '@/components/ui';
-import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
+import {
+  Button,
+  EmptyView,
+  HeaderAction,
+  RecordFallbackScreen,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+} from '@/components/ui';
 import { joinDetails } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { usePlatformServices } from '@/platform/PlatformContext';

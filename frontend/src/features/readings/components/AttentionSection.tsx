@@ -1,15 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, ListSkeleton, RowGroup } from '@/components/ui';
+import {
+  ListRow,
+  ListSkeleton,
+  RowGroup,
+  SectionErrorNotice,
+  SectionHeader,
+} from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
 import type { OpenProblem } from '../repositories/problemRepository';
 import { useListOpenProblemsQuery } from '../store/readingsApi';
 import { ProblemRow } from './ProblemRow';
-import { SectionErrorNotice } from './SectionErrorNotice';
-import { SectionHeader } from './SectionHeader';
 
 const MAX_ROW_COUNT = 3;
 

@@ -2,14 +2,18 @@ import { readingTable } from '@aboio/domain/readings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, ListSkeleton, RowGroup } from '@/components/ui';
+import {
+  ListRow,
+  ListSkeleton,
+  RowGroup,
+  SectionErrorNotice,
+  SectionHeader,
+} from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarm, useCanEdit } from '@/store';
 
 import { useListLatestReadingsQuery } from '../store/readingsApi';
 import { ReadingRow } from './ReadingRow';
-import { SectionErrorNotice } from './SectionErrorNotice';
-import { SectionHeader } from './SectionHeader';
 
 const MAX_ROW_COUNT = 3;
 

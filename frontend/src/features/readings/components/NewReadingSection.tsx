@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListRow, RowGroup, ShortcutTile } from '@/components/ui';
+import {
+  ListRow,
+  RowGroup,
+  SectionErrorNotice,
+  SectionHeader,
+  ShortcutTile,
+} from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { formatRelativeTime, joinDetails } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
@@ -10,8 +16,6 @@ import { useActiveFarmId, useCanEdit } from '@/store';
 
 import { formatOutcome, READING_ICONS, READING_TYPE_OPTIONS } from '../labels';
 import { useListReadingDraftsQuery } from '../store/draftsApi';
-import { SectionErrorNotice } from './SectionErrorNotice';
-import { SectionHeader } from './SectionHeader';
 
 function DraftRows(): ReactNode {
   const { t } = useTranslation();

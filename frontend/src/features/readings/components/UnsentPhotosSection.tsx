@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowGroup, SectionLabel, Text } from '@/components/ui';
+import { ListRow, RowGroup, SectionErrorNotice, SectionLabel, Text } from '@/components/ui';
 import { formatCount, joinDetails } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
 import { formatOutcome, formatTarget } from '../labels';
 import { useGetUnsentPhotosQuery } from '../store/readingsApi';
-import { SectionErrorNotice } from './SectionErrorNotice';
 
 export function UnsentPhotosSection(): ReactNode {
   const { t } = useTranslation();

@@ -6,6 +6,7 @@ import {
   ChipRow,
   ListRow,
   Notice,
+  QueryScreen,
   RowGroup,
   Screen,
   ScreenHeader,
@@ -15,7 +16,6 @@ import {
   Text,
   useToast,
 } from '@/components/ui';
-import { QueryScreen } from '@/features/finance/components/QueryScreen';
 import { formatDayMonth } from '@/i18n';
 import { usePlatformServices } from '@/platform/PlatformContext';
 

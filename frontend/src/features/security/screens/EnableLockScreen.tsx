@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, PasswordField, useToast } from '@/components/ui';
-import { IntroCard } from '@/features/auth/components/IntroCard';
+import { FormScreen, IntroCard, PasswordField, useToast } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
 import { useAppDispatch } from '@/store';
 

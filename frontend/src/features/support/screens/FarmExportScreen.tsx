@@ -7,6 +7,7 @@ import {
   Button,
   DetailRow,
   EmptyView,
+  IntroCard,
   ListSkeleton,
   Notice,
   ProgressBar,
@@ -17,7 +18,6 @@ import {
   ScrollBody,
   SectionLabel,
 } from '@/components/ui';
-import { IntroCard } from '@/features/auth/components/IntroCard';
 import { formatCount } from '@/i18n';
 import { useActiveFarm, useActiveFarmId, useSyncStatus } from '@/store';
 

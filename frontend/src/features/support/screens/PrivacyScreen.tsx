@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  IntroCard,
   ListRow,
   RowGroup,
   Screen,
@@ -10,7 +11,6 @@ import {
   SectionLabel,
   Text,
 } from '@/components/ui';
-import { IntroCard } from '@/features/auth/components/IntroCard';
 import { useAppNavigation } from '@/navigation/routes';
 
 import { canExportFarm } from '../canExportFarm';

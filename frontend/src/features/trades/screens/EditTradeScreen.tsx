@@ -1,9 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components/ui';
-import { pickChangedFields } from '@/components/ui/forms/pickChangedFields';
-import { QueryScreen } from '@/features/finance/components/QueryScreen';
+import { pickChangedFields, QueryScreen, useToast } from '@/components/ui';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryScreen } from '@/features/finance/components/QueryScreen';
+import { QueryScreen } from '@/components/ui';
 import { useFinishMovementPricing } from '@/features/movements/hooks/useFinishMovementPricing';
 import { useSummarizeMovementDraftQuery } from '@/features/movements/store/movementsApi';
 import { useRouteParams } from '@/navigation/routes';

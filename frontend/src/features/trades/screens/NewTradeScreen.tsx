@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components/ui';
-import { QueryScreen } from '@/features/finance/components/QueryScreen';
+import { QueryScreen, useToast } from '@/components/ui';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 

@@ -6,17 +6,17 @@ import {
   ActionBar,
   Button,
   CardList,
+  DetailGroup,
   HeaderAction,
   HeroMetric,
   Notice,
+  QueryScreen,
   Screen,
   ScreenHeader,
   useConfirm,
   useToast,
 } from '@/components/ui';
-import { DetailGroup } from '@/features/finance/components/DetailGroup';
 import { EntryRow } from '@/features/finance/components/entries/EntryRow';
-import { QueryScreen } from '@/features/finance/components/QueryScreen';
 import { formatArrobas, formatCents, formatDate, formatKg, formatPercent } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId, useCanEdit } from '@/store';

@@ -2,8 +2,7 @@ import type { DailyWeight } from '@aboio/domain/weight';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components/ui';
-import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
+import { RecordFallbackScreen, useToast } from '@/components/ui';
 import { useFindAnimalQuery } from '@/features/herd/store/animalsApi';
 import { formatKg } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';

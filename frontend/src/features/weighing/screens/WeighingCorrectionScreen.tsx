@@ -3,8 +3,7 @@ import { omitBy } from 'es-toolkit';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HeaderAction, useConfirm, useToast } from '@/components/ui';
-import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
+import { HeaderAction, RecordFallbackScreen, useConfirm, useToast } from '@/components/ui';
 import { formatDate, formatKg } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';

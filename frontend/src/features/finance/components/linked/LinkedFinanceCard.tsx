@@ -2,14 +2,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, Divider, ListSkeleton, MetricValue, Notice, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Divider,
+  ListSkeleton,
+  MetricValue,
+  Notice,
+  type QueryResult,
+  Text,
+} from '@/components/ui';
 import { formatCents, translateError } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 
 import type { LinkTarget } from '../../repositories/ledgerRepository';
 import { AddRecordAction } from '../AddRecordAction';
 import { AmountLine } from '../AmountLine';
-import type { QueryResult } from '../QueryScreen';
 
 export interface FinanceSummary {
   /** The name of the lot or the animal. */

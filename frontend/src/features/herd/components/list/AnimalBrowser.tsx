@@ -1,7 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardList, ChipRow, FilterChip, ListSkeleton, QueryErrorView } from '@/components/ui';
+import {
+  CardList,
+  ChipRow,
+  FilterChip,
+  ListSkeleton,
+  QueryErrorView,
+  Toolbar,
+  ToolbarButton,
+} from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
 import { useCanEdit, useSyncNow } from '@/store';
 
@@ -14,7 +22,6 @@ import { AnimalFilterChips } from '../AnimalFilterChips';
 import { AnimalRow } from '../AnimalRow';
 import { AnimalSearchField } from '../AnimalSearchField';
 import { SelectionToolbar } from '../SelectionToolbar';
-import { Toolbar, ToolbarButton } from '../Toolbar';
 import { AnimalTotalsRow } from './AnimalTotalsRow';
 import { NoAnimalsView } from './NoAnimalsView';
 import { SelectionBar } from './SelectionBar';

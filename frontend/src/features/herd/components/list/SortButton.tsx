@@ -1,10 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionSheet } from '@/components/ui';
+import { OptionSheet, ToolbarButton } from '@/components/ui';
 
 import { ANIMAL_SORTS, type AnimalSort } from '../../animalQuery';
-import { ToolbarButton } from '../Toolbar';
 
 interface SortButtonProps {
   sort: AnimalSort;

@@ -4,12 +4,11 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField, TextField } from '@/components/ui';
+import { ChoiceField, FormSheet, TextField } from '@/components/ui';
 import { useActiveFarmId } from '@/store';
 
 import type { NamedTableName } from '../../repositories/nameRepository';
 import { useFindOrCreateNamedRowMutation } from '../../store/namesApi';
-import { FormSheet } from '../FormSheet';
 
 const formSchema = lotTable.fields.pick({ name: true, purpose: true });
 

@@ -11,6 +11,7 @@ import {
   FormErrorNotice,
   Screen,
   ScreenHeader,
+  SectionErrorNotice,
   SegmentedControl,
   TextField,
   useToast,
@@ -28,7 +29,6 @@ import {
   useSubmitReadingDraftMutation,
 } from '../../store/draftsApi';
 import { useDeleteReadingMutation, useLinkReadingTargetQuery } from '../../store/readingsApi';
-import { SectionErrorNotice } from '../SectionErrorNotice';
 import { GpsNotice } from './GpsNotice';
 import { OutcomeField } from './OutcomeField';
 import { PhotosField } from './PhotosField';

@@ -6,8 +6,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { ChoiceField, TextField } from '@/components/ui';
-import { FormSheet } from '@/features/herd/components/FormSheet';
+import { ChoiceField, FormSheet, TextField } from '@/components/ui';
 import { NameSelectField } from '@/features/herd/components/pickers/NameSelectField';
 import { formatCategory } from '@/features/herd/labels';
 import type { AnimalSummary } from '@/features/herd/repositories/animalRepository';

@@ -1,14 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import {
-  Icon,
-  type IconName,
-  type LabeledAction,
-  Text,
-  Touchable,
-  useGuardedPress,
-} from '@/components/ui';
+import { Touchable } from '../buttons/Touchable';
+import { type LabeledAction, useGuardedPress } from '../buttons/useGuardedPress';
+import { Icon, type IconName } from '../content/Icon';
+import { Text } from '../content/Text';
 
 /** A line of `ToolbarButton` elements above a list. Their touch area overlaps the gaps around it. */
 export function Toolbar({ children }: PropsWithChildren): ReactNode {

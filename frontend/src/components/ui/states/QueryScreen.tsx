@@ -1,12 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { RecordFallbackScreen } from '@/features/herd/components/RecordFallbackScreen';
-
-export interface QueryResult<Data> {
-  currentData?: Data;
-  error?: unknown;
-  refetch: () => unknown;
-}
+import { type QueryResult, RecordFallbackScreen } from './RecordFallbackScreen';
 
 interface QueryScreenProps<Data> {
   /** Shown while the query is loading or has failed. */

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SectionLabel, Text, Touchable } from '@/components/ui';
+import { Touchable } from '../buttons/Touchable';
+import { SectionLabel } from './SectionLabel';
+import { Text } from './Text';
 
 interface SectionHeaderProps {
   title: string;

@@ -1,32 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  DetailSkeleton,
-  EmptyView,
-  type PressHandler,
-  QueryErrorView,
-  Screen,
-  ScreenHeader,
-} from '@/components/ui';
-import { useAppNavigation } from '@/navigation/routes';
+import { Button } from '../buttons/Button';
+import type { PressHandler } from '../buttons/useGuardedPress';
+import { Screen } from '../layout/Screen';
+import { ScreenHeader } from '../layout/ScreenHeader';
+import { DetailSkeleton } from './Skeleton';
+import { EmptyView, QueryErrorView } from './StateViews';
 
-interface RecordQuery {
+export interface QueryResult<Data = unknown> {
   /** Null when the record does not exist. */
-  currentData?: unknown;
+  currentData?: Data;
   error?: unknown;
   refetch: PressHandler;
 }
 
-function FallbackBody({ query }: { query: RecordQuery }): ReactNode {
+function FallbackBody({ query }: { query: QueryResult }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const navigation = useNavigation();
 
   if (query.error) return <QueryErrorView error={query.error} onRetry={query.refetch} />;
   if (query.currentData === undefined) return <DetailSkeleton />;
   return (
-    <EmptyView title={t('herd.missing.title')} message={t('herd.missing.message')}>
+    <EmptyView title={t('common.states.missingTitle')} message={t('common.states.missingMessage')}>
       <Button
         variant="outline"
         label={t('common.actions.close')}
@@ -42,7 +39,7 @@ export function RecordFallbackScreen({
   query,
 }: {
   title: string;
-  query: RecordQuery;
+  query: QueryResult;
 }): ReactNode {
   return (
     <Screen>

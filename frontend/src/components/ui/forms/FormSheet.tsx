@@ -2,14 +2,10 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  BottomSheet,
-  Button,
-  createSubmitHandler,
-  type ErrorFields,
-  FormErrorNotice,
-  useConfirmDiscard,
-} from '@/components/ui';
+import { Button } from '../buttons/Button';
+import { BottomSheet } from '../overlays/BottomSheet';
+import { createSubmitHandler, type ErrorFields, FormErrorNotice } from './submission';
+import { useConfirmDiscard } from './useDiscardGuard';
 
 interface FormSheetProps<Values extends FieldValues, Output> extends PropsWithChildren {
   form: UseFormReturn<Values, unknown, Output>;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/ui';
+import { Notice } from '../content/Notice';
 
 export function SectionErrorNotice({ onRetry }: { onRetry: () => unknown }): ReactNode {
   const { t } = useTranslation();

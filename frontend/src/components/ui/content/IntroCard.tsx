@@ -1,7 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, type IconName, IconTile, Text } from '@/components/ui';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
 
 interface IntroCardProps extends PropsWithChildren {
   icon: IconName;
