@@ -25,14 +25,21 @@ export async function restoreFarmBackup(
   farmId: string,
   backup: FarmBackup,
 ): Promise<void> {
-  await pool.query('DELETE FROM farms WHERE id = $1', [farmId]);
-  for (const [tableName, json] of Object.entries(backup)) {
-    const columns = (await listWritableColumns(pool, tableName)).join(', ');
-    await pool.query(
-      `INSERT INTO ${tableName} (${columns})
+  const client = await pool.connect();
+  try {
+    await client.query('BEGIN');
+    await client.query('DELETE FROM farms WHERE id = $1', [farmId]);
+    for (const [tableName, json] of Object.entries(backup)) {
+      const columns = (await listWritableColumns(pool, tableName)).join(', ');
+      await client.query(
+        `INSERT INTO ${tableName} (${columns})
        SELECT ${columns} FROM json_populate_recordset(NULL::${tableName}, $1)`,
-      [json],
-    );
+        [json],
+      );
+    }
+    await client.query('COMMIT');
+  } finally {
+    client.release();
   }
   await startEpoch(pool);
 }
