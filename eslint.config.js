@@ -8,6 +8,38 @@ import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/__tests__/**', 'e2e/**'];
 
+/** A topological order of the features, which keeps their import graph free of cycles. */
+const FEATURE_ORDER = [
+  'auth',
+  'farms',
+  'more',
+  'members',
+  'security',
+  'support',
+  'subscription',
+  'sync',
+  'field',
+  'devices',
+  'photos',
+  'herd',
+  'herdImport',
+  'weighing',
+  'animalDetail',
+  'weighingSessions',
+  'paddocks',
+  'lots',
+  'movements',
+  'readings',
+  'voice',
+  'finance',
+  'trades',
+  'reminders',
+  'reports',
+  'health',
+  'breeding',
+  'milk',
+];
+
 const DEV_IMPORTS = {
   regex: '^@dev/|^@aboio/dev|(^|/)dev/',
   message: 'Production code must not import dev/.',
@@ -49,6 +81,15 @@ function restrictImports(files, patterns) {
     files,
     ignores: TEST_FILES,
     rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
+function createFeatureZone(feature, index) {
+  return {
+    target: `frontend/src/features/${feature}`,
+    from: 'frontend/src/features',
+    except: FEATURE_ORDER.slice(0, index + 1),
+    message: 'A feature may import only the features before it in FEATURE_ORDER.',
   };
 }
 
@@ -96,6 +137,16 @@ export default defineConfig(
     ['frontend/src/{api,database,sync}/**'],
     [...FRONTEND_PATTERNS, UI_IMPORTS, FEATURE_IMPORTS],
   ),
+  {
+    files: ['frontend/src/features/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'import-x/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: FEATURE_ORDER.map(createFeatureZone) },
+      ],
+    },
+  },
 
   {
     files: [...TEST_FILES, '**/*.{js,cjs}'],
