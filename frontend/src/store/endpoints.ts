@@ -3,6 +3,7 @@ import type { BaseQueryApi } from '@reduxjs/toolkit/query/react';
 import { SessionExpiredError } from '@/api/errors';
 import type { ApiClient } from '@/api/HttpClient';
 import type { UserContext } from '@/database/context';
+import type { Page } from '@/database/paging';
 import { type AppError, convertToAppError, logUnexpectedError } from '@/i18n';
 import type { PlatformServices } from '@/platform';
 import type { Feature } from '@/registry/feature';
@@ -80,12 +81,6 @@ export function defineFarmQuery<Result, Args extends object = object>(
   tableNames: readonly string[],
 ): Query<NoInfer<Args> & FarmArgs, Result> {
   return { ...defineFarmMutation(handler), providesTags: createTableTags(tableNames) };
-}
-
-interface Page<Item, Cursor> {
-  items: Item[];
-  /** Null on the last page. */
-  nextCursor: Cursor | null;
 }
 
 interface PagedQuery<Args, Item, Cursor> extends Query<

@@ -1,4 +1,4 @@
-import { canEdit, canView, type Module } from '@aboio/domain/access';
+import { canEdit, canRecordFieldWork, canView, type Module } from '@aboio/domain/access';
 import { type CalendarDate, getDateInTimeZone } from '@aboio/domain/calendar';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -46,6 +46,11 @@ export function useCanView(...modules: Module[]): boolean {
 export function useCanEdit(...modules: Module[]): boolean {
   const { access, permissions } = useActiveFarm();
   return access.level === 'full' && canEdit(permissions, ...modules);
+}
+
+export function useCanRecordFieldWork(): boolean {
+  const { access, permissions } = useActiveFarm();
+  return access.level === 'full' && canRecordFieldWork(permissions);
 }
 
 /** The date in the farm's time zone. The component renders again after midnight. */

@@ -1,3 +1,4 @@
+import { canEditFinance, canViewFinance } from '@aboio/domain/access';
 import type { EntryKind } from '@aboio/domain/finance';
 import type { ComponentType } from 'react';
 
@@ -7,7 +8,6 @@ import type { CashDirection } from './components/cash/CashForm';
 import { AnimalFinanceSection } from './components/linked/AnimalFinanceSection';
 import { LotFinanceSection } from './components/linked/LotFinanceSection';
 import { FINANCE_DESCRIBERS } from './describers';
-import { canEditFinance, canViewFinance } from './permissions';
 import type { CostCentreTarget, LinkTarget } from './repositories/ledgerRepository';
 import { AccountStatementScreen } from './screens/AccountStatementScreen';
 import { EditCashTransactionScreen, NewCashTransactionScreen } from './screens/CashFormScreens';

@@ -1,4 +1,4 @@
-import { canEdit, canView, type Permissions } from '@aboio/domain/access';
+import { canEditHerd, canRecordFieldWork, canView } from '@aboio/domain/access';
 
 import { t } from '@/i18n';
 import type { Feature } from '@/registry/feature';
@@ -40,17 +40,13 @@ declare module '@/navigation/routes' {
   }
 }
 
-function canEditHerd(permissions: Permissions): boolean {
-  return canEdit(permissions, 'herd');
-}
-
 export const herdFeature: Feature = {
   screens: [
     { name: 'AnimalList', component: AnimalListScreen },
     {
       name: 'AnimalForm',
       component: AnimalFormScreen,
-      isAllowed: (permissions) => canEdit(permissions, 'herd', 'field'),
+      isAllowed: canRecordFieldWork,
     },
     { name: 'AnimalBatchForm', component: AnimalBatchFormScreen, isAllowed: canEditHerd },
     { name: 'AnimalDuplicates', component: AnimalDuplicatesScreen, isAllowed: canEditHerd },

@@ -1,4 +1,4 @@
-import { canEdit } from '@aboio/domain/access';
+import { canEditHerd } from '@aboio/domain/access';
 
 import { t } from '@/i18n';
 import type { Feature } from '@/registry/feature';
@@ -16,7 +16,7 @@ export const herdImportFeature: Feature = {
     {
       name: 'HerdImport',
       component: HerdImportScreen,
-      isAllowed: (permissions) => canEdit(permissions, 'herd'),
+      isAllowed: canEditHerd,
     },
   ],
   moreItems: [

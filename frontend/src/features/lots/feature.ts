@@ -1,4 +1,4 @@
-import { canEdit } from '@aboio/domain/access';
+import { canEditHerd } from '@aboio/domain/access';
 
 import { t } from '@/i18n';
 import type { Feature } from '@/registry/feature';
@@ -20,7 +20,7 @@ export const lotsFeature: Feature = {
     {
       name: 'LotForm',
       component: LotFormScreen,
-      isAllowed: (permissions) => canEdit(permissions, 'herd'),
+      isAllowed: canEditHerd,
     },
   ],
   herdSections: [{ key: 'lots', label: t('lots.title'), order: 10, component: LotSection }],

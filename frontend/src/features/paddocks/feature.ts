@@ -1,4 +1,4 @@
-import { canEdit, type Permissions } from '@aboio/domain/access';
+import { canEditHerd } from '@aboio/domain/access';
 
 import { t } from '@/i18n';
 import type { Feature } from '@/registry/feature';
@@ -20,10 +20,6 @@ declare module '@/navigation/routes' {
     PaddockMap: { paddockId: string } | undefined;
     FenceSurvey: { paddockId: string };
   }
-}
-
-function canEditHerd(permissions: Permissions): boolean {
-  return canEdit(permissions, 'herd');
 }
 
 export const paddocksFeature: Feature = {

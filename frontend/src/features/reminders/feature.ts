@@ -1,4 +1,5 @@
-import { canViewFinance } from '@/features/finance/permissions';
+import { canViewFinance } from '@aboio/domain/access';
+
 import { t } from '@/i18n';
 import type { Feature, MoreItem } from '@/registry/feature';
 

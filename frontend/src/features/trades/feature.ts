@@ -1,4 +1,5 @@
-import { canEditFinance, canViewFinance } from '@/features/finance/permissions';
+import { canEditFinance, canViewFinance } from '@aboio/domain/access';
+
 import { t } from '@/i18n';
 import type { Feature, MoreItem } from '@/registry/feature';
 

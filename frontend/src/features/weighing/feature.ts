@@ -1,4 +1,4 @@
-import { canEdit, type Permissions } from '@aboio/domain/access';
+import { canRecordFieldWork } from '@aboio/domain/access';
 import { weighingTable } from '@aboio/domain/weight';
 
 import { t } from '@/i18n';
@@ -16,14 +16,14 @@ declare module '@/navigation/routes' {
   }
 }
 
-function canWeigh(permissions: Permissions): boolean {
-  return canEdit(permissions, 'herd', 'field');
-}
-
 export const weighingFeature: Feature = {
   screens: [
-    { name: 'NewWeighing', component: NewWeighingScreen, isAllowed: canWeigh },
-    { name: 'WeighingCorrection', component: WeighingCorrectionScreen, isAllowed: canWeigh },
+    { name: 'NewWeighing', component: NewWeighingScreen, isAllowed: canRecordFieldWork },
+    {
+      name: 'WeighingCorrection',
+      component: WeighingCorrectionScreen,
+      isAllowed: canRecordFieldWork,
+    },
   ],
   animalTimelineSources: [
     {

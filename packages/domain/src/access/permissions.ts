@@ -41,3 +41,24 @@ export function canView(permissions: Permissions, ...modules: Module[]): boolean
 export function canEdit(permissions: Permissions, ...modules: Module[]): boolean {
   return modules.some((module) => permissions[module] === 'edit');
 }
+
+export function canEditHerd(permissions: Permissions): boolean {
+  return canEdit(permissions, 'herd');
+}
+
+/** Field work is weighings, readings, photos, treatments, breeding and milk. */
+export function canViewFieldWork(permissions: Permissions): boolean {
+  return canView(permissions, 'herd', 'field', 'reports');
+}
+
+export function canRecordFieldWork(permissions: Permissions): boolean {
+  return canEdit(permissions, 'herd', 'field');
+}
+
+export function canViewFinance(permissions: Permissions): boolean {
+  return canView(permissions, 'finance');
+}
+
+export function canEditFinance(permissions: Permissions): boolean {
+  return canEdit(permissions, 'finance');
+}

@@ -1,19 +1,27 @@
-import { canEdit, canView, MODULES } from '../access/index.ts';
+import {
+  canEditFinance,
+  canEditHerd,
+  canRecordFieldWork,
+  canView,
+  canViewFieldWork,
+  canViewFinance,
+  MODULES,
+} from '../access/index.ts';
 import type { TablePolicy } from './tableDefinition.ts';
 
 export const HERD_POLICY: TablePolicy = {
   canRead: (permissions) => canView(permissions, ...MODULES),
-  canWrite: (permissions) => canEdit(permissions, 'herd'),
+  canWrite: canEditHerd,
 };
 
 export const FIELD_POLICY: TablePolicy = {
-  canRead: (permissions) => canView(permissions, 'herd', 'field', 'reports'),
-  canWrite: (permissions) => canEdit(permissions, 'herd', 'field'),
+  canRead: canViewFieldWork,
+  canWrite: canRecordFieldWork,
 };
 
 export const FINANCE_POLICY: TablePolicy = {
-  canRead: (permissions) => canView(permissions, 'finance'),
-  canWrite: (permissions) => canEdit(permissions, 'finance'),
+  canRead: canViewFinance,
+  canWrite: canEditFinance,
 };
 
 export const SERVER_WRITTEN_POLICY: TablePolicy = {

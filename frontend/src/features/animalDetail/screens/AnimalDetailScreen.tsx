@@ -8,7 +8,7 @@ import { AnimalNotices } from '@/features/herd/components/AnimalNotices';
 import { formatDate } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useContributions } from '@/registry/useContributions';
-import { useActiveFarm, useActiveFarmId, useCanEdit } from '@/store';
+import { useActiveFarm, useActiveFarmId, useCanRecordFieldWork } from '@/store';
 
 import { AnimalFacts } from '../components/AnimalFacts';
 import { AnimalHeader } from '../components/AnimalHeader';
@@ -68,7 +68,7 @@ function AnimalActionBar({ animalId }: { animalId: string }): ReactNode {
 export function AnimalDetailScreen(): ReactNode {
   const { t } = useTranslation();
   const { animalId } = useRouteParams('AnimalDetail');
-  const canRecord = useCanEdit('herd', 'field');
+  const canRecord = useCanRecordFieldWork();
   const query = useFindAnimalProfileQuery({ farmId: useActiveFarmId(), animalId });
   const profile = query.currentData;
 

@@ -5,8 +5,8 @@ import type { Category } from '@aboio/domain/herd';
 
 import type { FarmScope } from '@/database/context';
 import { findRow, listRows } from '@/database/rowReader';
-import { buildLotOnDateSql } from '@/features/finance/repositories/placementSql';
 import { type AnimalSummary, findAnimal } from '@/features/herd/repositories/animalRepository';
+import { buildLotOnDateSql } from '@/features/herd/repositories/animalSql';
 
 /** Oldest first. */
 export function listAnimalBreedingEvents(

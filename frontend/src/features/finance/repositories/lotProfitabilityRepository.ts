@@ -4,9 +4,9 @@ import { groupBy, sumBy, uniq } from 'es-toolkit';
 
 import type { FarmScope } from '@/database/context';
 import { listRows } from '@/database/rowReader';
+import { buildLotOnDateSql } from '@/features/herd/repositories/animalSql';
 
 import { COST_CENTRE_CONDITION, getCostCentreParameter } from './costCentreRepository';
-import { buildLotOnDateSql } from './placementSql';
 import { listLotTradeIds, listTradeShares, type TradeShare } from './tradeShareRepository';
 
 interface LotProfitabilityFilter {

@@ -2,10 +2,10 @@ import { allocateTradeCents, type Period, type TradeKind } from '@aboio/domain/f
 import { groupBy } from 'es-toolkit';
 
 import type { FarmScope } from '@/database/context';
+import { buildLotOnDateSql } from '@/features/herd/repositories/animalSql';
 import type { SqlParameters } from '@/platform/database';
 
 import { COST_CENTRE_CONDITION } from './costCentreRepository';
-import { buildLotOnDateSql } from './placementSql';
 
 /** `animalId` and `lotId` are null for a settled trade that has no movement or animal left. */
 export interface TradeShare {

@@ -1,5 +1,5 @@
 import type { FarmScope } from '@/database/context';
-import { buildLotOnDateSql } from '@/features/finance/repositories/placementSql';
+import { buildLotOnDateSql } from '@/features/herd/repositories/animalSql';
 import type { ReportFilters } from '@/features/reports/model';
 
 import { FROM_DOSES_BY_TREATMENT } from './doseSql';

@@ -3,6 +3,7 @@ import { createNaturalSortKey, normalizeText } from '@aboio/domain/text';
 import { calculateGainPerDay } from '@aboio/domain/weight';
 
 import type { FarmScope } from '@/database/context';
+import { createOffsetPage, type Page } from '@/database/paging';
 import type { SqlParameters } from '@/platform/database';
 
 import { type AnimalSort, UNASSIGNED } from '../animalQuery';
@@ -33,11 +34,6 @@ const SORT_EXPRESSIONS: Record<AnimalSort, string | null> = {
 export interface AnimalListArgs {
   filter: AnimalFilter;
   sort?: AnimalSort;
-}
-
-export interface AnimalPage {
-  items: AnimalSummary[];
-  nextCursor: number | null;
 }
 
 export interface AnimalTotals {
@@ -109,7 +105,7 @@ export async function listAnimals(
   { database, farmId }: FarmScope,
   args: AnimalListArgs,
   cursor: number | null = null,
-): Promise<AnimalPage> {
+): Promise<Page<AnimalSummary>> {
   const { condition, parameters } = buildCondition(farmId, args.filter);
   const order = buildOrder(args);
   const offset = cursor ?? 0;
@@ -122,7 +118,7 @@ export async function listAnimals(
      ORDER BY ${order}`,
     { ...parameters, limit: PAGE_SIZE, offset },
   );
-  return { items, nextCursor: items.length === PAGE_SIZE ? offset + PAGE_SIZE : null };
+  return createOffsetPage(items, PAGE_SIZE, offset);
 }
 
 /** Returns the animal with `eid`, or null when no such animal matches `filter`. */

@@ -27,13 +27,20 @@ export async function listNamedRows(
     .sort((left, right) => compareNaturally(left.name, right.name));
 }
 
+export async function listSelectableRows(
+  scope: FarmScope,
+  tableName: NamedTableName,
+): Promise<NamedRow[]> {
+  return (await listNamedRows(scope, tableName)).filter((row) => row.isSelectable);
+}
+
 /** Ignores case, accents and extra spaces. */
 export async function findSelectableRowByName(
   scope: FarmScope,
   tableName: NamedTableName,
   name: string,
 ): Promise<NamedRow | null> {
-  const rows = await listNamedRows(scope, tableName);
+  const rows = await listSelectableRows(scope, tableName);
   const nameKey = normalizeText(name);
-  return rows.find((row) => row.isSelectable && normalizeText(row.name) === nameKey) ?? null;
+  return rows.find((row) => normalizeText(row.name) === nameKey) ?? null;
 }

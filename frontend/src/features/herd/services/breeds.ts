@@ -3,24 +3,17 @@ import { breedTable } from '@aboio/domain/herd';
 import type { FieldsInput } from '@aboio/domain/tables';
 
 import { buildCreate, buildDelete, buildUpdate } from '@/database/changes';
-import type { FarmContext, FarmScope } from '@/database/context';
+import type { FarmContext } from '@/database/context';
 import { saveChanges } from '@/database/saveChanges';
 
 import { getAnimalTotals } from '../repositories/animalListRepository';
-import { findSelectableRowByName } from '../repositories/nameRepository';
+import { assertUniqueName } from './assertUniqueName';
 
 type BreedFields = FieldsInput<typeof breedTable>;
 
-async function assertUniqueName(scope: FarmScope, name: string, breedId?: string): Promise<void> {
-  const breed = await findSelectableRowByName(scope, 'breeds', name);
-  if (breed && breed.id !== breedId) {
-    throw new RuleError('breed_name_in_use', { name: breed.name });
-  }
-}
-
 export async function createBreed(context: FarmContext, fields: BreedFields): Promise<void> {
   await saveChanges(context, async (scope) => {
-    await assertUniqueName(scope, fields.name);
+    await assertUniqueName(scope, 'breeds', fields.name);
     return [buildCreate(breedTable, fields)];
   });
 }
@@ -31,7 +24,7 @@ export async function updateBreed(
 ): Promise<void> {
   await saveChanges(context, async (scope) => {
     if (fields.name !== undefined) {
-      await assertUniqueName(scope, fields.name, breedId);
+      await assertUniqueName(scope, 'breeds', fields.name, breedId);
     }
     return [buildUpdate(breedTable, breedId, fields)];
   });

@@ -1,8 +1,8 @@
 import { createTagKey } from '@aboio/domain/herd';
-import type { HerdAnimal, HerdSnapshot, HerdWeighing, NamedRow } from '@aboio/domain/herdImport';
+import type { HerdAnimal, HerdSnapshot, HerdWeighing } from '@aboio/domain/herdImport';
 
 import type { FarmScope } from '@/database/context';
-import { listNamedRows, type NamedTableName } from '@/features/herd/repositories/nameRepository';
+import { listSelectableRows } from '@/features/herd/repositories/nameRepository';
 
 interface Identifiers {
   tags: string[];
@@ -35,13 +35,6 @@ function listWeighings({ database }: FarmScope, animalIds: string[]): Promise<He
      WHERE weighings.deletedAt IS NULL`,
     { animalIds: JSON.stringify(animalIds) },
   );
-}
-
-async function listSelectableRows(
-  scope: FarmScope,
-  tableName: NamedTableName,
-): Promise<NamedRow[]> {
-  return (await listNamedRows(scope, tableName)).filter((row) => row.isSelectable);
 }
 
 export async function loadHerdSnapshot(

@@ -16,7 +16,13 @@ import { HerdMetrics } from '@/features/paddocks/components/HerdFigures';
 import { joinDetails } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useContributions } from '@/registry/useContributions';
-import { useActiveFarmId, useCanEdit, useCanView, useSyncNow } from '@/store';
+import {
+  useActiveFarmId,
+  useCanEdit,
+  useCanRecordFieldWork,
+  useCanView,
+  useSyncNow,
+} from '@/store';
 
 import { LotHeaderActions } from '../components/LotHeaderActions';
 import { LotPaddocks } from '../components/LotPaddocks';
@@ -30,7 +36,7 @@ export function LotDetailScreen(): ReactNode {
   const syncNow = useSyncNow();
   const canViewHerd = useCanView('herd');
   const canEdit = useCanEdit('herd');
-  const canMove = useCanEdit('herd', 'field');
+  const canMove = useCanRecordFieldWork();
   const sections = useContributions('lotDetailSections');
   const query = useGetLotSummaryQuery({ farmId: useActiveFarmId(), lotId });
   const lot = query.currentData;

@@ -1,7 +1,6 @@
 import { type Lot, LOT_PURPOSES, lotTable } from '@aboio/domain/herd';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { pickBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import type { z } from 'zod';
 import {
   ChoiceField,
   FormScreen,
+  pickChangedFields,
   RecordFallbackScreen,
   TextField,
   useToast,
@@ -48,11 +48,11 @@ function LotForm({ lot }: { lot?: Lot }): ReactNode {
     resolver: zodResolver(formSchema),
     defaultValues: { name: lot?.name ?? '', purpose: lot?.purpose },
   });
-  const { dirtyFields } = form.formState;
+  const { defaultValues = {} } = form.formState;
 
   async function saveLot(values: z.output<typeof formSchema>): Promise<void> {
     if (lot) {
-      const changedFields = pickBy(values, (_value, field) => dirtyFields[field] === true);
+      const changedFields = pickChangedFields(values, defaultValues);
       await updateLot({ farmId, lotId: lot.id, ...changedFields }).unwrap();
       navigation.goBack();
     } else {

@@ -6,7 +6,7 @@ import { buildCreate, buildDelete, buildUpdate } from '@/database/changes';
 import type { FarmContext, FarmScope } from '@/database/context';
 import { getRow } from '@/database/rowReader';
 import { saveChanges } from '@/database/saveChanges';
-import { findSelectableRowByName } from '@/features/herd/repositories/nameRepository';
+import { assertUniqueName } from '@/features/herd/services/assertUniqueName';
 
 import { getLotSummary } from '../repositories/lotRepository';
 
@@ -15,7 +15,7 @@ type LotFields = FieldsInput<typeof lotTable>;
 /** Resolves with the id of the lot. */
 export async function createLot(context: FarmContext, fields: LotFields): Promise<string> {
   const [change] = await saveChanges(context, async (scope) => {
-    await assertUniqueName(scope, fields.name);
+    await assertUniqueName(scope, 'lots', fields.name);
     return [buildCreate(lotTable, fields)];
   });
   return change.rowId;
@@ -31,7 +31,7 @@ export async function updateLot(
     } else if (fields.active || fields.name !== undefined) {
       // Another lot may have taken the name while this one was inactive.
       const { name } = await getRow(scope, lotTable, lotId);
-      await assertUniqueName(scope, fields.name ?? name, lotId);
+      await assertUniqueName(scope, 'lots', fields.name ?? name, lotId);
     }
     return [buildUpdate(lotTable, lotId, fields)];
   });
@@ -48,12 +48,5 @@ async function assertLotIsEmpty(scope: FarmScope, lotId: string): Promise<void> 
   const { headCount } = await getLotSummary(scope, { lotId });
   if (headCount > 0) {
     throw new RuleError('lot_has_animals', { headCount });
-  }
-}
-
-async function assertUniqueName(scope: FarmScope, name: string, lotId?: string): Promise<void> {
-  const holder = await findSelectableRowByName(scope, 'lots', name);
-  if (holder && holder.id !== lotId) {
-    throw new RuleError('lot_name_in_use', { name: holder.name });
   }
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { SectionLabel, ShortcutTile } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
-import { useCanEdit } from '@/store';
+import { useCanRecordFieldWork } from '@/store';
 
 import { REASON_STYLES } from '../labels';
 
@@ -13,7 +13,7 @@ const FIELD_REASONS = ['transfer', 'birth', 'death'] as const;
 export function MovementShortcuts(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const reasons = useCanEdit('herd', 'field') ? FIELD_REASONS : [];
+  const reasons = useCanRecordFieldWork() ? FIELD_REASONS : [];
   return (
     <>
       <SectionLabel title={t('movements.history.title')} />

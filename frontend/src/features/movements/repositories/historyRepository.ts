@@ -1,8 +1,8 @@
 import type { CalendarDate, Instant } from '@aboio/domain/calendar';
 import type { DeathCause, MovementReason } from '@aboio/domain/herd';
-import { pick } from 'es-toolkit';
 
 import type { FarmScope } from '@/database/context';
+import { createKeysetPage, type Page } from '@/database/paging';
 
 const PAGE_SIZE = 40;
 
@@ -36,7 +36,7 @@ export async function listMovements(
   { database, farmId }: FarmScope,
   { reason = null, lotId = null }: HistoryFilter,
   cursor: HistoryCursor | null = null,
-): Promise<{ items: MovementSummary[]; nextCursor: HistoryCursor | null }> {
+): Promise<Page<MovementSummary, HistoryCursor>> {
   const items = await database.getAll<MovementSummary>(
     `SELECT id, date, recordedAt, reason, deathCause, json_array_length(animalIds) AS headCount,
        (SELECT tag FROM animals WHERE animals.id = animalIds ->> 0) AS firstTag,
@@ -61,6 +61,5 @@ export async function listMovements(
      LIMIT ${PAGE_SIZE}`,
     { farmId, reason, lotId, ...(cursor ?? FIRST_CURSOR) },
   );
-  const lastItem = items[PAGE_SIZE - 1];
-  return { items, nextCursor: lastItem ? pick(lastItem, ['date', 'recordedAt', 'id']) : null };
+  return createKeysetPage(items, PAGE_SIZE, ['date', 'recordedAt', 'id']);
 }

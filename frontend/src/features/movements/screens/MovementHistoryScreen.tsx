@@ -15,7 +15,7 @@ import {
 import { useNameOptions } from '@/features/herd/hooks/useNameOptions';
 import { formatMonth } from '@/i18n';
 import { useRouteParams } from '@/navigation/routes';
-import { useActiveFarmId, useCanEdit, useSyncNow } from '@/store';
+import { useActiveFarmId, useCanRecordFieldWork, useSyncNow } from '@/store';
 
 import { MovementRow } from '../components/MovementRow';
 import { NewMovementAction } from '../components/NewMovementAction';
@@ -25,7 +25,7 @@ import { useListMovementsInfiniteQuery } from '../store/movementsApi';
 export function MovementHistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const syncNow = useSyncNow();
-  const canRecord = useCanEdit('herd', 'field');
+  const canRecord = useCanRecordFieldWork();
   const [reason, setReason] = useState<DraftReason | null>(null);
   const [lotId, setLotId] = useState(useRouteParams('MovementHistory')?.lotId ?? null);
   const lotOptions = useNameOptions('lots', lotId);

@@ -13,7 +13,7 @@ import {
 import { formatHectares, joinDetails } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useContributions } from '@/registry/useContributions';
-import { useActiveFarmId, useCanEdit, useSyncNow } from '@/store';
+import { useActiveFarmId, useCanEdit, useCanRecordFieldWork, useSyncNow } from '@/store';
 
 import { GrazingHistory } from '../components/GrazingHistory';
 import { HerdMetrics } from '../components/HerdFigures';
@@ -30,7 +30,7 @@ export function PaddockDetailScreen(): ReactNode {
   const navigation = useAppNavigation();
   const syncNow = useSyncNow();
   const canEdit = useCanEdit('herd');
-  const canMove = useCanEdit('herd', 'field');
+  const canMove = useCanRecordFieldWork();
   const sections = useContributions('paddockDetailSections');
   const query = useGetPaddockDetailQuery({ farmId: useActiveFarmId(), paddockId });
   const paddock = query.currentData;

@@ -3,7 +3,6 @@ import { type Paddock, paddockTable } from '@aboio/domain/herd';
 import { roundToDecimals } from '@aboio/domain/numbers';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { pickBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +13,7 @@ import {
   FormScreen,
   IntegerField,
   Notice,
+  pickChangedFields,
   RecordFallbackScreen,
   TextField,
   useToast,
@@ -54,12 +54,12 @@ function PaddockForm({ paddock }: { paddock?: Paddock }): ReactNode {
     resolver: zodResolver(formSchema),
     defaultValues: { name, areaHa, capacityHead },
   });
-  const { dirtyFields } = form.formState;
+  const { defaultValues = {} } = form.formState;
   const polygonAreaHa = polygon && roundToDecimals(measurePolygon(polygon).areaHa, 2);
 
   async function savePaddock(values: z.output<typeof formSchema>): Promise<void> {
     if (paddock) {
-      const changedFields = pickBy(values, (_value, field) => dirtyFields[field] === true);
+      const changedFields = pickChangedFields(values, defaultValues);
       await updatePaddock({ farmId, paddockId: paddock.id, ...changedFields }).unwrap();
       navigation.goBack();
     } else {

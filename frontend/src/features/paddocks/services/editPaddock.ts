@@ -3,10 +3,10 @@ import { type Paddock, paddockTable, type Polygon } from '@aboio/domain/herd';
 import type { FieldsInput } from '@aboio/domain/tables';
 
 import { buildCreate, buildDelete, buildUpdate, type Change } from '@/database/changes';
-import type { FarmContext, FarmScope } from '@/database/context';
+import type { FarmContext } from '@/database/context';
 import { getRow } from '@/database/rowReader';
 import { saveChanges } from '@/database/saveChanges';
-import { findSelectableRowByName } from '@/features/herd/repositories/nameRepository';
+import { assertUniqueName } from '@/features/herd/services/assertUniqueName';
 
 import { getPaddockDetail } from '../repositories/paddockRepository';
 
@@ -20,7 +20,7 @@ interface MeasuredPolygon {
 /** Resolves with the id of the paddock. */
 export async function createPaddock(context: FarmContext, fields: PaddockFields): Promise<string> {
   const [change] = await saveChanges(context, async (scope) => {
-    await assertUniqueName(scope, fields.name);
+    await assertUniqueName(scope, 'paddocks', fields.name);
     return [buildCreate(paddockTable, fields)];
   });
   return change.rowId;
@@ -32,7 +32,7 @@ export async function updatePaddock(
 ): Promise<void> {
   await saveChanges(context, async (scope) => {
     if (fields.name !== undefined) {
-      await assertUniqueName(scope, fields.name, paddockId);
+      await assertUniqueName(scope, 'paddocks', fields.name, paddockId);
     }
     return [buildUpdate(paddockTable, paddockId, fields)];
   });
@@ -63,11 +63,4 @@ export async function setPaddockPolygon(
   await saveChanges(context, async (scope) => [
     buildPolygonUpdate(await getRow(scope, paddockTable, paddockId), measuredPolygon),
   ]);
-}
-
-async function assertUniqueName(scope: FarmScope, name: string, paddockId?: string): Promise<void> {
-  const holder = await findSelectableRowByName(scope, 'paddocks', name);
-  if (holder && holder.id !== paddockId) {
-    throw new RuleError('paddock_name_in_use', { name: holder.name });
-  }
 }

@@ -1,7 +1,7 @@
+import { canViewFinance } from '@aboio/domain/access';
 import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent } from 'react';
 
 import { useToast } from '@/components/ui';
-import { canViewFinance } from '@/features/finance/permissions';
 import { useAppNavigation } from '@/navigation/routes';
 import { usePlatformServices } from '@/platform/PlatformContext';
 import { openFarm, useActiveFarmId, useAppDispatch, useFarms } from '@/store';

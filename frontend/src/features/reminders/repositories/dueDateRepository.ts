@@ -1,8 +1,8 @@
+import { canViewFinance } from '@aboio/domain/access';
 import type { CalendarDate } from '@aboio/domain/calendar';
 
 import type { SqlReader } from '@/database/Database';
 import { listFarms } from '@/database/farms';
-import { canViewFinance } from '@/features/finance/permissions';
 import { OPEN_ENTRY_CONDITION } from '@/features/finance/repositories/entryListRepository';
 
 export interface DueDateCounts {

@@ -3,6 +3,7 @@ import { type DailyWeight, type Weighing, weighingTable } from '@aboio/domain/we
 
 import type { FarmScope } from '@/database/context';
 import { listRows } from '@/database/rowReader';
+import { MERGED_ANIMAL_IDS_SQL } from '@/features/herd/repositories/animalSql';
 
 /** Returns the animal's last weight on or before `date`. */
 export function findWeightAsOf(
@@ -14,7 +15,7 @@ export function findWeightAsOf(
   return database.getFirst<DailyWeight>(
     `SELECT date, weightKg
      FROM weighings
-     WHERE animalId IN (SELECT id FROM animals WHERE survivorId = :animalId)
+     WHERE animalId IN (${MERGED_ANIMAL_IDS_SQL})
        AND date <= :date AND id IS NOT :excludedWeighingId AND deletedAt IS NULL
      ORDER BY date DESC, recordedAt DESC, id DESC
      LIMIT 1`,
@@ -30,7 +31,7 @@ export async function getLatestWeighingTime(
   const { recordedAt } = await database.getOne<{ recordedAt: Instant | null }>(
     `SELECT MAX(recordedAt) AS recordedAt
      FROM weighings
-     WHERE animalId IN (SELECT id FROM animals WHERE survivorId = :animalId) AND date = :date`,
+     WHERE animalId IN (${MERGED_ANIMAL_IDS_SQL}) AND date = :date`,
     { animalId, date },
   );
   return recordedAt;
@@ -39,7 +40,7 @@ export async function getLatestWeighingTime(
 /** Returns the newest weighing first. */
 export function listAnimalWeighings(scope: FarmScope, animalId: string): Promise<Weighing[]> {
   return listRows(scope, weighingTable, {
-    where: 'animalId IN (SELECT id FROM animals WHERE survivorId = :animalId)',
+    where: `animalId IN (${MERGED_ANIMAL_IDS_SQL})`,
     orderBy: 'date DESC, recordedAt DESC, id DESC',
     parameters: { animalId },
   });

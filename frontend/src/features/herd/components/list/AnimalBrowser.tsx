@@ -11,7 +11,7 @@ import {
   ToolbarButton,
 } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
-import { useCanEdit, useSyncNow } from '@/store';
+import { useCanRecordFieldWork, useSyncNow } from '@/store';
 
 import type { AnimalSort } from '../../animalQuery';
 import { useAnimalList } from '../../hooks/useAnimalList';
@@ -45,7 +45,7 @@ export function AnimalBrowser({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const syncNow = useSyncNow();
-  const canSelect = useCanEdit('herd', 'field');
+  const canSelect = useCanRecordFieldWork();
   const [filter, setFilter] = useState<AnimalFilter>({});
   const [sort, setSort] = useState<AnimalSort>('tag');
   const [isSelecting, setIsSelecting] = useState(false);

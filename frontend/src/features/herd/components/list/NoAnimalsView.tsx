@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, NoResultsView } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
-import { useCanEdit } from '@/store';
+import { useCanRecordFieldWork } from '@/store';
 
 import type { AnimalFilter } from '../../repositories/animalListRepository';
 
@@ -16,7 +16,7 @@ interface NoAnimalsViewProps {
 export function NoAnimalsView({ filter, onChangeFilter }: NoAnimalsViewProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canRegister = useCanEdit('herd', 'field');
+  const canRegister = useCanRecordFieldWork();
   const { searchText = '' } = filter;
 
   return (
