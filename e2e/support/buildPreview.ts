@@ -10,7 +10,7 @@ export default async function buildPreview(): Promise<void> {
   if (!bundlePath) {
     throw new Error(`The page at ${PREVIEW_URL} has no script element`);
   }
-  const response = await client.get(bundlePath);
+  const response = await client.get(bundlePath, { maxRetries: 2 });
   if (!response.ok()) {
     throw new Error(`Metro failed to build the preview: ${(await response.json()).message}`);
   }
