@@ -8,8 +8,10 @@ import {
   Card,
   Icon,
   type LabeledAction,
+  ListRow,
   Notice,
   ProgressBar,
+  RowGroup,
   SkeletonBlock,
   Text,
   Touchable,
@@ -64,6 +66,18 @@ function CardFrame({ title, detail, action, children }: CardFrameProps): ReactNo
 function StartCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const canWeigh = useCanEdit('field', 'herd');
+  if (!canWeigh) {
+    return (
+      <RowGroup>
+        <ListRow
+          icon="scale"
+          title={t('weighingSessions.list.title')}
+          onPress={() => navigation.navigate('WeighingSessionList')}
+        />
+      </RowGroup>
+    );
+  }
   return (
     <CardFrame
       title={t('weighingSessions.title')}
