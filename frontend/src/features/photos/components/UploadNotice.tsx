@@ -18,7 +18,7 @@ export function UploadNotice({ photos }: { photos: readonly PhotoSummary[] }): R
     return (
       <Notice
         tone="warning"
-        message={t('photos.failed', { count: failedCount })}
+        message={t('photos.failed', { count: failedCount + pendingCount })}
         action={{
           label: t('common.actions.retry'),
           onPress: () => retryUploads({ farmId }).unwrap(),
