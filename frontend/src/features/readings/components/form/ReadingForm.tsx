@@ -77,9 +77,11 @@ export function ReadingForm({ initialDraft }: { initialDraft: ReadingDraft }): R
 
   async function saveReading(validValues: ReadingValues): Promise<void> {
     await submitDraft({ farmId, ...draft, values: validValues }).unwrap();
+    // Photos cannot be taken again later, so only a confirmed deletion removes them.
+    const canUndo = isNew && validValues.photoIds.length === 0;
     showToast({
       message: t(isNew && !fix ? 'readings.form.savedWithoutGps' : 'readings.form.saved'),
-      onUndo: isNew ? () => deleteReading({ farmId, readingId }).unwrap() : undefined,
+      onUndo: canUndo ? () => deleteReading({ farmId, readingId }).unwrap() : undefined,
     });
     navigation.goBack();
   }
