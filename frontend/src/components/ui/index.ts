@@ -42,6 +42,7 @@ export * from './forms/SwitchField';
 export * from './forms/TextFields';
 export * from './forms/useDiscardGuard';
 export * from './layout/ActionBar';
+export * from './layout/HeaderMenu';
 export * from './layout/Screen';
 export * from './layout/ScreenHeader';
 export * from './layout/ScrollBody';

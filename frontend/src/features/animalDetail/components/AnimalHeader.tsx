@@ -1,8 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionSheet, EarTag, HeaderAction, ScreenHeader, Text } from '@/components/ui';
+import { EarTag, HeaderAction, HeaderMenu, ScreenHeader, Text } from '@/components/ui';
 import type { AnimalProps } from '@/features/herd/contributions';
 import { useAnimalDeletion } from '@/features/herd/hooks/useAnimalDeletion';
 import { useHerdActions } from '@/features/herd/hooks/useHerdActions';
@@ -23,7 +23,6 @@ function AnimalActions({ animal }: AnimalProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canEdit = useCanEdit('herd');
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const menuActions = [
     ...useHerdActions(useContributions('animalActions'), animal),
     ...useAnimalDeletion([animal.id], () => navigation.goBack()),
@@ -39,18 +38,8 @@ function AnimalActions({ animal }: AnimalProps): ReactNode {
         />
       )}
       {menuActions.length > 0 && (
-        <HeaderAction
-          icon="ellipsis-vertical"
-          label={t('common.actions.moreOptions')}
-          onPress={() => setIsMenuOpen(true)}
-        />
+        <HeaderMenu title={formatAnimalLabel(animal)} actions={menuActions} />
       )}
-      <ActionSheet
-        isOpen={isMenuOpen}
-        title={formatAnimalLabel(animal)}
-        actions={menuActions}
-        onClose={() => setIsMenuOpen(false)}
-      />
     </>
   );
 }

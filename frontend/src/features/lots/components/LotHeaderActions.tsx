@@ -1,8 +1,8 @@
 import { RuleError } from '@aboio/domain/errors';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, HeaderAction, type SheetAction, useConfirm, useToast } from '@/components/ui';
+import { HeaderAction, HeaderMenu, type SheetAction, useConfirm, useToast } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
@@ -16,7 +16,6 @@ export function LotHeaderActions({ lot }: { lot: LotSummary }): ReactNode {
   const confirm = useConfirm();
   const [updateLot] = useUpdateLotMutation();
   const [deleteLot] = useDeleteLotMutation();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const ids = { farmId: useActiveFarmId(), lotId: lot.id };
   const toggleKey = lot.active ? 'deactivate' : 'activate';
 
@@ -63,17 +62,7 @@ export function LotHeaderActions({ lot }: { lot: LotSummary }): ReactNode {
         label={t('lots.form.editTitle')}
         onPress={() => navigation.navigate('LotForm', { lotId: lot.id })}
       />
-      <HeaderAction
-        icon="ellipsis-vertical"
-        label={t('common.actions.moreOptions')}
-        onPress={() => setIsMenuOpen(true)}
-      />
-      <ActionSheet
-        isOpen={isMenuOpen}
-        title={lot.name}
-        actions={actions}
-        onClose={() => setIsMenuOpen(false)}
-      />
+      <HeaderMenu title={lot.name} actions={actions} />
     </>
   );
 }
