@@ -3,6 +3,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { TextInput } from 'react-native';
 
+import { useAppSelector } from '@/store';
+import { selectLockState } from '@/store/sessionSlice';
+
 import { useDeviceManager, useDevices } from '../hooks/useDevices';
 
 const REFOCUS_INTERVAL_MS = 250;
@@ -54,5 +57,7 @@ function CaptureInput(): ReactNode {
 export function KeyboardReaderInput(): ReactNode {
   const { hasKeyboardReader } = useDevices();
   const isFocused = useIsFocused();
-  return hasKeyboardReader && isFocused ? <CaptureInput /> : null;
+  // The screen stays focused under the unlock screen, whose password field needs the keyboard.
+  const isLocked = useAppSelector(selectLockState) === 'locked';
+  return hasKeyboardReader && isFocused && !isLocked ? <CaptureInput /> : null;
 }

@@ -20,3 +20,7 @@ it('returns null or 15 digits for any text', () => {
   });
   fc.assert(property, { seed: 11784, numRuns: 2000 });
 });
+
+it('returns null for two frames with no separator', () => {
+  expect(parseEidFrame('076000123456789076000123456790')).toBeNull();
+});
