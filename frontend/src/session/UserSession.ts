@@ -4,6 +4,7 @@ import {
   farmListResponseSchema,
   type MemberFarm,
 } from '@aboio/domain/farms';
+import { Mutex } from 'async-mutex';
 
 import { AuthenticatedClient } from '@/api/AuthenticatedClient';
 import { SessionExpiredError } from '@/api/errors';
@@ -51,6 +52,7 @@ export class UserSession {
   isAccountDeleted = false;
   private readonly scheduler: SyncScheduler;
   private readonly abortController = new AbortController();
+  private readonly snapshotMutex = new Mutex();
   private unsubscribers: (() => void)[] = [];
 
   constructor(
@@ -86,22 +88,25 @@ export class UserSession {
     this.scheduler.start();
   }
 
-  /** Aborts the sync under way. The database stays open. */
+  /** Aborts the sync and awaits the snapshots under way, after which the database may be closed. */
   async stop(): Promise<void> {
     this.unsubscribers.forEach((unsubscribe) => unsubscribe());
     this.abortController.abort();
     await this.scheduler.stop();
+    await this.snapshotMutex.waitForUnlock();
   }
 
   syncNow(): Promise<void> {
     return this.scheduler.syncNow();
   }
 
-  async getSnapshot(): Promise<SessionSnapshot> {
-    const farms = await listSessionFarms(this.context);
-    const unsentCounts = await getUnsentCounts(this.context, this.options.syncTasks);
-    const draftCount = await countDrafts(this.context.database);
-    return { account: this.account, farms, unsentCounts, draftCount };
+  getSnapshot(): Promise<SessionSnapshot> {
+    return this.snapshotMutex.runExclusive(async () => {
+      const farms = await listSessionFarms(this.context);
+      const unsentCounts = await getUnsentCounts(this.context, this.options.syncTasks);
+      const draftCount = await countDrafts(this.context.database);
+      return { account: this.account, farms, unsentCounts, draftCount };
+    });
   }
 
   async hasUnsentWork(): Promise<boolean> {
@@ -112,7 +117,10 @@ export class UserSession {
 
   async refreshFarms(): Promise<void> {
     const request = { url: '/farms', signal: this.abortController.signal };
-    await this.storeFarmList(await this.client.request(request, farmListResponseSchema));
+    const farmList = await this.client
+      .request(request, farmListResponseSchema)
+      .catch((error: unknown) => this.handleSyncError(error));
+    await this.storeFarmList(farmList);
     // Downloads any farm that is new to this phone.
     void this.syncNow();
   }

@@ -20,10 +20,10 @@ import {
   useToast,
 } from '@/components/ui';
 import { useSignOut } from '@/features/auth/hooks/useSignOut';
-import { formatHectares, joinDetails } from '@/i18n';
+import { formatHectares, getErrorCode, joinDetails } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import type { SessionFarm } from '@/session/sessionSnapshot';
-import { openFarm, useAccount, useAppDispatch, useAppSelector, useFarms } from '@/store';
+import { openFarm, signOut, useAccount, useAppDispatch, useAppSelector, useFarms } from '@/store';
 import { ActiveFarmContext } from '@/store/sessionContexts';
 
 import { AccountMenu } from '../components/AccountMenu';
@@ -62,6 +62,8 @@ function FarmRow({ farm }: { farm: SessionFarm }): ReactNode {
 /** Stored farms show at once, also offline. Only the server can confirm that there are none. */
 function FarmList(): ReactNode {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { showError } = useToast();
   const { subscription } = useAccount();
   const farms = useFarms();
   const [refreshFarms, { error, isSuccess }] = useRefreshFarmsMutation();
@@ -79,6 +81,13 @@ function FarmList(): ReactNode {
   ) : undefined;
 
   useEffect(() => void refreshFarms(), [refreshFarms]);
+
+  // With no farm, no sync runs that would notice the end of the session.
+  useEffect(() => {
+    if (error && getErrorCode(error) === 'session_expired') {
+      dispatch(signOut({ isExpired: true })).catch(showError);
+    }
+  }, [dispatch, error, showError]);
 
   function handleRefresh(): Promise<void> {
     return refreshFarms().unwrap();
@@ -115,7 +124,7 @@ export function FarmPickerScreen(): ReactNode {
   const navigation = useAppNavigation();
   const { user, subscription } = useAccount();
   const hasActiveFarm = useContext(ActiveFarmContext) !== null;
-  const signOut = useSignOut();
+  const confirmSignOut = useSignOut();
 
   return (
     <Screen>
@@ -127,7 +136,7 @@ export function FarmPickerScreen(): ReactNode {
           caption={user.name}
           actions={
             <>
-              <HeaderAction label={t('auth.signOut.action')} onPress={signOut} />
+              <HeaderAction label={t('auth.signOut.action')} onPress={confirmSignOut} />
               <AccountMenu />
             </>
           }
