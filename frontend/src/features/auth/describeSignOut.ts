@@ -12,11 +12,16 @@ function describeLocalData({ unsentCounts, draftCount }: SessionSnapshot): strin
   return t('auth.signOut.message');
 }
 
+function isCovered({ account, farms }: SessionSnapshot): boolean {
+  // An owned farm reports the user's subscription at each pull, sooner than the account does.
+  const ownsFarm = farms.some((farm) => farm.role === 'owner');
+  return (
+    farms.some((farm) => farm.access.level === 'full') || (account.subscription.active && !ownsFarm)
+  );
+}
+
 /** Says what a sign-out does to the local data, and whether the next sign-in would be refused. */
 export function describeSignOut(snapshot: SessionSnapshot): string {
-  const isCovered =
-    snapshot.account.subscription.active ||
-    snapshot.farms.some((farm) => farm.access.level === 'full');
   const message = describeLocalData(snapshot);
-  return isCovered ? message : `${message} ${t('auth.signOut.uncoveredWarning')}`;
+  return isCovered(snapshot) ? message : `${message} ${t('auth.signOut.uncoveredWarning')}`;
 }

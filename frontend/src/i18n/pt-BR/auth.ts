@@ -21,7 +21,8 @@ export const auth = {
       '1 registro ficou pela metade, numa leitura, pesagem ou contorno. Ele fica guardado neste celular até você entrar de novo com esta conta.',
     draftMessage_other:
       '{{count, number}} registros ficaram pela metade, em leituras, pesagens ou contornos. Eles ficam guardados neste celular até você entrar de novo com esta conta.',
-    uncoveredWarning: 'A assinatura venceu: você só entra de novo depois da renovação.',
+    uncoveredWarning:
+      'Atenção: sem assinatura ativa, você só volta depois da renovação ou com um novo convite.',
   },
   reset: {
     action: 'Esqueci a senha',
