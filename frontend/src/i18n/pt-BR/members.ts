@@ -26,7 +26,7 @@ export const members = {
     herd: { name: 'Rebanho', hint: 'Animais, lotes, piquetes e importação' },
     field: { name: 'Campo', hint: 'Pesagens, leituras e manejo' },
     finance: { name: 'Finanças', hint: 'Contas, caixa e todos os valores' },
-    reports: { name: 'Relatórios', hint: 'E exportação. Valores exigem Finanças' },
+    reports: { name: 'Relatórios', hint: 'Inclui exportar dados. Os valores exigem Finanças' },
     members: { name: 'Membros', hint: 'Convites e permissões' },
   },
   member: {

@@ -5,8 +5,8 @@ import {
   ActionBar,
   Button,
   Card,
-  DetailRow,
   IconTile,
+  ListRow,
   Notice,
   RowGroup,
   Screen,
@@ -46,8 +46,7 @@ export function IssuedInviteScreen(): ReactNode {
           </Text>
         </Card>
         <RowGroup>
-          <DetailRow label={t('auth.email')} value={email} />
-          <DetailRow label={t('members.role')} value={t(`common.roles.${role}`)} />
+          <ListRow icon="mail-outline" title={email} subtitle={t(`common.roles.${role}`)} />
         </RowGroup>
         <Notice
           tone={DELIVERY_TONES[mailDelivery]}
