@@ -5,7 +5,7 @@ import {
   type Instant,
 } from '@aboio/domain/calendar';
 import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
-import { memoize } from 'es-toolkit';
+import { memoize, upperFirst } from 'es-toolkit';
 
 import { UNKNOWN_VALUE } from './formatNumbers';
 import { t } from './instance';
@@ -30,6 +30,14 @@ export function formatDayMonth(date: CalendarDate | null | undefined): string {
 /** `janeiro`. Like the other month formatters, it also accepts `YYYY-MM`. */
 export function formatMonth(date: CalendarDate): string {
   return MONTH_NAMES[Number(date.slice(5, 7)) - 1] ?? UNKNOWN_VALUE;
+}
+
+/** `Janeiro de 2027` */
+export function formatMonthTitle(date: CalendarDate): string {
+  return t('common.time.monthTitle', {
+    month: upperFirst(formatMonth(date)),
+    year: date.slice(0, 4),
+  });
 }
 
 /** `jan` */

@@ -90,6 +90,7 @@ export const common = {
   ],
   time: {
     dateTime: '{{date}} às {{time}}',
+    monthTitle: '{{month}} de {{year}}',
     pastDate_zero: 'hoje',
     pastDate_one: 'ontem',
     pastDate_other: 'há {{count, number}} dias',

@@ -68,7 +68,6 @@ export const movements = {
   history: {
     title: 'Movimentações',
     description: 'Transferências, entradas e saídas',
-    month: '{{month}} de {{year}}',
     noResults: 'Nenhuma movimentação com estes filtros.',
     emptyTitle: 'Nenhuma movimentação',
     emptyMessage: 'Transferências, compras, vendas, nascimentos e mortes aparecem aqui.',

@@ -8,7 +8,7 @@ import { isProvisionalTag } from './tagSequence.ts';
 type Identity = Pick<Animal, 'tag' | 'eid' | 'sex'> & { status: AnimalStatus };
 
 /**
- * True when nothing tells the two records apart, so they may be merged without a closer look. Two
+ * True when nothing tells the two records apart, so they may be merged without review. Two
  * offline phones may share a series of provisional tags, so such a tag proves nothing.
  */
 export function areIndistinguishable(left: Identity, right: Identity): boolean {

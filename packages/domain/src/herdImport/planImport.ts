@@ -96,7 +96,7 @@ function listLineNumbers(rows: readonly AcceptedRow[]): number[] {
   return rows.map((row) => row.lineNumber);
 }
 
-/** Works out what importing `sourceRows` would change in the herd. Writes nothing. */
+/** Computes what importing `sourceRows` would change in the herd. Writes nothing. */
 export function planImport(
   sourceRows: SourceRows,
   snapshot: HerdSnapshot,

@@ -42,7 +42,7 @@ export function parseNotes(cell: Cell): string {
   return validateText(typeof cell === 'string' ? cell : formatCell(cell), notesSchema);
 }
 
-/** `9,82E+14` has lost its digits for good, whereas `12.0` is only a number format. */
+/** `9,82E+14` has lost digits irrecoverably, whereas `12.0` is only a number format. */
 function parseIdentifier(cell: Cell): string {
   const text = formatCell(cell);
   if (SCIENTIFIC_NOTATION_PATTERN.test(text)) {

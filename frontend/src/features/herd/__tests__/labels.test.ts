@@ -13,7 +13,7 @@ it.each([
   ['2025-01-01', '26 meses'],
   ['2020-01-01', '7 anos'],
   [null, null],
-])('words the age of an animal born on %s', (birthDate, expectedAge) => {
+])('formats the age of an animal born on %s', (birthDate, expectedAge) => {
   expect(formatAge({ birthDate, exitDate: null }, '2027-03-15')).toBe(expectedAge);
 });
 

@@ -15,7 +15,7 @@ const DELIMITERS = [';', '\t', ',', '|'];
 const SAMPLE_LENGTH = 20_000;
 
 /**
- * Titles and decimal commas mislead papaparse's guess, so it only stands when no other delimiter
+ * Titles and decimal commas mislead papaparse's detection, so it applies only when no other delimiter
  * reveals more known headers.
  */
 function chooseDelimiter(text: string): string {

@@ -13,7 +13,8 @@ import {
   ScreenHeader,
 } from '@/components/ui';
 import { useNameOptions } from '@/features/herd/hooks/useNameOptions';
-import { formatMonth } from '@/i18n';
+import { usePagedItems } from '@/hooks/usePagedItems';
+import { formatMonthTitle } from '@/i18n';
 import { useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId, useCanRecordFieldWork, useSyncNow } from '@/store';
 
@@ -30,7 +31,7 @@ export function MovementHistoryScreen(): ReactNode {
   const [lotId, setLotId] = useState(useRouteParams('MovementHistory')?.lotId ?? null);
   const lotOptions = useNameOptions('lots', lotId);
   const query = useListMovementsInfiniteQuery({ farmId: useActiveFarmId(), reason, lotId });
-  const movements = query.currentData?.pages.flatMap((page) => page.items);
+  const { items: movements, pagingProps } = usePagedItems(query, query.currentData);
 
   function clearFilters(): void {
     setReason(null);
@@ -78,13 +79,10 @@ export function MovementHistoryScreen(): ReactNode {
         items={query.error ? [] : (movements ?? [])}
         getKey={(movement) => movement.id}
         renderItem={(movement) => <MovementRow movement={movement} />}
-        getSection={({ date }) => ({
-          title: t('movements.history.month', { month: formatMonth(date), year: date.slice(0, 4) }),
-        })}
+        getSection={({ date }) => ({ title: formatMonthTitle(date) })}
         header={filters}
         empty={renderEmptyState()}
-        onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
-        isLoadingMore={query.isFetchingNextPage}
+        {...pagingProps}
         onRefresh={syncNow}
       />
       {canRecord && <NewMovementAction />}

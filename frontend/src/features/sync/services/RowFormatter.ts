@@ -11,7 +11,7 @@ export interface RowDescription extends Pick<TableDescriber, 'label' | 'icon'> {
   summary: string;
 }
 
-/** Words rows and values for the user. It never returns an id, an enum value or a field name. */
+/** Formats rows and values for the user. It never returns an id, an enum value or a field name. */
 export class RowFormatter {
   constructor(
     private readonly scope: FarmScope,
@@ -19,7 +19,7 @@ export class RowFormatter {
     private readonly timeZone: string,
   ) {}
 
-  /** `knownFields` stand in for a row that this phone no longer stores. */
+  /** `knownFields` are the fallback for a row that this phone no longer stores. */
   async describeRow(
     tableName: string,
     rowId: string,
@@ -43,7 +43,7 @@ export class RowFormatter {
       return t('sync.values.empty');
     }
     const describer = this.findDescriber(tableName);
-    // A newer app may have written a field or an enum value that this one cannot word.
+    // A newer app may have written a field or an enum value that this one cannot format.
     if (!describer?.table.fields.shape[field]?.safeParse(value).success) {
       return UNKNOWN_VALUE;
     }

@@ -27,7 +27,7 @@ function IdentificationFields({ form, animal }: AnimalFormFieldsProps): ReactNod
     form.setValue('eid', eid, { shouldDirty: true, shouldValidate: true });
   }
 
-  // A neighbor's chip must not replace one that is filled in, so that takes the scan button.
+  // Another animal's EID must not overwrite a filled field, so that takes the scan button.
   useEidScan(setEid, !hasEid);
 
   return (

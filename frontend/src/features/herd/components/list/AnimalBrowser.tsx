@@ -67,13 +67,13 @@ export function AnimalBrowser({
   }
 
   function renderAnimal(animal: AnimalSummary): ReactNode {
-    const toggle = (): void => toggleAnimal(animal.id);
+    const toggleSelection = (): void => toggleAnimal(animal.id);
     if (isSelecting) {
       return (
         <AnimalRow
           animal={animal}
           isChecked={selection.selectedIds.has(animal.id)}
-          onPress={toggle}
+          onPress={toggleSelection}
         />
       );
     }
@@ -81,7 +81,7 @@ export function AnimalBrowser({
       <AnimalRow
         animal={animal}
         onPress={() => openAnimal(animal)}
-        onLongPress={canSelect ? toggle : undefined}
+        onLongPress={canSelect ? toggleSelection : undefined}
       />
     );
   }

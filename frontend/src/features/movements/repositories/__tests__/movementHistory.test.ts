@@ -71,7 +71,7 @@ it('keeps the name of a deleted lot in the detail', async () => {
   ]);
 });
 
-it('words what a transfer changed in the timeline of an animal', async () => {
+it('describes what a transfer changed in the timeline of an animal', async () => {
   await insertMovements(phone, { animalIds, toLotId, toPaddockId: await insertPaddock(phone) });
 
   expect(await listMovementEntries(phone, { animalId: animalIds[0] })).toMatchObject([

@@ -29,7 +29,7 @@ it.each([
   ['birthDate', '2025-01-31', '2025-02-01', ['Nascimento', '31/01/2025', '01/02/2025']],
   ['origin', null, 'Vizinho', ['Origem', 'Em branco', 'Vizinho']],
 ])(
-  'words a conflict on %s',
+  'describes a conflict on %s',
   async (field, earlierValue, laterValue, [label, discardedValue, keptValue]) => {
     await updateRow(farm.phone, animalTable, animalId, { [field]: earlierValue });
 
