@@ -10,6 +10,8 @@ import { getSyncState } from '@/sync/syncState';
 import { createFarmBackup, type FarmBackup, restoreFarmBackup } from '../server/farmBackup.ts';
 import type { TestServer } from '../server/testServer.ts';
 import type { ApiSession } from '../testing/apiSession.ts';
+import { assertInvariants, listStoredRecords, type StoredRecord } from './assertInvariants.ts';
+import type { History } from './findLostWrites.ts';
 import type { Step } from './scenario.ts';
 import type { SimulatedPhone } from './SimulatedPhone.ts';
 import type { ActionName } from './userActions.ts';
@@ -45,6 +47,7 @@ function getItem<Item>(items: Item[], index: number): Item {
 export class SimulatedFarm {
   private readonly phones: SimulatedPhone[];
   private backup: FarmBackup = {};
+  private readonly recordsBeforeRestore: StoredRecord[] = [];
   private isRestored = false;
   private serial = 0;
 
@@ -105,6 +108,7 @@ export class SimulatedFarm {
         return;
       case 'restoreBackup':
         this.isRestored = true;
+        this.recordsBeforeRestore.push(...(await listStoredRecords(server.pool, farm.id)));
         return restoreFarmBackup(server.pool, farm.id, this.backup);
     }
   }
@@ -120,6 +124,11 @@ export class SimulatedFarm {
     }
     await this.syncUntilUnchanged();
     await Promise.all(this.phones.map((phone) => phone.discardFailures()));
+  }
+
+  async checkInvariants(): Promise<History> {
+    const records = await listStoredRecords(this.environment.server.pool, this.farm.id);
+    return assertInvariants(this.phones, records, this.recordsBeforeRestore);
   }
 
   async stop(): Promise<void> {

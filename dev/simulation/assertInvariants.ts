@@ -19,26 +19,35 @@ import { dumpFarmRows } from '../testing/dumpFarmRows.ts';
 import { findLostWrites, findRepeatedWrites, type History } from './findLostWrites.ts';
 import type { SimulatedPhone } from './SimulatedPhone.ts';
 
-type StoredRecord = Pick<ServerRecord, 'tableName' | 'accessTableName' | 'row'>;
+export type StoredRecord = Pick<ServerRecord, 'tableName' | 'accessTableName' | 'row'>;
 
-/** Call after quiescence. Returns what was checked. */
-export async function assertInvariants(
-  pool: pg.Pool,
-  farmId: string,
-  phones: SimulatedPhone[],
-): Promise<History> {
-  const { rows: records } = await pool.query<StoredRecord>(
+export async function listStoredRecords(pool: pg.Pool, farmId: string): Promise<StoredRecord[]> {
+  const { rows } = await pool.query<StoredRecord>(
     `SELECT table_name AS "tableName", access_table_name AS "accessTableName", data AS "row"
      FROM synced_rows
      WHERE farm_id = $1`,
     [farmId],
   );
+  return rows;
+}
+
+function listConflictRows(records: StoredRecord[]): StoredRecord['row'][] {
+  return records.filter(({ tableName }) => tableName === conflictTable.name).map(({ row }) => row);
+}
+
+/** Call after quiescence. Returns what was checked. */
+export async function assertInvariants(
+  phones: SimulatedPhone[],
+  records: StoredRecord[],
+  recordsBeforeRestore: StoredRecord[],
+): Promise<History> {
+  const earlierConflicts = listConflictRows(recordsBeforeRestore);
   const history = {
     operations: phones.flatMap((phone) => phone.savedOperations),
     serverRows: records.map(({ row }) => row),
-    conflicts: records
-      .filter(({ tableName }) => tableName === conflictTable.name)
-      .map(({ row }) => conflictTable.fields.strip().parse(row)),
+    conflicts: [...listConflictRows(records), ...earlierConflicts].map((row) =>
+      conflictTable.fields.strip().parse(row),
+    ),
   };
 
   for (const phone of phones) {
@@ -46,7 +55,11 @@ export async function assertInvariants(
       { ...(await getOutboxCounts(phone.database)) },
       { pendingGroupCount: 0, failedGroupCount: 0 },
     );
-    await assertEqualsRebuild(phone, records);
+    await assertEqualsRebuild(
+      phone,
+      records,
+      earlierConflicts.map(({ id }) => id),
+    );
   }
   assert.deepEqual(findLostWrites(history), []);
   assert.deepEqual(findRepeatedWrites(history), []);
@@ -54,7 +67,11 @@ export async function assertInvariants(
 }
 
 /** Compares synced rows and derived state with those after a wipe and one write of the server's rows. */
-async function assertEqualsRebuild(phone: SimulatedPhone, records: StoredRecord[]): Promise<void> {
+async function assertEqualsRebuild(
+  phone: SimulatedPhone,
+  records: StoredRecord[],
+  earlierConflictIds: string[],
+): Promise<void> {
   const farm = await getFarm(phone);
   const readableNames = listReadableTableNames(farm.permissions);
   const upserted = groupRowsByTable(
@@ -68,7 +85,10 @@ async function assertEqualsRebuild(phone: SimulatedPhone, records: StoredRecord[
   assert.deepEqual(
     {
       missingRows: difference(expectedRows, actualRows),
-      surplusRows: difference(actualRows, expectedRows),
+      // A phone keeps the conflicts that a restore removed from the server.
+      surplusRows: difference(actualRows, expectedRows).filter(
+        (line) => !earlierConflictIds.some((id) => line.includes(id)),
+      ),
     },
     { missingRows: [], surplusRows: [] },
   );

@@ -3,7 +3,6 @@ import fc from 'fast-check';
 import { FARM_REQUEST } from '../reliability/serverFarm.ts';
 import type { TestServer } from '../server/testServer.ts';
 import { type ApiSession, signInToApi } from '../testing/apiSession.ts';
-import { assertInvariants } from './assertInvariants.ts';
 import type { History } from './findLostWrites.ts';
 import { MEMBER_COUNT, scenarioArbitrary, type Step } from './scenario.ts';
 import { SimulatedFarm, type SimulationEnvironment } from './SimulatedFarm.ts';
@@ -36,7 +35,7 @@ async function runScenario(environment: SimulationEnvironment, steps: Step[]): P
       await simulatedFarm.runStep(step);
     }
     await simulatedFarm.reachQuiescence();
-    return await assertInvariants(environment.server.pool, farm.id, environment.phones);
+    return await simulatedFarm.checkInvariants();
   } finally {
     await simulatedFarm.stop();
   }

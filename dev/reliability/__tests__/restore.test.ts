@@ -132,18 +132,33 @@ describe('a lost row that another phone had pulled', () => {
   });
 });
 
-it('lists a conflict once after the server has merged its ops again', async () => {
-  const { phone, managerPhone, restoreBackup } = await createBackedUpFarm();
-  const lotId = await insertLot(phone);
-  await syncPhones(phone, managerPhone);
-  await updateRow(phone, lotTable, lotId, { name: 'A' });
-  await updateRow(managerPhone, lotTable, lotId, { name: 'B' });
-  await syncPhones(phone, managerPhone);
-  restoreBackup();
+describe('a conflict that is newer than the backup', () => {
+  async function restoreAfterConflict() {
+    const { phone, managerPhone, restoreBackup } = await createBackedUpFarm();
+    const lotId = await insertLot(phone);
+    await syncPhones(phone, managerPhone);
+    await updateRow(phone, lotTable, lotId, { name: 'A' });
+    await updateRow(managerPhone, lotTable, lotId, { name: 'B' });
+    await syncPhones(phone, managerPhone);
+    restoreBackup();
+    return { phone, managerPhone };
+  }
 
-  await syncPhones(phone, managerPhone);
+  it('stays listed while the server lacks it', async () => {
+    const { phone } = await restoreAfterConflict();
 
-  expect(await listConflicts(phone)).toHaveLength(1);
+    await phone.sync();
+
+    expect(await listConflicts(phone)).toHaveLength(1);
+  });
+
+  it('is listed once after the server has merged its ops again', async () => {
+    const { phone, managerPhone } = await restoreAfterConflict();
+
+    await syncPhones(phone, managerPhone);
+
+    expect(await listConflicts(phone)).toHaveLength(1);
+  });
 });
 
 describe('a membership that is newer than the backup', () => {

@@ -1,6 +1,6 @@
 import type { Permissions } from '@aboio/domain/access';
 import { createId } from '@aboio/domain/ids';
-import { type NewOperation, SYNCED_TABLES } from '@aboio/domain/sync';
+import { conflictTable, type NewOperation, SYNCED_TABLES } from '@aboio/domain/sync';
 import type { SyncedRow, TableDefinition } from '@aboio/domain/tables';
 import { mapValues } from 'es-toolkit';
 
@@ -9,7 +9,13 @@ import { getFarm } from '@/database/farms';
 import { type FarmTransaction, transactFarm } from '@/database/farmTransaction';
 import { appendOperations } from '@/database/operationLog';
 import { listRows } from '@/database/rowReader';
+import { writeRows } from '@/database/rowWriter';
 import { getServerCopies } from '@/database/serverCopies';
+
+import { clearUnconfirmedRows } from './unconfirmedRows';
+
+const SELECT_LOST_CONFLICT_IDS = `
+  SELECT rowId FROM unconfirmedRows WHERE farmId = :farmId AND tableName = 'conflicts'`;
 
 /**
  * Call after a complete pull, when an unconfirmed row is one that the server has lost. Queues each
@@ -18,7 +24,7 @@ import { getServerCopies } from '@/database/serverCopies';
  */
 export function queueLostRows(context: FarmContext): Promise<number> {
   return transactFarm(context, async (scope) => {
-    await removeLostConflicts(scope);
+    await removeObsoleteConflicts(scope);
     const { permissions } = await getFarm(scope);
     let operationCount = 0;
     for (const table of SYNCED_TABLES) {
@@ -51,15 +57,21 @@ function listLostRows(scope: FarmScope, table: TableDefinition): Promise<SyncedR
   });
 }
 
-/** The server lists these again, under new ids, when it merges the ops that caused them. */
-async function removeLostConflicts({ database, farmId }: FarmTransaction): Promise<void> {
-  const lostConflicts = "unconfirmedRows WHERE farmId = :farmId AND tableName = 'conflicts'";
-  await database.write(
-    'conflicts',
-    `DELETE FROM conflicts WHERE id IN (SELECT rowId FROM ${lostConflicts})`,
-    { farmId },
+/**
+ * Ops that merge in another order may not conflict again, so a lost conflict stays on the phone
+ * until the server lists its values anew or the user dismisses it.
+ */
+async function removeObsoleteConflicts(scope: FarmTransaction): Promise<void> {
+  const conflicts = await listRows(scope, conflictTable, {
+    where: `id IN (${SELECT_LOST_CONFLICT_IDS}) AND (isDismissed OR (rowId, discardedValues) IN (
+      SELECT rowId, discardedValues FROM conflicts WHERE id NOT IN (${SELECT_LOST_CONFLICT_IDS})
+    ))`,
+  });
+  await writeRows(scope, { removed: { [conflictTable.name]: conflicts } });
+  await clearUnconfirmedRows(
+    scope,
+    conflicts.map(({ id }) => id),
   );
-  await database.write('unconfirmedRows', `DELETE FROM ${lostConflicts}`, { farmId });
 }
 
 /** Returns no ops when `permissions` do not allow them. A deleted row returns as deleted. */
