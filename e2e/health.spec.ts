@@ -47,6 +47,6 @@ test('selling an animal in withdrawal asks with its tag and release date', async
   await device.tap('Salvar sem preço');
 
   await expect(device.page.getByRole('dialog')).toContainText(
-    `Brinco 12: liberado em ${formatDate(addCalendarDays(date, 29))}.`,
+    `Liberado em ${formatDate(addCalendarDays(date, 29))}: brinco 12.`,
   );
 });

@@ -114,11 +114,9 @@ export const health = {
     emptyMessage: 'Quem receber um produto com carência aparece aqui até ser liberado.',
   },
   saleWarning: {
-    unlisted_one: 'Mais 1 animal, liberado em {{date}}.',
-    unlisted_other: 'Mais {{count, number}} animais, liberados até {{date}}.',
     message: 'Animal em carência não pode ir para o abate.',
-    release_one: 'Brinco {{tags}}: liberado em {{date}}.',
-    release_other: 'Brincos {{tags}}: liberados em {{date}}.',
+    release_one: 'Liberado em {{date}}: brinco {{tags}}.',
+    release_other: 'Liberados em {{date}}: brincos {{tags}}.',
   },
   reports: {
     treatments: {

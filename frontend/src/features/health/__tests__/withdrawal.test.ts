@@ -92,8 +92,21 @@ it('warns of a sale with the tags and their release dates', async () => {
 
   expect(await findSaleWarning(phone, draft)).toEqual({
     title: '1 animal em carência',
-    message: 'Animal em carência não pode ir para o abate.\nBrinco 12: liberado em 03/02/2027.',
+    message: 'Animal em carência não pode ir para o abate.\n\nLiberado em 03/02/2027: brinco 12.',
   });
+});
+
+it('lists every tag in the warning of a large sale', async () => {
+  const animalIds = [];
+  for (const tag of ['1', '2', '3', '4', '5', '6', '7', '8']) {
+    animalIds.push(await insertCow(phone, { tag }));
+  }
+  await recordTreatment(phone, { productId, date: '2027-01-06', target: { animalIds } });
+  const draft = createMovementDraft({ reason: 'sale', date: '2027-02-02', animalIds });
+
+  const { message } = await findSaleWarning(phone, draft);
+
+  expect(message).toContain('Liberados em 04/02/2027: brincos 1, 2, 3, 4, 5, 6, 7, 8.');
 });
 
 it.each([
