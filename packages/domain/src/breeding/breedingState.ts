@@ -103,9 +103,12 @@ export function deriveBreedingState({
     (date): BreedingFact => ({ kind: 'calving', date }),
   );
   const facts = sortBy([...impliedCalvings, ...events], ['date']);
-  const { serviceDates, conceptionDate, ...state } = facts.reduce(applyFact, INITIAL_CYCLE);
+  const { breedingStatus, serviceDates, conceptionDate, lastCalvingDate, dryOffDate } =
+    facts.reduce(applyFact, INITIAL_CYCLE);
   return {
-    ...state,
+    breedingStatus,
+    lastCalvingDate,
+    dryOffDate,
     lastServiceDate: serviceDates.at(-1) ?? null,
     expectedCalvingDate: conceptionDate && addCalendarDays(conceptionDate, gestationDays),
   };

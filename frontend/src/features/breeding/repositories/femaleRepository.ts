@@ -1,5 +1,5 @@
 import { type BreedingFact, type BreedingState, deriveBreedingState } from '@aboio/domain/breeding';
-import { type CalendarDate, countCompletedMonths } from '@aboio/domain/calendar';
+import { addCalendarMonths, type CalendarDate } from '@aboio/domain/calendar';
 import { DEFAULT_GESTATION_DAYS } from '@aboio/domain/herd';
 import { groupBy } from 'es-toolkit';
 
@@ -24,6 +24,21 @@ interface FemaleRow extends FemaleIdentity {
 interface EventRow extends Omit<BreedingFact, 'isPregnant'> {
   femaleId: string;
   isPregnant: number | null;
+}
+
+function convertToFemale(row: FemaleRow, eventRows: EventRow[]): Female {
+  const { id, tag, name, category, birthDate, lotId } = row;
+  const state = deriveBreedingState({
+    events: eventRows.map(({ kind, date, isPregnant, pregnancyDays }) => ({
+      kind,
+      date,
+      isPregnant: isPregnant === 1,
+      pregnancyDays,
+    })),
+    calfBirthDates: row.calfBirthDates?.split(',') ?? [],
+    gestationDays: row.gestationDays ?? DEFAULT_GESTATION_DAYS,
+  });
+  return { id, tag, name, category, birthDate, lotId, ...state };
 }
 
 /** Returns, in tag order, the state on `date` of the females that meet the SQL `condition`. */
@@ -55,26 +70,19 @@ export async function listFemalesWhere(
      ORDER BY recordedAt, events.id`,
     { ...parameters, farmId },
   );
-  const eventsByFemale = groupBy(
-    events.map((event) => ({ ...event, isPregnant: event.isPregnant === 1 })),
-    ({ femaleId }) => femaleId,
-  );
-  return females.map(({ gestationDays, calfBirthDates, ...identity }) => ({
-    ...identity,
-    ...deriveBreedingState({
-      events: eventsByFemale[identity.id] ?? [],
-      calfBirthDates: calfBirthDates?.split(',') ?? [],
-      gestationDays: gestationDays ?? DEFAULT_GESTATION_DAYS,
-    }),
-  }));
+  const eventsByFemale = groupBy(events, ({ femaleId }) => femaleId);
+  return females.map((female) => convertToFemale(female, eventsByFemale[female.id] ?? []));
 }
 
 /** A category never changes by itself, so an age or a breeding status overrides `bezerro`. */
-function canBreed({ category, birthDate, breedingStatus }: Female, date: CalendarDate): boolean {
+function canBreed(
+  { category, birthDate, breedingStatus }: Female,
+  latestBirthDate: CalendarDate,
+): boolean {
   if (category !== 'bezerro' || breedingStatus !== null) {
     return true;
   }
-  return birthDate !== null && countCompletedMonths(birthDate, date) >= MIN_BREEDING_AGE_MONTHS;
+  return birthDate !== null && birthDate <= latestBirthDate;
 }
 
 /** Lists the active females, without the calves. */
@@ -88,7 +96,8 @@ export async function listFemales(
      AND (:lotId IS NULL OR animals.lotId = :lotId)`,
     { date, lotId },
   );
-  return females.filter((female) => canBreed(female, date));
+  const latestBirthDate = addCalendarMonths(date, -MIN_BREEDING_AGE_MONTHS);
+  return females.filter((female) => canBreed(female, latestBirthDate));
 }
 
 export async function findFemale(
