@@ -1,9 +1,11 @@
 import { breedingEventTable } from '@aboio/domain/breeding';
-import { animalTable, tagSchema } from '@aboio/domain/herd';
+import { animalTable, createTagKey, tagSchema } from '@aboio/domain/herd';
 import { idSchema } from '@aboio/domain/text';
 import { weightKgSchema } from '@aboio/domain/weight';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
+
+import { convertToAppError } from '@/i18n';
 
 const commonSchema = breedingEventTable.fields
   .pick({ date: true, notes: true })
@@ -57,3 +59,21 @@ export interface BreedingFieldsProps {
 }
 
 export const BLANK_CALF: z.input<typeof calfSchema> = { sex: null, tag: null, weightKg: null };
+
+/** Returns the calving's field that `error` refuses. Of twins with one tag, that is the last. */
+export function findCalvingErrorField(
+  error: unknown,
+  values: BreedingFormOutput,
+): 'damId' | `calves.${number}.tag` | null {
+  if (values.kind !== 'calving') {
+    return null;
+  }
+  const { code, parameters } = convertToAppError(error);
+  if (code !== 'tag_in_use') {
+    return code === 'animal_is_male' ? 'damId' : null;
+  }
+  const calfIndex = values.calves
+    .map(({ tag }) => tag && createTagKey(tag))
+    .lastIndexOf(createTagKey(String(parameters.tag)));
+  return calfIndex < 0 ? null : `calves.${calfIndex}.tag`;
+}

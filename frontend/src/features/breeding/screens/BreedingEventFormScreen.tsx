@@ -4,8 +4,16 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField, DateField, FormScreen, TextField, useToast } from '@/components/ui';
+import {
+  ChoiceField,
+  DateField,
+  FormScreen,
+  TextField,
+  TRANSLATED_ERROR_TYPE,
+  useToast,
+} from '@/components/ui';
 import { useHasDairyLotQuery } from '@/features/reports/store/reportsApi';
+import { translateError } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId, useToday } from '@/store';
 
@@ -15,6 +23,7 @@ import {
   type BreedingFormOutput,
   breedingFormSchema,
   type BreedingFormValues,
+  findCalvingErrorField,
 } from '../forms/breedingForm';
 import {
   useDeleteBreedingEventsMutation,
@@ -61,13 +70,25 @@ export function BreedingEventFormScreen(): ReactNode {
     navigation.goBack();
   }
 
+  /** `errorFields` covers only the fields that every kind has. */
+  function showCalvingError(error: unknown, values: BreedingFormOutput): void {
+    const field = findCalvingErrorField(error, values);
+    if (field === null) {
+      throw error;
+    }
+    const fieldError = { type: TRANSLATED_ERROR_TYPE, message: translateError(error) };
+    form.setError(field, fieldError, { shouldFocus: true });
+  }
+
   return (
     <FormScreen
       form={form}
       title={t('breeding.record')}
       submitLabel={t('common.actions.save')}
       submitIcon="checkmark"
-      onSubmit={saveEvent}
+      onSubmit={(values) =>
+        saveEvent(values).catch((error: unknown) => showCalvingError(error, values))
+      }
       errorFields={{
         animal_is_male: 'animalIds',
         date_in_future: 'date',
