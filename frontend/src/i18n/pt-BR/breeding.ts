@@ -65,6 +65,7 @@ export const breeding = {
   check: {
     lotAction: 'Fazer o toque do lote',
     autoSave: 'Cada resultado é salvo na hora',
+    removeTitle: 'Excluir o toque do brinco {{tag}}?',
     checked: 'Examinadas',
     outOf: 'de {{total, number}}',
     rate: 'Prenhez',

@@ -18,6 +18,7 @@ import {
   Screen,
   ScreenHeader,
 } from '@/components/ui';
+import { AnimalSearchField } from '@/features/herd/components/AnimalSearchField';
 import { useNameOptions } from '@/features/herd/hooks/useNameOptions';
 import { formatCount } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
@@ -25,6 +26,7 @@ import { useActiveFarmId, useCanEdit, useToday } from '@/store';
 
 import { BreedingStatusPill } from '../components/BreedingStatusPill';
 import { FemaleRow } from '../components/FemaleRow';
+import { useFemaleSearch } from '../hooks/useFemaleSearch';
 import { formatKeyDate } from '../labels';
 import type { Female } from '../repositories/femaleRepository';
 import { useListFemalesQuery } from '../store/breedingApi';
@@ -67,6 +69,7 @@ export function BreedingScreen(): ReactNode {
     { skip: !isFocused },
   );
   const females = query.data;
+  const { matches, searchProps } = useFemaleSearch(females ?? []);
 
   if (!females || query.error) {
     return <RecordFallbackScreen title={t('breeding.title')} query={query} />;
@@ -90,30 +93,33 @@ export function BreedingScreen(): ReactNode {
         </MetricRow>
       </ScreenHeader>
       <CardList
-        items={status ? filterByStatus(females, status) : females}
+        items={status ? filterByStatus(matches, status) : matches}
         getKey={({ id }) => id}
         renderItem={(female) => <StatusRow female={female} />}
         header={
-          <ChipRow>
-            <FilterChip
-              label={t('herd.labels.lot')}
-              options={lotOptions}
-              value={lotId}
-              onChange={setLotId}
-            />
-            <FilterChip
-              label={t('breeding.labels.status')}
-              options={BREEDING_STATUSES.map((value) => ({
-                value,
-                label: t(`breeding.statusGroups.${value}`),
-              }))}
-              value={status}
-              onChange={setStatus}
-            />
-          </ChipRow>
+          <>
+            <AnimalSearchField {...searchProps} />
+            <ChipRow>
+              <FilterChip
+                label={t('herd.labels.lot')}
+                options={lotOptions}
+                value={lotId}
+                onChange={setLotId}
+              />
+              <FilterChip
+                label={t('breeding.labels.status')}
+                options={BREEDING_STATUSES.map((value) => ({
+                  value,
+                  label: t(`breeding.statusGroups.${value}`),
+                }))}
+                value={status}
+                onChange={setStatus}
+              />
+            </ChipRow>
+          </>
         }
         empty={
-          lotId || status ? (
+          lotId || females.length > 0 ? (
             <NoResultsView message={t('breeding.list.noResults')} />
           ) : (
             <EmptyView

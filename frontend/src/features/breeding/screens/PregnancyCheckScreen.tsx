@@ -13,6 +13,7 @@ import {
   RecordFallbackScreen,
   Screen,
   ScreenHeader,
+  useConfirm,
 } from '@/components/ui';
 import { AnimalSearchField } from '@/features/herd/components/AnimalSearchField';
 import { useNameOptions } from '@/features/herd/hooks/useNameOptions';
@@ -55,6 +56,7 @@ function CheckProgress({ females }: { females: CheckCandidate[] }): ReactNode {
 export function PregnancyCheckScreen(): ReactNode {
   const { t } = useTranslation();
   const { haptics } = usePlatformServices();
+  const confirm = useConfirm();
   const farmId = useActiveFarmId();
   const [lotId, setLotId] = useState(useRouteParams('PregnancyCheck').lotId);
   const [date, setDate] = useState(useToday());
@@ -66,9 +68,23 @@ export function PregnancyCheckScreen(): ReactNode {
   const [setCheckResult] = useSetCheckResultMutation();
   const title = t('breeding.kinds.pregnancyCheck');
 
-  async function saveResult(animalId: string, isPregnant: boolean | null): Promise<void> {
-    await setCheckResult({ farmId, animalId, date, isPregnant, pregnancyDays }).unwrap();
-    haptics.vibrate('selection');
+  function confirmRemoval(tag: string): Promise<boolean> {
+    return confirm({
+      title: t('breeding.check.removeTitle', { tag }),
+      message: t('breeding.detail.deleteMessage'),
+      confirmLabel: t('common.actions.delete'),
+      isDestructive: true,
+    });
+  }
+
+  async function saveResult(
+    { id: animalId, tag }: CheckCandidate,
+    isPregnant: boolean | null,
+  ): Promise<void> {
+    if (isPregnant !== null || (await confirmRemoval(tag))) {
+      await setCheckResult({ farmId, animalId, date, isPregnant, pregnancyDays }).unwrap();
+      haptics.vibrate('selection');
+    }
   }
 
   if (query.error) {
@@ -83,7 +99,7 @@ export function PregnancyCheckScreen(): ReactNode {
         items={matches}
         getKey={({ id }) => id}
         renderItem={(female) => (
-          <CheckRow female={female} onChange={(isPregnant) => saveResult(female.id, isPregnant)} />
+          <CheckRow female={female} onChange={(isPregnant) => saveResult(female, isPregnant)} />
         )}
         header={
           <>
