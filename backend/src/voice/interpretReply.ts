@@ -51,10 +51,18 @@ export function isNewCommand(
     if (spoken.action === 'reading' || hasKind(phrase, 'registerVerb')) return true;
     if (hasVerb && target !== undefined && !completesRegistration) return true;
   }
+  if (isSecondReading(spoken, pending) && !isCorrection(phrase)) return true;
   const pendingTarget = getTarget(pending);
   const hasOtherTarget =
     target !== undefined && pendingTarget !== undefined && target !== pendingTarget;
   return hasOtherTarget && !isCorrection(phrase);
+}
+
+/** A reading of another type must not inherit the notes or the target of the pending one. */
+function isSecondReading(spoken: VoiceCommand, pending: VoiceCommand): boolean {
+  return (
+    spoken.action === 'reading' && pending.action === 'reading' && spoken.type !== pending.type
+  );
 }
 
 function isCorrection(phrase: Segment[]): boolean {

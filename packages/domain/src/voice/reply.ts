@@ -18,6 +18,7 @@ function createPhrasePattern(...alternatives: string[]): RegExp {
 const CONFIRMATION_PATTERN = createPhrasePattern(SAVE_VERBS, AGREEMENTS);
 const CANCELLATION_PATTERN = createPhrasePattern(REFUSALS, CANCEL_VERBS);
 const FILLER_PATTERN = createPhrasePattern(FILLERS);
+const OPENING_REFUSAL_PATTERN = new RegExp(`^(?:${REFUSALS})\\b(?! tem\\b)`);
 const NEGATED_CANCELLATION_PATTERN = new RegExp(
   `\\bnao (?:${CANCEL_VERBS}|(?:es)?ta errado)|(?:${CANCEL_VERBS}) nao\\b`,
 );
@@ -39,4 +40,9 @@ export function classifyReply(text: string): ReplyKind {
     return 'cancel';
   }
   return reply.match(CONFIRMATION_PATTERN) ? 'confirm' : 'other';
+}
+
+/** True for "não, é no pasto 4", and false for the observation "não tem água". */
+export function startsWithRefusal(text: string): boolean {
+  return OPENING_REFUSAL_PATTERN.test(normalizeText(text));
 }

@@ -46,10 +46,13 @@ cadastrar peso do brinco 35 410 quilos
 pesar brinco 12
 pesar o 700
 pesa a vaca 52
+pesa o 310
+pesa a 48
 pesar
 pesagem
 pesar animal
 deu 412
+deu 395 quilos
 412 quilos
 peso 390
 pesou 16 arrobas

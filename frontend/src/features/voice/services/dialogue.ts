@@ -5,12 +5,12 @@ import {
   type VoiceAction,
   type VoiceCommand,
 } from '@aboio/domain/voice';
-import { isEqual } from 'es-toolkit';
 
 import { t, translateError } from '@/i18n';
 import { logUnexpectedError } from '@/i18n/errors';
 
 import type { ReviewContext, Undo } from './commandPlan';
+import { replacesPendingCommand } from './replacesPendingCommand';
 import { type CommandReview, reviewCommand } from './reviewCommand';
 
 export interface DialogueContext extends ReviewContext {
@@ -27,7 +27,7 @@ export interface SavedRecord {
 export interface Dialogue {
   pending: CommandReview | null;
   /** The outcome of the last user action. */
-  feedback: { text: string; tone: 'success' | 'neutral' | 'error' } | null;
+  feedback: { text: string; tone: 'success' | 'neutral' | 'warning' | 'error' } | null;
   lastSaved: SavedRecord | null;
   savedCount: number;
 }
@@ -43,7 +43,8 @@ export function addFeedback(
   dialogue: Dialogue,
   key: 'notUnderstood' | 'cancelled' | 'replaced' | 'undone' | 'muted',
 ): Dialogue {
-  return { ...dialogue, feedback: { text: t(`voice.feedback.${key}`), tone: 'neutral' } };
+  const tone = key === 'replaced' ? 'warning' : 'neutral';
+  return { ...dialogue, feedback: { text: t(`voice.feedback.${key}`), tone } };
 }
 
 export async function setCommand(
@@ -107,15 +108,6 @@ export async function undoLastSave(dialogue: Dialogue): Promise<Dialogue> {
   );
 }
 
-/** A correction keeps the action, and changes either the tag or the other values. */
-function isCorrection(previous: VoiceCommand, next: VoiceCommand): boolean {
-  const keepsTag = previous.tag === undefined || previous.tag === next.tag;
-  return (
-    previous.action === next.action &&
-    (keepsTag || isEqual(previous, { ...next, tag: previous.tag }))
-  );
-}
-
 export async function handleUtterance(
   context: DialogueContext,
   dialogue: Dialogue,
@@ -137,7 +129,7 @@ export async function handleUtterance(
   if (action.action === 'unknown') {
     return addFeedback(dialogue, 'notUnderstood');
   }
-  if (pending?.plan && !isCorrection(pending.command, action)) {
+  if (pending && replacesPendingCommand(pending, action, text)) {
     return setCommand(context, addFeedback(dialogue, 'replaced'), action, []);
   }
   return setCommand(context, dialogue, action);
