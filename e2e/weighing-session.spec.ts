@@ -65,7 +65,7 @@ test('auto-save speaks each weight and stops for a change of more than 30%', asy
   await expect(device.getText('Engorda 1 · 2 de 2')).toBeVisible();
 });
 
-test('the weight of an unknown chip survives an app kill until it is registered offline', async ({
+test('the weight of an unknown EID survives an app kill until it is registered offline', async ({
   device,
   nodePhone,
 }) => {

@@ -23,7 +23,7 @@ import { createSmtpMailer } from './mail/smtpMailer.ts';
 /** Longer than the idle timeout of common proxies, which would otherwise reuse a closing socket. */
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 
-/** What an entry point can hand in. Production uses the defaults. */
+/** What an entry point can inject. Production uses the defaults. */
 interface AppOptions {
   /** Allows every browser origin. Phones send no origin and do not need it. */
   allowsCrossOrigin?: boolean;

@@ -67,7 +67,7 @@ export class FakePeripheral {
   }
 }
 
-/** Stands in for the `BleManager` of react-native-ble-plx, below the real gateway. */
+/** A fake of the `BleManager` of react-native-ble-plx, below the real gateway. */
 export class FakeBleManager implements BleClient {
   isScanning = false;
   private readonly stateChanges = createEventChannel<AdapterState>();

@@ -20,7 +20,7 @@ export function createChuteScript(animals: readonly ScriptedAnimal[]): ScriptSte
       [read, read, partial, swinging, settled, settled, partial, empty, read],
       [partial, swinging, settled, read, read, settled, partial, empty],
       [partial, read, swinging, read, settled, nextRead, settled, read, partial, empty],
-      // This animal's chip was read while the previous one stood on the scale.
+      // This animal's EID was read while the previous one stood on the scale.
       [partial, swinging, settled, swinging, settled, empty],
       [read, empty, partial, settled, read, partial, empty, read],
     ];

@@ -51,7 +51,7 @@ function pickDate({ serial }: ActionInput): string {
   return `2020-03-0${1 + ((serial * 3) % 5)}`;
 }
 
-async function settle(input: ActionInput, principalCents?: number): Promise<string> {
+async function settleRandomEntry(input: ActionInput, principalCents?: number): Promise<string> {
   return settleEntry(input.phone, {
     entryId: await pickRowId(input, entryTable),
     accountId: await pickRowId(input, financialAccountTable),
@@ -143,8 +143,8 @@ export const USER_ACTIONS = {
     }),
   cancelEntry: async (input) =>
     cancelEntry(input.phone, { entryId: await pickRowId(input, entryTable) }),
-  settleEntry: (input) => settle(input),
-  settleEntryInPart: (input) => settle(input, 1000),
+  settleEntry: (input) => settleRandomEntry(input),
+  settleEntryInPart: (input) => settleRandomEntry(input, 1000),
   reverseSettlement: async (input) =>
     reverseSettlement(input.phone, { settlementId: await pickRowId(input, cashTransactionTable) }),
 } satisfies Record<string, (input: ActionInput) => Promise<unknown>>;

@@ -22,8 +22,9 @@ export function openNodeSqlConnection(filePath?: string): SqlConnection {
   }
 
   // Benchmarks use a file, and prepare every statement as the phone does.
-  const prepare = (sql: string): SqliteDatabase.Statement<SqlParameters> => database.prepare(sql);
-  const getStatement = filePath ? prepare : memoize(prepare);
+  const prepareStatement = (sql: string): SqliteDatabase.Statement<SqlParameters> =>
+    database.prepare(sql);
+  const getStatement = filePath ? prepareStatement : memoize(prepareStatement);
 
   return {
     execute: (sql) => runAsync(() => void database.exec(sql)),

@@ -53,7 +53,7 @@ export async function waitUntilChuteListens(device: Device) {
   await expect(device.page.locator('body')).toHaveAttribute('data-keep-awake');
 }
 
-/** Unloads the scale, then sends the next animal's chip and stable weight. */
+/** Unloads the scale, then sends the next animal's EID and stable weight. */
 export async function sendAnimal(device: Device, eid: string, weightKg: number) {
   await device.runControl('devices.unload');
   await device.runControl('devices.sendEid', eid);

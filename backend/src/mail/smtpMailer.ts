@@ -2,7 +2,7 @@ import { createTransport } from 'nodemailer';
 
 import type { Mailer } from './mailer.ts';
 
-/** An inviter waits for the outcome, and the app gives up on a request after 20 seconds. */
+/** An inviter waits for the outcome, and the app's request times out after 20 seconds. */
 const STEP_TIMEOUT_MS = 6000;
 
 export interface SmtpConfig {

@@ -24,7 +24,7 @@ export function interpretReply(
   return amendCommand(pending, segments);
 }
 
-/** Tells whether `spoken`, the interpretation of `phrase` alone, replaces `pending` as a whole. */
+/** Returns true when `spoken`, the interpretation of `phrase` alone, replaces all of `pending`. */
 export function isNewCommand(
   spoken: VoiceCommand,
   pending: VoiceCommand,

@@ -15,7 +15,7 @@ export type ApiRequest = Pick<
 };
 
 export interface ApiClient {
-  /** Rejects with an `ApiError` when the API refuses, and a `ConnectionError` when it is silent. */
+  /** Rejects with an `ApiError` when the API refuses, and a `ConnectionError` with no response. */
   request: <Body>(request: ApiRequest, responseSchema: z.ZodType<Body>) => Promise<Body>;
 }
 

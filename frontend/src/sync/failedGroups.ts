@@ -6,7 +6,7 @@ import { selectOperations, type StoredOperation } from '@/database/operationLog'
 import { deleteServerCopies } from '@/database/serverCopies';
 
 import { BlockedRows } from './BlockedRows';
-import { deleteOperations, markPending } from './outbox';
+import { deleteOperations, markOperationsPending } from './outbox';
 import { rebuildRows } from './rebuildRows';
 import { filterUnconfirmedRowIds } from './unconfirmedRows';
 
@@ -27,7 +27,7 @@ export function retryFailedGroups(context: FarmContext, operationGroupId?: strin
         (operation) =>
           operationGroupId === undefined || operation.operationGroupId === operationGroupId,
       );
-    await markPending(scope, operations);
+    await markOperationsPending(scope, operations);
   });
 }
 

@@ -73,7 +73,7 @@ export async function listUnsentGroups(
   return groupOperations([...operations, ...restOfLastGroup]);
 }
 
-export function markAcknowledged(
+export function markOperationsAcknowledged(
   scope: FarmTransaction,
   operations: StoredOperation[],
   state: 'sent' | 'conflict',
@@ -102,7 +102,10 @@ export function recordFailedAttempt(
   );
 }
 
-export function markPending(scope: FarmTransaction, operations: StoredOperation[]): Promise<void> {
+export function markOperationsPending(
+  scope: FarmTransaction,
+  operations: StoredOperation[],
+): Promise<void> {
   return updateOperations(
     scope,
     operations,

@@ -6,7 +6,7 @@ import { listRowIdsWithUnsentOperations, type StoredOperation } from '@/database
 import { deleteServerCopies, getServerCopies, saveServerCopies } from '@/database/serverCopies';
 
 import type { BlockedRows } from './BlockedRows';
-import { deleteExpiredOperations, markAcknowledged, recordFailedAttempt } from './outbox';
+import { deleteExpiredOperations, markOperationsAcknowledged, recordFailedAttempt } from './outbox';
 import { applyLocalOperation, listTableRows, rebuildRows } from './rebuildRows';
 import { saveEpoch } from './syncState';
 
@@ -24,8 +24,8 @@ export async function storePushResponse(
   const conflicted = operations.filter(({ id }) => resultsById[id]?.status === 'conflict');
 
   await saveEpoch(scope, response.epoch);
-  await markAcknowledged(scope, applied, 'sent', response.serverTime);
-  await markAcknowledged(scope, conflicted, 'conflict', response.serverTime);
+  await markOperationsAcknowledged(scope, applied, 'sent', response.serverTime);
+  await markOperationsAcknowledged(scope, conflicted, 'conflict', response.serverTime);
   await recordRefusals(scope, groups, resultsById, blockedRows);
   await reconcileRows(scope, applied, conflicted, listTableRows(response.rows));
   await deleteExpiredOperations(scope, response.serverTime);

@@ -6,7 +6,7 @@ export function findName(segments: Segment[], kind: NameSegment['kind']): string
   return segments.find((segment) => segment.kind === kind)?.value;
 }
 
-/** Tells whether the phrase has two different values for any one of `kinds`. */
+/** Returns true when the phrase has two different values for any one of `kinds`. */
 export function hasConflictingValues(segments: Segment[], ...kinds: SegmentKind[]): boolean {
   return kinds.some((kind) => {
     const values = segments.filter((segment) => segment.kind === kind).map(({ value }) => value);

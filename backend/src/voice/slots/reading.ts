@@ -98,7 +98,7 @@ function isObservation(
   );
 }
 
-/** Tells whether the phrase says more than its score or status, and so belongs in the notes. */
+/** Returns true when the phrase says more than its score or status, and so belongs in the notes. */
 function hasUncodedDetail({ score, status }: ReadingAction, segments: Segment[]): boolean {
   if ((score ?? status) === undefined) return hasKind(segments, 'condition', 'word');
   const conditionIndex = segments.findIndex(({ kind }) => kind === 'condition');

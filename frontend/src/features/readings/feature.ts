@@ -1,4 +1,4 @@
-import { canEdit } from '@aboio/domain/access';
+import { canRecordFieldWork } from '@aboio/domain/access';
 import { readingTable } from '@aboio/domain/readings';
 
 import { t } from '@/i18n';
@@ -32,7 +32,7 @@ export const readingsFeature: Feature = {
     {
       name: 'ReadingForm',
       component: ReadingFormScreen,
-      isAllowed: (permissions) => canEdit(permissions, 'herd', 'field'),
+      isAllowed: canRecordFieldWork,
     },
     { name: 'ReadingList', component: ReadingListScreen, isAllowed: readingTable.canRead },
     { name: 'ReadingDetail', component: ReadingDetailScreen, isAllowed: readingTable.canRead },
@@ -51,7 +51,7 @@ export const readingsFeature: Feature = {
       label: t('readings.newReading'),
       icon: 'clipboard-outline',
       isAllowed: (permissions, animal) =>
-        animal.status === 'active' && canEdit(permissions, 'herd', 'field'),
+        animal.status === 'active' && canRecordFieldWork(permissions),
       getLink: (animal) => ({
         name: 'ReadingForm',
         params: { type: 'animal', target: { animalId: animal.id } },

@@ -1,4 +1,4 @@
-import { canEdit, type Permissions } from '@aboio/domain/access';
+import { canRecordFieldWork } from '@aboio/domain/access';
 import { type WeighingSession, weighingSessionTable } from '@aboio/domain/weighingSessions';
 import type { ComponentType } from 'react';
 
@@ -30,16 +30,12 @@ declare module '@/registry/feature' {
   }
 }
 
-function canWeigh(permissions: Permissions): boolean {
-  return canEdit(permissions, 'field', 'herd');
-}
-
 const { canRead } = weighingSessionTable;
 
 export const weighingSessionsFeature: Feature = {
   screens: [
-    { name: 'WeighingSetup', component: WeighingSetupScreen, isAllowed: canWeigh },
-    { name: 'Chute', component: ChuteScreen, isAllowed: canWeigh },
+    { name: 'WeighingSetup', component: WeighingSetupScreen, isAllowed: canRecordFieldWork },
+    { name: 'Chute', component: ChuteScreen, isAllowed: canRecordFieldWork },
     { name: 'WeighingSummary', component: WeighingSummaryScreen, isAllowed: canRead },
     { name: 'WeighingSessionList', component: WeighingSessionListScreen, isAllowed: canRead },
   ],

@@ -39,9 +39,9 @@ export function formatChuteGain({ previousWeight, date }: ChuteAnimal, weightKg:
   });
 }
 
-/** `Brinco 1234`, or the chip of an animal that is not registered. */
+/** `Brinco 1234`, or the EID of an animal that is not registered. */
 export function formatChuteAnimal({ id, record }: ChuteAnimal): string {
-  return record ? formatAnimalLabel(record) : t('weighingSessions.chip', { eid: formatEid(id) });
+  return record ? formatAnimalLabel(record) : t('weighingSessions.eid', { eid: formatEid(id) });
 }
 
 export function formatDraftRange({ minKg, maxKg }: NamedDraftRange): string {

@@ -2,7 +2,7 @@ export const weighingSessions = {
   title: 'Pesagem',
   anyLot: 'Vários lotes',
   endedAt: 'Encerramento',
-  chip: 'Chip {{eid}}',
+  eid: 'Chip {{eid}}',
   firstWeighing: 'Primeira pesagem',
   average: 'média de {{weight}}',
   ofTotal: 'de {{total, number}}',
@@ -80,8 +80,8 @@ export const weighingSessions = {
     waiting_other: 'Mais {{count}} pesos esperam a sua conferência.',
   },
   warnings: {
-    twoChips: { title: 'Dois chips lidos', message: 'Escolha abaixo de quem é este peso.' },
-    unknownChip: { title: 'Chip sem cadastro' },
+    twoEids: { title: 'Dois chips lidos', message: 'Escolha abaixo de quem é este peso.' },
+    unknownEid: { title: 'Chip sem cadastro' },
     leftHerd: { title: 'Animal fora do rebanho', message: 'Ele consta como vendido ou morto.' },
     repeat: { title: 'Animal já pesado', message: 'Deu {{weight}}. Se salvar, vale o novo peso.' },
     outOfRange: {

@@ -1,7 +1,7 @@
 import { pick, union } from 'es-toolkit';
 
 import type { Permissions } from '../access/index.ts';
-import { createsSuccessorOf, isDuplicate, mergeRepeatedCreate } from './existingRow.ts';
+import { isSuccessorCreation, isDuplicateRow, mergeRepeatedCreate } from './existingRow.ts';
 import {
   createRecord,
   describeConflict,
@@ -63,10 +63,10 @@ export function applyGroup(group: readonly SyncOperation[], context: GroupContex
     const stored = findRecord(operation.rowId);
     if (!stored) {
       duplicatedRecord ??= context.undeletedRecords.find((record) =>
-        createsSuccessorOf(record, operation),
+        isSuccessorCreation(record, operation),
       );
     }
-    if (stored && isDuplicate(stored, operation, deviceId)) {
+    if (stored && isDuplicateRow(stored, operation, deviceId)) {
       duplicatedRecord = stored;
       continue;
     }

@@ -8,7 +8,7 @@ import { findTable } from './registry.ts';
 const NAME_BASED_UUID_VERSION = 5;
 
 /** Returns true when `operation` is about the device's own row, and `stored` is another with its id. */
-export function isDuplicate(
+export function isDuplicateRow(
   stored: ServerRecord,
   operation: SyncOperation,
   deviceId: string,
@@ -24,7 +24,7 @@ export function isDuplicate(
 }
 
 /** Returns true when `operation` creates the next derived id under the parent of `record`. */
-export function createsSuccessorOf(record: ServerRecord, operation: SyncOperation): boolean {
+export function isSuccessorCreation(record: ServerRecord, operation: SyncOperation): boolean {
   const { references = {}, immutableFields = [] } = findTable(record.tableName) ?? {};
   return (
     operation.table === record.tableName &&

@@ -7,14 +7,14 @@ import {
   type Visit,
 } from './pairingState.ts';
 import {
-  applyChip,
+  applyEid,
   applyInterruption,
   applyWeight,
   endVisit,
-  expireChip,
+  expireEid,
   fillWeight,
-  resetCurrent,
-  updateCurrent,
+  resetCurrentVisit,
+  updateCurrentVisit,
 } from './pairingTransitions.ts';
 
 function removeQueued<A extends Identified>(state: State<A>, visitId: number): State<A> {
@@ -27,7 +27,7 @@ function updateVisits<A extends Identified>(
   fields: Partial<Omit<Visit<A>, 'weightKg'>> & { animal: A },
 ): State<A> {
   const queued = state.queued.map((visit) => (isMatch(visit) ? { ...visit, ...fields } : visit));
-  return updateCurrent({ ...state, queued }, isMatch(state.current) ? fields : {});
+  return updateCurrentVisit({ ...state, queued }, isMatch(state.current) ? fields : {});
 }
 
 function applySelection<A extends Identified>(
@@ -44,7 +44,9 @@ function applySelection<A extends Identified>(
     });
   }
   // The visit ended while the user was choosing, so the animal may have left with it.
-  return state.current.animal ? state : updateCurrent(state, { animal, isAnimalUncertain: true });
+  return state.current.animal
+    ? state
+    : updateCurrentVisit(state, { animal, isAnimalUncertain: true });
 }
 
 function applySave<A extends Identified>(
@@ -60,33 +62,33 @@ function applySave<A extends Identified>(
   return removeQueued({ ...state, previous }, visitId);
 }
 
-/** Frees the load for the right chip, unless the next animal has already been read. */
+/** Frees the load for the right EID, unless the next animal has already been read. */
 function applyUndo<A extends Identified>(state: State<A>, visitId: number): State<A> {
   if (state.loadOwnerId !== visitId || state.current.animal !== null) {
     return state;
   }
-  return updateCurrent(
+  return updateCurrentVisit(
     { ...state, loadOwnerId: null, previous: null },
     { isWeightUncertain: true },
   );
 }
 
-/** A discarded animal may stay on the scale while the chip of the one behind it is read. */
+/** A discarded animal may stay on the scale while the EID of the one behind it is read. */
 function applyDiscard<A extends Identified>(state: State<A>, visitId: number): State<A> {
   const { current, residualKg } = state;
   return current.id === visitId
-    ? resetCurrent({ ...state, residualKg: current.weightKg ?? residualKg })
+    ? resetCurrentVisit({ ...state, residualKg: current.weightKg ?? residualKg })
     : removeQueued(state, visitId);
 }
 
 function applyEvent<A extends Identified>(state: State<A>, event: PairingEvent<A>): State<A> {
   switch (event.type) {
-    case 'chipRead':
-      return applyChip(state, event.animal);
+    case 'eidRead':
+      return applyEid(state, event.animal);
     case 'weightRead':
       return applyWeight(state, event.reading);
-    case 'chipExpired':
-      return expireChip(state);
+    case 'eidExpired':
+      return expireEid(state);
     case 'interrupted':
       return applyInterruption(state);
     case 'animalSelected':
@@ -97,7 +99,7 @@ function applyEvent<A extends Identified>(state: State<A>, event: PairingEvent<A
       });
     case 'weightRetaken':
       return state.current.id === event.visitId && state.stableKg !== null
-        ? updateCurrent(state, { weightKg: null })
+        ? updateCurrentVisit(state, { weightKg: null })
         : state;
     case 'saved':
       return applySave(state, event.visitId, event);

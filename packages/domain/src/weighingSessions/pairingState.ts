@@ -12,7 +12,7 @@ export interface Visit<Animal extends Identified> {
   /** A second animal that was read under the same load. The user must choose between the two. */
   conflictingAnimal: Animal | null;
   weightKg: number | null;
-  /** The chip may be another animal's. Reading it again under a stable weight clears this. */
+  /** The EID may be another animal's. Reading it again under a stable weight clears this. */
   isAnimalUncertain: boolean;
   /** The weight may be the previous animal's. Only the user can accept it. */
   isWeightUncertain: boolean;
@@ -42,10 +42,10 @@ export interface PairingState<Animal extends Identified> {
 }
 
 export type PairingEvent<Animal extends Identified> =
-  | { type: 'chipRead'; animal: Animal }
+  | { type: 'eidRead'; animal: Animal }
   | { type: 'weightRead'; reading: ScaleReading }
-  /** No chip has been read for so long that another animal may have taken the last one's turn. */
-  | { type: 'chipExpired' }
+  /** No EID has been read for so long that another animal may have taken the last one's turn. */
+  | { type: 'eidExpired' }
   /** Readings may have been missed: the scale dropped or connected, or the app was not listening. */
   | { type: 'interrupted' }
   | { type: 'animalSelected'; visitId: number; animal: Animal }

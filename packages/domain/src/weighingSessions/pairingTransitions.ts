@@ -18,21 +18,21 @@ export function isSameLoad(leftKg: number | null, rightKg: number | null): boole
   );
 }
 
-export function updateCurrent<A extends Identified>(
+export function updateCurrentVisit<A extends Identified>(
   state: State<A>,
   fields: Partial<Visit<A>>,
 ): State<A> {
   return { ...state, current: { ...state.current, ...fields } };
 }
 
-export function resetCurrent<A extends Identified>(state: State<A>): State<A> {
+export function resetCurrentVisit<A extends Identified>(state: State<A>): State<A> {
   return { ...state, current: createVisit(state.current.id + 1) };
 }
 
 /** Starts the next visit. A pair is queued, and keeps the load that is on the scale. */
 export function endVisit<A extends Identified>(state: State<A>): State<A> {
   const { current, queued } = state;
-  const next = { ...resetCurrent(state), previous: current };
+  const next = { ...resetCurrentVisit(state), previous: current };
   return isPaired(current)
     ? {
         ...next,
@@ -43,7 +43,7 @@ export function endVisit<A extends Identified>(state: State<A>): State<A> {
     : next;
 }
 
-/** True for the animal that was just weighed, whose chip stays in range as it walks away. */
+/** True for the animal that was just weighed, whose EID stays in range as it walks away. */
 function isJustWeighed({ previous }: State<Identified>, animal: Identified): boolean {
   return previous !== null && isPaired(previous) && previous.animal.id === animal.id;
 }
@@ -57,7 +57,7 @@ export function fillWeight<A extends Identified>(state: State<A>): State<A> {
     return state;
   }
   const mayHaveMissedAnimal = state.mayHaveMissedAnimal && current.weightKg !== null;
-  return updateCurrent(
+  return updateCurrentVisit(
     { ...state, mayHaveMissedAnimal },
     {
       weightKg: stableKg,
@@ -66,8 +66,8 @@ export function fillWeight<A extends Identified>(state: State<A>): State<A> {
   );
 }
 
-/** True when the chip belongs to the unused load on the scale or, if there is none, to the next. */
-function isChipCertain(state: State<Identified>, animal: Identified): boolean {
+/** True when the EID belongs to the unused load on the scale or, if there is none, to the next. */
+function isEidCertain(state: State<Identified>, animal: Identified): boolean {
   if (state.stableKg !== null && state.loadOwnerId === null) {
     return !isJustWeighed(state, animal);
   }
@@ -79,44 +79,44 @@ function isChipCertain(state: State<Identified>, animal: Identified): boolean {
   return !state.mayHaveMissedAnimal && !mayBePrevious && !mayBeTheUsedLoad;
 }
 
-function applyFirstChip<A extends Identified>(state: State<A>, animal: A): State<A> {
-  const isAnimalUncertain = !isChipCertain(state, animal);
-  return updateCurrent(state, { animal, weightKg: null, isAnimalUncertain });
+function applyFirstEid<A extends Identified>(state: State<A>, animal: A): State<A> {
+  const isAnimalUncertain = !isEidCertain(state, animal);
+  return updateCurrentVisit(state, { animal, weightKg: null, isAnimalUncertain });
 }
 
-function applySecondChip<A extends Identified>(state: State<A>, animal: A): State<A> {
+function applySecondEid<A extends Identified>(state: State<A>, animal: A): State<A> {
   if (isPaired(state.current) && isIdentityCertain(state.current)) {
-    return applyFirstChip(endVisit(state), animal);
+    return applyFirstEid(endVisit(state), animal);
   }
   if (state.isLoaded && state.loadOwnerId === null) {
-    return updateCurrent(state, { conflictingAnimal: animal });
+    return updateCurrentVisit(state, { conflictingAnimal: animal });
   }
-  return updateCurrent(resetCurrent(state), { animal, isAnimalUncertain: true });
+  return updateCurrentVisit(resetCurrentVisit(state), { animal, isAnimalUncertain: true });
 }
 
 /** The animal that was just weighed is still in range, so the next load may be that animal again. */
-function applyLateChip<A extends Identified>(state: State<A>, animal: A): State<A> {
+function applyLateEid<A extends Identified>(state: State<A>, animal: A): State<A> {
   const isStillOnScale = state.isLoaded && state.loadOwnerId !== null;
   if (isStillOnScale) {
     return state;
   }
   const next = { ...state, residualKg: state.stableKg ?? state.previous?.weightKg ?? null };
-  return state.current.animal ? next : applyFirstChip(next, animal);
+  return state.current.animal ? next : applyFirstEid(next, animal);
 }
 
-export function applyChip<A extends Identified>(state: State<A>, animal: A): State<A> {
+export function applyEid<A extends Identified>(state: State<A>, animal: A): State<A> {
   const { current } = state;
   if (isJustWeighed(state, animal)) {
-    return applyLateChip(state, animal);
+    return applyLateEid(state, animal);
   }
   if (current.animal === null || isJustWeighed(state, current.animal)) {
-    return applyFirstChip(state, animal);
+    return applyFirstEid(state, animal);
   }
   if (current.animal.id !== animal.id) {
-    return applySecondChip(state, animal);
+    return applySecondEid(state, animal);
   }
   return isSameLoad(current.weightKg, state.stableKg)
-    ? updateCurrent(state, { isAnimalUncertain: false })
+    ? updateCurrentVisit(state, { isAnimalUncertain: false })
     : state;
 }
 
@@ -130,25 +130,25 @@ export function applyWeight<A extends Identified>(
     const isLoadUsed = state.loadOwnerId !== null || pairedKg !== null;
     // Another animal may have stepped on before the scale reached zero.
     return stable && isLoadUsed && !isSameLoad(pairedKg, kg)
-      ? expireChip({ ...loaded, mayHaveMissedAnimal: true })
+      ? expireEid({ ...loaded, mayHaveMissedAnimal: true })
       : loaded;
   }
   const next = state.isLoaded && state.loadOwnerId === null ? endVisit(state) : state;
   // An animal that jumps gives an unstable zero, and then its own weight again. One that backs off
-  // and returns gives a stable zero, which therefore proves nothing about a chip read before it.
+  // and returns gives a stable zero, which therefore proves nothing about an EID read before it.
   const { animal } = next.current;
-  const hasEarlyChip = animal !== null && !isJustWeighed(next, animal);
-  const residualKg = stable && !hasEarlyChip ? null : next.residualKg;
+  const hasEarlyEid = animal !== null && !isJustWeighed(next, animal);
+  const residualKg = stable && !hasEarlyEid ? null : next.residualKg;
   return { ...next, isLoaded: false, stableKg: null, loadOwnerId: null, residualKg };
 }
 
-export function expireChip<A extends Identified>(state: State<A>): State<A> {
+export function expireEid<A extends Identified>(state: State<A>): State<A> {
   const isAwaitingWeight = state.current.animal !== null && state.current.weightKg === null;
-  return isAwaitingWeight ? updateCurrent(state, { isAnimalUncertain: true }) : state;
+  return isAwaitingWeight ? updateCurrentVisit(state, { isAnimalUncertain: true }) : state;
 }
 
 export function applyInterruption<A extends Identified>(state: State<A>): State<A> {
-  const next = isPaired(state.current) ? endVisit(state) : expireChip(state);
+  const next = isPaired(state.current) ? endVisit(state) : expireEid(state);
   const mayHaveMissedAnimal = next.mayHaveMissedAnimal || state.isLoaded;
   return { ...next, isLoaded: false, stableKg: null, mayHaveMissedAnimal };
 }

@@ -13,7 +13,7 @@ import { KeyboardReaderInput } from './KeyboardReaderInput';
 
 interface EidScanButtonProps {
   onEid: EidHandler;
-  /** Keeps the sheet open for more chips. By default it closes after one. */
+  /** Keeps the sheet open for more EIDs. By default it closes after one. */
   isContinuous?: boolean;
   /** Shown in the sheet, such as the count of animals read so far. */
   statusText?: string;
@@ -67,7 +67,7 @@ function ScanPrompt({
   );
 }
 
-/** An icon button, for the `trailing` slot of a field, that opens a sheet and waits for a chip. */
+/** An icon button, for the `trailing` slot of a field, that opens a sheet and waits for an EID. */
 export function EidScanButton(props: EidScanButtonProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);

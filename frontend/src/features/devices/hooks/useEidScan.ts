@@ -10,7 +10,7 @@ import { useDeviceConnection, useDeviceManager } from './useDevices';
 export type EidHandler = (eid: string) => unknown;
 
 /**
- * Calls `onEid` once for each chip that is read while the calling screen is focused or its sheet is
+ * Calls `onEid` once for each EID that is read while the calling screen is focused or its sheet is
  * open. Of several callers, only the one enabled last gets the read.
  */
 export function useEidScan(onEid: EidHandler, isEnabled = true): void {

@@ -1,7 +1,7 @@
 import type { Clock } from '@/database/context';
 import { createEventChannel } from '@/platform/eventChannel';
 
-/** A reader repeats a chip at shorter intervals than this while the chip is in range. */
+/** A reader repeats an EID at shorter intervals than this while the EID is in range. */
 const REPEAT_INTERVAL_MS = 2000;
 
 interface Consumer {

@@ -1,11 +1,16 @@
 import { type FarmSettings, farmSettingsSchema, STATES, TIME_ZONES } from '@aboio/domain/farms';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { pickBy } from 'es-toolkit';
 import { type ReactNode, useEffect, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DecimalField, FormScreen, SelectField, useToast } from '@/components/ui';
+import {
+  DecimalField,
+  FormScreen,
+  pickChangedFields,
+  SelectField,
+  useToast,
+} from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { formatTime } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
@@ -32,7 +37,7 @@ export function FarmSettingsScreen(): ReactNode {
   }, [form, initialValues, state]);
 
   async function saveFarm(values: FarmSettings): Promise<void> {
-    const changes = pickBy(values, (value, field) => value !== initialValues[field]);
+    const changes = pickChangedFields(values, initialValues);
     await updateFarm({ farmId: farm.id, ...changes }).unwrap();
     showToast({ message: t('farms.settings.saved') });
     navigation.goBack();

@@ -68,7 +68,7 @@ export function closeDraftFiles(
 }
 
 /** Stores the server's `remoteKey` ahead of the pull, which a locked subscription would refuse. */
-export async function markUploaded(
+export async function markPhotoUploaded(
   scope: FarmTransaction,
   photoId: string,
   remoteKey: string,

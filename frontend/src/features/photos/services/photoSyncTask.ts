@@ -1,4 +1,4 @@
-import { canEdit } from '@aboio/domain/access';
+import { canRecordFieldWork } from '@aboio/domain/access';
 
 import { findFarm } from '@/database/farms';
 import { transactFarm } from '@/database/farmTransaction';
@@ -20,7 +20,7 @@ export async function syncPhotos(context: PhotoContext, signal: AbortSignal): Pr
     await photoStorage.deleteDirectory(getFarmDirectory(context));
     return;
   }
-  const canUpload = canEdit(farm.permissions, 'herd', 'field');
+  const canUpload = canRecordFieldWork(farm.permissions);
   if (!canUpload) {
     await transactFarm(context, failPendingUploads);
   }

@@ -10,7 +10,7 @@ import {
   type DueUpload,
   listDueUploads,
   listLostUploads,
-  markUploaded,
+  markPhotoUploaded,
   savePhotoFile,
 } from '../repositories/photoFileRepository';
 import { getPhotoPath, type PhotoContext, TRANSFER_TIMEOUT_MS } from './photoFiles';
@@ -67,7 +67,7 @@ async function uploadPhoto(
     },
     uploadResponseSchema,
   );
-  await transactFarm(context, (scope) => markUploaded(scope, photoId, remoteKey));
+  await transactFarm(context, (scope) => markPhotoUploaded(scope, photoId, remoteKey));
 }
 
 /** A refused photo backs off, so that it does not use mobile data on every run. */

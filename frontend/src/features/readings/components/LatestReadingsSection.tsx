@@ -10,7 +10,7 @@ import {
   SectionHeader,
 } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
-import { useActiveFarm, useCanEdit } from '@/store';
+import { useActiveFarm, useCanRecordFieldWork } from '@/store';
 
 import { useListLatestReadingsQuery } from '../store/readingsApi';
 import { ReadingRow } from './ReadingRow';
@@ -21,7 +21,7 @@ export function LatestReadingsSection(target: { lotId?: string; paddockId?: stri
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { id: farmId, permissions } = useActiveFarm();
-  const canRecord = useCanEdit('herd', 'field');
+  const canRecord = useCanRecordFieldWork();
   const {
     currentData: readings,
     error,

@@ -12,7 +12,7 @@ import {
 import { useNow } from '@/hooks/useNow';
 import { formatRelativeTime, joinDetails } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
-import { useActiveFarmId, useCanEdit } from '@/store';
+import { useActiveFarmId, useCanRecordFieldWork } from '@/store';
 
 import { formatOutcome, READING_ICONS, READING_TYPE_OPTIONS } from '../labels';
 import { useListReadingDraftsQuery } from '../store/draftsApi';
@@ -48,7 +48,7 @@ function DraftRows(): ReactNode {
 export function NewReadingSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canRecord = useCanEdit('herd', 'field');
+  const canRecord = useCanRecordFieldWork();
 
   function openReadingList(): void {
     navigation.navigate('ReadingList', {});

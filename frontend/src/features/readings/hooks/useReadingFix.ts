@@ -6,7 +6,7 @@ import { usePlatformServices } from '@/platform/PlatformContext';
 
 import type { ReadingDraft, ReadingFix } from '../readingDraft';
 
-/** After this, the user may have left the spot where the draft was started. */
+/** After this, the user may have left the location where the draft was started. */
 const MAX_DRAFT_AGE_MS = 5 * millisecondsInMinute;
 
 export type FixState =

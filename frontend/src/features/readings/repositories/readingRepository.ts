@@ -2,6 +2,7 @@ import type { CalendarDate, Instant } from '@aboio/domain/calendar';
 import type { Reading, ReadingType } from '@aboio/domain/readings';
 
 import type { FarmScope } from '@/database/context';
+import { createKeysetPage, type Page } from '@/database/paging';
 import { UNASSIGNED } from '@/features/herd/animalQuery';
 import type { SqlParameters } from '@/platform/database';
 
@@ -116,10 +117,9 @@ export async function listReadings(
   scope: FarmScope,
   { filter }: { filter: ReadingFilter },
   cursor: ReadingCursor | null,
-): Promise<{ items: ReadingSummary[]; nextCursor: ReadingCursor | null }> {
+): Promise<Page<ReadingSummary, ReadingCursor>> {
   const items = await listLatestReadings(scope, { filter, limit: PAGE_SIZE }, cursor);
-  const lastItem = items[PAGE_SIZE - 1];
-  return { items, nextCursor: lastItem ? { takenAt: lastItem.takenAt, id: lastItem.id } : null };
+  return createKeysetPage(items, PAGE_SIZE, ['takenAt', 'id']);
 }
 
 /** Returns the last score of each of the trough's three latest dates, oldest first. */

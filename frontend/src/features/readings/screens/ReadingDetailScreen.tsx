@@ -15,7 +15,7 @@ import {
   useToast,
 } from '@/components/ui';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
-import { useActiveFarmId, useCanEdit } from '@/store';
+import { useActiveFarmId, useCanRecordFieldWork } from '@/store';
 
 import { ReadingDetailBody } from '../components/ReadingDetailBody';
 import type { ReadingSummary } from '../repositories/readingRepository';
@@ -101,7 +101,7 @@ function ResolutionBar({ reading }: { reading: ReadingSummary }): ReactNode {
 export function ReadingDetailScreen(): ReactNode {
   const { t } = useTranslation();
   const { readingId } = useRouteParams('ReadingDetail');
-  const canRecord = useCanEdit('herd', 'field');
+  const canRecord = useCanRecordFieldWork();
   const {
     currentData: detail,
     error,

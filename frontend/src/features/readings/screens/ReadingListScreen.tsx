@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,9 +12,10 @@ import {
   Screen,
   ScreenHeader,
 } from '@/components/ui';
+import { usePagedItems } from '@/hooks/usePagedItems';
 import { formatDate, formatRelativeDate } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
-import { useActiveFarmId, useCanEdit, useSyncNow, useToday } from '@/store';
+import { useActiveFarmId, useCanRecordFieldWork, useSyncNow, useToday } from '@/store';
 
 import { ReadingFilterChips } from '../components/ReadingFilterChips';
 import { ReadingRow } from '../components/ReadingRow';
@@ -30,14 +31,11 @@ function ReadingList({ filter, onClearFilter }: ReadingListProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const syncNow = useSyncNow();
-  const pages = useListReadingsInfiniteQuery({ farmId: useActiveFarmId(), filter });
-  const readings = useMemo(
-    () => pages.currentData?.pages.flatMap((page) => page.items),
-    [pages.currentData],
-  );
+  const query = useListReadingsInfiniteQuery({ farmId: useActiveFarmId(), filter });
+  const { items: readings, pagingProps } = usePagedItems(query, query.currentData);
 
-  if (pages.error) {
-    return <QueryErrorView error={pages.error} onRetry={pages.refetch} />;
+  if (query.error) {
+    return <QueryErrorView error={query.error} onRetry={query.refetch} />;
   }
   if (!readings) {
     return <ListSkeleton />;
@@ -63,8 +61,7 @@ function ReadingList({ filter, onClearFilter }: ReadingListProps): ReactNode {
         detail: formatRelativeDate(date, today),
       })}
       renderItem={(reading) => <ReadingRow reading={reading} />}
-      onEndReached={pages.hasNextPage ? () => void pages.fetchNextPage() : undefined}
-      isLoadingMore={pages.isFetchingNextPage}
+      {...pagingProps}
       onRefresh={syncNow}
       hasFloatingAction
     />
@@ -74,7 +71,7 @@ function ReadingList({ filter, onClearFilter }: ReadingListProps): ReactNode {
 export function ReadingListScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canRecord = useCanEdit('herd', 'field');
+  const canRecord = useCanRecordFieldWork();
   const [filter, setFilter] = useState(useRouteParams('ReadingList'));
   return (
     <Screen>

@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 import type { AppThunk } from '@/store/rootReducer';
 import { setLockState } from '@/store/sessionSlice';
 
-/** Tries both ways to unlock first, so that the lock never shuts out the user who enabled it. */
+/** Tries both ways to unlock first, so that the user who enables the lock can always unlock. */
 export function enableLock(data: PasswordConfirmation): AppThunk {
   return async (dispatch, _getState, { sessionManager, services }) => {
     const { client, appLock } = sessionManager.getSession();

@@ -44,7 +44,7 @@ function getCellFormat(
   context: ExportContext,
 ): CellFormat {
   const schema = unwrapSchema(table.fields.shape[field]);
-  const describe = (value: unknown): string =>
+  const formatFieldValue = (value: unknown): string =>
     fields[field]?.format?.(value) ?? JSON.stringify(value);
 
   if (table.references?.[field]) {
@@ -79,7 +79,7 @@ function getCellFormat(
   }
   return {
     type: 'text',
-    convert: memoize((value: unknown) => formatPoints(value) ?? describe(value)),
+    convert: memoize((value: unknown) => formatPoints(value) ?? formatFieldValue(value)),
   };
 }
 

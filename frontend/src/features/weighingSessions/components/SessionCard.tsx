@@ -18,7 +18,7 @@ import {
 } from '@/components/ui';
 import { formatCount, joinDetails, translateError } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
-import { useActiveFarmId, useCanEdit } from '@/store';
+import { useActiveFarmId, useCanRecordFieldWork } from '@/store';
 
 import type { SessionDetail } from '../repositories/sessionRepository';
 import type { SessionProgress } from '../repositories/sessionSummaryRepository';
@@ -37,7 +37,7 @@ interface CardFrameProps extends PropsWithChildren {
 function CardFrame({ title, detail, action, children }: CardFrameProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canWeigh = useCanEdit('field', 'herd');
+  const canWeigh = useCanRecordFieldWork();
   return (
     <Card variant="highlight" className="gap-3">
       <View className="flex-row items-center gap-2">
@@ -66,7 +66,7 @@ function CardFrame({ title, detail, action, children }: CardFrameProps): ReactNo
 function StartCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canWeigh = useCanEdit('field', 'herd');
+  const canWeigh = useCanRecordFieldWork();
   if (!canWeigh) {
     return (
       <RowGroup>

@@ -11,7 +11,7 @@ import type { ChuteController } from '../services/ChuteController';
 import type { ChuteSnapshot } from '../services/chuteSnapshot';
 import { createChuteController } from '../store/createChuteController';
 
-const CHIP_TIMEOUT_MS = 120_000;
+const EID_TIMEOUT_MS = 120_000;
 
 /** While the screen is focused, keeps it awake and feeds the reader and scale to the controller. */
 export function useChute(session: SessionDetail): [ChuteController, ChuteSnapshot] {
@@ -28,14 +28,14 @@ export function useChute(session: SessionDetail): [ChuteController, ChuteSnapsho
   useFocusEffect(
     useCallback(() => {
       const interruptPairing = (): void => void controller.dispatchEvent({ type: 'interrupted' });
-      const scheduleChipExpiry = debounce(
-        () => void controller.dispatchEvent({ type: 'chipExpired' }),
-        CHIP_TIMEOUT_MS,
+      const scheduleEidExpiry = debounce(
+        () => void controller.dispatchEvent({ type: 'eidExpired' }),
+        EID_TIMEOUT_MS,
       );
       const cleanups = [
         eids.subscribe((eid) => {
           void controller.readEid(eid);
-          scheduleChipExpiry();
+          scheduleEidExpiry();
         }),
         deviceGateway.onWeight(
           (reading) => void controller.dispatchEvent({ type: 'weightRead', reading }),
@@ -46,7 +46,7 @@ export function useChute(session: SessionDetail): [ChuteController, ChuteSnapsho
       ];
       return () => {
         cleanups.forEach((cleanUp) => cleanUp());
-        scheduleChipExpiry.cancel();
+        scheduleEidExpiry.cancel();
         interruptPairing();
       };
     }, [controller, deviceGateway, eids, keepAwake, lifecycle, onScaleStatus]),

@@ -14,9 +14,9 @@ import { findWeightAsOf } from '@/features/weighing/repositories/weighingReposit
 import { listWeighingsOfAnimal } from './sessionWeighingRepository';
 
 const identitySchema = z.object({
-  /** The EID, or the row id of an animal with no chip. Registering a chip does not change it. */
+  /** The EID, or the row id of an animal with no EID. Registering an EID does not change it. */
   id: z.string(),
-  /** Null while the chip is unknown. */
+  /** Null while the EID is unknown. */
   animalId: z.string().nullable(),
   /** The date on which the animal was at the chute. */
   date: calendarDateSchema,

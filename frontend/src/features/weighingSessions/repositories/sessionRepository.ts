@@ -8,6 +8,7 @@ import {
 import { compact } from 'es-toolkit';
 
 import type { FarmScope } from '@/database/context';
+import { createKeysetPage, type Page } from '@/database/paging';
 import { getRow, listRows, listRowsByIds } from '@/database/rowReader';
 
 import { getWeightTotals, type SessionArgs, type WeightTotals } from './sessionWeighingRepository';
@@ -69,7 +70,7 @@ export async function listSessions(
   scope: FarmScope,
   _args: object,
   cursor: SessionCursor | null,
-): Promise<{ items: SessionListItem[]; nextCursor: SessionCursor | null }> {
+): Promise<Page<SessionListItem, SessionCursor>> {
   const sessions = await scope.database.getAll<Omit<SessionListItem, keyof WeightTotals>>(
     `SELECT sessions.id, sessions.date, sessions.endedAt, lots.name AS lotName
      FROM weighingSessions AS sessions
@@ -86,6 +87,5 @@ export async function listSessions(
       ...(await getWeightTotals(scope, { sessionId: session.id })),
     })),
   );
-  const lastItem = items[PAGE_SIZE - 1];
-  return { items, nextCursor: lastItem ? { date: lastItem.date, id: lastItem.id } : null };
+  return createKeysetPage(items, PAGE_SIZE, ['date', 'id']);
 }

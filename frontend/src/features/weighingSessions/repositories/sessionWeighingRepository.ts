@@ -1,6 +1,7 @@
 import { getDraftMovementId, type SessionWeight } from '@aboio/domain/weighingSessions';
 
 import type { FarmScope } from '@/database/context';
+import { MERGED_ANIMAL_IDS_SQL } from '@/features/herd/repositories/animalSql';
 
 export interface SessionArgs {
   sessionId: string;
@@ -104,7 +105,7 @@ export function listWeighingsOfAnimal(
   return database.getAll(
     `SELECT id, weightKg
      FROM weighings
-     WHERE animalId IN (SELECT id FROM animals WHERE survivorId = :animalId)
+     WHERE animalId IN (${MERGED_ANIMAL_IDS_SQL})
        AND +sessionId = :sessionId AND deletedAt IS NULL
      ORDER BY recordedAt DESC`,
     { sessionId, animalId },

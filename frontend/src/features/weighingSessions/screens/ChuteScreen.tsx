@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecordFallbackScreen } from '@/components/ui';
 import { useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
 import { ChuteView } from '../components/chute/ChuteView';
-import { PendingScreen } from '../components/PendingScreen';
 import {
   useGetWeighingSessionProgressQuery,
   useGetWeighingSessionQuery,
@@ -20,10 +20,12 @@ export function ChuteScreen(): ReactNode {
 
   if (error || !sessionQuery.currentData || !progressQuery.currentData) {
     return (
-      <PendingScreen
+      <RecordFallbackScreen
         title={t('weighingSessions.title')}
-        error={error}
-        onRetry={() => Promise.all([sessionQuery.refetch(), progressQuery.refetch()])}
+        query={{
+          error,
+          refetch: () => Promise.all([sessionQuery.refetch(), progressQuery.refetch()]),
+        }}
       />
     );
   }

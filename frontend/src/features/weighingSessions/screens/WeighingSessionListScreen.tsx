@@ -13,9 +13,10 @@ import {
   StatusPill,
   Text,
 } from '@/components/ui';
+import { usePagedItems } from '@/hooks/usePagedItems';
 import { formatDayMonth, formatKg, formatMonth, joinDetails } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
-import { useActiveFarmId, useCanEdit, useSyncNow } from '@/store';
+import { useActiveFarmId, useCanRecordFieldWork, useSyncNow } from '@/store';
 
 import type { SessionListItem } from '../repositories/sessionRepository';
 import { useListWeighingSessionsInfiniteQuery } from '../store/weighingSessionsApi';
@@ -57,19 +58,18 @@ function SessionRow({ session }: { session: SessionListItem }): ReactNode {
 function SessionList(): ReactNode {
   const { t } = useTranslation();
   const syncNow = useSyncNow();
-  const { currentData, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } =
-    useListWeighingSessionsInfiniteQuery({ farmId: useActiveFarmId() });
+  const query = useListWeighingSessionsInfiniteQuery({ farmId: useActiveFarmId() });
+  const { items: sessions, pagingProps } = usePagedItems(query, query.currentData);
 
-  if (error) return <QueryErrorView error={error} onRetry={refetch} />;
-  if (!currentData) return <ListSkeleton />;
+  if (query.error) return <QueryErrorView error={query.error} onRetry={query.refetch} />;
+  if (!sessions) return <ListSkeleton />;
   return (
     <CardList
-      items={currentData.pages.flatMap(({ items }) => items)}
+      items={sessions}
       getKey={({ id }) => id}
       getSection={({ date }) => ({ title: `${formatMonth(date)} ${date.slice(0, 4)}` })}
       renderItem={(session) => <SessionRow session={session} />}
-      onEndReached={hasNextPage ? fetchNextPage : undefined}
-      isLoadingMore={isFetchingNextPage}
+      {...pagingProps}
       onRefresh={syncNow}
       hasFloatingAction
       empty={
@@ -86,7 +86,7 @@ function SessionList(): ReactNode {
 export function WeighingSessionListScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canWeigh = useCanEdit('field', 'herd');
+  const canWeigh = useCanRecordFieldWork();
   return (
     <Screen>
       <ScreenHeader title={t('weighingSessions.list.title')} />

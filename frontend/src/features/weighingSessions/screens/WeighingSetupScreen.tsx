@@ -3,10 +3,10 @@ import { pick } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecordFallbackScreen } from '@/components/ui';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
-import { PendingScreen } from '../components/PendingScreen';
 import { SessionForm } from '../components/setup/SessionForm';
 import {
   useFindOwnWeighingSessionQuery,
@@ -27,7 +27,7 @@ function NewSessionForm({ lotId }: { lotId: string | null }): ReactNode {
   const title = t('weighingSessions.setup.title');
 
   if (lastSession === undefined) {
-    return <PendingScreen title={title} error={error} onRetry={refetch} />;
+    return <RecordFallbackScreen title={title} query={{ error, refetch }} />;
   }
   const preferences = pick(lastSession ?? DEFAULT_SESSION_SETTINGS, PREFERENCE_NAMES);
   return (
@@ -56,7 +56,7 @@ function EditSessionForm({ sessionId }: { sessionId: string }): ReactNode {
   const title = t('weighingSessions.setup.editTitle');
 
   if (!session) {
-    return <PendingScreen title={title} error={error} onRetry={refetch} />;
+    return <RecordFallbackScreen title={title} query={{ error, refetch }} />;
   }
   const draftRanges = session.draftRanges.map(({ minKg, lotId }) => ({ minKg, lotId }));
   return (

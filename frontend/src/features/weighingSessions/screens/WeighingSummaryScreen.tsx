@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar, Button, Screen, ScreenHeader } from '@/components/ui';
+import { ActionBar, Button, RecordFallbackScreen, Screen, ScreenHeader } from '@/components/ui';
 import { formatDate, joinDetails } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
-import { useActiveFarmId, useCanEdit } from '@/store';
+import { useActiveFarmId, useCanRecordFieldWork } from '@/store';
 
-import { PendingScreen } from '../components/PendingScreen';
 import { DeleteSessionAction } from '../components/summary/DeleteSessionAction';
 import { SummaryList } from '../components/summary/SummaryList';
 import {
@@ -19,7 +18,7 @@ export function WeighingSummaryScreen(): ReactNode {
   const navigation = useAppNavigation();
   const farmId = useActiveFarmId();
   const { sessionId } = useRouteParams('WeighingSummary');
-  const canWeigh = useCanEdit('field', 'herd');
+  const canWeigh = useCanRecordFieldWork();
   const {
     currentData: summary,
     error,
@@ -34,7 +33,7 @@ export function WeighingSummaryScreen(): ReactNode {
   }
 
   if (error || !summary) {
-    return <PendingScreen title={title} error={error} onRetry={refetch} />;
+    return <RecordFallbackScreen title={title} query={{ error, refetch }} />;
   }
   const { date, lotName, endedAt } = summary.session;
   const isOpen = endedAt === null;

@@ -36,7 +36,7 @@ export interface SaveRequest extends Pair<ChuteAnimal> {
 
 /**
  * Runs the pairing rule against the database. Inputs are handled one at a time in order of arrival,
- * so a slow lookup or save never lets a weight overtake a chip.
+ * so a slow lookup or save never lets a weight overtake an EID.
  */
 export class ChuteController {
   private readonly mutex = new Mutex();
@@ -73,10 +73,10 @@ export class ChuteController {
   readEid(eid: string): Promise<void> {
     return this.enqueue(async () => {
       try {
-        this.applyEvent({ type: 'chipRead', animal: await this.lookUpAnimal(eid, null) });
+        this.applyEvent({ type: 'eidRead', animal: await this.lookUpAnimal(eid, null) });
       } catch (error) {
-        // The lost chip may have been the one that replaces the waiting animal.
-        this.applyEvent({ type: 'chipExpired' });
+        // The lost EID may have been the one that replaces the waiting animal.
+        this.applyEvent({ type: 'eidExpired' });
         throw error;
       }
     }).catch(this.failures.emit);
@@ -91,7 +91,7 @@ export class ChuteController {
     });
   }
 
-  /** Call after a chip was registered or attached. */
+  /** Call after an EID was registered or attached. */
   refreshAnimals(): Promise<void> {
     return this.enqueue(() => this.reloadAnimals());
   }

@@ -20,8 +20,8 @@ export interface ChuteSnapshot {
 }
 
 export type ChuteWarning =
-  | 'twoChips'
-  | 'unknownChip'
+  | 'twoEids'
+  | 'unknownEid'
   | 'leftHerd'
   | 'repeat'
   | 'outOfRange'
@@ -46,14 +46,14 @@ function findWeightWarning(visit: ChuteVisit, weightKg: number): ChuteWarning | 
 export function findWarning(visit: ChuteVisit): ChuteWarning | null {
   const { animal, weightKg } = visit;
   if (animal === null) return null;
-  if (visit.conflictingAnimal) return 'twoChips';
-  if (animal.record === null) return 'unknownChip';
+  if (visit.conflictingAnimal) return 'twoEids';
+  if (animal.record === null) return 'unknownEid';
   if (animal.record.status !== 'active') return 'leftHerd';
   if (animal.sessionWeightKg !== null) return 'repeat';
   return weightKg === null ? null : findWeightWarning(visit, weightKg);
 }
 
-/** Returns the last visit if it ended without a chip or without a stable weight. */
+/** Returns the last visit if it ended without an EID or without a stable weight. */
 export function findMissedVisit({ pairing: { previous } }: ChuteSnapshot): ChuteVisit | null {
   return previous && !isPaired(previous) ? previous : null;
 }

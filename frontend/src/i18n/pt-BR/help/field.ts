@@ -62,38 +62,5 @@ export const fieldHelp = {
       ],
       tip: 'Esqueceu de lançar no dia? Use a data em que aconteceu: o histórico se ajeita sozinho.',
     },
-    health: {
-      title: 'Anotar vacina ou tratamento',
-      icon: 'needle',
-      keywords: 'sanidade remédio carência dose brucelose veterinário',
-      steps: [
-        'Na aba *Campo*, abra *Sanidade* e toque em *Vacinar ou tratar*.',
-        'Escolha o produto e, em *Aplicar em*, *Lote inteiro* ou *Animais escolhidos*.',
-        'Se tiver reforço, informe a *Próxima dose*. Toque em *Salvar aplicação*.',
-      ],
-      tip: 'O animal em carência fica marcado na ficha e no curral, e o Aboio avisa antes de uma venda.',
-    },
-    breeding: {
-      title: 'Acompanhar a reprodução',
-      icon: 'heart-outline',
-      keywords: 'inseminação monta prenhez toque parto desmama iatf',
-      steps: [
-        'Na aba *Campo*, abra *Reprodução* e toque em *Registrar*.',
-        'Escolha o que aconteceu, como *Inseminação*, *Monta natural* ou *Parto*, e as matrizes.',
-        'No dia do diagnóstico, use *Toque* e marque *Prenha* ou *Vazia* em cada uma.',
-      ],
-      tip: 'Ao registrar o parto, a cria já é cadastrada com a mãe.',
-    },
-    milk: {
-      title: 'Anotar o leite',
-      icon: 'pail-outline',
-      keywords: 'ordenha tanque litros lactação',
-      steps: [
-        'Na aba *Campo*, abra *Leite* e escolha *Manhã*, *Tarde* ou *Noite*.',
-        'Toque na vaca, digite os litros e toque em *Salvar e próxima*.',
-        'No fim do dia, anote o *Total do tanque*.',
-      ],
-      tip: 'O leite só aparece quando a fazenda tem um lote de leite.',
-    },
   },
 } satisfies HelpSection;

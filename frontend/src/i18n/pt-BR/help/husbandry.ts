@@ -7,7 +7,7 @@ export const husbandryHelp = {
     treat: {
       title: 'Vacinar ou tratar',
       icon: 'needle',
-      keywords: 'sanidade vacina remédio vermífugo carência brucelose dose',
+      keywords: 'sanidade vacina remédio vermífugo carência brucelose dose tratamento veterinário',
       steps: [
         'Na aba *Campo*, abra *Sanidade* e toque em *Vacinar ou tratar*.',
         'Escolha o lote inteiro ou só alguns animais.',
@@ -19,7 +19,7 @@ export const husbandryHelp = {
     breed: {
       title: 'Registrar cobertura, toque e parto',
       icon: 'heart-outline',
-      keywords: 'reprodução inseminação monta prenhez aborto desmama secagem',
+      keywords: 'reprodução inseminação iatf monta prenhez aborto desmama secagem',
       steps: [
         'Na aba *Campo*, abra *Reprodução* e toque em *Registrar*.',
         'Marque o que aconteceu, escolha as matrizes e toque em *Salvar*. O *Parto* já cadastra a cria.',

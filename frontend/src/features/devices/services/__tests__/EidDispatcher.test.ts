@@ -12,7 +12,7 @@ function createDispatcher() {
   return { clock, dispatcher, eids };
 }
 
-it('drops the repeats of a chip that stays in range', () => {
+it('drops the repeats of an EID that stays in range', () => {
   const { dispatcher, eids } = createDispatcher();
 
   ['1', '1', '2', '2'].forEach((eid) => dispatcher.dispatchEid(eid));
@@ -20,7 +20,7 @@ it('drops the repeats of a chip that stays in range', () => {
   expect(eids).toEqual(['1', '2']);
 });
 
-it('delivers the same chip again after a pause', () => {
+it('delivers the same EID again after a pause', () => {
   const { clock, dispatcher, eids } = createDispatcher();
 
   dispatcher.dispatchEid('1');

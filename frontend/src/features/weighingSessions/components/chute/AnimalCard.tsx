@@ -21,7 +21,7 @@ function describeAnimal(animal: ChuteAnimal | null, sessionLotId: string | null)
   }
   const { record, previousWeight, date } = animal;
   if (!record) {
-    return [translate('weighingSessions.warnings.unknownChip.title'), formatEid(animal.id)];
+    return [translate('weighingSessions.warnings.unknownEid.title'), formatEid(animal.id)];
   }
   const identity = joinDetails(!canPrintOnEarTag(record.tag) && record.tag, record.name);
   return [

@@ -19,7 +19,7 @@ interface ChuteNoticeProps {
   controller: ChuteController;
 }
 
-/** Shows the one thing that most needs the user's attention. */
+/** Shows only the notice with the highest priority. */
 export function ChuteNotice({ snapshot, controller }: ChuteNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { visit, phase } = selectDisplayedVisit(snapshot);
@@ -45,7 +45,7 @@ export function ChuteNotice({ snapshot, controller }: ChuteNoticeProps): ReactNo
       />
     );
   }
-  if (warning && warning !== 'unknownChip') {
+  if (warning && warning !== 'unknownEid') {
     return (
       <Notice
         tone="warning"

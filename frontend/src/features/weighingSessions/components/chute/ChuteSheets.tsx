@@ -8,7 +8,7 @@ import { AnimalPickerSheet } from '@/features/herd/components/pickers/AnimalPick
 import type { ChuteAnimal } from '../../repositories/chuteRepository';
 import type { ChuteController } from '../../services/ChuteController';
 import type { ChuteSnapshot } from '../../services/chuteSnapshot';
-import { AttachChipSheet } from './AttachChipSheet';
+import { AttachEidSheet } from './AttachEidSheet';
 import { QuickRegistrationSheet } from './QuickRegistrationSheet';
 import { TagKeypadSheet } from './TagKeypadSheet';
 import { WeightKeypadSheet } from './WeightKeypadSheet';
@@ -91,7 +91,7 @@ export function ChuteSheets({
       );
     case 'attach':
       return (
-        <AttachChipSheet
+        <AttachEidSheet
           eid={sheet.eid}
           onAttach={() => controller.refreshAnimals()}
           onClose={closeSheet}

@@ -72,7 +72,7 @@ export function QuickRegistrationSheet({
         control={control}
         name="tag"
         label={t('herd.labels.tag')}
-        hint={eid ? t('weighingSessions.chip', { eid: formatEid(eid) }) : undefined}
+        hint={eid ? t('weighingSessions.eid', { eid: formatEid(eid) }) : undefined}
         autoCapitalize="characters"
         autoCorrect={false}
       />

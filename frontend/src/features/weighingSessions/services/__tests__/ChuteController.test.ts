@@ -143,7 +143,7 @@ it('holds an animal that has left the herd', async () => {
   expect(listWarnings(controller)).toEqual(['leftHerd']);
 });
 
-it('saves the held weight of an unknown chip once the chip is attached', async () => {
+it('saves the held weight of an unknown EID once the EID is attached', async () => {
   const { phone, animalIds, controller } = await openChute();
   await sendAnimal(controller, 99, 400);
   await sendAnimal(controller, 2, 430);
@@ -179,7 +179,7 @@ it('saves a pair once when a tap follows its automatic save', async () => {
   expect(await listSavedPairs(phone)).toEqual(['1=400']);
 });
 
-it('does not save an undone pair again when the reader repeats its chip', async () => {
+it('does not save an undone pair again when the reader repeats its EID', async () => {
   const { phone, controller } = await openChute();
   await sendAnimal(controller, 1, 400);
 
@@ -215,7 +215,7 @@ it('shows the saved animal until it leaves the scale', async () => {
   expect(selectDisplayedVisit(controller.getSnapshot()).visit.animal.record.tag).toBe('1');
 });
 
-it('withholds the last load from the next chip after a restart', async () => {
+it('withholds the last load from the next EID after a restart', async () => {
   const { phone, sessionId, controller } = await openChute();
   await sendAnimal(controller, 1, 400);
 

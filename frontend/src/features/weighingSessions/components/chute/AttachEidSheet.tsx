@@ -21,20 +21,20 @@ function SearchHint(): ReactNode {
   );
 }
 
-interface AttachChipSheetProps {
+interface AttachEidSheetProps {
   eid: string;
   onAttach: () => Promise<void>;
   onClose: () => void;
 }
 
-export function AttachChipSheet({ eid, onAttach, onClose }: AttachChipSheetProps): ReactNode {
+export function AttachEidSheet({ eid, onAttach, onClose }: AttachEidSheetProps): ReactNode {
   const { t } = useTranslation();
   const farmId = useActiveFarmId();
   const confirm = useConfirm();
   const { showError } = useToast();
   const [attachEid] = useAttachEidMutation();
 
-  async function attachChip(animal: AnimalSummary): Promise<void> {
+  async function attachToAnimal(animal: AnimalSummary): Promise<void> {
     const isAllowed =
       animal.eid === null ||
       (await confirm({
@@ -54,7 +54,7 @@ export function AttachChipSheet({ eid, onAttach, onClose }: AttachChipSheetProps
       title={t('weighingSessions.attach.title')}
       subtitle={formatEid(eid)}
       footer={<SearchHint />}
-      onSelect={(animal) => attachChip(animal).catch(showError)}
+      onSelect={(animal) => attachToAnimal(animal).catch(showError)}
       onClose={onClose}
     />
   );
