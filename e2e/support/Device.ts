@@ -140,7 +140,7 @@ export class Device {
   }
 
   /** Lists and charts measure themselves, and render again over the next few frames. */
-  private async waitUntilLayoutIsStable() {
+  async waitUntilLayoutIsStable() {
     await this.page.evaluate(async () => {
       let html = '';
       let stableFrameCount = 0;
