@@ -74,6 +74,12 @@ test('report states and sheets', async ({ nodePhone, openDevice }) => {
   await saveScreenshotsWithText(device, 'reports-no-results', 'Limpar filtros');
   await device.tap('Voltar');
 
+  await openReport(device, 'Projeção de abate');
+  await device.tap('Alvo');
+  await saveScreenshotsWithText(device, 'reports-target-weight', 'Peso vivo');
+  await device.confirm('Aplicar');
+  await device.tap('Voltar');
+
   await openReport(device, 'Nascimentos');
   await saveScreenshotsWithText(device, 'reports-empty', 'Nada neste período');
   await device.runControl('database.failReads');

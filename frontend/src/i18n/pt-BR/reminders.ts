@@ -10,7 +10,7 @@ export const reminders = {
   preview: 'Próximo aviso',
   noneDue: 'Não há aviso marcado, porque nenhuma conta em aberto vence mais adiante.',
   privacy:
-    'O aviso mostra só a quantidade de contas. Valores e descrições nunca aparecem na tela bloqueada.',
+    'O aviso mostra só a fazenda e a quantidade de contas. Valores e descrições nunca aparecem na tela bloqueada.',
   deniedTitle: 'Notificações bloqueadas',
   deniedMessage: 'Permita as notificações do Aboio nos ajustes do celular para receber os avisos.',
   notification: {

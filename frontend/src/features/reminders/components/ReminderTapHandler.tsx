@@ -21,8 +21,9 @@ export function ReminderTapHandler({ children }: PropsWithChildren): ReactNode {
       return;
     }
     const farm = farms.find(({ id, permissions }) => id === farmId && canViewFinance(permissions));
-    // Switching farms closes every screen with no question, so it needs all of them closed.
-    if (farm && farm.id !== activeFarmId && !navigation.canGoBack()) {
+    const isOnTab = navigation.getState().routes.length === 1;
+    // Switching farms unmounts every screen, which would discard an open form.
+    if (farm && farm.id !== activeFarmId && isOnTab) {
       // The tap stays, for the handler that the other farm mounts.
       dispatch(openFarm(farm.id)).catch(showError);
       return;

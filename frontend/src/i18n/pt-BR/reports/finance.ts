@@ -3,6 +3,9 @@ const LEDGER =
 const AGING_LOT =
   'O filtro de lote traz o que está vinculado a ele ou aos seus animais. Compras e vendas aparecem pelo valor inteiro.';
 
+const NO_PURCHASE =
+  'Quem nasceu na fazenda, já estava nela ao ser cadastrado ou foi comprado sem preço não tem custo de compra.';
+
 export const finance = {
   margin: 'Margem de {{margin}} sobre a receita',
   cashFlow: {
@@ -69,6 +72,7 @@ export const finance = {
       'Resultado = venda − compra − custos do próprio animal − a parte dele nos custos de cada lote por onde passou.',
       'O custo do lote é dividido pelas diárias de cada animal no mês. As parcelas contam no mês da primeira.',
       'O período escolhe os vendidos e mortos pela data da saída. Quem continua no rebanho mostra o custo acumulado até hoje, que não é prejuízo. Cada animal aparece no seu último lote.',
+      NO_PURCHASE,
     ],
     empty: 'Informe o preço das compras e vendas, e vincule as despesas a lotes ou animais.',
     hero: 'Resultado de quem saiu',
@@ -165,6 +169,7 @@ export const finance = {
     method: [
       'Custo da arroba produzida = despesas do período, sem a compra de gado, ÷ arrobas vivas produzidas. As despesas sem lote entram só no total da fazenda.',
       'Preço de equilíbrio = (compra + custos acumulados dos animais) ÷ arrobas de carcaça, pelo último peso e pelo rendimento da fazenda. Entram os animais que estavam no lote no fim do período ou saíram dele por venda ou morte. O morto deixa o custo e nenhuma arroba.',
+      NO_PURCHASE,
       LEDGER,
     ],
     empty: 'Lance as despesas na aba Finanças e pese os animais em duas datas.',
