@@ -1,4 +1,9 @@
-import { type Bounds, convertToCoordinates, layOutLabels } from '@aboio/domain/geography';
+import {
+  type Bounds,
+  convertToCoordinates,
+  layOutLabels,
+  unprojectPixel,
+} from '@aboio/domain/geography';
 import { type ReactNode, useState } from 'react';
 import MapView, { Marker, Polygon, type Region } from 'react-native-maps';
 
@@ -32,12 +37,16 @@ export function NativeSatelliteMap({
 }: SatelliteMapProps): ReactNode {
   const [region, setRegion] = useState(() => convertToRegion(bounds));
   const [size, setSize] = useState({ width: 0, height: 0 });
-  const visibleLabels = layOutLabels(labels, {
+  const viewport = {
     ...size,
     center: region,
     pixelsPerDegreeLatitude: size.height / region.latitudeDelta,
     pixelsPerDegreeLongitude: size.width / region.longitudeDelta,
-  });
+  };
+  const visibleLabels = layOutLabels(labels, viewport, markers).map((label) => ({
+    ...label,
+    coordinates: unprojectPixel(viewport, label),
+  }));
 
   return (
     <MapView
@@ -67,12 +76,12 @@ export function NativeSatelliteMap({
           zIndex={isSelected ? 1 : 0}
         />
       ))}
-      {visibleLabels.map(({ id, text, anchor: { latitude, longitude } }) => (
+      {visibleLabels.map(({ id, text, coordinates }) => (
         <Marker
           key={id}
-          coordinate={{ latitude, longitude }}
+          coordinate={coordinates}
           anchor={CENTER_ANCHOR}
-          onPress={() => onPress?.({ latitude, longitude })}
+          onPress={() => onPress?.(coordinates)}
         >
           <Text
             variant="caption"

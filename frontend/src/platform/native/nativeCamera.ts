@@ -7,12 +7,15 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import type { Camera } from '../camera';
 
 const MAX_EDGE_PIXELS = 1600;
 const JPEG_QUALITY = 0.7;
+const ANDROID_10_API_LEVEL = 29;
 
 /** Encoding again also converts HEIC and drops the EXIF data. */
 async function resizeAsset({ uri, width, height }: ImagePickerAsset): Promise<Uint8Array> {
@@ -39,6 +42,15 @@ async function resizeAssets({ assets }: ImagePickerResult): Promise<Uint8Array[]
   return images;
 }
 
+/** Before Android 10, `launchCameraAsync` also rejects without the storage permission. */
+async function requestCameraAccess(): Promise<boolean> {
+  const { granted } = await requestCameraPermissionsAsync();
+  if (granted && Platform.OS === 'android' && Platform.Version < ANDROID_10_API_LEVEL) {
+    return (await requestMediaLibraryPermissionsAsync()).granted;
+  }
+  return granted;
+}
+
 export const nativeCamera: Camera = {
   async captureImages(source, maxCount) {
     if (source === 'library') {
@@ -49,8 +61,7 @@ export const nativeCamera: Camera = {
       });
       return { status: 'captured', images: await resizeAssets(result) };
     }
-    const { granted } = await requestCameraPermissionsAsync();
-    if (!granted) {
+    if (!(await requestCameraAccess())) {
       return { status: 'denied' };
     }
     return { status: 'captured', images: await resizeAssets(await launchCameraAsync()) };

@@ -1,13 +1,21 @@
 import {
   Accuracy,
+  getForegroundPermissionsAsync,
   hasServicesEnabledAsync,
+  type LocationOptions,
   requestForegroundPermissionsAsync,
   watchPositionAsync,
 } from 'expo-location';
 
 import type { LocationProvider } from '../locationProvider';
 
-const UPDATE_INTERVAL_MS = 1000;
+const WATCH_OPTIONS: LocationOptions = {
+  accuracy: Accuracy.Highest,
+  timeInterval: 1000,
+  distanceInterval: 0,
+  // Android would ask to turn on network location, and give no GPS fix after a refusal.
+  mayShowUserSettingsDialog: false,
+};
 
 export const nativeLocationProvider: LocationProvider = {
   async requestAccess() {
@@ -15,20 +23,22 @@ export const nativeLocationProvider: LocationProvider = {
     if (!(await hasServicesEnabledAsync())) {
       return 'disabled';
     }
+    // On Android, even a request that is already granted reports the app as in the background.
+    if ((await getForegroundPermissionsAsync()).granted) {
+      return 'granted';
+    }
     const { granted } = await requestForegroundPermissionsAsync();
     return granted ? 'granted' : 'denied';
   },
 
   async watchFixes(listener) {
-    const subscription = await watchPositionAsync(
-      { accuracy: Accuracy.Highest, timeInterval: UPDATE_INTERVAL_MS, distanceInterval: 0 },
-      ({ coords, timestamp }) =>
-        listener({
-          latitude: coords.latitude,
-          longitude: coords.longitude,
-          accuracyM: coords.accuracy ?? Infinity,
-          timestampMs: timestamp,
-        }),
+    const subscription = await watchPositionAsync(WATCH_OPTIONS, ({ coords, timestamp }) =>
+      listener({
+        latitude: coords.latitude,
+        longitude: coords.longitude,
+        accuracyM: coords.accuracy ?? Infinity,
+        timestampMs: timestamp,
+      }),
     );
     return () => subscription.remove();
   },

@@ -10,6 +10,7 @@ import {
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
+  setNotificationHandler,
 } from 'expo-notifications';
 
 import { t } from '@/i18n';
@@ -17,6 +18,17 @@ import { t } from '@/i18n';
 import type { Notifications } from '../notifications';
 
 const CHANNEL_ID = 'reminders';
+
+// With no handler, a notification that falls due while the app is open is dropped.
+setNotificationHandler({
+  handleNotification: () =>
+    Promise.resolve({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+});
 
 export const nativeNotifications: Notifications = {
   async hasPermission() {

@@ -2,8 +2,9 @@ import { RuleError } from '@aboio/domain/errors';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { BottomSheet, Button, OptionSheet, useConfirm, useToast } from '..';
+import { BottomSheet, Button, FloatingAction, OptionSheet, useConfirm, useToast } from '..';
 import { renderWithProviders } from './renderWithProviders';
 
 beforeEach(() => jest.useFakeTimers());
@@ -90,13 +91,42 @@ describe('a confirmation opened from a sheet', () => {
   });
 });
 
+function SaveButton({ onUndo }) {
+  const { showToast } = useToast();
+  return <Button label="Salvar" onPress={() => showToast({ message: 'Salvo', onUndo })} />;
+}
+
+it('hides the toast when a confirmation opens', async () => {
+  function DeleteButton() {
+    const confirm = useConfirm();
+    return <Button label="Excluir" onPress={() => confirm({ title: 'Excluir?', message: '' })} />;
+  }
+  renderWithProviders(
+    <>
+      <SaveButton />
+      <DeleteButton />
+    </>,
+  );
+  await tap('Salvar');
+
+  await tap('Excluir');
+
+  expect(screen.queryByText('Salvo')).toBeNull();
+});
+
+it('keeps a floating action above the system navigation bar', () => {
+  renderWithProviders(
+    <SafeAreaInsetsContext value={{ bottom: 48 }}>
+      <FloatingAction label="Novo" onPress={() => {}} />
+    </SafeAreaInsetsContext>,
+  );
+
+  expect(screen.getByRole('button')).toHaveStyle({ bottom: 64 });
+});
+
 it('undoes from a toast', async () => {
   const onUndo = jest.fn();
-  function SaveButton() {
-    const { showToast } = useToast();
-    return <Button label="Salvar" onPress={() => showToast({ message: 'Salvo', onUndo })} />;
-  }
-  renderWithProviders(<SaveButton />);
+  renderWithProviders(<SaveButton onUndo={onUndo} />);
 
   await tap('Salvar');
   await tap('Desfazer');

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { shadows } from '@/theme';
 
@@ -13,13 +14,14 @@ export function FloatingAction({
   onPress,
   icon = 'add',
 }: LabeledAction & { icon?: IconName }): ReactNode {
+  const insets = useSafeAreaInsets();
   const { handlePress, isLocked } = useGuardedPress(onPress);
   return (
     <Touchable
       disabled={isLocked}
       onPress={handlePress}
-      className="absolute bottom-4 right-4 min-h-14 flex-row items-center gap-2 rounded-card bg-brand-primary px-4"
-      style={{ boxShadow: shadows.floating }}
+      className="absolute right-4 min-h-14 flex-row items-center gap-2 rounded-card bg-brand-primary px-4"
+      style={{ bottom: insets.bottom + 16, boxShadow: shadows.floating }}
     >
       <Icon name={icon} size={24} color="inverse" />
       <Text variant="bodyStrong" color="inverse">

@@ -81,6 +81,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
         logUnexpectedError(error);
         setToast({ message: translateError(error), tone: 'error' });
       },
+      hideToast: () => setToast(null),
     }),
     [],
   );
@@ -99,7 +100,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <ToastContext value={toaster}>
       {children}
-      {toast && <Toast {...toast} onClose={() => setToast(null)} />}
+      {toast && <Toast {...toast} onClose={toaster.hideToast} />}
     </ToastContext>
   );
 }

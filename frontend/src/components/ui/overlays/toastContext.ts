@@ -13,6 +13,7 @@ export interface Toaster {
   /** Replaces the toast that is showing. */
   showToast: (options: ToastOptions) => void;
   showError: (error: unknown) => void;
+  hideToast: () => void;
 }
 
 export const ToastContext = createContext<Toaster | null>(null);

@@ -5,7 +5,9 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { nativeCamera } from '../nativeCamera';
 
@@ -14,6 +16,7 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -38,6 +41,8 @@ beforeEach(() => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 it.each([
   [4000, 3000, [{ width: 1600 }]],
   [3000, 4000, [{ height: 1600 }]],
@@ -54,6 +59,20 @@ it('reports a denied camera', async () => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
 
   expect(await nativeCamera.captureImages('camera', 5)).toEqual({ status: 'denied' });
+});
+
+it.each([
+  [28, 'denied'],
+  [29, 'captured'],
+])('with storage denied at Android API level %i reports %s', async (apiLevel, expectedStatus) => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+  requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+  launchCameraAsync.mockResolvedValue({ assets: [ASSET] });
+
+  const { status } = await nativeCamera.captureImages('camera', 5);
+
+  expect(status).toBe(expectedStatus);
 });
 
 it('picks from the library while the camera is denied', async () => {

@@ -1,4 +1,5 @@
 import {
+  getForegroundPermissionsAsync,
   hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
   watchPositionAsync,
@@ -7,6 +8,11 @@ import {
 import { nativeLocationProvider } from '../nativeLocationProvider';
 
 jest.mock('expo-location');
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
+});
 
 it.each([
   [true, true, 'granted'],
@@ -30,4 +36,18 @@ it.each([
   emitLocation({ coords: { latitude: -20, longitude: -54, accuracy }, timestamp: 1000 });
 
   expect(fixes).toEqual([{ latitude: -20, longitude: -54, accuracyM, timestampMs: 1000 }]);
+});
+
+it('does not request a permission that is already granted', async () => {
+  hasServicesEnabledAsync.mockResolvedValue(true);
+  getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+
+  expect(await nativeLocationProvider.requestAccess()).toBe('granted');
+  expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+it('watches without requiring network location', async () => {
+  await nativeLocationProvider.watchFixes(jest.fn());
+
+  expect(watchPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
 });

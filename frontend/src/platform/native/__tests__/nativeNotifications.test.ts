@@ -4,6 +4,7 @@ import {
   requestPermissionsAsync,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
+  setNotificationHandler,
 } from 'expo-notifications';
 
 import { nativeNotifications } from '../nativeNotifications';
@@ -16,6 +17,7 @@ jest.mock('expo-notifications', () => ({
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
 }));
 
 it('creates the channel before it asks for permission', async () => {
@@ -61,4 +63,13 @@ it('reads the farm of the tapped notification', () => {
   getLastNotificationResponse.mockReturnValue({ notification: { request } });
 
   expect(nativeNotifications.getTappedFarmId()).toBe('farm');
+});
+
+it('shows a notification that falls due while the app is open', async () => {
+  const [{ handleNotification }] = setNotificationHandler.mock.lastCall;
+
+  expect(await handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldShowList: true,
+  });
 });
