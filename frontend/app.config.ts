@@ -6,6 +6,8 @@ import packageJson from './package.json' with { type: 'json' };
 import tokens from './src/theme/tokens.json' with { type: 'json' };
 
 const APPLICATION_ID = 'br.com.aboio.app';
+/** Both stores refuse an upload that does not raise it. */
+const BUILD_NUMBER = 1;
 const BRAND_COLOR = tokens.colors.brand.header;
 
 const PERMISSION_TEXTS = {
@@ -53,6 +55,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     infoPlist: {
       CFBundleDevelopmentRegion: 'pt-BR',
       NSLocalNetworkUsageDescription: PERMISSION_TEXTS.localNetwork,
@@ -64,6 +67,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -105,6 +109,7 @@ const config: ExpoConfig = {
         speechRecognitionPermission: PERMISSION_TEXTS.speech,
       },
     ],
+    './plugins/withoutPushEntitlement.cjs',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['react-native-ble-plx', { bluetoothAlwaysPermission: PERMISSION_TEXTS.bluetooth }],
     ['react-native-maps', { androidGoogleMapsApiKey: environment.GOOGLE_MAPS_API_KEY }],
@@ -114,6 +119,7 @@ const config: ExpoConfig = {
     ],
     'expo-font',
     './plugins/withoutBackups.cjs',
+    './plugins/withRequiredApiUrl.cjs',
   ],
   extra: {
     apiUrl: getApiUrl(),
