@@ -1,37 +1,56 @@
-/** The packages, or prefixes of package names, that ship ES modules or Flow. */
-const TRANSFORMED_PACKAGES = [
-  '(@|jest-)?expo',
-  '@?react-native',
+/** Prefixes of the packages that ship Flow, or that need Expo's preset to inline the platform. */
+const BABEL_PACKAGES = ['(jest-)?expo', 'react-native/', '@react-native/'];
+
+/** Prefixes of the other packages that ship ES modules, JSX or TypeScript. */
+const SWC_PACKAGES = [
   '@exodus/bytes',
+  '@expo/vector-icons',
+  '@expo-google-fonts',
   '@noble',
   '@react-navigation',
   '@reduxjs/toolkit',
   '@shopify/flash-list',
   'gifted-charts-core',
   'immer',
-  'nativewind',
+  'jschardet',
   'polylabel',
   'react-error-boundary',
+  'react-native-',
   'react-redux',
   'standard-navigation',
   'tinyqueue',
   'uuid',
 ];
 
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+
 function createProject(platform) {
+  // Tests also take Babel, which hoists their `jest.mock` calls.
+  const babelPaths = `/__tests__/|/node_modules/(${BABEL_PACKAGES.join('|')})`;
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     // Vitest runs the other `.test.ts` files, which import nothing from React Native.
     testMatch: ['**/__tests__/**/*.test.tsx', '**/src/platform/native/__tests__/*.test.ts'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    setupFilesAfterEnv: ['<rootDir>/jest.setup.cjs'],
+    setupFilesAfterEnv: [
+      '<rootDir>/jest/removeNonHermesGlobals.cjs',
+      '<rootDir>/jest/mockNativeLibraries.cjs',
+    ],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
+      '^@backend/(.*)$': '<rootDir>/../backend/src/$1',
       '^@dev/(.*)$': '<rootDir>/../dev/$1',
-      '^axios$': require.resolve('axios'),
+      '^axios$': 'axios/dist/browser/axios.cjs',
+      '^jschardet$': '<rootDir>/../node_modules/jschardet/dist/jschardet.esm.min.js',
     },
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    // Jest tries this pattern first, then the preset's.
+    transform: {
+      [`^(?!.*(${babelPaths})).*${SOURCE_PATTERN}`]: '<rootDir>/jest/swcTransformer.cjs',
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${[...BABEL_PACKAGES, ...SWC_PACKAGES].join('|')})`,
+    ],
   };
 }
 

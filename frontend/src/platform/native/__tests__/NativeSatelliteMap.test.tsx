@@ -2,13 +2,6 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { NativeSatelliteMap } from '../NativeSatelliteMap';
 
-jest.mock('react-native-maps', () => ({
-  __esModule: true,
-  default: 'MapView',
-  Marker: 'Marker',
-  Polygon: 'Polygon',
-}));
-
 const CENTER = { latitude: -20.005, longitude: -54.005 };
 
 function renderMap(onPress) {

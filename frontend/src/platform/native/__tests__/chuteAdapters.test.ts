@@ -1,3 +1,5 @@
+import '../polyfills';
+
 import { notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { speak } from 'expo-speech';
