@@ -1,5 +1,12 @@
 import { canViewFinance } from '@aboio/domain/access';
-import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useEffectEvent,
+} from 'react';
 
 import { useToast } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
@@ -10,6 +17,7 @@ import { openFarm, useActiveFarmId, useAppDispatch, useFarms } from '@/store';
 export function ReminderTapHandler({ children }: PropsWithChildren): ReactNode {
   const { notifications } = usePlatformServices();
   const navigation = useAppNavigation();
+  const container = useContext(NavigationContainerRefContext);
   const dispatch = useAppDispatch();
   const { showError } = useToast();
   const activeFarmId = useActiveFarmId();
@@ -21,7 +29,7 @@ export function ReminderTapHandler({ children }: PropsWithChildren): ReactNode {
       return;
     }
     const farm = farms.find(({ id, permissions }) => id === farmId && canViewFinance(permissions));
-    const isOnTab = navigation.getState().routes.length === 1;
+    const isOnTab = container?.getRootState()?.routes.length === 1;
     // Switching farms unmounts every screen, which would discard an open form.
     if (farm && farm.id !== activeFarmId && isOnTab) {
       // The tap stays, for the handler that the other farm mounts.
