@@ -1,4 +1,3 @@
-import type { CalendarDate } from '@aboio/domain/calendar';
 import {
   type Entry,
   positiveCentsSchema,
@@ -6,9 +5,8 @@ import {
   seriesLengthSchema,
   type SeriesTerms,
 } from '@aboio/domain/finance';
-import { upperFirst } from 'es-toolkit';
 
-import { formatCents, formatDate, formatMonth, joinDetails, t } from '@/i18n';
+import { formatCents, formatDate, joinDetails, t } from '@/i18n';
 
 import type { ClassificationLabels } from './repositories/classificationRepository';
 
@@ -38,14 +36,6 @@ export function formatClassification({
     animalTag && t('herd.tagTitle', { tag: animalTag }),
     activity,
   );
-}
-
-/** `Janeiro de 2027` */
-export function formatMonthTitle(date: CalendarDate): string {
-  return t('finance.period.month', {
-    month: upperFirst(formatMonth(date)),
-    year: date.slice(0, 4),
-  });
 }
 
 /** Describes the entries that `terms` would create. Returns undefined while they are incomplete. */

@@ -38,7 +38,6 @@ export const finance = {
   suggestedActivities: ['Cria', 'Recria', 'Engorda', 'Leite'],
   period: {
     range: '{{startDate}} a {{endDate}}',
-    month: '{{month}} de {{year}}',
     cropYear: 'Safra {{startYear}}/{{endYear}}',
     units: { month: 'Mês', cropYear: 'Safra' },
     previous: 'Período anterior',

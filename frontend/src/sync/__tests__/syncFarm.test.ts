@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
 import { ApiError } from '@aboio/domain/errors';
-import { animalTable } from '@aboio/domain/herd';
 import { weighingTable } from '@aboio/domain/weight';
 import { insertAnimal, insertWeighing } from '@dev/testing/herdFixtures';
 import { createTestFarm } from '@dev/testing/testFarm';

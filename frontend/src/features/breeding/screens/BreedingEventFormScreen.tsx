@@ -12,7 +12,7 @@ import {
   TRANSLATED_ERROR_TYPE,
   useToast,
 } from '@/components/ui';
-import { useHasDairyLotQuery } from '@/features/reports/store/reportsApi';
+import { useHasDairyLotQuery } from '@/features/lots/store/lotsApi';
 import { translateError } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId, useToday } from '@/store';

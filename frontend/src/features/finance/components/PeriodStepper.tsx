@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
-
-import { formatMonthTitle } from '../labels';
+import { formatMonthTitle } from '@/i18n';
 
 const MONTH_COUNTS = { month: 1, cropYear: 12 };
 type PeriodUnit = keyof typeof MONTH_COUNTS;

@@ -3,13 +3,15 @@ import { type EntryKind, getMonthPeriod, UNBOUNDED_PERIOD } from '@aboio/domain/
 import { normalizeText } from '@aboio/domain/text';
 
 import type { FarmScope } from '@/database/context';
+import { createOffsetPage, type Page } from '@/database/paging';
 import type { SqlParameters } from '@/platform/database';
 
 import { COST_CENTRE_CONDITION, getCostCentreParameter } from './costCentreRepository';
 import { type EntryItem, selectEntries } from './entryRepository';
-import { createPage, type Page, PAGE_SIZE } from './paging';
 import { buildLotCondition } from './placementSql';
 import { getLotParameters } from './tradeShareRepository';
+
+const PAGE_SIZE = 60;
 
 /** For `entryStates`. The first term is redundant, and selects the partial index. */
 export const OPEN_ENTRY_CONDITION = "settledCents < amountCents AND state = 'open'";
@@ -91,7 +93,7 @@ export async function listEntries(
     `WHERE ${condition} ORDER BY dueDate ${direction}, id LIMIT ${PAGE_SIZE} OFFSET :offset`,
     { ...parameters, offset },
   );
-  return createPage(items, offset);
+  return createOffsetPage(items, PAGE_SIZE, offset);
 }
 
 export async function listDueDateTotals(

@@ -2,12 +2,14 @@ import type { CalendarDate } from '@aboio/domain/calendar';
 import type { Period } from '@aboio/domain/finance';
 
 import type { FarmScope } from '@/database/context';
+import { createOffsetPage, type Page } from '@/database/paging';
 import type { SqlParameters } from '@/platform/database';
 
 import { getCostCentreParameter } from './costCentreRepository';
-import { createPage, type Page, PAGE_SIZE } from './paging';
 import { ANIMAL_LINK_CONDITION, buildLotCondition } from './placementSql';
 import { getLotParameters, listAnimalTradeIds } from './tradeShareRepository';
+
+const PAGE_SIZE = 60;
 
 export interface LinkTarget {
   linkType: 'lot' | 'animal';
@@ -88,5 +90,5 @@ export async function listLedgerItems(
     `${sql} ORDER BY date DESC, id LIMIT ${PAGE_SIZE} OFFSET :offset`,
     { ...parameters, offset },
   );
-  return createPage(items, offset);
+  return createOffsetPage(items, PAGE_SIZE, offset);
 }

@@ -1,8 +1,7 @@
-import { buildLotOnDateSql } from '@/features/herd/repositories/animalSql';
+import { buildLotOnDateSql, MERGED_ANIMAL_IDS_SQL } from '@/features/herd/repositories/animalSql';
 
 /** Matches a `linkId` that is the animal `:animalId` or a duplicate merged into it. */
-export const ANIMAL_LINK_CONDITION =
-  'linkId IN (SELECT id FROM animals WHERE survivorId = :animalId)';
+export const ANIMAL_LINK_CONDITION = `linkId IN (${MERGED_ANIMAL_IDS_SQL})`;
 
 /** For a row with `linkId`. `date` is a SQL expression. */
 export function buildLinkedLotSql(date: string): string {

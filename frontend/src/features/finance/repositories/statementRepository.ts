@@ -7,12 +7,14 @@ import {
 } from '@aboio/domain/finance';
 
 import type { FarmScope } from '@/database/context';
+import { createOffsetPage, type Page } from '@/database/paging';
 import { listRows } from '@/database/rowReader';
 import type { SqlParameters } from '@/platform/database';
 
 import { LISTED_ACCOUNT_CONDITION } from './accountRepository';
 import { buildLabelColumns, type ClassificationLabels } from './classificationRepository';
-import { createPage, type Page, PAGE_SIZE } from './paging';
+
+const PAGE_SIZE = 60;
 
 export interface StatementFilter {
   period: Period;
@@ -158,7 +160,7 @@ export async function listStatementLines(
     lines.push({ ...transaction, balanceCents });
     balanceCents -= transaction.amountCents;
   }
-  const { items, nextCursor } = createPage(lines, offset);
+  const { items, nextCursor } = createOffsetPage(lines, PAGE_SIZE, offset);
   return { items, nextCursor: nextCursor === null ? null : { offset: nextCursor, balanceCents } };
 }
 

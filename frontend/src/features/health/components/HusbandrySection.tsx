@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SectionLabel, ShortcutTile } from '@/components/ui';
-import { useHasDairyLotQuery } from '@/features/reports/store/reportsApi';
+import { useHasDairyLotQuery } from '@/features/lots/store/lotsApi';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 

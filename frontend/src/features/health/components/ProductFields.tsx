@@ -4,7 +4,7 @@ import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DecimalField, Notice, SelectField } from '@/components/ui';
-import { useHasDairyLotQuery } from '@/features/reports/store/reportsApi';
+import { useHasDairyLotQuery } from '@/features/lots/store/lotsApi';
 import { useActiveFarmId } from '@/store';
 
 import type { TreatmentFormOutput, TreatmentFormValues } from '../forms/treatmentForm';

@@ -45,6 +45,14 @@ export async function getLotSummary(
   return summarizeLot(lot, await listHerdGroups(scope));
 }
 
+export async function hasDairyLot({ database, farmId }: FarmScope): Promise<boolean> {
+  const lot = await database.getFirst(
+    `SELECT 1 FROM lots WHERE farmId = :farmId AND purpose = 'leite' AND deletedAt IS NULL LIMIT 1`,
+    { farmId },
+  );
+  return lot !== null;
+}
+
 function summarizeLot(lot: Lot, farmGroups: HerdGroup[]): LotSummary {
   const groups = farmGroups.filter(({ lotId }) => lotId === lot.id);
   return { ...lot, ...sumHerdTotals(groups), groups };

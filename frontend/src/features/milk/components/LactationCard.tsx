@@ -15,7 +15,7 @@ import {
   TrendChart,
 } from '@/components/ui';
 import type { AnimalProps } from '@/features/herd/contributions';
-import { useHasDairyLotQuery } from '@/features/reports/store/reportsApi';
+import { useHasDairyLotQuery } from '@/features/lots/store/lotsApi';
 import { formatCount, formatDayMonth, formatNumber } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId, useCanEdit, useCanView, useToday } from '@/store';

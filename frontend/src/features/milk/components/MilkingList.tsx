@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@aboio/domain/calendar';
 import { MILKING_SHIFTS, type MilkingShift } from '@aboio/domain/milk';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 

@@ -4,7 +4,7 @@ import { memoize } from 'es-toolkit';
 
 import { formatCategory } from '@/features/herd/labels';
 
-import { type ColumnDefinition, type ColumnRole, defineColumn, FORMATS } from '../model';
+import { type ColumnDefinition, type ColumnRole, defineColumn } from '../model';
 import type { NameLookup } from '../repositories/nameLookup';
 import { LABELS } from './labels';
 

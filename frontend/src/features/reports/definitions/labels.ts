@@ -4,7 +4,7 @@ import { t } from '@/i18n';
 
 export const LABELS = t('reports.labels', { returnObjects: true });
 
-export function describeUnweighed(count: number): string | null {
+export function describeUnweighedAnimals(count: number): string | null {
   return count > 0 ? t('reports.unweighed', { count }) : null;
 }
 

@@ -10,7 +10,7 @@ export interface Kpi {
   format: ValueFormat;
 }
 
-/** Horizontal bars, for named things. Of many items, only the first and last few are drawn. */
+/** Horizontal bars, for named items. Of many items, only the first and last few are drawn. */
 export interface RankingChart {
   kind: 'ranking';
   title: string;

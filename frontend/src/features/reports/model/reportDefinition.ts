@@ -47,7 +47,7 @@ interface ReportTexts {
   method: readonly string[];
   /** What to record, shown when the table has no rows. */
   empty: string;
-  /** For a report whose lack of rows is good news. */
+  /** For a report in which no rows means no problem. */
   emptyTitle?: string;
 }
 

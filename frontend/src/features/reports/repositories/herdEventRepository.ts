@@ -67,7 +67,7 @@ const HERD_CHANGES = `(
   WHERE (lotId IS NOT fromLotId OR status <> 'active') OR position = 0
 )`;
 
-/** Counts the herd on the eve of the period. An animal with no movement has always been there. */
+/** Counts the herd on the day before the period. An animal with no movement has always been there. */
 export async function countOpeningHerd(scope: FarmScope, filters: HerdFilters): Promise<number> {
   const { headCount } = await scope.database.getOne<{ headCount: number }>(
     `SELECT TOTAL(change) + (

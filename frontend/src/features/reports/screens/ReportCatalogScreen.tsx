@@ -12,6 +12,7 @@ import {
   Screen,
   SearchField,
 } from '@/components/ui';
+import { useHasDairyLotQuery } from '@/features/lots/store/lotsApi';
 import { formatCount, formatFixed } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { TabHeader } from '@/navigation/TabHeader';
@@ -19,7 +20,7 @@ import { useContributions } from '@/registry/useContributions';
 import { useActiveFarm, useSyncNow, useToday } from '@/store';
 
 import { listCatalog } from '../services/catalog';
-import { useGetFarmOverviewQuery, useHasDairyLotQuery } from '../store/reportsApi';
+import { useGetFarmOverviewQuery } from '../store/reportsApi';
 
 export function ReportCatalogScreen(): ReactNode {
   const { t } = useTranslation();

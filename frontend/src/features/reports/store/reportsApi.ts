@@ -4,7 +4,6 @@ import { defineFarmMutation, defineFarmQuery, type FarmEndpointContext } from '@
 
 import { buildReportFile, type ExportFormat } from '../exports/buildReportFile';
 import type { Report, ReportDefinition, ReportFilters } from '../model';
-import { hasDairyLot } from '../repositories/dairyRepository';
 import { LEDGER_TABLES } from '../repositories/ledgerRepository';
 import { PRODUCTION_TABLES } from '../repositories/productionRepository';
 import { buildSourceTable } from '../services/buildSourceTable';
@@ -44,7 +43,6 @@ export const {
   useGetReportQuery,
   useGetReportSourcesQuery,
   useGetFarmOverviewQuery,
-  useHasDairyLotQuery,
   useShareReportMutation,
 } = appApi.injectEndpoints({
   endpoints: (build) => ({
@@ -57,7 +55,6 @@ export const {
     }),
     getReportSources: build.query(defineFarmQuery(buildSourceTable, LEDGER_TABLES)),
     getFarmOverview: build.query(defineFarmQuery(getFarmOverview, PRODUCTION_TABLES)),
-    hasDairyLot: build.query(defineFarmQuery(hasDairyLot, ['lots'])),
     shareReport: build.mutation(defineFarmMutation(shareReport)),
   }),
 });

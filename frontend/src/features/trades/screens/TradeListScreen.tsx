@@ -9,7 +9,7 @@ import {
   Screen,
   ScreenHeader,
 } from '@/components/ui';
-import { formatMonthTitle } from '@/features/finance/labels';
+import { formatMonthTitle } from '@/i18n';
 import { useActiveFarmId, useSyncNow } from '@/store';
 
 import { TradeRow } from '../components/TradeRow';

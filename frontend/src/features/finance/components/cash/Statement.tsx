@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CardList, ListSkeleton, Notice, QueryErrorView } from '@/components/ui';
+import { usePagedItems } from '@/hooks/usePagedItems';
 import { formatDate } from '@/i18n';
 import { useActiveFarmId, useSyncNow, useToday } from '@/store';
 
-import { usePagedItems } from '../../hooks/usePagedItems';
 import {
   useGetStatementSummaryQuery,
   useListStatementLinesInfiniteQuery,
@@ -30,7 +30,7 @@ export function Statement({ accountId, accountFilter }: StatementProps): ReactNo
   const args = { farmId: useActiveFarmId(), accountId, period: getMonthPeriod(month) };
   const summaryQuery = useGetStatementSummaryQuery(args);
   const linesQuery = useListStatementLinesInfiniteQuery(args);
-  const { items: lines, pagingProps } = usePagedItems(linesQuery);
+  const { items: lines, pagingProps } = usePagedItems(linesQuery, linesQuery.data);
 
   const error = summaryQuery.error ?? linesQuery.error;
   if (error) {

@@ -3,11 +3,11 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardList, ListSkeleton, NoResultsView, QueryErrorView, Text } from '@/components/ui';
+import { usePagedItems } from '@/hooks/usePagedItems';
 import { formatCents } from '@/i18n';
 import { useContributions } from '@/registry/useContributions';
 import { useActiveFarmId, useSyncNow, useToday } from '@/store';
 
-import { usePagedItems } from '../../hooks/usePagedItems';
 import type { EntryFilter } from '../../repositories/entryListRepository';
 import {
   useGetEntryOverviewQuery,
@@ -46,7 +46,7 @@ export function EntriesSection(): ReactNode {
   const overviewQuery = useGetEntryOverviewQuery({ farmId, today });
   const totalsQuery = useListDueDateTotalsQuery({ farmId, ...filter });
   const entriesQuery = useListEntriesInfiniteQuery({ farmId, ...filter });
-  const { items: entries, pagingProps } = usePagedItems(entriesQuery);
+  const { items: entries, pagingProps } = usePagedItems(entriesQuery, entriesQuery.data);
   const { data: overview } = overviewQuery;
   const { data: totals } = totalsQuery;
 

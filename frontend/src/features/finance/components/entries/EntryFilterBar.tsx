@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow, FilterChip, SearchField } from '@/components/ui';
 import { useNameOptions } from '@/features/herd/hooks/useNameOptions';
+import { formatMonthTitle } from '@/i18n';
 
 import { useAccountOptions, useCostCentreOptions } from '../../hooks/useFinanceOptions';
-import { formatMonthTitle } from '../../labels';
 import type { EntryFilter } from '../../repositories/entryListRepository';
 
 const OTHER_STATUSES = ['overdue', 'paid', 'overpaid', 'cancelled'] as const;

@@ -1,8 +1,8 @@
 import { compact } from 'es-toolkit';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, HeaderAction, type SheetAction, useToast } from '@/components/ui';
+import { HeaderMenu, type SheetAction, useToast } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
@@ -17,7 +17,6 @@ export function EntryMenu({ entry, followingCount }: Omit<EntryDetails, 'settlem
   const { showToast } = useToast();
   const [cancelEntry] = useCancelEntryMutation();
   const [restoreEntries] = useRestoreEntriesMutation();
-  const [isOpen, setIsOpen] = useState(false);
   const entryId = entry.id;
   const isCancellable = entry.settledCents === 0;
 
@@ -49,19 +48,5 @@ export function EntryMenu({ entry, followingCount }: Omit<EntryDetails, 'settlem
       createCancelAction(t('finance.entry.cancelFollowing', { count: followingCount }), true),
   ]);
 
-  return (
-    <>
-      <HeaderAction
-        icon="ellipsis-vertical"
-        label={t('common.actions.moreOptions')}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        isOpen={isOpen}
-        title={formatEntryTitle(entry)}
-        actions={actions}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
-  );
+  return <HeaderMenu title={formatEntryTitle(entry)} actions={actions} />;
 }

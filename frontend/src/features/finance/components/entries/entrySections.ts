@@ -3,9 +3,8 @@ import { getUrgency } from '@aboio/domain/finance';
 import { groupBy, sumBy } from 'es-toolkit';
 
 import type { SectionLabelProps } from '@/components/ui';
-import { formatCents, t } from '@/i18n';
+import { formatCents, formatMonthTitle, t } from '@/i18n';
 
-import { formatMonthTitle } from '../../labels';
 import type { DueDateTotal, EntryFilter } from '../../repositories/entryListRepository';
 
 /** Returns the `getSection` of the entry list: by urgency for open entries, otherwise by month. */

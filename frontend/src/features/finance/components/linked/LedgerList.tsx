@@ -9,12 +9,11 @@ import {
   Notice,
   QueryErrorView,
 } from '@/components/ui';
-import { formatDate } from '@/i18n';
+import { usePagedItems } from '@/hooks/usePagedItems';
+import { formatDate, formatMonthTitle } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
-import { usePagedItems } from '../../hooks/usePagedItems';
-import { formatMonthTitle } from '../../labels';
 import type { LedgerItem, LedgerTarget } from '../../repositories/ledgerRepository';
 import { useListLedgerItemsInfiniteQuery } from '../../store/resultsApi';
 import { SignedAmount } from '../Amount';
@@ -23,7 +22,7 @@ export function LedgerList({ target }: { target: LedgerTarget }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useListLedgerItemsInfiniteQuery({ farmId: useActiveFarmId(), target });
-  const { items, pagingProps } = usePagedItems(query);
+  const { items, pagingProps } = usePagedItems(query, query.data);
 
   function openItem({ id, source }: LedgerItem): void {
     if (source === 'entry') {

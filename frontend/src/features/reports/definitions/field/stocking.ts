@@ -20,7 +20,7 @@ import {
   NOT_APPLICABLE,
   type ReportDefinition,
 } from '../../model';
-import { describeUnweighed, joinNotices, LABELS } from '../labels';
+import { describeUnweighedAnimals, joinNotices, LABELS } from '../labels';
 
 const TEXTS = t('reports.field.stocking', { returnObjects: true });
 const ANIMAL_UNIT_RATE_FORMAT = defineNumberFormat(2, t('reports.units.animalUnitsPerHa'));
@@ -55,7 +55,9 @@ export const stockingReport: ReportDefinition = {
       ],
       notice: joinNotices(
         unmeasuredCount > 0 && t('reports.field.stocking.unmeasured', { count: unmeasuredCount }),
-        describeUnweighed(sumBy(paddocks, (paddock) => paddock.headCount - paddock.weighedCount)),
+        describeUnweighedAnimals(
+          sumBy(paddocks, (paddock) => paddock.headCount - paddock.weighedCount),
+        ),
       ),
       chart: buildRanking(
         paddocks.filter((paddock) => paddock.headCount > 0),

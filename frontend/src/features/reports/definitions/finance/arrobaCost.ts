@@ -20,7 +20,7 @@ import { LEDGER_TABLES, listLotExpenses } from '../../repositories/ledgerReposit
 import { loadNameLookup } from '../../repositories/nameLookup';
 import { listStockFlows } from '../../repositories/productionRepository';
 import { defineLotColumn } from '../columns';
-import { describeUnweighed, LABELS } from '../labels';
+import { describeUnweighedAnimals, LABELS } from '../labels';
 
 const TEXTS = t('reports.finance.arrobaCost', { returnObjects: true });
 const PRICE_FORMAT: ValueFormat = { type: 'currency', unit: t('reports.units.perArroba') };
@@ -109,7 +109,7 @@ export const arrobaCostReport: ReportDefinition = {
         { label: TEXTS.breakEven, value: calculateBreakEven(total), format: PRICE_FORMAT },
         { label: TEXTS.carcass, value: total.carcassArrobas, format: FORMATS.arrobas },
       ],
-      notice: describeUnweighed(sumBy(lots, (lot) => lot.unweighedCount)),
+      notice: describeUnweighedAnimals(sumBy(lots, (lot) => lot.unweighedCount)),
       chart: buildRanking(rows, {
         title: TEXTS.chart,
         format: PRICE_FORMAT,

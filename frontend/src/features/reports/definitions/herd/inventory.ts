@@ -18,7 +18,7 @@ import {
 import { listActiveAnimals } from '../../repositories/inventoryRepository';
 import { loadNameLookup } from '../../repositories/nameLookup';
 import { CATEGORY_COLUMN, defineLotColumn, getCategoryLabel, TAG_COLUMN } from '../columns';
-import { describeUnweighed, LABELS } from '../labels';
+import { describeUnweighedAnimals, LABELS } from '../labels';
 
 const TEXTS = t('reports.herd.inventory', { returnObjects: true });
 const SEX_LABELS = t('herd.sexes', { returnObjects: true });
@@ -65,7 +65,7 @@ export const inventoryReport: ReportDefinition = {
           format: FORMATS.arrobas,
         },
       ],
-      notice: describeUnweighed(animals.length - weightsKg.length),
+      notice: describeUnweighedAnimals(animals.length - weightsKg.length),
       chart: buildTotalsRanking(animals, {
         title: filters.lotId ? TEXTS.categoryChart : TEXTS.lotChart,
         format: FORMATS.head,

@@ -24,7 +24,7 @@ import {
   PRODUCTION_TABLES,
 } from '../../repositories/productionRepository';
 import { defineLotColumn } from '../columns';
-import { describeUnweighed, joinNotices, LABELS } from '../labels';
+import { describeUnweighedAnimals, joinNotices, LABELS } from '../labels';
 
 const TEXTS = t('reports.performance.production', { returnObjects: true });
 const PER_HECTARE_FORMAT = defineNumberFormat(2, t('reports.units.arrobasPerHa'));
@@ -109,7 +109,7 @@ export const productionReport: ReportDefinition = {
         { label: TEXTS.closing, value: sumArrobas(flows, 'closingKg'), format: FORMATS.arrobas },
       ],
       notice: joinNotices(
-        describeUnweighed(sumBy(allFlows, (flow) => flow.unweighedCount)),
+        describeUnweighedAnimals(sumBy(allFlows, (flow) => flow.unweighedCount)),
         perHectare?.isPartial ? TEXTS.unmeasured : null,
       ),
       chart: buildRanking(lots, {

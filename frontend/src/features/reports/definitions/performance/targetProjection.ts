@@ -18,7 +18,7 @@ import {
 import { GAIN_TABLES, listLatestGains } from '../../repositories/gainRepository';
 import { loadNameLookup } from '../../repositories/nameLookup';
 import { calculateAdg, CATEGORY_COLUMN, defineLotColumn, TAG_COLUMN } from '../columns';
-import { describeUnweighed, LABELS } from '../labels';
+import { describeUnweighedAnimals, LABELS } from '../labels';
 
 const TEXTS = t('reports.performance.projection', { returnObjects: true });
 const HERO_DAY_COUNT = 90;
@@ -107,7 +107,7 @@ export const targetProjectionReport: ReportDefinition = {
           format: FORMATS.head,
         },
       ],
-      notice: describeUnweighed(animals.length - rows.length),
+      notice: describeUnweighedAnimals(animals.length - rows.length),
       chart: buildArrivalChart(targetDates, today),
       table: buildTable(rows, {
         title: LABELS.animals,

@@ -5,7 +5,7 @@ import { formatCount, t } from '@/i18n';
 
 import { buildTable, defineColumn, FORMATS, type ReportDefinition } from '../../model';
 import { listActiveAnimalGroups } from '../../repositories/inventoryRepository';
-import { describeUnweighed, LABELS } from '../labels';
+import { describeUnweighedAnimals, LABELS } from '../labels';
 import { mergeWeighedGroups } from './meanWeight';
 
 const TEXTS = t('reports.performance.distribution', { returnObjects: true });
@@ -41,7 +41,7 @@ export const weightDistributionReport: ReportDefinition = {
         { label: TEXTS.heaviest, value: heaviestKg, format: FORMATS.kg },
         { label: TEXTS.weighedCount, value: total.headCount, format: FORMATS.head },
       ],
-      notice: describeUnweighed(unweighedCount),
+      notice: describeUnweighedAnimals(unweighedCount),
       chart: {
         kind: 'columns',
         title: TEXTS.chart,
