@@ -1,4 +1,4 @@
-import { ANIMAL_SUMMARY_TABLES } from '@/features/herd/store/animalsApi';
+import { ANIMAL_SUMMARY_TABLES } from '@/features/herd/repositories/animalRepository';
 import { listContributions } from '@/registry/feature';
 import { appApi, defineFarmQuery, type FarmEndpointContext } from '@/store';
 import { createTableTags } from '@/store/appApi';

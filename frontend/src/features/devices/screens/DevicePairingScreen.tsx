@@ -1,6 +1,5 @@
 import type { DeviceProtocol, DeviceType } from '@aboio/domain/devices';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Button,
@@ -17,7 +16,7 @@ import {
   useGuardedPress,
   useToast,
 } from '@/components/ui';
-import { t as translate } from '@/i18n';
+import { t } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import type { BluetoothState, DiscoveredDevice } from '@/platform/deviceGateway';
 import { usePlatformServices } from '@/platform/PlatformContext';
@@ -30,7 +29,7 @@ import { useDeviceScan } from '../hooks/useDeviceScan';
 const MIN_STRONG_RSSI_DBM = -75;
 
 function getDeviceName({ name, bleId }: DiscoveredDevice): string {
-  return name ?? translate('devices.scan.unnamed', { suffix: bleId.slice(-5) });
+  return name ?? t('devices.scan.unnamed', { suffix: bleId.slice(-5) });
 }
 
 function DeviceRow({
@@ -40,7 +39,6 @@ function DeviceRow({
   device: DiscoveredDevice;
   onPress: () => unknown;
 }): ReactNode {
-  const { t } = useTranslation();
   const { handlePress } = useGuardedPress(onPress);
   const isStrong = device.rssiDbm !== null && device.rssiDbm >= MIN_STRONG_RSSI_DBM;
   return (
@@ -60,7 +58,6 @@ interface UnavailableViewProps {
 }
 
 function UnavailableView({ state, onRetry }: UnavailableViewProps): ReactNode {
-  const { t } = useTranslation();
   const { deviceGateway } = usePlatformServices();
   const texts = {
     title: t(`devices.bluetooth.${state}.title`),
@@ -94,7 +91,6 @@ function NearbyDevices({
   type: DeviceType;
   onSelect: (device: DiscoveredDevice) => unknown;
 }): ReactNode {
-  const { t } = useTranslation();
   const { phase, devices, restartScan } = useDeviceScan();
   if (phase === 'off' || phase === 'denied' || phase === 'unsupported') {
     return <UnavailableView state={phase} onRetry={restartScan} />;
@@ -135,7 +131,6 @@ function NearbyDevices({
 }
 
 export function DevicePairingScreen(): ReactNode {
-  const { t } = useTranslation();
   const { type } = useRouteParams('DevicePairing');
   const navigation = useAppNavigation();
   const manager = useDeviceManager();

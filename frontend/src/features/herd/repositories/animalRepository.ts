@@ -41,6 +41,9 @@ export interface AnimalSummary {
 /** Every stored field of an animal, with its summary. */
 export type AnimalRecord = Animal & AnimalSummary;
 
+/** The tables that an `AnimalSummary` is read from. */
+export const ANIMAL_SUMMARY_TABLES = ['animals', 'breeds', 'lots', 'paddocks'];
+
 export const SELECT_ANIMAL_SUMMARIES = `
   SELECT animals.id, tag, eid, animals.name, sex, category, birthDate, status,
     breedId, breeds.name AS breedName, lotId, lots.name AS lotName,

@@ -8,6 +8,7 @@ import {
   listMatchingAnimalIds,
 } from '../repositories/animalListRepository';
 import {
+  ANIMAL_SUMMARY_TABLES,
   findAnimal,
   findAnimalByEid,
   findAnimalByTag,
@@ -20,9 +21,6 @@ import { deleteAnimals } from '../services/deleteAnimals';
 import { registerAnimal } from '../services/registerAnimal';
 import { listBatchTags, registerAnimalBatch } from '../services/registerAnimalBatch';
 import { updateAnimal } from '../services/updateAnimal';
-
-/** The tables that an `AnimalSummary` is read from. */
-export const ANIMAL_SUMMARY_TABLES = ['animals', 'breeds', 'lots', 'paddocks'];
 
 export const {
   useListAnimalsInfiniteQuery,

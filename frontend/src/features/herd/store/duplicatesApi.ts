@@ -1,8 +1,8 @@
 import { appApi, defineFarmMutation, defineFarmQuery } from '@/store';
 
+import { ANIMAL_SUMMARY_TABLES } from '../repositories/animalRepository';
 import { countDuplicatePairs, listDuplicatePairs } from '../repositories/duplicateRepository';
 import { mergeAnimals } from '../services/mergeAnimals';
-import { ANIMAL_SUMMARY_TABLES } from './animalsApi';
 
 export const { useCountDuplicatePairsQuery, useListDuplicatePairsQuery, useMergeAnimalsMutation } =
   appApi.injectEndpoints({

@@ -1,4 +1,4 @@
-import { ANIMAL_SUMMARY_TABLES } from '@/features/herd/store/animalsApi';
+import { ANIMAL_SUMMARY_TABLES } from '@/features/herd/repositories/animalRepository';
 import { appApi, defineFarmMutation, defineFarmPagedQuery, defineFarmQuery } from '@/store';
 
 import { listOpenProblems } from '../repositories/problemRepository';

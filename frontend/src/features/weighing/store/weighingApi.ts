@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@aboio/domain/calendar';
 
-import { ANIMAL_SUMMARY_TABLES } from '@/features/herd/store/animalsApi';
+import { ANIMAL_SUMMARY_TABLES } from '@/features/herd/repositories/animalRepository';
 import { appApi, defineFarmMutation, defineFarmQuery } from '@/store';
 
 import { findWeightAsOf } from '../repositories/weighingRepository';

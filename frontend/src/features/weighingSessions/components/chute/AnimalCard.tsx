@@ -1,36 +1,32 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { canPrintOnEarTag, Card, EarTag, IconButton, IconTile, Text } from '@/components/ui';
 import { DEVICE_ICONS } from '@/features/devices/components/deviceIcons';
 import { formatCategory } from '@/features/herd/labels';
 import { useIsTallScreen } from '@/hooks/useIsTallScreen';
-import { formatEid, formatKg, formatRelativeDate, joinDetails, t as translate } from '@/i18n';
+import { formatEid, formatKg, formatRelativeDate, joinDetails, t } from '@/i18n';
 
 import type { ChuteAnimal } from '../../repositories/chuteRepository';
 
 /** Returns the card's title, then its other lines. */
 function describeAnimal(animal: ChuteAnimal | null, sessionLotId: string | null): string[] {
   if (!animal) {
-    return [
-      translate('weighingSessions.chute.nextAnimal'),
-      translate('weighingSessions.chute.nextAnimalHint'),
-    ];
+    return [t('weighingSessions.chute.nextAnimal'), t('weighingSessions.chute.nextAnimalHint')];
   }
   const { record, previousWeight, date } = animal;
   if (!record) {
-    return [translate('weighingSessions.warnings.unknownEid.title'), formatEid(animal.id)];
+    return [t('weighingSessions.warnings.unknownEid.title'), formatEid(animal.id)];
   }
   const identity = joinDetails(!canPrintOnEarTag(record.tag) && record.tag, record.name);
   return [
     identity || joinDetails(formatCategory(record.category, record.sex), record.breedName),
     previousWeight
-      ? translate('weighingSessions.chute.lastWeight', {
+      ? t('weighingSessions.chute.lastWeight', {
           weight: formatKg(previousWeight.weightKg),
         })
-      : translate('weighingSessions.chute.noEarlierWeight'),
+      : t('weighingSessions.chute.noEarlierWeight'),
     joinDetails(
       previousWeight && formatRelativeDate(previousWeight.date, date),
       record.lotId !== sessionLotId && record.lotName,
@@ -65,7 +61,6 @@ export function AnimalCard({
   onPress,
   onDiscard,
 }: AnimalCardProps): ReactNode {
-  const { t } = useTranslation();
   const isTall = useIsTallScreen();
   const [title, ...lines] = describeAnimal(animal, sessionLotId);
   return (
