@@ -3,10 +3,16 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
-// The default export condition of jschardet imports `node:zlib`, which Hermes lacks.
+const CONTEXT_OVERRIDES = new Map([
+  // The default export condition imports `node:zlib`, which Hermes lacks.
+  ['jschardet', { unstable_conditionNames: ['browser'] }],
+  // @hookform/resolvers uses `require`, which would bundle a second, CommonJS copy.
+  ['react-hook-form', { isESMImport: true }],
+]);
+
 config.resolver.resolveRequest = (context, moduleName, platform) =>
   context.resolveRequest(
-    moduleName === 'jschardet' ? { ...context, unstable_conditionNames: ['browser'] } : context,
+    { ...context, ...CONTEXT_OVERRIDES.get(moduleName) },
     moduleName,
     platform,
   );
