@@ -96,7 +96,12 @@ export function applyPush(request: PushRequest, state: PushState): PushOutcome {
     .filter((operation) => !replayedIds.has(operation.id))
     .map((operation) => ({
       ...operation,
-      updatedAt: correctClockSkew(operation.updatedAt, request.deviceTime, serverTime),
+      updatedAt: correctClockSkew(
+        operation.updatedAt,
+        // A `restore` carries a pulled timestamp, which is already on the server's clock.
+        operation.op === 'restore' ? serverTime : request.deviceTime,
+        serverTime,
+      ),
     }));
 
   const groupResults: OperationResult[] = [];

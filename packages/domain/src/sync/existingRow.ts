@@ -17,7 +17,7 @@ export function isDuplicateRow(
     return false;
   }
   if (getWriteKind(operation) === 'create') {
-    return !(stored.isRestored && hasSameImmutableFields(stored, operation));
+    return !(stored.isRestored && isOriginalCreate(stored, operation));
   }
   // With version 0, the author had not pulled the row that was kept.
   return operation.baseVersion === 0 && stored.duplicateDeviceIds.includes(deviceId);
@@ -30,7 +30,7 @@ export function isSuccessorCreation(record: ServerRecord, operation: SyncOperati
     operation.table === record.tableName &&
     operation.op === 'upsert' &&
     operation.baseVersion === null &&
-    getUuidVersion(operation.rowId) === NAME_BASED_UUID_VERSION &&
+    isDerivedId(operation.rowId) &&
     immutableFields.some(
       (field) =>
         field in references &&
@@ -58,10 +58,18 @@ export function mergeRepeatedCreate(
   return { ...stored, row, isRestored: false };
 }
 
-function hasSameImmutableFields(
+function isDerivedId(rowId: string): boolean {
+  return getUuidVersion(rowId) === NAME_BASED_UUID_VERSION;
+}
+
+/** Another phone may create a derived id with other values, so its time or values must match too. */
+function isOriginalCreate(
   { tableName, row }: ServerRecord,
-  { payload }: SyncOperation,
+  { payload, updatedAt }: SyncOperation,
 ): boolean {
-  const fields = findTable(tableName)?.immutableFields ?? [];
+  const fields =
+    isDerivedId(row.id) && updatedAt !== row.createdAt
+      ? Object.keys(payload)
+      : (findTable(tableName)?.immutableFields ?? []);
   return fields.every((field) => isEqual(row[field], payload[field]));
 }
