@@ -14,8 +14,8 @@ export function buildFarm(request: CreateFarmRequest, ownerId: string, now: Date
   return {
     ...request,
     id: request.id ?? createId(),
-    timeZone: STATES[request.state].timeZone,
-    carcassYieldPercent: DEFAULT_CARCASS_YIELD_PERCENT,
+    timeZone: request.timeZone ?? STATES[request.state].timeZone,
+    carcassYieldPercent: request.carcassYieldPercent ?? DEFAULT_CARCASS_YIELD_PERCENT,
     ownerId,
     createdAt: now.toISOString(),
   };

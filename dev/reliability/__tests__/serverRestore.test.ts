@@ -1,6 +1,7 @@
 import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { memberFarmSchema } from '@aboio/domain/farms';
 import { breedTable, lotTable } from '@aboio/domain/herd';
 import { createFarmBackup, restoreFarmBackup, startEpoch } from '@dev/server/farmBackup.ts';
 import { startTestServer } from '@dev/server/testServer.ts';
@@ -12,8 +13,10 @@ import {
 } from '@dev/testing/readingFixtures.ts';
 import { range } from 'es-toolkit';
 import { afterAll, beforeAll, expect, it } from 'vitest';
+import { z } from 'zod';
 
 import { buildCreate } from '@/database/changes';
+import { getFarm } from '@/database/farms';
 import { listRows } from '@/database/rowReader';
 import { saveChanges } from '@/database/saveChanges';
 import { submitReadingDraft } from '@/features/readings/services/submitReadingDraft';
@@ -56,6 +59,44 @@ it("rebuilds a farm that is newer than the backup from its owner's phone", async
     1,
     breeds.length,
   ]);
+});
+
+it('keeps the settings of a rebuilt farm when the response to its creation is lost', async () => {
+  const { phone, farm, session } = await createServerFarm(server);
+  const settings = { timeZone: 'America/Manaus', carcassYieldPercent: 56 };
+  await session.client.request(
+    { method: 'PATCH', url: `/farms/${farm.id}`, data: settings },
+    memberFarmSchema,
+  );
+  await phone.sync();
+  await server.pool.query('DELETE FROM memberships WHERE farm_id = $1', [farm.id]);
+  await restoreFarmBackup(server.pool, farm.id, {});
+  const failingClient = {
+    async request(request, schema) {
+      await session.client.request(request, schema);
+      throw new Error('response lost');
+    },
+  };
+  await expect(syncOrRecreateFarm(phone, failingClient, phone.sync)).rejects.toThrow(
+    'response lost',
+  );
+
+  await syncOrRecreateFarm(phone, session.client, phone.sync);
+
+  expect(await getFarm(phone)).toMatchObject(settings);
+});
+
+it('does not rebuild a farm whose owner deleted the account', async () => {
+  const { phone, session, account } = await createServerFarm(server);
+  await session.client.request(
+    { method: 'POST', url: '/auth/delete-account', data: { password: account.password } },
+    z.unknown(),
+  );
+
+  await Promise.allSettled([syncOrRecreateFarm(phone, session.client, phone.sync)]);
+
+  const { rowCount } = await server.pool.query('SELECT FROM farms WHERE id = $1', [phone.farmId]);
+  expect(rowCount).toBe(0);
 });
 
 it('reports the progress of a pull across an epoch by its rows', async () => {

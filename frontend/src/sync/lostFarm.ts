@@ -1,5 +1,5 @@
 import { ApiError } from '@aboio/domain/errors';
-import { createFarmRequestSchema, farmSettingsSchema, memberFarmSchema } from '@aboio/domain/farms';
+import { createFarmRequestSchema, memberFarmSchema } from '@aboio/domain/farms';
 
 import type { ApiClient } from '@/api/HttpClient';
 import type { FarmContext } from '@/database/context';
@@ -24,10 +24,6 @@ export async function syncOrRecreateFarm(
     }
     await client.request(
       { method: 'POST', url: '/farms', data: createFarmRequestSchema.parse(farm) },
-      memberFarmSchema,
-    );
-    await client.request(
-      { method: 'PATCH', url: `/farms/${farm.id}`, data: farmSettingsSchema.parse(farm) },
       memberFarmSchema,
     );
     await sync();

@@ -43,8 +43,8 @@ export type MemberFarm = z.infer<typeof memberFarmSchema>;
 
 /** With an `id` from the phone, repeating a request whose response was lost creates one farm. */
 export const createFarmRequestSchema = farmSchema
-  .pick({ id: true, name: true, city: true, state: true, areaHa: true })
-  .partial({ id: true });
+  .omit({ ownerId: true, createdAt: true })
+  .partial({ id: true, timeZone: true, carcassYieldPercent: true });
 export type CreateFarmRequest = z.infer<typeof createFarmRequestSchema>;
 
 export const farmSettingsSchema = farmSchema.omit({ id: true, ownerId: true, createdAt: true });
