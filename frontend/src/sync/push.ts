@@ -84,6 +84,8 @@ async function sendOrSplitGroups(
       throw error;
     }
     if (groups.length === 1) {
+      // Rejects when a request with no ops is refused too, since no group is then at fault.
+      await sendGroups(context, transport, [], blockedRows);
       blockedRows.addRowsCreatedBy(groups.flat());
       await transactFarm(context, (scope) =>
         recordFailedAttempt(scope, groups.flat(), error.body.code),

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { ApiError } from '@aboio/domain/errors';
 import { animalTable, lotTable } from '@aboio/domain/herd';
 import { insertAnimal, insertLot, updateRow } from '@dev/testing/herdFixtures';
 import { createTestFarm } from '@dev/testing/testFarm';
@@ -138,4 +139,16 @@ describe('a group that the server finds invalid', () => {
       });
     },
   );
+});
+
+it('counts no attempt when the server refuses every request with 400', async () => {
+  const { phone } = await createTestFarm();
+  await insertLot(phone);
+  const push = () => Promise.reject(new ApiError(400, { code: 'request_invalid', message: '' }));
+
+  await expect(syncFarm(phone, { ...phone.transport, push })).rejects.toThrow(ApiError);
+
+  expect(await phone.database.getAll('SELECT attempts FROM syncOperations')).toEqual([
+    { attempts: 0 },
+  ]);
 });
