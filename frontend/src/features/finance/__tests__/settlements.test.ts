@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import {
   getBalanceCents,
@@ -142,6 +142,26 @@ describe('two offline phones', () => {
     await settleEntry(otherPhone, settlement);
 
     expect(await syncAndListBalances()).toEqual([600_000, 600_000]);
+  });
+
+  it('flag the entry when a lost response separates that reversal from the next settlement', async () => {
+    await settleEntry(phone, settlement);
+    await phone.sync();
+    await reverseSettlement(otherPhone, {
+      settlementId: await settleEntry(otherPhone, settlement),
+    });
+    const { push } = otherPhone.transport;
+    vi.spyOn(otherPhone.transport, 'push').mockImplementationOnce(async (request) => {
+      await push(request);
+      throw new Error('response lost');
+    });
+    await expect(otherPhone.sync()).rejects.toThrow('response lost');
+    await settleEntry(otherPhone, settlement);
+    await syncPhones(phone, otherPhone);
+
+    const { overpaidCount } = await getEntryOverview(phone, { today: '2027-03-15' });
+
+    expect(overpaidCount).toEqual({ payable: 1, receivable: 0 });
   });
 
   it('flag an entry that they overpaid', async () => {
