@@ -34,6 +34,9 @@ export default defineConfig({
     include: ['**/__tests__/**/*.test.ts'],
     // Jest runs the native adapters' tests, because they import React Native.
     exclude: ['**/node_modules/**', 'frontend/src/platform/native/**'],
+    // No test mocks a module, so files share one import of NestJS and the app.
+    isolate: false,
+    unstubEnvs: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
