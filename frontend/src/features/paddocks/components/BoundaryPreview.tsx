@@ -6,7 +6,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, CardList, ListRow, MetricRow, MetricTile, Notice, StatusPill } from '@/components/ui';
+import {
+  Card,
+  CardList,
+  ListRow,
+  MetricRow,
+  MetricTile,
+  Notice,
+  StatusPill,
+} from '@/components/ui';
 import { formatCount, formatHectares } from '@/i18n';
 import { colors, type Tone } from '@/theme';
 

@@ -23,7 +23,12 @@ interface FarmMapProps {
   hasImagery: boolean;
 }
 
-export function FarmMap({ paddocks, points, initialPaddockId, hasImagery }: FarmMapProps): ReactNode {
+export function FarmMap({
+  paddocks,
+  points,
+  initialPaddockId,
+  hasImagery,
+}: FarmMapProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { showToast } = useToast();

@@ -2,7 +2,15 @@ import { isSelfIntersecting, measurePolygon, type Vertex } from '@aboio/domain/g
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, IconTile, MetricRow, MetricTile, Notice, ScrollBody, StateView } from '@/components/ui';
+import {
+  Card,
+  IconTile,
+  MetricRow,
+  MetricTile,
+  Notice,
+  ScrollBody,
+  StateView,
+} from '@/components/ui';
 import { formatCount, formatNumber } from '@/i18n';
 import type { LocationFix } from '@/platform/locationProvider';
 

@@ -40,7 +40,11 @@ export function NamedList<Item extends { id: string; name: string }>({
   const header = (
     <>
       {items.length >= MIN_SEARCHABLE_ITEM_COUNT && (
-        <SearchField placeholder={searchPlaceholder} value={searchText} onChangeText={setSearchText} />
+        <SearchField
+          placeholder={searchPlaceholder}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
       )}
       {searchKey === '' && summary}
     </>

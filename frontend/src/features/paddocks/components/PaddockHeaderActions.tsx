@@ -42,7 +42,11 @@ export function PaddockHeaderActions({ paddock }: { paddock: PaddockSummary }): 
         label={t('paddocks.form.editTitle')}
         onPress={() => navigation.navigate('PaddockForm', { paddockId })}
       />
-      <HeaderAction icon="trash-outline" label={t('paddocks.delete.action')} onPress={confirmDeletion} />
+      <HeaderAction
+        icon="trash-outline"
+        label={t('paddocks.delete.action')}
+        onPress={confirmDeletion}
+      />
     </>
   );
 }

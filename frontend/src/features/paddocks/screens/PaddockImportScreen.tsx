@@ -83,7 +83,11 @@ export function PaddockImportScreen(): ReactNode {
             onPress={saveBoundaries}
           />
         ) : (
-          <Button icon="document-outline" label={t('paddocks.import.pickFile')} onPress={previewFile} />
+          <Button
+            icon="document-outline"
+            label={t('paddocks.import.pickFile')}
+            onPress={previewFile}
+          />
         )}
       </ActionBar>
     </Screen>

@@ -45,7 +45,9 @@ export const {
   useFinishFenceSurveyMutation,
 } = appApi.injectEndpoints({
   endpoints: (build) => ({
-    listPaddockSummaries: build.query(defineFarmQuery(listPaddockSummaries, PADDOCK_SUMMARY_TABLES)),
+    listPaddockSummaries: build.query(
+      defineFarmQuery(listPaddockSummaries, PADDOCK_SUMMARY_TABLES),
+    ),
     getPaddockDetail: build.query(defineFarmQuery(getPaddockDetail, PADDOCK_SUMMARY_TABLES)),
     listMapPoints: build.query<MapPoint[][], MapPointArgs>({
       ...defineFarmMutation(listMapPoints),
