@@ -53,7 +53,7 @@ export const milk = {
       question: 'Quanto a fazenda tirou em cada dia',
       keywords: 'tanque ordenha',
       method: [
-        'O leite do dia é o total do tanque. Em dia sem tanque anotado, vale a soma das vacas medidas. Os dois nunca se somam.',
+        'O leite do dia é o total do tanque. Em dia sem tanque anotado, vale a soma das vacas medidas. Os dois nunca se somam. Hoje só entra no gráfico e na média por dia depois de anotado o tanque.',
         'As médias contam só os dias com anotação. A soma das vacas inclui o leite descartado por carência.',
       ],
       empty: 'Anote o tanque ou as ordenhas em Campo, Leite.',

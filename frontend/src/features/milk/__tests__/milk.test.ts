@@ -133,6 +133,13 @@ it("reports a day's tank, or the sum of its cows when it has none", async () => 
   });
 });
 
+it('leaves today out of the daily mean until its tank is entered', async () => {
+  await recordTankTotal(phone, { date: '2027-03-14', volumeLitres: 400 });
+  await milkCow(12);
+
+  expect(await readReportFigures(phone, milkByDayReport)).toMatchObject({ 'Média por dia': 400 });
+});
+
 it("reports a cow's mean over the days on which she was measured", async () => {
   await milkCow(12);
   await milkCow(8, { shift: 'afternoon' });

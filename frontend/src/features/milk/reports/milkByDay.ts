@@ -34,6 +34,8 @@ export const milkByDayReport: ReportDefinition = {
         return { date, tankLitres, measuredLitres, cowCount, litres: tankLitres ?? measuredLitres };
       });
     const totalLitres = sumBy(days, (day) => day.litres ?? 0);
+    // Until today's tank is entered, the sum of its cows may be part of one milking.
+    const completeDays = days.filter((day) => day.date < scope.today || day.tankLitres !== null);
     const meanLitresPerCow = calculateRatio(
       sumBy(days, (day) => day.measuredLitres ?? 0),
       sumBy(days, (day) => day.cowCount ?? 0),
@@ -44,7 +46,10 @@ export const milkByDayReport: ReportDefinition = {
       kpis: [
         {
           label: LABELS.dailyMean,
-          value: calculateRatio(totalLitres, days.length),
+          value: calculateRatio(
+            sumBy(completeDays, (day) => day.litres ?? 0),
+            completeDays.length,
+          ),
           format: LITRES_FORMAT,
         },
         { label: LABELS.meanPerCow, value: meanLitresPerCow, format: DAILY_LITRES_FORMAT },
@@ -53,8 +58,8 @@ export const milkByDayReport: ReportDefinition = {
         kind: 'lines',
         title: TEXTS.chart,
         format: LITRES_FORMAT,
-        labels: days.map(({ date }) => formatDayMonth(date)),
-        series: [{ name: LABELS.volume, values: days.map(({ litres }) => litres) }],
+        labels: completeDays.map(({ date }) => formatDayMonth(date)),
+        series: [{ name: LABELS.volume, values: completeDays.map(({ litres }) => litres) }],
       },
       table: buildTable([...days].reverse(), {
         title: TEXTS.table,
