@@ -28,12 +28,12 @@ function ResultButton({ isPregnant, isSelected, onPress }: ResultButtonProps): R
       aria-checked={isSelected}
       onPress={handlePress}
       className={clsx(
-        'min-h-chute min-w-chute items-center justify-center rounded-control border px-1',
+        'min-h-14 flex-1 flex-row items-center justify-center gap-1 rounded-control border',
         isSelected ? selectedClassName : 'border-surface-outline bg-surface-card',
       )}
     >
       {isSelected && <Icon name="checkmark" size={18} color={color} />}
-      <Text variant="label" color={color}>
+      <Text variant="bodyStrong" color={color}>
         {formatCheckResult(isPregnant)}
       </Text>
     </Touchable>
@@ -49,21 +49,18 @@ interface CheckRowProps {
 export function CheckRow({ female, onChange }: CheckRowProps): ReactNode {
   const today = useToday();
   return (
-    <FemaleRow
-      female={female}
-      subtitle={formatKeyDate(female, today)}
-      trailing={
-        <View role="radiogroup" aria-label={formatAnimalLabel(female)} className="flex-row gap-2">
-          {[true, false].map((isPregnant) => (
-            <ResultButton
-              key={`${female.id}:${isPregnant}`}
-              isPregnant={isPregnant}
-              isSelected={female.isPregnant === isPregnant}
-              onPress={() => onChange(female.isPregnant === isPregnant ? null : isPregnant)}
-            />
-          ))}
-        </View>
-      }
-    />
+    <View className="pb-3">
+      <FemaleRow female={female} subtitle={formatKeyDate(female, today)} />
+      <View role="radiogroup" aria-label={formatAnimalLabel(female)} className="flex-row gap-2">
+        {[true, false].map((isPregnant) => (
+          <ResultButton
+            key={`${female.id}:${isPregnant}`}
+            isPregnant={isPregnant}
+            isSelected={female.isPregnant === isPregnant}
+            onPress={() => onChange(female.isPregnant === isPregnant ? null : isPregnant)}
+          />
+        ))}
+      </View>
+    </View>
   );
 }

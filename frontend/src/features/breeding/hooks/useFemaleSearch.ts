@@ -15,15 +15,16 @@ interface FemaleSearch<Item> {
   };
 }
 
-/** Narrows a loaded list to a typed tag or name, or to the one animal that was scanned. */
+/** Narrows a loaded list to a typed tag, name or whole EID, or to the animal that was scanned. */
 export function useFemaleSearch<Item extends Female>(females: Item[]): FemaleSearch<Item> {
   const [search, setSearch] = useState<{ text: string; scannedId?: string }>({ text: '' });
   const searchKey = normalizeText(search.text);
 
-  function isMatch({ id, tag, name }: Female): boolean {
+  function isMatch({ id, tag, eid, name }: Female): boolean {
     return search.scannedId
       ? id === search.scannedId
-      : normalizeText(`${tag} ${name ?? ''}`).includes(searchKey);
+      : eid === searchKey.replaceAll(' ', '') ||
+          normalizeText(`${tag} ${name ?? ''}`).includes(searchKey);
   }
 
   return {

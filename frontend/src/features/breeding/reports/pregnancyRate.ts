@@ -67,7 +67,7 @@ export const pregnancyRateReport: ReportDefinition = {
             row.isPregnant ? STATUS_LABELS.pregnant : STATUS_LABELS.open,
           ),
           defineLotColumn('subtitle', getLotName),
-          defineColumn('caption', t('herd.labels.date'), (row) => row.date, FORMATS.date),
+          defineColumn('subtitle', t('herd.labels.date'), (row) => row.date, FORMATS.date),
         ],
       }),
     };

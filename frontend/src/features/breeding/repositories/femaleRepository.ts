@@ -12,7 +12,7 @@ const MIN_BREEDING_AGE_MONTHS = 12;
 
 type FemaleIdentity = Pick<
   AnimalSummary,
-  'id' | 'tag' | 'name' | 'category' | 'birthDate' | 'lotId'
+  'id' | 'tag' | 'eid' | 'name' | 'category' | 'birthDate' | 'lotId'
 >;
 export type Female = FemaleIdentity & BreedingState;
 
@@ -27,7 +27,7 @@ interface EventRow extends Omit<BreedingFact, 'isPregnant'> {
 }
 
 function convertToFemale(row: FemaleRow, eventRows: EventRow[]): Female {
-  const { id, tag, name, category, birthDate, lotId } = row;
+  const { id, tag, eid, name, category, birthDate, lotId } = row;
   const state = deriveBreedingState({
     events: eventRows.map(({ kind, date, isPregnant, pregnancyDays }) => ({
       kind,
@@ -38,7 +38,7 @@ function convertToFemale(row: FemaleRow, eventRows: EventRow[]): Female {
     calfBirthDates: row.calfBirthDates?.split(',') ?? [],
     gestationDays: row.gestationDays ?? DEFAULT_GESTATION_DAYS,
   });
-  return { id, tag, name, category, birthDate, lotId, ...state };
+  return { id, tag, eid, name, category, birthDate, lotId, ...state };
 }
 
 /** Returns, in tag order, the state on `date` of the females that meet the SQL `condition`. */
@@ -48,7 +48,7 @@ export async function listFemalesWhere(
   parameters: SqlParameters & { date: CalendarDate },
 ): Promise<Female[]> {
   const females = await database.getAll<FemaleRow>(
-    `SELECT animals.id, tag, animals.name, category, birthDate, lotId, gestationDays,
+    `SELECT animals.id, tag, eid, animals.name, category, birthDate, lotId, gestationDays,
        (
          SELECT group_concat(calf.birthDate)
          FROM animals AS member

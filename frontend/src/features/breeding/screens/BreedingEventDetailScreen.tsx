@@ -57,7 +57,7 @@ export function BreedingEventDetailScreen(): ReactNode {
       <ScreenHeader title={formatEventTitle(event)} />
       <ScrollBody>
         <RowGroup>
-          <AnimalRow animal={animal} />
+          <AnimalRow animal={animal} trailing={null} />
         </RowGroup>
         <DetailGroup
           details={[

@@ -1,7 +1,7 @@
 import { BREEDING_EVENT_KINDS } from '@aboio/domain/breeding';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { type ReactNode, useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -55,8 +55,12 @@ export function BreedingEventFormScreen(): ReactNode {
       calves: [BLANK_CALF],
     },
   });
-  const { control } = form;
+  const { control, clearErrors } = form;
+  const selectedKind = useWatch({ control, name: 'kind' });
   const kinds = BREEDING_EVENT_KINDS.filter((kind) => kind !== 'dryOff' || hasDairyLot);
+
+  // The errors of the previous kind may belong to fields that are now hidden.
+  useEffect(() => clearErrors(), [clearErrors, selectedKind]);
 
   async function saveEvent(values: BreedingFormOutput): Promise<void> {
     const message = t(`breeding.saved.${values.kind}`);
