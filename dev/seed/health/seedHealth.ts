@@ -52,6 +52,7 @@ export async function seedHealth(
       name: 'Ivermectina 1%',
       kind: 'dewormer',
       meatWithdrawalDays: 35,
+      milkWithdrawalDays: 35,
       doses: [
         { ...(await selectAnimals(128, "category = 'boi'")), dose: 8 },
         { ...(await selectAnimals(14, "category = 'novilha'")), dose: 6 },
