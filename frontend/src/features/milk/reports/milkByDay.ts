@@ -36,6 +36,7 @@ export const milkByDayReport: ReportDefinition = {
     const totalLitres = sumBy(days, (day) => day.litres ?? 0);
     // Until today's tank is entered, the sum of its cows may be part of one milking.
     const completeDays = days.filter((day) => day.date < scope.today || day.tankLitres !== null);
+    const chartDays = completeDays.length > 0 ? completeDays : days;
     const meanLitresPerCow = calculateRatio(
       sumBy(days, (day) => day.measuredLitres ?? 0),
       sumBy(days, (day) => day.cowCount ?? 0),
@@ -58,8 +59,8 @@ export const milkByDayReport: ReportDefinition = {
         kind: 'lines',
         title: TEXTS.chart,
         format: LITRES_FORMAT,
-        labels: completeDays.map(({ date }) => formatDayMonth(date)),
-        series: [{ name: LABELS.volume, values: completeDays.map(({ litres }) => litres) }],
+        labels: chartDays.map(({ date }) => formatDayMonth(date)),
+        series: [{ name: LABELS.volume, values: chartDays.map(({ litres }) => litres) }],
       },
       table: buildTable([...days].reverse(), {
         title: TEXTS.table,
