@@ -138,7 +138,8 @@ it.each([200, 400, 401, 403, 511])(
 it("counts a proxy's 413 as an attempt", async () => {
   const { phone } = await createServerFarm(server);
   await insertLot(phone);
-  const { push } = await startPortal(413);
+  const proxy = await startPortal(413);
+  const push = (request) => (request.operations.length > 0 ? proxy : phone.transport).push(request);
 
   await syncFarm(phone, { ...phone.transport, push });
 
