@@ -1,7 +1,7 @@
 import { COMMON_BREEDS } from '@aboio/domain/herd';
 import { MAX_NAME_LENGTH } from '@aboio/domain/text';
 import {
-  createNameKey,
+  createSpokenNameKey,
   findClosestNames,
   type IndexedName,
   indexNames,
@@ -48,13 +48,13 @@ export class FarmNames {
   }
 
   canStartName(token: SpeechToken): boolean {
-    const key = createNameKey([token]);
+    const key = createSpokenNameKey([token]);
     return [key, removeGender(key)].some(({ terms }) => this.firstTerms.has(terms[0] ?? ''));
   }
 
   /** Returns the kinds that have a name which sounds exactly like `tokens`. */
   listKinds(tokens: SpeechToken[]): NameKind[] {
-    const key = createNameKey(tokens);
+    const key = createSpokenNameKey(tokens);
     return NAME_KINDS.filter((kind) =>
       this.lookupKeys.has(createLookupKey(kind, kind === 'breed' ? removeGender(key) : key)),
     );
@@ -62,14 +62,14 @@ export class FarmNames {
 
   /** Returns the farm's name for `tokens`, if exactly one matches best. */
   findName(kind: NameKind, tokens: SpeechToken[]): string | undefined {
-    const key = createNameKey(tokens);
+    const key = createSpokenNameKey(tokens);
     const matches = findClosestNames(kind === 'breed' ? removeGender(key) : key, this.names[kind]);
     return matches.length === 1 ? matches[0] : undefined;
   }
 
   /** Falls back to the name as spoken, for the phone to ask about. */
   createSegment(kind: NameKind, tokens: SpeechToken[]): NameSegment {
-    const hasLotNoun = kind === 'lot' && createNameKey(tokens).noun !== undefined;
+    const hasLotNoun = kind === 'lot' && createSpokenNameKey(tokens).noun !== undefined;
     return {
       kind,
       value: this.findName(kind, tokens) ?? formatName(tokens.slice(hasLotNoun ? 1 : 0)),

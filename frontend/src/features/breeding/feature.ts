@@ -1,4 +1,4 @@
-import { canEdit, type Permissions } from '@aboio/domain/access';
+import { canRecordFieldWork } from '@aboio/domain/access';
 import { breedingEventTable } from '@aboio/domain/breeding';
 
 import { t } from '@/i18n';
@@ -24,18 +24,18 @@ declare module '@/navigation/routes' {
   }
 }
 
-function canRecord(permissions: Permissions): boolean {
-  return canEdit(permissions, 'herd', 'field');
-}
-
 const { canRead } = breedingEventTable;
 
 export const breedingFeature: Feature = {
   screens: [
     { name: 'Breeding', component: BreedingScreen, isAllowed: canRead },
-    { name: 'BreedingEventForm', component: BreedingEventFormScreen, isAllowed: canRecord },
+    {
+      name: 'BreedingEventForm',
+      component: BreedingEventFormScreen,
+      isAllowed: canRecordFieldWork,
+    },
     { name: 'BreedingEventDetail', component: BreedingEventDetailScreen, isAllowed: canRead },
-    { name: 'PregnancyCheck', component: PregnancyCheckScreen, isAllowed: canRecord },
+    { name: 'PregnancyCheck', component: PregnancyCheckScreen, isAllowed: canRecordFieldWork },
   ],
   animalDetailSections: [{ order: 20, component: BreedingCard }],
   animalTimelineSources: [
@@ -52,7 +52,7 @@ export const breedingFeature: Feature = {
       label: t('breeding.record'),
       icon: 'heart-outline',
       isAllowed: (permissions, { status, sex }) =>
-        status === 'active' && sex === 'F' && canRecord(permissions),
+        status === 'active' && sex === 'F' && canRecordFieldWork(permissions),
       getLink: ({ id }) => ({ name: 'BreedingEventForm', params: { animalIds: [id] } }),
     },
   ],
@@ -60,7 +60,7 @@ export const breedingFeature: Feature = {
     {
       label: t('breeding.record'),
       icon: 'heart-outline',
-      isAllowed: canRecord,
+      isAllowed: canRecordFieldWork,
       getLink: (animalIds) => ({ name: 'BreedingEventForm', params: { animalIds } }),
     },
   ],

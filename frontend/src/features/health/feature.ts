@@ -1,4 +1,4 @@
-import { canEdit, type Permissions } from '@aboio/domain/access';
+import { canRecordFieldWork } from '@aboio/domain/access';
 import { type ProductKind, treatmentTable } from '@aboio/domain/health';
 
 import { t } from '@/i18n';
@@ -30,16 +30,12 @@ declare module '@/navigation/routes' {
   }
 }
 
-function canTreat(permissions: Permissions): boolean {
-  return canEdit(permissions, 'herd', 'field');
-}
-
 const { canRead } = treatmentTable;
 
 export const healthFeature: Feature = {
   screens: [
     { name: 'Health', component: HealthScreen, isAllowed: canRead },
-    { name: 'TreatmentForm', component: TreatmentFormScreen, isAllowed: canTreat },
+    { name: 'TreatmentForm', component: TreatmentFormScreen, isAllowed: canRecordFieldWork },
     { name: 'TreatmentDetail', component: TreatmentDetailScreen, isAllowed: canRead },
     { name: 'DueDose', component: DueDoseScreen, isAllowed: canRead },
   ],
@@ -61,7 +57,8 @@ export const healthFeature: Feature = {
     {
       label: t('health.treat'),
       icon: 'needle',
-      isAllowed: (permissions, { status }) => status === 'active' && canTreat(permissions),
+      isAllowed: (permissions, { status }) =>
+        status === 'active' && canRecordFieldWork(permissions),
       getLink: ({ id }) => ({ name: 'TreatmentForm', params: { animalIds: [id] } }),
     },
   ],
@@ -69,7 +66,7 @@ export const healthFeature: Feature = {
     {
       label: t('health.treat'),
       icon: 'needle',
-      isAllowed: canTreat,
+      isAllowed: canRecordFieldWork,
       getLink: (animalIds) => ({ name: 'TreatmentForm', params: { animalIds } }),
     },
   ],

@@ -1,4 +1,4 @@
-import { canEdit } from '@aboio/domain/access';
+import { canRecordFieldWork } from '@aboio/domain/access';
 
 import type { Feature } from '@/registry/feature';
 
@@ -16,7 +16,7 @@ export const voiceFeature: Feature = {
     {
       name: 'Voice',
       component: VoiceScreen,
-      isAllowed: (permissions) => canEdit(permissions, 'herd', 'field'),
+      isAllowed: canRecordFieldWork,
     },
   ],
   fieldFloatingActions: [SpeakAction],

@@ -15,7 +15,7 @@ export const ACTION_ICONS: Record<VoiceCommand['action'], IconName> = {
 };
 
 /** Joins with commas, which the speech engine reads as pauses. */
-export function joinSpoken(...parts: (string | false | null | undefined)[]): string {
+export function joinSpokenParts(...parts: (string | false | null | undefined)[]): string {
   return compact(parts).join(', ');
 }
 

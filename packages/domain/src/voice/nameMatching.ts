@@ -34,7 +34,7 @@ export function findMatchingNames(spokenName: string, names: readonly string[]):
   if (names.includes(spokenName)) {
     return [spokenName];
   }
-  return findClosestNames(createNameKey(tokenizeSpeech(spokenName)), indexNames(names));
+  return findClosestNames(createSpokenNameKey(tokenizeSpeech(spokenName)), indexNames(names));
 }
 
 export function indexNames(names: readonly string[]): IndexedName[] {
@@ -46,7 +46,7 @@ export function indexNames(names: readonly string[]): IndexedName[] {
   });
 }
 
-export function createNameKey(tokens: SpeechToken[]): NameKey {
+export function createSpokenNameKey(tokens: SpeechToken[]): NameKey {
   const { noun, words } = splitName(tokens);
   return { noun, terms: words.map(createTerm) };
 }

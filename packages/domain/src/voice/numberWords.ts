@@ -52,20 +52,20 @@ export function convertNumberWords(tokens: SpeechToken[]): SpeechToken[] {
   return converted;
 }
 
-function getValue(token: SpeechToken | undefined): number | undefined {
+function getTokenValue(token: SpeechToken | undefined): number | undefined {
   if (!token) return undefined;
   return /^[1-9]\d*$/.test(token.text) ? Number(token.text) : VALUES_BY_WORD.get(token.text);
 }
 
 function readCardinal(tokens: SpeechToken[], startIndex: number): Cardinal | undefined {
-  let value = getValue(tokens[startIndex]);
+  let value = getTokenValue(tokens[startIndex]);
   if (value === undefined) return undefined;
   let endIndex = startIndex + 1;
   while (endIndex < tokens.length) {
     const previous = tokens[endIndex - 1];
     const hasConjunction = tokens[endIndex]?.spoken.toLowerCase() === 'e';
     const termIndex = hasConjunction ? endIndex + 1 : endIndex;
-    const term = isOneArroba(tokens, termIndex) ? 1 : getValue(tokens[termIndex]);
+    const term = isOneArroba(tokens, termIndex) ? 1 : getTokenValue(tokens[termIndex]);
     if (!term) break;
     const isInWords = !isIntegerToken(previous) && !isIntegerToken(tokens[termIndex]);
     const isJoined = hasConjunction || (isInWords && previous?.text !== 'cem');
@@ -98,6 +98,7 @@ function isSpokenSix(tokens: SpeechToken[], index: number): boolean {
   if (tokens[index]?.text !== 'meia' || HALVED_NOUNS.has(next?.text ?? '')) return false;
   if (tokens[index - 1]?.text === 'brinco') return true;
   return [tokens[index - 1], next].some(
-    (token) => token?.text === 'meia' || isIntegerToken(token) || getValue(token) !== undefined,
+    (token) =>
+      token?.text === 'meia' || isIntegerToken(token) || getTokenValue(token) !== undefined,
   );
 }

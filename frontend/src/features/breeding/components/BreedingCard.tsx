@@ -1,3 +1,4 @@
+import { canViewFieldWork } from '@aboio/domain/access';
 import type { CalendarDate } from '@aboio/domain/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import { View } from 'react-native';
 import { Card, SectionErrorNotice, Text } from '@/components/ui';
 import type { AnimalProps } from '@/features/herd/contributions';
 import { formatDate, formatRelativeDate } from '@/i18n';
-import { useActiveFarmId, useCanView, useToday } from '@/store';
+import { useActiveFarm, useActiveFarmId, useToday } from '@/store';
 
 import { useFindFemaleQuery } from '../store/breedingApi';
 import { BreedingStatusPill } from './BreedingStatusPill';
@@ -30,7 +31,7 @@ function DateFigure({ label, date }: { label: string; date: CalendarDate | null 
 
 export function BreedingCard({ animal }: AnimalProps): ReactNode {
   const { t } = useTranslation();
-  const canRead = useCanView('herd', 'field', 'reports');
+  const canRead = canViewFieldWork(useActiveFarm().permissions);
   const {
     currentData: female,
     error,

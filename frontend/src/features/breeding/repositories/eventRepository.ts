@@ -6,7 +6,7 @@ import type { Category } from '@aboio/domain/herd';
 import type { FarmScope } from '@/database/context';
 import { findRow, listRows } from '@/database/rowReader';
 import { type AnimalSummary, findAnimal } from '@/features/herd/repositories/animalRepository';
-import { buildLotOnDateSql } from '@/features/herd/repositories/animalSql';
+import { buildLotOnDateSql, MERGED_ANIMAL_IDS_SQL } from '@/features/herd/repositories/animalSql';
 
 /** Oldest first. */
 export function listAnimalBreedingEvents(
@@ -14,7 +14,7 @@ export function listAnimalBreedingEvents(
   animalId: string,
 ): Promise<BreedingEvent[]> {
   return listRows(scope, breedingEventTable, {
-    where: 'animalId IN (SELECT id FROM animals WHERE survivorId = :animalId)',
+    where: `animalId IN (${MERGED_ANIMAL_IDS_SQL})`,
     orderBy: 'date, recordedAt, id',
     parameters: { animalId },
   });

@@ -15,7 +15,7 @@ import {
 import { AnimalRow } from '@/features/herd/components/AnimalRow';
 import { formatDate } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
-import { useActiveFarmId, useCanEdit } from '@/store';
+import { useActiveFarmId, useCanRecordFieldWork } from '@/store';
 
 import { formatEventTitle, formatPregnancyDays } from '../labels';
 import { useDeleteBreedingEventsMutation, useFindBreedingEventQuery } from '../store/breedingApi';
@@ -25,7 +25,7 @@ export function BreedingEventDetailScreen(): ReactNode {
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const farmId = useActiveFarmId();
-  const canRecord = useCanEdit('herd', 'field');
+  const canRecord = useCanRecordFieldWork();
   const { eventId } = useRouteParams('BreedingEventDetail');
   const query = useFindBreedingEventQuery({ farmId, eventId });
   const [deleteEvents] = useDeleteBreedingEventsMutation();

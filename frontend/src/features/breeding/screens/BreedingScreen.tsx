@@ -22,7 +22,7 @@ import { AnimalSearchField } from '@/features/herd/components/AnimalSearchField'
 import { useNameOptions } from '@/features/herd/hooks/useNameOptions';
 import { formatCount } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
-import { useActiveFarmId, useCanEdit, useToday } from '@/store';
+import { useActiveFarmId, useCanRecordFieldWork, useToday } from '@/store';
 
 import { BreedingStatusPill } from '../components/BreedingStatusPill';
 import { FemaleRow } from '../components/FemaleRow';
@@ -58,7 +58,7 @@ function StatusRow({ female }: { female: Female }): ReactNode {
 export function BreedingScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canRecord = useCanEdit('herd', 'field');
+  const canRecord = useCanRecordFieldWork();
   const [lotId, setLotId] = useState<string | null>(null);
   const [status, setStatus] = useState<BreedingStatus | null>(null);
   const lotOptions = useNameOptions('lots', lotId);

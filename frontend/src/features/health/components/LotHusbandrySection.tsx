@@ -5,12 +5,12 @@ import { ListRow, RowGroup, SectionLabel } from '@/components/ui';
 import { useGetAnimalTotalsQuery } from '@/features/herd/store/animalsApi';
 import type { LotDetailSectionProps } from '@/features/lots/contributions';
 import { useAppNavigation } from '@/navigation/routes';
-import { useActiveFarmId, useCanEdit } from '@/store';
+import { useActiveFarmId, useCanRecordFieldWork } from '@/store';
 
 export function LotHusbandrySection({ lotId }: LotDetailSectionProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canRecord = useCanEdit('herd', 'field');
+  const canRecord = useCanRecordFieldWork();
   const { currentData: femaleTotals } = useGetAnimalTotalsQuery({
     farmId: useActiveFarmId(),
     filter: { lotId, sex: 'F' },

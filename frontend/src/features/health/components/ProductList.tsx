@@ -11,7 +11,7 @@ import {
   ListSkeleton,
   QueryErrorView,
 } from '@/components/ui';
-import { useActiveFarmId, useCanEdit } from '@/store';
+import { useActiveFarmId, useCanRecordFieldWork } from '@/store';
 
 import { formatWithdrawalDays } from '../labels';
 import { useListHealthProductsQuery } from '../store/healthApi';
@@ -19,7 +19,7 @@ import { ProductSheet } from './ProductSheet';
 
 export function ProductList(): ReactNode {
   const { t } = useTranslation();
-  const canRecord = useCanEdit('herd', 'field');
+  const canRecord = useCanRecordFieldWork();
   const {
     currentData: products,
     error,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup, SectionErrorNotice } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
-import { useActiveFarmId, useCanEdit } from '@/store';
+import { useActiveFarmId, useCanRecordFieldWork } from '@/store';
 
 import { useListSessionTreatmentsQuery } from '../store/healthApi';
 import { TreatmentRow } from './TreatmentRow';
@@ -19,7 +19,7 @@ export function SessionTreatments({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canRecord = useCanEdit('herd', 'field');
+  const canRecord = useCanRecordFieldWork();
   const {
     currentData: treatments,
     error,

@@ -9,8 +9,9 @@ import {
   ListSkeleton,
   QueryErrorView,
 } from '@/components/ui';
+import { usePagedItems } from '@/hooks/usePagedItems';
 import { useAppNavigation } from '@/navigation/routes';
-import { useActiveFarmId, useCanEdit, useSyncNow } from '@/store';
+import { useActiveFarmId, useCanRecordFieldWork, useSyncNow } from '@/store';
 
 import { useListTreatmentsInfiniteQuery } from '../store/healthApi';
 import { DueDoseRows } from './DueDoseRows';
@@ -20,15 +21,16 @@ export function TreatmentHistory(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const syncNow = useSyncNow();
-  const canRecord = useCanEdit('herd', 'field');
+  const canRecord = useCanRecordFieldWork();
   const query = useListTreatmentsInfiniteQuery({ farmId: useActiveFarmId() });
+  const { items: treatments, pagingProps } = usePagedItems(query, query.currentData);
 
   if (query.error) return <QueryErrorView error={query.error} onRetry={query.refetch} />;
-  if (!query.currentData) return <ListSkeleton />;
+  if (!treatments) return <ListSkeleton />;
   return (
     <>
       <CardList
-        items={query.currentData.pages.flatMap(({ items }) => items)}
+        items={treatments}
         getKey={({ id }) => id}
         getSection={() => ({ title: t('health.history.title') })}
         renderItem={(treatment) => <TreatmentRow treatment={treatment} />}
@@ -40,8 +42,7 @@ export function TreatmentHistory(): ReactNode {
             message={t('health.history.emptyMessage')}
           />
         }
-        onEndReached={query.hasNextPage ? () => void query.fetchNextPage() : undefined}
-        isLoadingMore={query.isFetchingNextPage}
+        {...pagingProps}
         onRefresh={syncNow}
       />
       {canRecord && (

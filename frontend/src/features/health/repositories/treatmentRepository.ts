@@ -1,6 +1,7 @@
 import type { ProductKind, Treatment } from '@aboio/domain/health';
 
 import type { FarmScope } from '@/database/context';
+import { createOffsetPage, type Page } from '@/database/paging';
 import { listAnimalsByIds } from '@/features/herd/repositories/animalListRepository';
 import type { AnimalSummary } from '@/features/herd/repositories/animalRepository';
 
@@ -45,7 +46,7 @@ export async function listTreatments(
   { database, farmId }: FarmScope,
   _args: object,
   cursor: number | null,
-): Promise<{ items: TreatmentSummary[]; nextCursor: number | null }> {
+): Promise<Page<TreatmentSummary>> {
   const offset = cursor ?? 0;
   const items = await database.getAll<TreatmentSummary>(
     `${SELECT_SUMMARIES}
@@ -53,7 +54,7 @@ export async function listTreatments(
      LIMIT :limit OFFSET :offset`,
     { farmId, limit: PAGE_SIZE, offset },
   );
-  return { items, nextCursor: items.length === PAGE_SIZE ? offset + PAGE_SIZE : null };
+  return createOffsetPage(items, PAGE_SIZE, offset);
 }
 
 export function listSessionTreatments(

@@ -12,7 +12,7 @@ import {
 } from '@/components/ui';
 import { formatDate } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
-import { useActiveFarmId, useCanEdit, useToday } from '@/store';
+import { useActiveFarmId, useCanRecordFieldWork, useToday } from '@/store';
 
 import { DoseAnimalList } from '../components/DoseAnimalList';
 import { formatDueDoseTitle } from '../labels';
@@ -24,7 +24,7 @@ export function DueDoseScreen(): ReactNode {
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const farmId = useActiveFarmId();
-  const canRecord = useCanEdit('herd', 'field');
+  const canRecord = useCanRecordFieldWork();
   const { doseKey } = useRouteParams('DueDose');
   const query = useFindDueDoseDetailQuery({ farmId, doseKey, today: useToday() });
   const [cancelScheduledDose] = useCancelScheduledDoseMutation();

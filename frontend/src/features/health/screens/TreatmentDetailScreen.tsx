@@ -13,7 +13,7 @@ import {
 } from '@/components/ui';
 import { formatDate, t } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
-import { useActiveFarmId, useCanEdit } from '@/store';
+import { useActiveFarmId, useCanRecordFieldWork } from '@/store';
 
 import { DoseAnimalList } from '../components/DoseAnimalList';
 import { formatDose } from '../labels';
@@ -43,7 +43,7 @@ export function TreatmentDetailScreen(): ReactNode {
   const confirm = useConfirm();
   const { showToast } = useToast();
   const farmId = useActiveFarmId();
-  const canRecord = useCanEdit('herd', 'field');
+  const canRecord = useCanRecordFieldWork();
   const { treatmentId } = useRouteParams('TreatmentDetail');
   const query = useFindTreatmentDetailQuery({ farmId, treatmentId });
   const [deleteTreatments] = useDeleteTreatmentsMutation();

@@ -1,3 +1,4 @@
+import { canViewFieldWork } from '@aboio/domain/access';
 import { countDaysBetween } from '@aboio/domain/calendar';
 import { maxBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
@@ -18,7 +19,7 @@ import type { AnimalProps } from '@/features/herd/contributions';
 import { useHasDairyLotQuery } from '@/features/lots/store/lotsApi';
 import { formatCount, formatDayMonth, formatNumber } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
-import { useActiveFarmId, useCanEdit, useCanView, useToday } from '@/store';
+import { useActiveFarm, useActiveFarmId, useCanRecordFieldWork, useToday } from '@/store';
 
 import { useFindLactationQuery } from '../store/milkApi';
 
@@ -27,8 +28,8 @@ export function LactationCard({ animal }: AnimalProps): ReactNode {
   const navigation = useAppNavigation();
   const farmId = useActiveFarmId();
   const today = useToday();
-  const canRead = useCanView('herd', 'field', 'reports');
-  const canRecord = useCanEdit('herd', 'field');
+  const canRead = canViewFieldWork(useActiveFarm().permissions);
+  const canRecord = useCanRecordFieldWork();
   const { currentData: hasDairyLot } = useHasDairyLotQuery({ farmId });
   const {
     currentData: lactation,

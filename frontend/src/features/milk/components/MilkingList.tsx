@@ -10,7 +10,7 @@ import { FemaleRow } from '@/features/breeding/components/FemaleRow';
 import { useFemaleSearch } from '@/features/breeding/hooks/useFemaleSearch';
 import { AnimalSearchField } from '@/features/herd/components/AnimalSearchField';
 import { joinDetails } from '@/i18n';
-import { useCanEdit } from '@/store';
+import { useCanRecordFieldWork } from '@/store';
 
 import { formatDaysInMilk, formatLitres } from '../labels';
 import type { MilkDay, MilkingCow } from '../services/getMilkDay';
@@ -63,7 +63,7 @@ interface MilkingListProps {
 
 export function MilkingList({ day, selection, onSelect }: MilkingListProps): ReactNode {
   const { t } = useTranslation();
-  const canRecord = useCanEdit('herd', 'field');
+  const canRecord = useCanRecordFieldWork();
   const { cows, tankLitres } = day;
   const { date, shift, cowId } = selection;
   const { matches, searchProps } = useFemaleSearch(cows);

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormSheet, ListRow, RowGroup } from '@/components/ui';
 import { formatDate, joinDetails } from '@/i18n';
-import { useActiveFarmId, useCanEdit } from '@/store';
+import { useActiveFarmId, useCanRecordFieldWork } from '@/store';
 
 import { formatLitres } from '../labels';
 import { useRecordTankTotalMutation } from '../store/milkApi';
@@ -46,7 +46,7 @@ function TankSheet({
 
 export function TankRow({ date, volumeLitres }: TankProps): ReactNode {
   const { t } = useTranslation();
-  const canRecord = useCanEdit('herd', 'field');
+  const canRecord = useCanRecordFieldWork();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

@@ -14,6 +14,7 @@ import { saveChanges } from '@/database/saveChanges';
 import { assertFemale } from '@/features/breeding/services/breedingEvents';
 import { assertInHerdOnDate } from '@/features/health/services/assertInHerdOnDate';
 import { getAnimal } from '@/features/herd/repositories/animalRepository';
+import { MERGED_ANIMAL_IDS_SQL } from '@/features/herd/repositories/animalSql';
 
 /** Sets, corrects or, with a null volume, clears one milking of a cow. */
 export async function recordMilking(
@@ -27,7 +28,7 @@ export async function recordMilking(
     await assertNotFutureDate(scope, date);
     await assertInHerdOnDate(scope, [cow.id], date);
     const milkings = await listRows(scope, milkingTable, {
-      where: `animalId IN (SELECT id FROM animals WHERE survivorId = :animalId)
+      where: `animalId IN (${MERGED_ANIMAL_IDS_SQL})
         AND date = :date AND shift = :shift`,
       parameters: { animalId: cow.id, date, shift },
     });

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FloatingAction, Icon, Text, Touchable } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
-import { useCanEdit, useSyncStatus } from '@/store';
+import { useCanRecordFieldWork, useSyncStatus } from '@/store';
 import { shadows } from '@/theme';
 
 /** Offline is the usual state in a pasture, so this is smaller and quieter than a `FloatingAction`. */
@@ -29,7 +29,7 @@ export function SpeakAction(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isOnline } = useSyncStatus();
-  const canRecord = useCanEdit('herd', 'field');
+  const canRecord = useCanRecordFieldWork();
 
   function openAssistant(): void {
     navigation.navigate('Voice');

@@ -20,7 +20,7 @@ import {
 } from './dialogue';
 import { formatReadBack } from './reviewCommand';
 
-/** The recognizer gives up after a few seconds of silence, so this is several minutes. */
+/** The recognizer times out after a few seconds of silence, so this is several minutes. */
 const MAX_SILENT_ATTEMPT_COUNT = 120;
 
 export interface VoiceLoopContext extends DialogueContext {

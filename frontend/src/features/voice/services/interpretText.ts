@@ -10,9 +10,10 @@ import {
 import { SessionExpiredError } from '@/api/errors';
 import type { ApiClient } from '@/api/HttpClient';
 import type { FarmScope } from '@/database/context';
-import type { NamedTableName } from '@/features/herd/repositories/nameRepository';
-
-import { listSelectableRows } from './resolveReferences';
+import {
+  listSelectableRows,
+  type NamedTableName,
+} from '@/features/herd/repositories/nameRepository';
 
 const INTERPRET_TIMEOUT_MS = 8000;
 

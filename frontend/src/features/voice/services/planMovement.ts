@@ -14,7 +14,7 @@ import { undoMovements } from '@/features/movements/services/undoMovements';
 import { joinDetails, t } from '@/i18n';
 import { listContributions } from '@/registry/feature';
 
-import { formatTraits, joinSpoken } from '../labels';
+import { formatTraits, joinSpokenParts } from '../labels';
 import type { CommandPlan, PlanContext } from './commandPlan';
 import { resolveAnimal, resolveName } from './resolveReferences';
 
@@ -70,7 +70,7 @@ export async function planMovement(
   return {
     values: t('voice.route', {
       subject: label,
-      destination: joinSpoken(toLot?.name, toPaddock?.name),
+      destination: joinSpokenParts(toLot?.name, toPaddock?.name),
     }),
     detail: animal ? joinDetails(formatTraits(animal), animal.lotName, animal.paddockName) : label,
     animal,

@@ -16,7 +16,7 @@ import { linkReadingTarget } from '@/features/readings/services/linkReadingTarge
 import { recordReading } from '@/features/readings/services/recordReading';
 import { joinDetails, t } from '@/i18n';
 
-import { formatSpokenOutcome, joinSpoken } from '../labels';
+import { formatSpokenOutcome, joinSpokenParts } from '../labels';
 import type { CommandPlan, PlanContext } from './commandPlan';
 import { resolveAnimal, resolveName } from './resolveReferences';
 
@@ -32,7 +32,9 @@ function getRequiredOutcome({ type, score, status }: ReadingAction): ReadingOutc
     type === 'trough'
       ? Object.values(TROUGH_SCORES).map((value) => t(`readings.scores.${value}`))
       : READING_STATUSES_BY_TYPE[type].map((value) => t(`readings.statuses.${value}`));
-  throw new RuleError('voice_outcome_required', { outcomes: joinSpoken(...labels).toLowerCase() });
+  throw new RuleError('voice_outcome_required', {
+    outcomes: joinSpokenParts(...labels).toLowerCase(),
+  });
 }
 
 async function findFix({ services }: PlanContext): Promise<ReadingFix | null> {
@@ -78,7 +80,7 @@ export async function planReading(
   const subject = animal ? t('voice.tag', { tag: animal.tag }) : lotName;
 
   return {
-    values: joinSpoken(formatSpokenOutcome(command), subject, paddockName, notes),
+    values: joinSpokenParts(formatSpokenOutcome(command), subject, paddockName, notes),
     detail: joinDetails(lotName, paddockName, notes, !fix && t('readings.noGps')),
     animal,
     warnings: [],

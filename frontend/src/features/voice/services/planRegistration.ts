@@ -1,6 +1,6 @@
 import { RuleError } from '@aboio/domain/errors';
 import { isCategoryOfSex, SEXES } from '@aboio/domain/herd';
-import { canEdit } from '@aboio/domain/access';
+import { canEditHerd } from '@aboio/domain/access';
 import type { RegisterAction } from '@aboio/domain/voice';
 import { weighingTable, weightKgSchema } from '@aboio/domain/weight';
 
@@ -14,7 +14,7 @@ import {
 } from '@/features/herd/services/registerAnimal';
 import { formatKg, joinDetails, t } from '@/i18n';
 
-import { formatTraits, joinSpoken } from '../labels';
+import { formatTraits, joinSpokenParts } from '../labels';
 import { listAnimalsBySpokenTag } from '../repositories/spokenTagRepository';
 import type { CommandPlan, PlanContext } from './commandPlan';
 import { resolveName } from './resolveReferences';
@@ -76,7 +76,7 @@ export async function planRegistration(
   const weight = weightKg !== undefined && formatKg(weightKg);
 
   return {
-    values: joinSpoken(
+    values: joinSpokenParts(
       t('voice.tag', { tag: fields.tag }),
       formatTraits({ ...fields, breedName: breed?.name }),
       lot?.name,
@@ -86,7 +86,7 @@ export async function planRegistration(
     warnings: similarAnimals.map(({ tag }) => t('voice.similarTag', { tag })),
     async save() {
       const animalIds = [await saveRegistration(context, registration)];
-      return canEdit(permissions, 'herd') ? () => deleteAnimals(context, { animalIds }) : null;
+      return canEditHerd(permissions) ? () => deleteAnimals(context, { animalIds }) : null;
     },
   };
 }

@@ -13,7 +13,7 @@ import { deleteWeighing } from '@/features/weighing/services/deleteWeighing';
 import { recordWeighing } from '@/features/weighing/services/recordWeighing';
 import { formatKg, formatPercent, formatSigned, joinDetails, t } from '@/i18n';
 
-import { formatTraits, joinSpoken } from '../labels';
+import { formatTraits, joinSpokenParts } from '../labels';
 import type { CommandPlan, PlanContext } from './commandPlan';
 import { resolveAnimal } from './resolveReferences';
 
@@ -50,7 +50,7 @@ export async function planWeighing(
     });
 
   return {
-    values: joinSpoken(t('voice.tag', { tag: animal.tag }), formatKg(weightKg)),
+    values: joinSpokenParts(t('voice.tag', { tag: animal.tag }), formatKg(weightKg)),
     detail: joinDetails(formatTraits(animal), gain),
     animal,
     warnings,

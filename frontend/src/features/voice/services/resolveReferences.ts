@@ -1,11 +1,10 @@
 import { RuleError } from '@aboio/domain/errors';
 import { findMatchingNames } from '@aboio/domain/voice';
 
-import type { FarmScope } from '@/database/context';
 import { formatAnimalLabel } from '@/features/herd/labels';
 import type { AnimalSummary } from '@/features/herd/repositories/animalRepository';
 import {
-  listNamedRows,
+  listSelectableRows,
   type NamedRow,
   type NamedTableName,
 } from '@/features/herd/repositories/nameRepository';
@@ -65,13 +64,6 @@ export async function resolveAnimal(
     });
   }
   return animal;
-}
-
-export async function listSelectableRows(
-  scope: FarmScope,
-  tableName: NamedTableName,
-): Promise<NamedRow[]> {
-  return (await listNamedRows(scope, tableName)).filter((row) => row.isSelectable);
 }
 
 /** Resolves with undefined only when `spokenName` is undefined. */

@@ -3,7 +3,7 @@ import type { VoiceCommand } from '@aboio/domain/voice';
 import { t, translateError } from '@/i18n';
 import { logUnexpectedError } from '@/i18n/errors';
 
-import { joinSpoken } from '../labels';
+import { joinSpokenParts } from '../labels';
 import type { CommandPlan, PlanContext, ReviewContext } from './commandPlan';
 import { planMovement } from './planMovement';
 import { planReading } from './planReading';
@@ -59,7 +59,7 @@ export function formatReadBack({ plan, prompt, choices }: CommandReview): string
     .slice(0, MAX_SPOKEN_CHOICE_COUNT)
     .map(
       ({ label, detail }, index) =>
-        `${t('voice.choice', { position: index + 1, label: joinSpoken(label, detail) })}.`,
+        `${t('voice.choice', { position: index + 1, label: joinSpokenParts(label, detail) })}.`,
     );
   return [...warnings, prompt, ...options].join(' ');
 }
