@@ -16,6 +16,11 @@ export type StackParamList = { [Name in RouteName]: RouteParams[Name] };
 
 export type AppNavigation = StackNavigationProp<StackParamList>;
 
+/** A screen with its parameters. */
+export type RouteLink = {
+  [Name in RouteName]: { name: Name; params: RouteParams[Name] };
+}[RouteName];
+
 /** Inside a sheet, only `navigate`, `goBack` and `dispatch` are available. */
 export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();

@@ -4,15 +4,10 @@ import type { ComponentType } from 'react';
 
 import type { IconName } from '@/components/ui';
 import type { FarmScope } from '@/database/context';
-import type { RouteName, RouteParams } from '@/navigation/routes';
+import type { RouteLink } from '@/navigation/routes';
 import type { Tone } from '@/theme';
 
 import type { AnimalSummary } from './repositories/animalRepository';
-
-/** A screen with its parameters. */
-export type RouteLink = {
-  [Name in RouteName]: { name: Name; params: RouteParams[Name] };
-}[RouteName];
 
 /** A segment of the Rebanho tab. Its component fills the screen below the header. */
 export interface HerdSection {

@@ -1,9 +1,9 @@
-import { pickBy } from 'es-toolkit';
+import { isEqual, pickBy } from 'es-toolkit';
 
 /** Leaves out what the user did not edit, so that saving never reverts a value pulled meanwhile. */
 export function pickChangedFields<Fields extends Record<string, unknown>>(
   fields: Fields,
-  initialFields: Partial<Fields>,
+  initialFields: Partial<Record<keyof Fields, unknown>>,
 ): Partial<Fields> {
-  return pickBy(fields, (value, name) => value !== initialFields[name]);
+  return pickBy(fields, (value, name) => !isEqual(value, initialFields[name]));
 }

@@ -1,8 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
 
-import { useAppNavigation } from '@/navigation/routes';
-
-import type { RouteLink } from '../contributions';
+import { type RouteLink, useAppNavigation } from '@/navigation/routes';
 
 export function useOpenLink(): (link: RouteLink) => void {
   const navigation = useAppNavigation();

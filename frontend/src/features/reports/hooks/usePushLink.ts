@@ -1,7 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 
-import type { RouteLink } from '@/features/herd/contributions';
-import { useAppNavigation } from '@/navigation/routes';
+import { type RouteLink, useAppNavigation } from '@/navigation/routes';
 
 /** Pushes, so that one report can open over another. The second tap of a double tap is ignored. */
 export function usePushLink(): (link: RouteLink) => void {

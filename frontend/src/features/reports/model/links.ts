@@ -1,4 +1,4 @@
-import type { RouteLink } from '@/features/herd/contributions';
+import type { RouteLink } from '@/navigation/routes';
 
 export function getAnimalLink({ animalId }: { animalId: string }): RouteLink {
   return { name: 'AnimalDetail', params: { animalId } };

@@ -1,5 +1,5 @@
 import type { ChartSeries, IconName } from '@/components/ui';
-import type { RouteLink } from '@/features/herd/contributions';
+import type { RouteLink } from '@/navigation/routes';
 
 import type { ReportTable } from './reportTable';
 import type { ReportValue, ValueFormat } from './valueFormat';

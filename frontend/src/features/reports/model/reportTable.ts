@@ -1,4 +1,4 @@
-import type { RouteLink } from '@/features/herd/contributions';
+import type { RouteLink } from '@/navigation/routes';
 
 import { FORMATS, type ReportValue, type ValueFormat } from './valueFormat';
 

@@ -1,11 +1,10 @@
 import { type SessionSettings, sessionSettingsSchema } from '@aboio/domain/weighingSessions';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { isEqual, pickBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, RowGroup, SwitchField } from '@/components/ui';
+import { FormScreen, pickChangedFields, RowGroup, SwitchField } from '@/components/ui';
 import { DevicePills } from '@/features/devices/components/DevicePills';
 import { NameSelectField } from '@/features/herd/components/pickers/NameSelectField';
 
@@ -27,11 +26,8 @@ export function SessionForm({ initialSettings, onSubmit, ...texts }: SessionForm
   const { control } = form;
 
   function submitSettings(settings: SessionSettings): Promise<void> {
-    const { defaultValues } = form.formState;
-    return onSubmit(
-      settings,
-      pickBy(settings, (value, name) => !isEqual(value, defaultValues?.[name])),
-    );
+    const { defaultValues = {} } = form.formState;
+    return onSubmit(settings, pickChangedFields(settings, defaultValues));
   }
 
   return (
