@@ -6,7 +6,8 @@ import {
   type SyncOperation,
   type SyncTransport,
 } from '@aboio/domain/sync';
-import type { SyncedRow } from '@aboio/domain/tables';
+import type { Fields, SyncedRow } from '@aboio/domain/tables';
+import { partition, pick } from 'es-toolkit';
 
 import { ConnectionError } from '@/api/errors';
 import { createSyncTransport } from '@/api/syncTransport';
@@ -28,8 +29,8 @@ import { type Action, USER_ACTIONS } from './userActions.ts';
 
 export interface SavedOperation extends SyncOperation {
   userId: string;
-  /** The row as the phone showed it before the action. */
-  seenRow: SyncedRow | undefined;
+  /** The row as the phone showed it, and the values that the user's discarded edits had replaced. */
+  seenValues: Fields[];
 }
 
 class CrashError extends Error {}
@@ -96,7 +97,7 @@ export class SimulatedPhone implements FarmContext {
       this.savedOperations.push({
         ...operation,
         userId: this.userId,
-        seenRow: seenRows.get(operation.rowId),
+        seenValues: [seenRows.get(operation.rowId) ?? {}],
       });
     }
   }
@@ -134,7 +135,18 @@ export class SimulatedPhone implements FarmContext {
         .flat()
         .map(({ id }) => id);
       await discardFailedGroup(this, operationGroupId);
-      this.savedOperations = this.savedOperations.filter(({ id }) => !discardedIds.includes(id));
+      this.removeSavedOperations(discardedIds);
+    }
+  }
+
+  private removeSavedOperations(operationIds: string[]): void {
+    const [removed, kept] = partition(this.savedOperations, ({ id }) => operationIds.includes(id));
+    this.savedOperations = kept;
+    for (const { rowId, sequence, payload, seenValues } of removed) {
+      const replacedValues = seenValues.map((values) => pick(values, Object.keys(payload)));
+      kept
+        .filter((operation) => operation.rowId === rowId && operation.sequence > sequence)
+        .forEach((operation) => operation.seenValues.push(...replacedValues));
     }
   }
 

@@ -42,11 +42,14 @@ export function findLostWrites({ operations, serverRows, conflicts }: History): 
 }
 
 function replacesSeenValue(
-  { op, payload, seenRow }: SavedOperation,
+  { op, payload, seenValues }: SavedOperation,
   field: string,
   value: unknown,
 ): boolean {
-  return (op === 'delete' || field in payload) && isEqual(seenRow?.[field], value);
+  return (
+    (op === 'delete' || field in payload) &&
+    seenValues.some((values) => isEqual(values[field], value))
+  );
 }
 
 /** Only a derived id can be created by two phones. Any other `duplicate` is an op applied twice. */

@@ -13,6 +13,8 @@ interface SimulationOptions {
   seed: number;
   /** Reduces a failing scenario to a minimal one, which takes many more runs. */
   shrinks?: boolean;
+  /** Scenarios that run before the generated ones, and count toward `runCount`. */
+  scenarios?: Step[][];
   onRunPassed?: (totals: SimulationTotals) => void;
 }
 
@@ -44,7 +46,7 @@ async function runScenario(environment: SimulationEnvironment, steps: Step[]): P
 /** Runs each scenario on a new farm of one server. Rejects with the first that violates an invariant. */
 export async function runSimulation(
   server: TestServer,
-  { runCount, seed, shrinks = false, onRunPassed }: SimulationOptions,
+  { runCount, seed, shrinks = false, scenarios = [], onRunPassed }: SimulationOptions,
 ): Promise<SimulationTotals> {
   const totals = { runCount: 0, operationCount: 0, conflictCount: 0 };
   const owner = await createSession(server);
@@ -59,6 +61,12 @@ export async function runSimulation(
     totals.conflictCount += conflicts.length;
     onRunPassed?.(totals);
   });
-  await fc.assert(property, { numRuns: runCount, seed, endOnFailure: !shrinks, unbiased: true });
+  await fc.assert(property, {
+    numRuns: runCount,
+    seed,
+    endOnFailure: !shrinks,
+    unbiased: true,
+    examples: scenarios.map((steps): [Step[]] => [steps]),
+  });
   return totals;
 }
