@@ -52,10 +52,6 @@ export class Device {
     await this.page.route(`${API_URL}/**`, (route) => route.abort());
   }
 
-  async unblockServer() {
-    await this.page.unroute(`${API_URL}/**`);
-  }
-
   /** Also matches while another screen covers the tabs. */
   get syncBadge() {
     return this.page.getByTestId('sync-badge').first();

@@ -60,6 +60,7 @@ export async function writeChangeGroups(
   const { permissions } = await getFarm(scope);
   const updatedAt = scope.clock.now().toISOString();
   const storedRows = await loadStoredRows(scope, groups.flat());
+  await assertDeletionsAreSafe(scope, groups.flat(), storedRows);
   const writtenRows = new Map<string, TableRow>();
 
   const operations = groups.flatMap((changes) => {
@@ -101,6 +102,27 @@ async function assertFarmIsWritable(scope: FarmTransaction): Promise<void> {
     throw new RuleError('subscription_read_only', { level: access.level });
   }
   await recordLatestTime(scope);
+}
+
+/** Until the first pull ends, a pulled lot, account or other row may only seem to be unused. */
+async function assertDeletionsAreSafe(
+  { database, farmId }: FarmScope,
+  changes: Change[],
+  storedRows: Map<string, TableRow>,
+): Promise<void> {
+  const deletion = changes.find(
+    ({ kind, rowId }) => kind === 'delete' && (storedRows.get(rowId)?.row.version ?? 0) > 0,
+  );
+  if (!deletion) {
+    return;
+  }
+  const unfinishedPull = await database.getFirst(
+    'SELECT 1 FROM syncStates WHERE farmId = :farmId AND lastSyncedAt IS NULL',
+    { farmId },
+  );
+  if (unfinishedPull) {
+    throw new RuleError('farm_not_downloaded', { tableName: deletion.table.name });
+  }
 }
 
 function assertGroupFitsOneRequest(group: NewOperation[]): void {

@@ -22,7 +22,10 @@ beforeAll(async () => {
   owner = await signInToApi(server.url, await server.createAccount());
   otherUser = await signInToApi(server.url, await server.createAccount());
 });
-afterAll(() => server.stop());
+afterAll(async () => {
+  await server.stop();
+  vi.useRealTimers();
+});
 
 beforeEach(async () => {
   phone = await owner.openPhone(await createFarm(owner));

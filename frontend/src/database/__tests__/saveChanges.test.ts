@@ -8,11 +8,14 @@ import {
   insertPaddock,
   updateRow,
 } from '@dev/testing/herdFixtures';
-import { createTestFarm } from '@dev/testing/testFarm';
+import { createTestFarm, openPhone } from '@dev/testing/testFarm';
 
+import { ConnectionError } from '@/api/errors';
 import { getOutboxCounts, listUnsentGroups } from '@/sync/outbox';
+import { syncFarm } from '@/sync/syncFarm';
 
 import { buildCreate } from '../changes';
+import { getFarm } from '../farms';
 import { getRow, listRows } from '../rowReader';
 import { saveChanges } from '../saveChanges';
 
@@ -77,6 +80,24 @@ describe('saveChanges', () => {
     const fieldPhone = await addPhone({ role: 'field' });
 
     await expect(insertLot(fieldPhone)).rejects.toMatchObject({ code: 'forbidden' });
+  });
+
+  it('refuses to delete a pulled row until the first pull has ended', async () => {
+    const { phone, server } = await createTestFarm();
+    const lotId = await insertLot(phone);
+    await insertAnimal(phone, { lotId });
+    await phone.sync();
+    server.pageRowCount = 1;
+    const newPhone = await openPhone({ ...phone, farm: await getFarm(phone) });
+    const pull = async (request) => {
+      const page = await phone.transport.pull(request);
+      return page.rows.animals ? Promise.reject(new ConnectionError('timeout')) : page;
+    };
+    await expect(syncFarm(newPhone, { ...phone.transport, pull })).rejects.toThrow(ConnectionError);
+
+    await expect(deleteRow(newPhone, lotTable, lotId)).rejects.toMatchObject({
+      code: 'farm_not_downloaded',
+    });
   });
 
   it('refuses an edit of a deleted row', async () => {

@@ -116,6 +116,7 @@ export const common = {
     row_exists: 'Este registro já foi salvo.',
     action_too_large: 'São registros demais de uma vez. Divida em partes menores.',
     field_not_writable: 'Esta informação não pode ser alterada depois de salva.',
+    farm_not_downloaded: 'A fazenda ainda não foi baixada por inteiro. Sincronize e tente de novo.',
     subscription_read_only: 'A assinatura venceu. Renove no site para voltar a registrar.',
     forbidden: 'Você não tem permissão para isso. Fale com o responsável pela fazenda.',
     required: 'Preencha este campo.',
