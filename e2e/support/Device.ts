@@ -1,13 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { escapeRegExp } from 'es-toolkit';
 
-import {
-  API_PORT,
-  API_URL,
-  PHONE_VIEWPORT,
-  PREVIEW_URL,
-  SMALL_PHONE_VIEWPORT,
-} from './environment.ts';
+import { API_PORT, API_URL, PREVIEW_URL } from './environment.ts';
+import { saveScreenshots } from './screenshots.ts';
 
 /** One phone: a browser context with its own database and storage. */
 export class Device {
@@ -123,16 +118,8 @@ export class Device {
     return this.page.getByText(text).filter({ visible: true });
   }
 
-  /** Writes `screenshots/<size>/<name>.png` at both phone sizes. */
-  async saveScreenshots(name: string) {
-    for (const viewport of [SMALL_PHONE_VIEWPORT, PHONE_VIEWPORT]) {
-      await this.page.setViewportSize(viewport);
-      await expect(this.page.getByRole('main')).toHaveCSS('width', `${viewport.width}px`);
-      await this.waitUntilLayoutIsStable();
-      await this.page.screenshot({
-        path: `screenshots/${viewport.width}x${viewport.height}/${name}.png`,
-      });
-    }
+  saveScreenshots(name: string) {
+    return saveScreenshots(this, name);
   }
 
   /** Lists and charts measure themselves, and render again over the next few frames. */

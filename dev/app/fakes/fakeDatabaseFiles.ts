@@ -70,8 +70,9 @@ function pauseDatabase(): void {
   });
 }
 
-function restoreDatabase(): void {
-  activeFault.set(null);
+/** Also ends a pause, so the statements that were waiting meet `fault`. */
+function setFault(fault: Fault | null): void {
+  activeFault.set(fault);
   resume?.();
 }
 
@@ -79,10 +80,10 @@ export const databaseControls: DevControlGroup = {
   title: 'Database',
   controls: [
     { id: 'database.pause', label: 'Pause', run: pauseDatabase },
-    { id: 'database.failReads', label: 'Fail reads', run: () => activeFault.set('read') },
-    { id: 'database.failWrites', label: 'Fail writes', run: () => activeFault.set('write') },
-    { id: 'database.failOpen', label: 'Fail to open', run: () => activeFault.set('open') },
-    { id: 'database.restore', label: 'Restore', run: restoreDatabase },
+    { id: 'database.failReads', label: 'Fail reads', run: () => setFault('read') },
+    { id: 'database.failWrites', label: 'Fail writes', run: () => setFault('write') },
+    { id: 'database.failOpen', label: 'Fail to open', run: () => setFault('open') },
+    { id: 'database.restore', label: 'Restore', run: () => setFault(null) },
     {
       id: 'database.run',
       label: 'Run SQL',

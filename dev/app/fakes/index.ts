@@ -10,6 +10,7 @@ import { databaseControls, fakeDatabaseFiles } from './fakeDatabaseFiles';
 import { FakeDatePicker } from './FakeDatePicker';
 import { fakeDeviceGateway, deviceGatewayControls } from './fakeDeviceGateway';
 import { fakeFiles } from './fakeFiles';
+import { fontScaleControls } from './fakeFontScale';
 import { fakeHaptics } from './fakeHaptics';
 import { fakeKeepAwake } from './fakeKeepAwake';
 import { fakeLifecycle, lifecycleControls } from './fakeLifecycle';
@@ -63,6 +64,7 @@ export const CONTROL_GROUPS: readonly DevControlGroup[] = [
   ...speechSynthesizerControls,
   ...speechRecognizerControls,
   lifecycleControls,
+  fontScaleControls,
   subscriptionControls,
   databaseControls,
   systemLinkControls,
