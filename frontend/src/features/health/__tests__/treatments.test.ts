@@ -8,14 +8,14 @@ import {
   saveSessionWeighing,
   undoSessionWeighing,
 } from '@/features/weighingSessions/services/saveSessionWeighing';
-import { startSession } from '@/features/weighingSessions/services/sessionLifecycle';
+import { deleteSession, startSession } from '@/features/weighingSessions/services/sessionLifecycle';
 import { getOutboxCounts } from '@/sync/outbox';
 import { insertAnimal, insertLot, insertSoldAnimal } from '@dev/testing/herdFixtures.ts';
 import { insertProduct, readReportFigures } from '@dev/testing/husbandryFixtures.ts';
 import { createTestFarm, syncPhones } from '@dev/testing/testFarm.ts';
 
 import { treatmentsReport } from '../reports/treatments';
-import { listAnimalTreatments } from '../repositories/treatmentRepository';
+import { listAnimalTreatments, listTreatments } from '../repositories/treatmentRepository';
 import { createHealthProduct } from '../services/products';
 import { recordTreatment } from '../services/treatments';
 
@@ -149,6 +149,15 @@ describe('a treatment of a weighing session', () => {
     await syncPhones(chutePhone, phone);
 
     expect(await listAnimalTreatments(phone, animalId)).toHaveLength(1);
+  });
+
+  it('leaves the history when its session is deleted', async () => {
+    await treatTarget({ sessionId });
+    await weighAnimal(phone);
+
+    await deleteSession(phone, { sessionId });
+
+    expect((await listTreatments(phone, {}, null)).items).toEqual([]);
   });
 
   it('leaves an animal whose weighing is undone', async () => {

@@ -10,25 +10,28 @@ import {
   ListSkeleton,
   QueryErrorView,
 } from '@/components/ui';
+import { usePagedItems } from '@/hooks/usePagedItems';
 import { joinDetails } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId, useToday } from '@/store';
 
 import { formatWithdrawalEnds } from '../labels';
-import { useListWithdrawalsQuery } from '../store/healthApi';
+import { useCountWithdrawalsQuery, useListWithdrawalsInfiniteQuery } from '../store/healthApi';
 
 export function WithdrawalList(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const {
-    currentData: withdrawals,
-    error,
-    refetch,
-  } = useListWithdrawalsQuery({ farmId: useActiveFarmId(), date: useToday() });
+  const args = { farmId: useActiveFarmId(), date: useToday() };
+  const query = useListWithdrawalsInfiniteQuery(args);
+  const { items: withdrawals, pagingProps } = usePagedItems(query, query.currentData);
+  const { currentData: count } = useCountWithdrawalsQuery(args, { skip: !withdrawals });
 
-  if (error) return <QueryErrorView error={error} onRetry={refetch} />;
+  if (query.error) return <QueryErrorView error={query.error} onRetry={query.refetch} />;
   if (!withdrawals) return <ListSkeleton />;
-  const section = { title: t('health.withdrawal.count', { count: withdrawals.length }) };
+
+  const section = {
+    title: count ? t('health.withdrawal.count', { count }) : t('health.withdrawal.title'),
+  };
   return (
     <CardList
       items={withdrawals}
@@ -44,6 +47,7 @@ export function WithdrawalList(): ReactNode {
           onPress={() => navigation.navigate('AnimalDetail', { animalId })}
         />
       )}
+      {...pagingProps}
       empty={
         <EmptyView
           icon="shield-checkmark-outline"

@@ -40,7 +40,10 @@ const SELECT_SUMMARIES = `
     (SELECT count(*) FROM treatmentAnimals WHERE treatmentId = treatments.id) AS headCount
   FROM treatments
   LEFT JOIN healthProducts AS products ON products.id = treatments.productId
-  WHERE treatments.farmId = :farmId AND treatments.deletedAt IS NULL`;
+  WHERE treatments.farmId = :farmId AND treatments.deletedAt IS NULL
+    AND NOT EXISTS (
+      SELECT 1 FROM weighingSessions WHERE id = treatments.sessionId AND deletedAt IS NOT NULL
+    )`;
 
 export async function listTreatments(
   { database, farmId }: FarmScope,

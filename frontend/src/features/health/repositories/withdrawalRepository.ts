@@ -2,6 +2,7 @@ import type { CalendarDate } from '@aboio/domain/calendar';
 import type { Category, Sex } from '@aboio/domain/herd';
 
 import type { FarmScope } from '@/database/context';
+import { createOffsetPage, type Page } from '@/database/paging';
 
 import { FROM_DOSES_BY_ANIMAL, FROM_DOSES_BY_TREATMENT } from './doseSql';
 
@@ -17,6 +18,7 @@ export interface Withdrawal {
   milkEndDate: CalendarDate | null;
 }
 
+const PAGE_SIZE = 50;
 const MEAT_DAYS = 'treatments.meatWithdrawalDays';
 
 /** Applies on a farm with a dairy lot, to females that are not known to be under a year old. */
@@ -51,18 +53,44 @@ function buildWithdrawalSql(fromClause: string, animalCondition: string): string
       AND ${buildInForceSql(`max(${MEAT_DAYS}, treatments.milkWithdrawalDays)`)}
       AND ${buildInForceSql(`max(${MEAT_DAYS}, ${MILK_DAYS})`)}
     GROUP BY animals.id
-    ORDER BY animals.tagSortKey`;
+    ORDER BY animals.tagSortKey, animals.id`;
 }
+
+const SELECT_ACTIVE_WITHDRAWALS = buildWithdrawalSql(
+  FROM_DOSES_BY_TREATMENT,
+  "animals.status = 'active'",
+);
 
 /** Lists the active animals that are in withdrawal on `date`. */
 export function listWithdrawals(
   { database, farmId }: FarmScope,
   { date }: { date: CalendarDate },
 ): Promise<Withdrawal[]> {
-  return database.getAll(buildWithdrawalSql(FROM_DOSES_BY_TREATMENT, "animals.status = 'active'"), {
-    farmId,
-    date,
-  });
+  return database.getAll(SELECT_ACTIVE_WITHDRAWALS, { farmId, date });
+}
+
+export async function listWithdrawalPage(
+  { database, farmId }: FarmScope,
+  { date }: { date: CalendarDate },
+  cursor: number | null = null,
+): Promise<Page<Withdrawal>> {
+  const offset = cursor ?? 0;
+  const items = await database.getAll<Withdrawal>(
+    `${SELECT_ACTIVE_WITHDRAWALS} LIMIT :limit OFFSET :offset`,
+    { farmId, date, limit: PAGE_SIZE, offset },
+  );
+  return createOffsetPage(items, PAGE_SIZE, offset);
+}
+
+export async function countWithdrawals(
+  { database, farmId }: FarmScope,
+  { date }: { date: CalendarDate },
+): Promise<number> {
+  const { headCount } = await database.getOne<{ headCount: number }>(
+    `SELECT count(*) AS headCount FROM (${SELECT_ACTIVE_WITHDRAWALS})`,
+    { farmId, date },
+  );
+  return headCount;
 }
 
 export function listAnimalWithdrawals(

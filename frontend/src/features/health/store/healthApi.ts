@@ -9,7 +9,11 @@ import {
   listSessionTreatments,
   listTreatments,
 } from '../repositories/treatmentRepository';
-import { listAnimalWithdrawals, listWithdrawals } from '../repositories/withdrawalRepository';
+import {
+  countWithdrawals,
+  listAnimalWithdrawals,
+  listWithdrawalPage,
+} from '../repositories/withdrawalRepository';
 import {
   createHealthProduct,
   deleteHealthProduct,
@@ -26,7 +30,8 @@ export const {
   useFindTreatmentDetailQuery,
   useListDueDosesQuery,
   useFindDueDoseDetailQuery,
-  useListWithdrawalsQuery,
+  useListWithdrawalsInfiniteQuery,
+  useCountWithdrawalsQuery,
   useListAnimalWithdrawalsQuery,
   useCreateHealthProductMutation,
   useUpdateHealthProductMutation,
@@ -37,12 +42,17 @@ export const {
 } = appApi.injectEndpoints({
   endpoints: (build) => ({
     listHealthProducts: build.query(defineFarmQuery(listHealthProducts, ['healthProducts'])),
-    listTreatments: build.infiniteQuery(defineFarmPagedQuery(listTreatments, DOSE_TABLES)),
+    listTreatments: build.infiniteQuery(
+      defineFarmPagedQuery(listTreatments, [...DOSE_TABLES, 'weighingSessions']),
+    ),
     listSessionTreatments: build.query(defineFarmQuery(listSessionTreatments, DOSE_TABLES)),
     findTreatmentDetail: build.query(defineFarmQuery(findTreatmentDetail, ANIMAL_DOSE_TABLES)),
     listDueDoses: build.query(defineFarmQuery(listDueDoses, DOSE_TABLES)),
     findDueDoseDetail: build.query(defineFarmQuery(findDueDoseDetail, ANIMAL_DOSE_TABLES)),
-    listWithdrawals: build.query(defineFarmQuery(listWithdrawals, ANIMAL_DOSE_TABLES)),
+    listWithdrawals: build.infiniteQuery(
+      defineFarmPagedQuery(listWithdrawalPage, ANIMAL_DOSE_TABLES),
+    ),
+    countWithdrawals: build.query(defineFarmQuery(countWithdrawals, ANIMAL_DOSE_TABLES)),
     listAnimalWithdrawals: build.query(defineFarmQuery(listAnimalWithdrawals, ANIMAL_DOSE_TABLES)),
     createHealthProduct: build.mutation(defineFarmMutation(createHealthProduct)),
     updateHealthProduct: build.mutation(defineFarmMutation(updateHealthProduct)),
