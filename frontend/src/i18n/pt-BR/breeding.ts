@@ -45,6 +45,7 @@ export const breeding = {
   },
   list: {
     record: 'Registrar',
+    register: 'Cadastrar animal',
     noEvents: 'Sem registros',
     noResults: 'Nenhuma vaca ou novilha com estes filtros.',
     emptyTitle: 'Nenhuma matriz',
@@ -61,6 +62,13 @@ export const breeding = {
     noCalf: 'O parto será registrado sem cadastrar cria.',
     addCalf: 'Adicionar cria',
     addTwin: 'Adicionar gêmeo',
+    pregnantTitle_one: '1 matriz consta como prenha',
+    pregnantTitle_other: '{{count, number}} matrizes constam como prenhas',
+    pregnantMessage_one:
+      'Com esta cobertura, o brinco {{tags}} passa a Coberta e sai dos partos previstos.',
+    pregnantMessage_other:
+      'Com esta cobertura, os brincos {{tags}} passam a Coberta e saem dos partos previstos.',
+    recordAnyway: 'Registrar assim mesmo',
   },
   check: {
     lotAction: 'Fazer o toque do lote',
@@ -69,7 +77,7 @@ export const breeding = {
     checked: 'Examinadas',
     outOf: 'de {{total, number}}',
     rate: 'Prenhez',
-    pregnancyAge: 'Gestação',
+    daysQuestion: 'Prenha de quantos dias?',
     fromService: 'Contar da última cobertura',
   },
   detail: {

@@ -1,12 +1,13 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, type PressHandler, Text, Touchable, useGuardedPress } from '@/components/ui';
 import { formatAnimalLabel } from '@/features/herd/labels';
 import { useToday } from '@/store';
 
-import { formatCheckResult, formatKeyDate } from '../labels';
+import { formatCheckResult, formatKeyDate, formatPregnancyDays } from '../labels';
 import type { CheckCandidate } from '../services/pregnancyChecks';
 import { FemaleRow } from './FemaleRow';
 
@@ -44,9 +45,11 @@ interface CheckRowProps {
   female: CheckCandidate;
   /** Receives null when the selected result is tapped again. */
   onChange: (isPregnant: boolean | null) => unknown;
+  onPressDays: () => void;
 }
 
-export function CheckRow({ female, onChange }: CheckRowProps): ReactNode {
+export function CheckRow({ female, onChange, onPressDays }: CheckRowProps): ReactNode {
+  const { t } = useTranslation();
   const today = useToday();
   return (
     <View className="pb-3">
@@ -60,6 +63,22 @@ export function CheckRow({ female, onChange }: CheckRowProps): ReactNode {
             onPress={() => onChange(female.isPregnant === isPregnant ? null : isPregnant)}
           />
         ))}
+        <Touchable
+          aria-label={formatPregnancyDays(female.pregnancyDays) ?? t('breeding.check.daysQuestion')}
+          onPress={onPressDays}
+          className="min-h-14 w-14 items-center justify-center rounded-control bg-brand-subtle"
+        >
+          {female.pregnancyDays === null ? (
+            <Icon name="time-outline" size={20} color="brand" />
+          ) : (
+            <Text variant="bodyStrong" color="brand">
+              {female.pregnancyDays}
+            </Text>
+          )}
+          <Text variant="caption" color="brand">
+            {t('health.days')}
+          </Text>
+        </Touchable>
       </View>
     </View>
   );

@@ -1,6 +1,6 @@
 import { addCalendarDays } from '@aboio/domain/calendar';
 import { getMonthKey, listMonthKeys } from '@aboio/domain/reports';
-import { countBy, sortBy } from 'es-toolkit';
+import { countBy } from 'es-toolkit';
 
 import {
   defineLotColumn,
@@ -17,7 +17,8 @@ import {
 import { loadNameLookup } from '@/features/reports/repositories/nameLookup';
 import { formatMonthYear, t } from '@/i18n';
 
-import { FEMALE_TABLES, listFemales } from '../repositories/femaleRepository';
+import { FEMALE_TABLES } from '../repositories/femaleRepository';
+import { listFemalesWithStatus } from '../services/femaleList';
 
 const TEXTS = t('breeding.reports.expectedCalvings', { returnObjects: true });
 const UPCOMING_DAY_COUNT = 30;
@@ -31,12 +32,7 @@ export const expectedCalvingsReport: ReportDefinition = {
   tableNames: [...FEMALE_TABLES, 'lots'],
   async build(scope, { lotId }) {
     const { today } = scope;
-    const females = sortBy(
-      (await listFemales(scope, { date: today, lotId })).filter(
-        ({ breedingStatus }) => breedingStatus === 'pregnant',
-      ),
-      [({ expectedCalvingDate }) => expectedCalvingDate === null, 'expectedCalvingDate'],
-    );
+    const females = await listFemalesWithStatus(scope, { date: today, lotId, status: 'pregnant' });
     const getLotName = await loadNameLookup(scope, 'lots');
     const dates = females.flatMap(({ expectedCalvingDate }) => expectedCalvingDate ?? []);
     const undatedCount = females.length - dates.length;

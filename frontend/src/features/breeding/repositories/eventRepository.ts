@@ -48,6 +48,7 @@ export interface LatestCheck {
   /** The female's lot on `date`. */
   lotId: string | null;
   isPregnant: boolean;
+  pregnancyDays: number | null;
 }
 
 /** Returns each female's last pregnancy check in `period`, also for those sold or dead since. */
@@ -56,10 +57,10 @@ export async function listLatestChecks(
   period: Period,
 ): Promise<LatestCheck[]> {
   const rows = await database.getAll<Omit<LatestCheck, 'isPregnant'> & { isPregnant: number }>(
-    `SELECT femaleId AS animalId, tag, category, date, isPregnant,
+    `SELECT femaleId AS animalId, tag, category, date, isPregnant, pregnancyDays,
        ${buildLotOnDateSql('checks.femaleId', 'checks.date')} AS lotId
      FROM (
-       SELECT animals.id AS femaleId, animals.tag, animals.tagSortKey, animals.category, date, isPregnant,
+       SELECT animals.id AS femaleId, animals.tag, animals.tagSortKey, animals.category, date, isPregnant, pregnancyDays,
          row_number() OVER (
            PARTITION BY animals.id ORDER BY date DESC, recordedAt DESC, events.id DESC
          ) AS recency

@@ -1,41 +1,50 @@
 import { BREEDING_STATUSES, type BreedingStatus } from '@aboio/domain/breeding';
 import { useIsFocused } from '@react-navigation/native';
-import { sortBy } from 'es-toolkit';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   ActionBar,
   Button,
   CardList,
-  ChipRow,
-  EmptyView,
   FilterChip,
   HeaderMetric,
   MetricRow,
-  NoResultsView,
-  RecordFallbackScreen,
   Screen,
   ScreenHeader,
 } from '@/components/ui';
-import { AnimalSearchField } from '@/features/herd/components/AnimalSearchField';
-import { useNameOptions } from '@/features/herd/hooks/useNameOptions';
+import { usePagedItems } from '@/hooks/usePagedItems';
 import { formatCount } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId, useCanRecordFieldWork, useToday } from '@/store';
 
 import { BreedingStatusPill } from '../components/BreedingStatusPill';
+import { EmptyFemaleList } from '../components/EmptyFemaleList';
+import { CLEARED_SEARCH, FemaleListControls } from '../components/FemaleListControls';
 import { FemaleRow } from '../components/FemaleRow';
-import { useFemaleSearch } from '../hooks/useFemaleSearch';
 import { formatKeyDate } from '../labels';
 import type { Female } from '../repositories/femaleRepository';
-import { useListFemalesQuery } from '../store/breedingApi';
+import type { StatusCounts } from '../services/femaleList';
+import { useCountFemalesByStatusQuery, useListFemalesInfiniteQuery } from '../store/breedingApi';
 
-/** Those closest to calving, or served longest ago, come first. */
-function filterByStatus(females: Female[], status: BreedingStatus): Female[] {
-  return sortBy(
-    females.filter(({ breedingStatus }) => breedingStatus === status),
-    [({ expectedCalvingDate }) => expectedCalvingDate === null, 'expectedCalvingDate'],
+function StatusHeader({ counts }: { counts: StatusCounts | undefined }): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <ScreenHeader
+      title={t('breeding.title')}
+      subtitle={counts && t('breeding.femaleCount', { count: counts.femaleCount })}
+    >
+      <MetricRow>
+        {BREEDING_STATUSES.map((status) => (
+          <HeaderMetric
+            key={status}
+            label={t(`breeding.statusGroups.${status}`)}
+            value={formatCount(counts && (counts.countsByStatus[status] ?? 0))}
+          />
+        ))}
+      </MetricRow>
+    </ScreenHeader>
   );
 }
 
@@ -44,6 +53,7 @@ function StatusRow({ female }: { female: Female }): ReactNode {
   const navigation = useAppNavigation();
   const today = useToday();
   const status = female.breedingStatus;
+
   return (
     <FemaleRow
       female={female}
@@ -55,98 +65,81 @@ function StatusRow({ female }: { female: Female }): ReactNode {
   );
 }
 
-export function BreedingScreen(): ReactNode {
+function RecordActions({ lotId }: { lotId: string | null }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canRecord = useCanRecordFieldWork();
-  const [lotId, setLotId] = useState<string | null>(null);
-  const [status, setStatus] = useState<BreedingStatus | null>(null);
-  const lotOptions = useNameOptions('lots', lotId);
-  // This query reads every female, and would otherwise run after each check on the next screen.
-  const isFocused = useIsFocused();
-  const query = useListFemalesQuery(
-    { farmId: useActiveFarmId(), date: useToday(), lotId },
-    { skip: !isFocused },
-  );
-  const females = query.data;
-  const { matches, searchProps } = useFemaleSearch(females ?? []);
 
-  if (!females || query.error) {
-    return <RecordFallbackScreen title={t('breeding.title')} query={query} />;
+  return (
+    <ActionBar direction="row">
+      <Button
+        variant="outline"
+        icon="stethoscope"
+        label={t('breeding.kinds.pregnancyCheck')}
+        onPress={() => navigation.navigate('PregnancyCheck', { lotId })}
+        className="flex-1"
+      />
+      <Button
+        icon="add"
+        label={t('breeding.list.record')}
+        onPress={() => navigation.navigate('BreedingEventForm', {})}
+        className="flex-1"
+      />
+    </ActionBar>
+  );
+}
+
+export function BreedingScreen(): ReactNode {
+  const { t } = useTranslation();
+  const canRecord = useCanRecordFieldWork();
+  const [search, setSearch] = useState(CLEARED_SEARCH);
+  const [status, setStatus] = useState<BreedingStatus | null>(null);
+  const appliedSearch = useDeferredValue(search);
+  const args = { farmId: useActiveFarmId(), date: useToday(), lotId: appliedSearch.lotId };
+  // A covered screen stays mounted, and would otherwise reload after each check on the next one.
+  const query = useListFemalesInfiniteQuery(
+    { ...args, ...appliedSearch, status },
+    { skip: !useIsFocused() },
+  );
+  // The counts read every female, so they wait for the first page.
+  const { data: counts } = useCountFemalesByStatusQuery(args, { skip: !query.currentData });
+  const { items: females, pagingProps } = usePagedItems(
+    query,
+    query.error ? undefined : query.data,
+  );
+  const hasFilter = Boolean(appliedSearch.searchText || appliedSearch.lotId || status);
+  const hasNoFemales = !hasFilter && females?.length === 0;
+
+  function clearFilter(): void {
+    setSearch(CLEARED_SEARCH);
+    setStatus(null);
   }
+
+  const controls = (
+    <FemaleListControls search={search} onChange={setSearch}>
+      <FilterChip
+        label={t('breeding.labels.status')}
+        options={BREEDING_STATUSES.map((value) => ({
+          value,
+          label: t(`breeding.statusGroups.${value}`),
+        }))}
+        value={status}
+        onChange={setStatus}
+      />
+    </FemaleListControls>
+  );
+
   return (
     <Screen>
-      <ScreenHeader
-        title={t('breeding.title')}
-        subtitle={t('breeding.femaleCount', { count: females.length })}
-      >
-        <MetricRow>
-          {BREEDING_STATUSES.map((value) => (
-            <HeaderMetric
-              key={value}
-              label={t(`breeding.statusGroups.${value}`)}
-              value={formatCount(
-                females.filter((female) => female.breedingStatus === value).length,
-              )}
-            />
-          ))}
-        </MetricRow>
-      </ScreenHeader>
+      <StatusHeader counts={counts} />
       <CardList
-        items={status ? filterByStatus(matches, status) : matches}
+        items={females ?? []}
         getKey={({ id }) => id}
         renderItem={(female) => <StatusRow female={female} />}
-        header={
-          <>
-            <AnimalSearchField {...searchProps} />
-            <ChipRow>
-              <FilterChip
-                label={t('herd.labels.lot')}
-                options={lotOptions}
-                value={lotId}
-                onChange={setLotId}
-              />
-              <FilterChip
-                label={t('breeding.labels.status')}
-                options={BREEDING_STATUSES.map((value) => ({
-                  value,
-                  label: t(`breeding.statusGroups.${value}`),
-                }))}
-                value={status}
-                onChange={setStatus}
-              />
-            </ChipRow>
-          </>
-        }
-        empty={
-          lotId || females.length > 0 ? (
-            <NoResultsView message={t('breeding.list.noResults')} />
-          ) : (
-            <EmptyView
-              icon="cow"
-              title={t('breeding.list.emptyTitle')}
-              message={t('breeding.list.emptyMessage')}
-            />
-          )
-        }
+        header={!hasNoFemales && controls}
+        empty={<EmptyFemaleList query={query} hasFilter={hasFilter} onClearFilter={clearFilter} />}
+        {...pagingProps}
       />
-      {canRecord && (
-        <ActionBar direction="row">
-          <Button
-            variant="outline"
-            icon="stethoscope"
-            label={t('breeding.kinds.pregnancyCheck')}
-            onPress={() => navigation.navigate('PregnancyCheck', { lotId })}
-            className="flex-1"
-          />
-          <Button
-            icon="add"
-            label={t('breeding.list.record')}
-            onPress={() => navigation.navigate('BreedingEventForm', {})}
-            className="flex-1"
-          />
-        </ActionBar>
-      )}
+      {canRecord && !hasNoFemales && <RecordActions lotId={search.lotId} />}
     </Screen>
   );
 }

@@ -1,22 +1,16 @@
 import { calculateRatio } from '@aboio/domain/reports';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   CardList,
-  ChipRow,
-  FilterChip,
   HeaderMetric,
-  ListSkeleton,
   MetricRow,
-  NoResultsView,
-  RecordFallbackScreen,
   Screen,
   ScreenHeader,
   useConfirm,
 } from '@/components/ui';
-import { AnimalSearchField } from '@/features/herd/components/AnimalSearchField';
-import { useNameOptions } from '@/features/herd/hooks/useNameOptions';
+import { usePagedItems } from '@/hooks/usePagedItems';
 import { formatCount, formatPercent } from '@/i18n';
 import { useRouteParams } from '@/navigation/routes';
 import { usePlatformServices } from '@/platform/PlatformContext';
@@ -24,30 +18,35 @@ import { useActiveFarmId, useToday } from '@/store';
 
 import { CheckRow } from '../components/CheckRow';
 import { DateChip } from '../components/DateChip';
-import { useFemaleSearch } from '../hooks/useFemaleSearch';
-import type { CheckCandidate } from '../services/pregnancyChecks';
-import { useListCheckCandidatesQuery, useSetCheckResultMutation } from '../store/breedingApi';
+import { EmptyFemaleList } from '../components/EmptyFemaleList';
+import { CLEARED_SEARCH, FemaleListControls } from '../components/FemaleListControls';
+import { PregnancyDaysSheet } from '../components/PregnancyDaysSheet';
+import type { CheckCandidate, CheckProgress } from '../services/pregnancyChecks';
+import {
+  useGetCheckProgressQuery,
+  useListCheckCandidatesInfiniteQuery,
+  useSetCheckResultMutation,
+} from '../store/breedingApi';
 
-const PREGNANCY_DAY_COUNTS = [30, 45, 60, 90, 120, 150, 180, 210, 240];
-
-function CheckProgress({ females }: { females: CheckCandidate[] }): ReactNode {
+function ProgressFigures({ progress }: { progress: CheckProgress | undefined }): ReactNode {
   const { t } = useTranslation();
-  const checkedCount = females.filter(({ isPregnant }) => isPregnant !== null).length;
-  const pregnantCount = females.filter(({ isPregnant }) => isPregnant).length;
+
   return (
     <MetricRow>
       <HeaderMetric
         label={t('breeding.check.checked')}
-        value={formatCount(checkedCount)}
-        unit={t('breeding.check.outOf', { total: females.length })}
+        value={formatCount(progress?.checkedCount)}
+        unit={progress && t('breeding.check.outOf', { total: progress.femaleCount })}
       />
       <HeaderMetric
         label={t('breeding.statusGroups.pregnant')}
-        value={formatCount(pregnantCount)}
+        value={formatCount(progress?.pregnantCount)}
       />
       <HeaderMetric
         label={t('breeding.check.rate')}
-        value={formatPercent(calculateRatio(pregnantCount * 100, checkedCount))}
+        value={formatPercent(
+          progress && calculateRatio(progress.pregnantCount * 100, progress.checkedCount),
+        )}
       />
     </MetricRow>
   );
@@ -58,15 +57,20 @@ export function PregnancyCheckScreen(): ReactNode {
   const { haptics } = usePlatformServices();
   const confirm = useConfirm();
   const farmId = useActiveFarmId();
-  const [lotId, setLotId] = useState(useRouteParams('PregnancyCheck').lotId);
+  const [search, setSearch] = useState({ ...CLEARED_SEARCH, ...useRouteParams('PregnancyCheck') });
   const [date, setDate] = useState(useToday());
-  const [pregnancyDays, setPregnancyDays] = useState<number | null>(null);
-  const lotOptions = useNameOptions('lots', lotId);
-  const query = useListCheckCandidatesQuery({ farmId, date, lotId });
-  const females = query.currentData;
-  const { matches, searchProps } = useFemaleSearch(females ?? []);
+  const [sheetFemale, setSheetFemale] = useState<CheckCandidate | null>(null);
+  const { searchText, lotId } = useDeferredValue(search);
+  const query = useListCheckCandidatesInfiniteQuery({ farmId, date, lotId, searchText });
+  const { items: females, pagingProps } = usePagedItems(
+    query,
+    query.error ? undefined : query.currentData,
+  );
+  const { currentData: progress } = useGetCheckProgressQuery(
+    { farmId, date, lotId },
+    { skip: query.isError },
+  );
   const [setCheckResult] = useSetCheckResultMutation();
-  const title = t('breeding.kinds.pregnancyCheck');
 
   function confirmRemoval(tag: string): Promise<boolean> {
     return confirm({
@@ -80,6 +84,7 @@ export function PregnancyCheckScreen(): ReactNode {
   async function saveResult(
     { id: animalId, tag }: CheckCandidate,
     isPregnant: boolean | null,
+    pregnancyDays: number | null = null,
   ): Promise<void> {
     if (isPregnant !== null || (await confirmRemoval(tag))) {
       await setCheckResult({ farmId, animalId, date, isPregnant, pregnancyDays }).unwrap();
@@ -87,52 +92,45 @@ export function PregnancyCheckScreen(): ReactNode {
     }
   }
 
-  if (query.error) {
-    return <RecordFallbackScreen title={title} query={query} />;
-  }
   return (
     <Screen>
-      <ScreenHeader title={title} subtitle={t('breeding.check.autoSave')}>
-        <CheckProgress females={females ?? []} />
+      <ScreenHeader
+        title={t('breeding.kinds.pregnancyCheck')}
+        subtitle={t('breeding.check.autoSave')}
+      >
+        <ProgressFigures progress={progress} />
       </ScreenHeader>
       <CardList
-        items={matches}
+        items={females ?? []}
         getKey={({ id }) => id}
         renderItem={(female) => (
-          <CheckRow female={female} onChange={(isPregnant) => saveResult(female, isPregnant)} />
+          <CheckRow
+            female={female}
+            onChange={(isPregnant) => saveResult(female, isPregnant)}
+            onPressDays={() => setSheetFemale(female)}
+          />
         )}
         header={
-          <>
-            <AnimalSearchField {...searchProps} />
-            <ChipRow>
-              <FilterChip
-                label={t('herd.labels.lot')}
-                options={lotOptions}
-                value={lotId}
-                onChange={setLotId}
-              />
-              <DateChip date={date} onChange={setDate} />
-              <FilterChip
-                label={t('breeding.check.pregnancyAge')}
-                allLabel={t('breeding.check.fromService')}
-                options={PREGNANCY_DAY_COUNTS.map((dayCount) => ({
-                  value: dayCount,
-                  label: t('breeding.pregnancyAge', { dayCount }),
-                }))}
-                value={pregnancyDays}
-                onChange={setPregnancyDays}
-              />
-            </ChipRow>
-          </>
+          <FemaleListControls search={search} onChange={setSearch}>
+            <DateChip date={date} onChange={setDate} />
+          </FemaleListControls>
         }
         empty={
-          females ? (
-            <NoResultsView message={t('breeding.list.noResults')} />
-          ) : (
-            <ListSkeleton isPadded={false} />
-          )
+          <EmptyFemaleList
+            query={query}
+            hasFilter={Boolean(searchText || lotId)}
+            onClearFilter={() => setSearch(CLEARED_SEARCH)}
+          />
         }
+        {...pagingProps}
       />
+      {sheetFemale && (
+        <PregnancyDaysSheet
+          female={sheetFemale}
+          onSelect={(dayCount) => saveResult(sheetFemale, true, dayCount)}
+          onClose={() => setSheetFemale(null)}
+        />
+      )}
     </Screen>
   );
 }

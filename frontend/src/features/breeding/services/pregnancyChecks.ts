@@ -1,27 +1,57 @@
 import { breedingEventTable } from '@aboio/domain/breeding';
 import type { CalendarDate } from '@aboio/domain/calendar';
+import { keyBy } from 'es-toolkit';
 
 import { buildDelete, buildUpdate } from '@/database/changes';
 import type { FarmContext, FarmScope } from '@/database/context';
+import type { Page } from '@/database/paging';
 import { saveChanges } from '@/database/saveChanges';
 
 import { listAnimalBreedingEvents, listLatestChecks } from '../repositories/eventRepository';
-import { type Female, listFemales } from '../repositories/femaleRepository';
+import { countFemales, type Female, type FemaleFilter } from '../repositories/femaleRepository';
 import { buildBreedingEvents } from './breedingEvents';
+import { type FemaleListArgs, listFemalePage } from './femaleList';
 
 export interface CheckCandidate extends Female {
   /** The result of her check on the list's date, or null when she has none. */
   isPregnant: boolean | null;
+  pregnancyDays: number | null;
+}
+
+export interface CheckProgress {
+  femaleCount: number;
+  checkedCount: number;
+  pregnantCount: number;
 }
 
 export async function listCheckCandidates(
   scope: FarmScope,
-  { date, lotId }: { date: CalendarDate; lotId: string | null },
-): Promise<CheckCandidate[]> {
-  const checks = await listLatestChecks(scope, { startDate: date, endDate: date });
-  const results = new Map(checks.map(({ animalId, isPregnant }) => [animalId, isPregnant]));
-  const females = await listFemales(scope, { date, lotId });
-  return females.map((female) => ({ ...female, isPregnant: results.get(female.id) ?? null }));
+  args: FemaleListArgs,
+  cursor: number | null = null,
+): Promise<Page<CheckCandidate>> {
+  const checks = await listLatestChecks(scope, { startDate: args.date, endDate: args.date });
+  const checksByFemale = keyBy(checks, ({ animalId }) => animalId);
+  const { items: females, nextCursor } = await listFemalePage(scope, args, cursor);
+  const items = females.map((female) => ({
+    ...female,
+    isPregnant: checksByFemale[female.id]?.isPregnant ?? null,
+    pregnancyDays: checksByFemale[female.id]?.pregnancyDays ?? null,
+  }));
+  return { items, nextCursor };
+}
+
+export async function getCheckProgress(
+  scope: FarmScope,
+  filter: FemaleFilter,
+): Promise<CheckProgress> {
+  const checks = await listLatestChecks(scope, { startDate: filter.date, endDate: filter.date });
+  const checkedIds = checks.map(({ animalId }) => animalId);
+  const pregnantIds = checks.filter(({ isPregnant }) => isPregnant).map(({ animalId }) => animalId);
+  return {
+    femaleCount: await countFemales(scope, filter),
+    checkedCount: await countFemales(scope, { ...filter, animalIds: checkedIds }),
+    pregnantCount: await countFemales(scope, { ...filter, animalIds: pregnantIds }),
+  };
 }
 
 interface CheckResult {

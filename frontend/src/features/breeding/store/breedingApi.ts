@@ -1,26 +1,39 @@
-import { appApi, defineFarmMutation, defineFarmQuery } from '@/store';
+import { appApi, defineFarmMutation, defineFarmPagedQuery, defineFarmQuery } from '@/store';
 
 import { findBreedingEvent } from '../repositories/eventRepository';
-import { FEMALE_TABLES, findFemale, listFemales } from '../repositories/femaleRepository';
+import { FEMALE_TABLES, findFemale } from '../repositories/femaleRepository';
 import { deleteBreedingEvents, recordBreedingEvents } from '../services/breedingEvents';
-import { listCheckCandidates, setCheckResult } from '../services/pregnancyChecks';
+import {
+  countFemalesByStatus,
+  listFemalePage,
+  listFemalesWithStatus,
+} from '../services/femaleList';
+import { getCheckProgress, listCheckCandidates, setCheckResult } from '../services/pregnancyChecks';
 import { recordCalving } from '../services/recordCalving';
 
 export const {
-  useListFemalesQuery,
+  useListFemalesInfiniteQuery,
+  useCountFemalesByStatusQuery,
+  useLazyListFemalesWithStatusQuery,
   useFindFemaleQuery,
   useFindBreedingEventQuery,
-  useListCheckCandidatesQuery,
+  useListCheckCandidatesInfiniteQuery,
+  useGetCheckProgressQuery,
   useRecordBreedingEventsMutation,
   useRecordCalvingMutation,
   useSetCheckResultMutation,
   useDeleteBreedingEventsMutation,
 } = appApi.injectEndpoints({
   endpoints: (build) => ({
-    listFemales: build.query(defineFarmQuery(listFemales, FEMALE_TABLES)),
+    listFemales: build.infiniteQuery(defineFarmPagedQuery(listFemalePage, FEMALE_TABLES)),
+    countFemalesByStatus: build.query(defineFarmQuery(countFemalesByStatus, FEMALE_TABLES)),
+    listFemalesWithStatus: build.query(defineFarmQuery(listFemalesWithStatus, FEMALE_TABLES)),
     findFemale: build.query(defineFarmQuery(findFemale, FEMALE_TABLES)),
     findBreedingEvent: build.query(defineFarmQuery(findBreedingEvent, FEMALE_TABLES)),
-    listCheckCandidates: build.query(defineFarmQuery(listCheckCandidates, FEMALE_TABLES)),
+    listCheckCandidates: build.infiniteQuery(
+      defineFarmPagedQuery(listCheckCandidates, FEMALE_TABLES),
+    ),
+    getCheckProgress: build.query(defineFarmQuery(getCheckProgress, FEMALE_TABLES)),
     recordBreedingEvents: build.mutation(defineFarmMutation(recordBreedingEvents)),
     recordCalving: build.mutation(defineFarmMutation(recordCalving)),
     setCheckResult: build.mutation(defineFarmMutation(setCheckResult)),

@@ -16,6 +16,7 @@ import { milkByCowReport } from '../reports/milkByCow';
 import { milkByDayReport } from '../reports/milkByDay';
 import { getMilkDay } from '../services/getMilkDay';
 import { findLactation } from '../services/lactation';
+import { listMilkingCows } from '../services/listMilkingCows';
 import { recordMilking, recordTankTotal } from '../services/recordMilk';
 
 const date = '2027-03-15';
@@ -94,7 +95,7 @@ it('lists only the females of dairy lots that are in milk', async () => {
   await insertCow(phone, { category: 'novilha', lotId });
   await insertCow(phone);
 
-  const { cows } = await getMilkDay(phone, { date });
+  const cows = await listMilkingCows(phone, { date });
 
   expect(cows).toMatchObject([
     { tag: '1', daysInMilk: null },
@@ -107,7 +108,7 @@ it('marks a cow whose milk is in withdrawal', async () => {
 
   await recordTreatment(phone, { productId, date: '2027-03-11', target: { lotId } });
 
-  expect((await getMilkDay(phone, { date })).cows).toMatchObject([{ milkEndDate: '2027-03-15' }]);
+  expect(await listMilkingCows(phone, { date })).toMatchObject([{ milkEndDate: '2027-03-15' }]);
 });
 
 it('charts the daily sums since the last calving', async () => {
@@ -140,14 +141,66 @@ it('leaves today out of the daily mean until its tank is entered', async () => {
   expect(await readReportFigures(phone, milkByDayReport)).toMatchObject({ 'Média por dia': 400 });
 });
 
-it("reports a cow's mean over the days on which she was measured", async () => {
+it("leaves a half-entered day out of a cow's mean, and keeps it in her total", async () => {
   await milkCow(12);
   await milkCow(8, { shift: 'afternoon' });
   await milkCow(10, { date: '2027-03-01' });
 
   expect(await readReportFigures(phone, milkByCowReport)).toEqual({
-    'Média por vaca': 15,
+    'Média por vaca': 20,
     'Vacas medidas': 1,
     'Total medido': 30,
+  });
+});
+
+/** Enters 10 L for each milking, on consecutive dates from 1 March. */
+async function milkCowDaily(milkingCounts) {
+  for (const [dayIndex, milkingCount] of milkingCounts.entries()) {
+    for (const shift of ['morning', 'afternoon'].slice(0, milkingCount)) {
+      await milkCow(10, { date: `2027-03-0${dayIndex + 1}`, shift });
+    }
+  }
+}
+
+it.each([
+  ['a last day with one milking', [2, 1], [20]],
+  ['two days with a missed milking', [2, 2, 1, 1, 2, 2], [20, 20, 20, 20]],
+  ['a change to one milking a day', [2, 2, 1, 1, 1, 1], [20, 20, 10, 10, 10, 10]],
+])('charts the complete days of %s', async (_title, milkingCounts, expectedLitres) => {
+  await milkCowDaily(milkingCounts);
+
+  const { dailyVolumes } = await findLactation(phone, { animalId, date });
+
+  expect(dailyVolumes.map(({ volumeLitres }) => volumeLitres)).toEqual(expectedLitres);
+});
+
+it("leaves a half-entered day out of the farm's means", async () => {
+  await milkCowDaily([2, 1]);
+
+  expect(await readReportFigures(phone, milkByDayReport)).toEqual({
+    'Leite no período': 30,
+    'Média por dia': 20,
+    'Média por vaca': 20,
+  });
+});
+
+it('has no mean for a period whose only day is half entered', async () => {
+  await milkCowDaily([2, 1]);
+  const period = { startDate: '2027-03-02', endDate: '2027-03-02' };
+
+  const figures = await readReportFigures(phone, milkByCowReport, { period });
+
+  expect(figures).toMatchObject({ 'Média por vaca': null });
+});
+
+it('averages each shift over the cows measured in it', async () => {
+  await milkCow(12);
+  await milkCow(16, { animalId: await insertCow(phone, { lotId }) });
+  await milkCow(8, { shift: 'afternoon' });
+
+  expect((await getMilkDay(phone, { date })).shifts).toMatchObject({
+    morning: { meanLitres: 14 },
+    afternoon: { meanLitres: 8 },
+    night: { meanLitres: null },
   });
 });

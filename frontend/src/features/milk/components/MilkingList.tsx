@@ -7,26 +7,26 @@ import { View } from 'react-native';
 import { CardList, Chip, ChipRow, EmptyView, NoResultsView, StatusPill } from '@/components/ui';
 import { DateChip } from '@/features/breeding/components/DateChip';
 import { FemaleRow } from '@/features/breeding/components/FemaleRow';
-import { useFemaleSearch } from '@/features/breeding/hooks/useFemaleSearch';
 import { AnimalSearchField } from '@/features/herd/components/AnimalSearchField';
 import { joinDetails } from '@/i18n';
 import { useCanRecordFieldWork } from '@/store';
 
+import { useCowSearch } from '../hooks/useCowSearch';
 import { formatDaysInMilk, formatLitres } from '../labels';
-import type { MilkDay, MilkingCow } from '../services/getMilkDay';
+import type { MilkDay } from '../services/getMilkDay';
+import type { MilkingCow } from '../services/listMilkingCows';
 import { MilkingSheet } from './MilkingSheet';
 import { TankRow } from './TankRow';
 import { VolumeBox } from './VolumeBox';
 
 interface CowRowProps {
   cow: MilkingCow;
-  shift: MilkingShift;
+  volumeLitres: number | null;
   onPress?: () => void;
 }
 
-function CowRow({ cow, shift, onPress }: CowRowProps): ReactNode {
+function CowRow({ cow, volumeLitres, onPress }: CowRowProps): ReactNode {
   const { t } = useTranslation();
-  const volumeLitres = cow.volumesLitres[shift] ?? null;
   const isInWithdrawal = cow.milkEndDate !== null;
   return (
     <FemaleRow
@@ -56,23 +56,24 @@ export interface MilkingSelection {
 }
 
 interface MilkingListProps {
+  cows: MilkingCow[];
   day: MilkDay;
   selection: MilkingSelection;
   onSelect: (change: Partial<MilkingSelection>) => void;
 }
 
-export function MilkingList({ day, selection, onSelect }: MilkingListProps): ReactNode {
+export function MilkingList({ cows, day, selection, onSelect }: MilkingListProps): ReactNode {
   const { t } = useTranslation();
   const canRecord = useCanRecordFieldWork();
-  const { cows, tankLitres } = day;
   const { date, shift, cowId } = selection;
-  const { matches, searchProps } = useFemaleSearch(cows);
+  const { litresByCowId } = day.shifts[shift];
+  const { matches, searchProps } = useCowSearch(cows);
   const cowIndex = matches.findIndex(({ id }) => id === cowId);
   const selectedCow = cows.find(({ id }) => id === cowId);
   const section = {
     title: t('milk.entry.cows'),
     detail: t('milk.entry.progress', {
-      measuredCount: cows.filter(({ volumesLitres }) => shift in volumesLitres).length,
+      measuredCount: cows.filter(({ id }) => id in litresByCowId).length,
       cowCount: cows.length,
     }),
   };
@@ -90,7 +91,7 @@ export function MilkingList({ day, selection, onSelect }: MilkingListProps): Rea
           />
         ))}
       </ChipRow>
-      <TankRow date={date} volumeLitres={tankLitres} />
+      <TankRow date={date} volumeLitres={day.tankLitres} />
       {cows.length > 0 && <AnimalSearchField {...searchProps} />}
     </>
   );
@@ -104,7 +105,7 @@ export function MilkingList({ day, selection, onSelect }: MilkingListProps): Rea
         renderItem={(cow) => (
           <CowRow
             cow={cow}
-            shift={shift}
+            volumeLitres={litresByCowId[cow.id] ?? null}
             onPress={canRecord ? () => onSelect({ cowId: cow.id }) : undefined}
           />
         )}
@@ -127,6 +128,7 @@ export function MilkingList({ day, selection, onSelect }: MilkingListProps): Rea
           nextCow={cowIndex < 0 ? undefined : matches[cowIndex + 1]}
           date={date}
           shift={shift}
+          litresByCowId={litresByCowId}
           onSelectCow={(id) => onSelect({ cowId: id })}
         />
       )}

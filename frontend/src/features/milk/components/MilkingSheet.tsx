@@ -17,13 +17,14 @@ import { formatAnimalLabel } from '@/features/herd/labels';
 import { formatDate, joinDetails } from '@/i18n';
 import { useActiveFarmId } from '@/store';
 
-import type { MilkingCow } from '../services/getMilkDay';
+import type { ShiftVolumes } from '../services/getMilkDay';
+import type { MilkingCow } from '../services/listMilkingCows';
 import { useRecordMilkingMutation } from '../store/milkApi';
 import { VolumeField, type VolumeValues } from './VolumeField';
 
 const formSchema = milkingTable.fields.pick({ volumeLitres: true });
 
-interface MilkingSheetProps {
+interface MilkingSheetProps extends Pick<ShiftVolumes, 'litresByCowId'> {
   cow: MilkingCow;
   nextCow: MilkingCow | undefined;
   date: CalendarDate;
@@ -38,6 +39,7 @@ export function MilkingSheet({
   nextCow,
   date,
   shift,
+  litresByCowId,
   onSelectCow,
 }: MilkingSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -46,7 +48,7 @@ export function MilkingSheet({
   const [recordMilking] = useRecordMilkingMutation();
   const form = useForm<VolumeValues>({
     resolver: zodResolver(formSchema),
-    defaultValues: { volumeLitres: cow.volumesLitres[shift] ?? null },
+    defaultValues: { volumeLitres: litresByCowId[cow.id] ?? null },
   });
   const { isDirty } = useFormState({ control: form.control });
 
@@ -54,7 +56,7 @@ export function MilkingSheet({
     if (volumeLitres !== form.formState.defaultValues?.volumeLitres) {
       await recordMilking({ farmId, animalId: cow.id, date, shift, volumeLitres }).unwrap();
     }
-    form.reset({ volumeLitres: nextCow?.volumesLitres[shift] ?? null });
+    form.reset({ volumeLitres: (nextCow && litresByCowId[nextCow.id]) ?? null });
     onSelectCow(nextCow?.id ?? null);
   }
 

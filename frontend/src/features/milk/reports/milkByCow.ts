@@ -1,5 +1,4 @@
 import { countDaysInMilk } from '@aboio/domain/breeding';
-import { calculateRatio } from '@aboio/domain/reports';
 import { sumBy } from 'es-toolkit';
 
 import { FEMALE_TABLES, listFemales } from '@/features/breeding/repositories/femaleRepository';
@@ -14,16 +13,13 @@ import {
 } from '@/features/reports/model';
 import { joinDetails, t } from '@/i18n';
 
-import { type CowTotal, listCowTotals, MILKING_TABLES } from '../repositories/milkRepository';
+import { listCowTotals, MILKING_TABLES } from '../repositories/milkRepository';
+import { calculateDailyMean } from './calculateDailyMean';
 import { DAILY_LITRES_FORMAT, LITRES_FORMAT } from './formats';
 
 const TEXTS = t('milk.reports.byCow', { returnObjects: true });
 const LABELS = t('milk.labels', { returnObjects: true });
 const UNNAMED_COW_LABEL = t('herd.categories.vaca');
-
-function calculateDailyMean({ volumeLitres, dayCount }: CowTotal): number {
-  return volumeLitres / dayCount;
-}
 
 export const milkByCowReport: ReportDefinition = {
   id: 'milkByCow',
@@ -35,17 +31,20 @@ export const milkByCowReport: ReportDefinition = {
   tableNames: [...MILKING_TABLES, ...FEMALE_TABLES],
   async build(scope, { period }) {
     const cows = await listCowTotals(scope, period);
-    const females = await listFemales(scope, { date: scope.today, lotId: null });
+    const females = await listFemales(scope, {
+      date: scope.today,
+      lotId: null,
+      animalIds: cows.map(({ animalId }) => animalId),
+    });
     const daysInMilk = new Map(
       females.map((female) => [female.id, countDaysInMilk(female, scope.today)]),
     );
     const totalLitres = sumBy(cows, (cow) => cow.volumeLitres);
-    const cowDayCount = sumBy(cows, (cow) => cow.dayCount);
 
     return {
       hero: {
         label: LABELS.meanPerCow,
-        value: calculateRatio(totalLitres, cowDayCount),
+        value: calculateDailyMean(cows),
         format: DAILY_LITRES_FORMAT,
       },
       kpis: [
@@ -56,7 +55,7 @@ export const milkByCowReport: ReportDefinition = {
         title: LABELS.dailyMean,
         format: LITRES_FORMAT,
         getLabel: ({ tag, name }) => joinDetails(tag, name),
-        getValue: calculateDailyMean,
+        getValue: (cow) => calculateDailyMean([cow]),
       }),
       table: buildTable(cows, {
         title: TEXTS.table,
@@ -64,7 +63,12 @@ export const milkByCowReport: ReportDefinition = {
         columns: [
           TAG_COLUMN,
           defineColumn('title', t('herd.labels.animal'), (cow) => cow.name ?? UNNAMED_COW_LABEL),
-          defineColumn('value', LABELS.dailyMean, calculateDailyMean, DAILY_LITRES_FORMAT),
+          defineColumn(
+            'value',
+            LABELS.dailyMean,
+            (cow) => calculateDailyMean([cow]),
+            DAILY_LITRES_FORMAT,
+          ),
           defineColumn('detail', TEXTS.total, (cow) => cow.volumeLitres, LITRES_FORMAT),
           defineColumn(
             'detail',
@@ -72,7 +76,7 @@ export const milkByCowReport: ReportDefinition = {
             (cow) => daysInMilk.get(cow.animalId) ?? null,
             FORMATS.days,
           ),
-          defineColumn('exportOnly', TEXTS.dayCount, (cow) => cow.dayCount, FORMATS.count),
+          defineColumn('exportOnly', TEXTS.dayCount, (cow) => cow.completeDayCount, FORMATS.count),
         ],
       }),
     };

@@ -9,6 +9,7 @@ import {
   listTankTotals,
   MILKING_TABLES,
 } from '../repositories/milkRepository';
+import { calculateDailyMean } from './calculateDailyMean';
 import { DAILY_LITRES_FORMAT, LITRES_FORMAT } from './formats';
 
 const TEXTS = t('milk.reports.byDay', { returnObjects: true });
@@ -24,7 +25,8 @@ export const milkByDayReport: ReportDefinition = {
   tableNames: [...MILKING_TABLES, 'tankTotals'],
   async build(scope, { period }) {
     const tankTotals = keyBy(await listTankTotals(scope, period), ({ date }) => date);
-    const measurements = keyBy(await listHerdDailyVolumes(scope, period), ({ date }) => date);
+    const measuredTotals = await listHerdDailyVolumes(scope, period);
+    const measurements = keyBy(measuredTotals, ({ date }) => date);
     const days = uniq([...Object.keys(tankTotals), ...Object.keys(measurements)])
       .sort()
       .map((date) => {
@@ -34,13 +36,12 @@ export const milkByDayReport: ReportDefinition = {
         return { date, tankLitres, measuredLitres, cowCount, litres: tankLitres ?? measuredLitres };
       });
     const totalLitres = sumBy(days, (day) => day.litres ?? 0);
-    // Until today's tank is entered, the sum of its cows may be part of one milking.
-    const completeDays = days.filter((day) => day.date < scope.today || day.tankLitres !== null);
-    const chartDays = completeDays.length > 0 ? completeDays : days;
-    const meanLitresPerCow = calculateRatio(
-      sumBy(days, (day) => day.measuredLitres ?? 0),
-      sumBy(days, (day) => day.cowCount ?? 0),
+    // With no tank total, the sum of the cows may be part of the day's milk.
+    const completeDays = days.filter(
+      ({ date, tankLitres }) =>
+        tankLitres !== null || (date < scope.today && measurements[date]?.completeDayCount !== 0),
     );
+    const chartDays = completeDays.length > 0 ? completeDays : days;
 
     return {
       hero: { label: TEXTS.hero, value: totalLitres, format: LITRES_FORMAT },
@@ -53,7 +54,11 @@ export const milkByDayReport: ReportDefinition = {
           ),
           format: LITRES_FORMAT,
         },
-        { label: LABELS.meanPerCow, value: meanLitresPerCow, format: DAILY_LITRES_FORMAT },
+        {
+          label: LABELS.meanPerCow,
+          value: calculateDailyMean(measuredTotals),
+          format: DAILY_LITRES_FORMAT,
+        },
       ],
       chart: {
         kind: 'lines',

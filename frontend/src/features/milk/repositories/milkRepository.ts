@@ -21,6 +21,40 @@ function buildMilkingsSql(condition: string): string {
   )`;
 }
 
+/**
+ * One row per cow and date. A day is complete unless it has fewer milkings than the cow's rounded
+ * mean over that day and the three measured days on each side.
+ */
+function buildCowDaysSql(condition: string): string {
+  return `(
+    SELECT cowId, date, sum(volumeLitres) AS volumeLitres,
+      count(*) >= round(avg(count(*)) OVER (
+        PARTITION BY cowId ORDER BY date ROWS BETWEEN 3 PRECEDING AND 3 FOLLOWING
+      )) AS isComplete
+    FROM ${buildMilkingsSql(condition)}
+    GROUP BY cowId, date
+  )`;
+}
+
+/** Also reads the 35 days before the period, to reach the previous day of a monthly measurement. */
+const COW_DAYS_IN_PERIOD = `(
+  SELECT * FROM ${buildCowDaysSql(
+    "milkings.farmId = :farmId AND date BETWEEN date(:startDate, '-35 days') AND :endDate",
+  )}
+  WHERE date >= :startDate
+)`;
+
+const TOTAL_COLUMNS = `sum(days.volumeLitres) AS volumeLitres,
+  total(days.volumeLitres) FILTER (WHERE isComplete) AS completeDayLitres,
+  sum(isComplete) AS completeDayCount`;
+
+export interface MeasuredTotal {
+  volumeLitres: number;
+  completeDayLitres: number;
+  /** Counts each cow on each date. */
+  completeDayCount: number;
+}
+
 export interface Milking {
   cowId: string;
   shift: MilkingShift;
@@ -46,15 +80,15 @@ export interface DailyVolume {
   volumeLitres: number;
 }
 
-/** Oldest first. */
+/** Lists her complete days, oldest first. */
 export function listCowDailyVolumes(
   { database }: FarmScope,
   animalId: string,
 ): Promise<DailyVolume[]> {
   return database.getAll(
-    `SELECT date, sum(volumeLitres) AS volumeLitres
-     FROM ${buildMilkingsSql('member.survivorId = :animalId')}
-     GROUP BY date
+    `SELECT date, volumeLitres
+     FROM ${buildCowDaysSql('member.survivorId = :animalId')}
+     WHERE isComplete
      ORDER BY date`,
     { animalId },
   );
@@ -63,10 +97,10 @@ export function listCowDailyVolumes(
 export function listHerdDailyVolumes(
   { database, farmId }: FarmScope,
   period: Period,
-): Promise<(DailyVolume & { cowCount: number })[]> {
+): Promise<(MeasuredTotal & { date: CalendarDate; cowCount: number })[]> {
   return database.getAll(
-    `SELECT date, sum(volumeLitres) AS volumeLitres, count(DISTINCT cowId) AS cowCount
-     FROM ${buildMilkingsSql(PERIOD_CONDITION)}
+    `SELECT date, ${TOTAL_COLUMNS}, count(*) AS cowCount
+     FROM ${COW_DAYS_IN_PERIOD} AS days
      GROUP BY date`,
     { farmId, ...period },
   );
@@ -85,13 +119,10 @@ export function listTankTotals(
   );
 }
 
-export interface CowTotal {
+export interface CowTotal extends MeasuredTotal {
   animalId: string;
   tag: string;
   name: string | null;
-  volumeLitres: number;
-  /** The count of dates on which her milk was measured. */
-  dayCount: number;
 }
 
 /** The highest daily mean comes first. */
@@ -100,12 +131,11 @@ export function listCowTotals(
   period: Period,
 ): Promise<CowTotal[]> {
   return database.getAll(
-    `SELECT cowId AS animalId, tag, name, sum(volumeLitres) AS volumeLitres,
-       count(DISTINCT date) AS dayCount
-     FROM ${buildMilkingsSql(PERIOD_CONDITION)} AS entries
+    `SELECT cowId AS animalId, tag, name, ${TOTAL_COLUMNS}
+     FROM ${COW_DAYS_IN_PERIOD} AS days
      CROSS JOIN animals ON animals.id = cowId
      GROUP BY cowId
-     ORDER BY sum(entries.volumeLitres) / count(DISTINCT date) DESC, tagSortKey`,
+     ORDER BY completeDayLitres / completeDayCount DESC, tagSortKey`,
     { farmId, ...period },
   );
 }

@@ -15,7 +15,7 @@ import { useRouteParams } from '@/navigation/routes';
 import { useActiveFarm, useToday } from '@/store';
 
 import { MilkingList, type MilkingSelection } from '../components/MilkingList';
-import { useGetMilkDayQuery } from '../store/milkApi';
+import { useGetMilkDayQuery, useListMilkingCowsQuery } from '../store/milkApi';
 
 const AFTERNOON_START_TIME = '12:00';
 
@@ -30,18 +30,28 @@ export function MilkScreen(): ReactNode {
     shift: time < AFTERNOON_START_TIME ? 'morning' : 'afternoon',
     cowId: animalId ?? null,
   });
-  const {
-    currentData: day,
-    error,
-    refetch,
-  } = useGetMilkDayQuery({ farmId, date: selection.date, animalId });
+  const dayQuery = useGetMilkDayQuery({ farmId, date: selection.date });
+  const cowsQuery = useListMilkingCowsQuery(
+    { farmId, date: selection.date, animalId },
+    { refetchOnMountOrArgChange: true },
+  );
+  const day = dayQuery.currentData;
   const unit = t('milk.units.litres');
 
   function renderBody(): ReactNode {
-    if (error) return <QueryErrorView error={error} onRetry={refetch} />;
-    if (!day) return <ListSkeleton />;
+    const failedQuery = [dayQuery, cowsQuery].find(({ error }) => error);
+    if (failedQuery) {
+      return (
+        <QueryErrorView
+          error={failedQuery.error}
+          onRetry={() => Promise.all([dayQuery.refetch(), cowsQuery.refetch()])}
+        />
+      );
+    }
+    if (!day || !cowsQuery.currentData) return <ListSkeleton />;
     return (
       <MilkingList
+        cows={cowsQuery.currentData}
         day={day}
         selection={selection}
         onSelect={(change) => setSelection((current) => ({ ...current, ...change }))}
@@ -64,8 +74,8 @@ export function MilkScreen(): ReactNode {
             unit={unit}
           />
           <HeaderMetric
-            label={t('milk.labels.meanPerCow')}
-            value={formatNumber(day?.meanLitresPerCow)}
+            label={t(`milk.shiftMeans.${selection.shift}`)}
+            value={formatNumber(day?.shifts[selection.shift].meanLitres)}
             unit={unit}
           />
         </MetricRow>

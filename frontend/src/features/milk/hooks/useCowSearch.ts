@@ -1,12 +1,12 @@
 import { normalizeText } from '@aboio/domain/text';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import type { AnimalSummary } from '@/features/herd/repositories/animalRepository';
 
-import type { Female } from '../repositories/femaleRepository';
+import type { MilkingCow } from '../services/listMilkingCows';
 
-interface FemaleSearch<Item> {
-  matches: Item[];
+interface CowSearch {
+  matches: MilkingCow[];
   /** The props of an `AnimalSearchField`. */
   searchProps: {
     value: string;
@@ -16,22 +16,23 @@ interface FemaleSearch<Item> {
 }
 
 /** Narrows a loaded list to a typed tag, name or whole EID, or to the animal that was scanned. */
-export function useFemaleSearch<Item extends Female>(females: Item[]): FemaleSearch<Item> {
+export function useCowSearch(cows: MilkingCow[]): CowSearch {
   const [search, setSearch] = useState<{ text: string; scannedId?: string }>({ text: '' });
-  const searchKey = normalizeText(search.text);
+  const { text, scannedId } = useDeferredValue(search);
+  const searchKey = normalizeText(text);
 
-  function isMatch({ id, tag, eid, name }: Female): boolean {
-    return search.scannedId
-      ? id === search.scannedId
+  function isMatch({ id, tag, eid, name }: MilkingCow): boolean {
+    return scannedId
+      ? id === scannedId
       : eid === searchKey.replaceAll(' ', '') ||
           normalizeText(`${tag} ${name ?? ''}`).includes(searchKey);
   }
 
   return {
-    matches: searchKey === '' ? females : females.filter(isMatch),
+    matches: searchKey === '' ? cows : cows.filter(isMatch),
     searchProps: {
       value: search.text,
-      onChangeText: (text) => setSearch({ text }),
+      onChangeText: (typedText) => setSearch({ text: typedText }),
       onScan: ({ id, tag }) => setSearch({ text: tag, scannedId: id }),
     },
   };
