@@ -1,5 +1,6 @@
 import { t } from '@/i18n';
 import type { HelpArticle } from '@/i18n/pt-BR/help/helpArticle';
+import type { RouteLink } from '@/navigation/routes';
 import type { Feature } from '@/registry/feature';
 
 import { canExportFarm } from './canExportFarm';
@@ -14,7 +15,8 @@ import { SupportScreen } from './screens/SupportScreen';
 declare module '@/navigation/routes' {
   interface RouteParams {
     Support: undefined;
-    HelpArticle: { article: HelpArticle };
+    /** With `link`, it ends in a button that opens that screen. */
+    HelpArticle: { article: HelpArticle; link?: RouteLink };
     FirstSteps: undefined;
     Diagnostics: undefined;
     Privacy: undefined;

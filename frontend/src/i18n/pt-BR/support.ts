@@ -18,6 +18,7 @@ export const support = {
     progress: '{{doneCount}} de {{stepCount}} concluídos',
     completed: 'Tudo pronto! A fazenda está no Aboio.',
     done: 'Feito',
+    start: 'Fazer agora',
     steps: {
       animals: { title: 'Cadastre o rebanho', hint: 'Um a um ou de uma planilha' },
       lots: { title: 'Crie um lote', hint: 'Cria, recria, engorda ou leite' },
@@ -87,6 +88,7 @@ export const support = {
     emptyTitle: 'Nada para exportar',
     emptyMessage: 'Os registros que você pode ver aparecem aqui.',
     progress: 'Gerando as planilhas',
+    progressHint: 'Deixe esta tela aberta até terminar.',
     submit: 'Exportar tudo',
     fileName: 'Aboio - {{farmName}} - {{date}}',
     partName: '{{name}} {{partNumber}}',
@@ -115,4 +117,5 @@ export const support = {
     confirmMessage_one: 'Sua conta e 1 fazenda serão apagadas para sempre.',
     confirmMessage_other: 'Sua conta e {{count}} fazendas serão apagadas para sempre.',
   },
+  errors: { export_cancelled: 'A exportação foi cancelada.' },
 } as const;

@@ -144,3 +144,22 @@ it('splits a large farm into a ZIP that holds every weighing', async () => {
   expect(weighings.length).toBeGreaterThan(1000);
   expect(weighings).toHaveLength(await countRows(phone, 'weighings'));
 });
+
+it('reports its progress up to 1', async () => {
+  const progressValues = [];
+
+  await exportFarm(phone, DESCRIBERS, { onProgress: (progress) => progressValues.push(progress) });
+
+  expect(progressValues.at(-1)).toBe(1);
+});
+
+it('stops when it is cancelled after its first page', async () => {
+  const controller = new AbortController();
+
+  const file = exportFarm(phone, DESCRIBERS, {
+    signal: controller.signal,
+    onProgress: () => controller.abort(),
+  });
+
+  await expect(file).rejects.toMatchObject({ code: 'export_cancelled' });
+});

@@ -1,16 +1,13 @@
 import { sumBy } from 'es-toolkit';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  ActionBar,
-  Button,
   DetailRow,
   EmptyView,
   IntroCard,
   ListSkeleton,
   Notice,
-  ProgressBar,
   QueryErrorView,
   RowGroup,
   Screen,
@@ -19,34 +16,10 @@ import {
   SectionLabel,
 } from '@/components/ui';
 import { formatCount } from '@/i18n';
-import { useActiveFarm, useActiveFarmId, useSyncStatus } from '@/store';
+import { useActiveFarm, useSyncStatus } from '@/store';
 
-import { useListExportContentsQuery, useShareFarmExportMutation } from '../store/supportApi';
-
-function ExportBar(): ReactNode {
-  const { t } = useTranslation();
-  const farmId = useActiveFarmId();
-  const [shareFarmExport, { isLoading }] = useShareFarmExportMutation();
-  const [progress, setProgress] = useState(0);
-
-  async function startExport(): Promise<void> {
-    setProgress(0);
-    await shareFarmExport({ farmId, onProgress: setProgress }).unwrap();
-  }
-
-  return (
-    <ActionBar>
-      {isLoading && (
-        <ProgressBar progress={progress} accessibilityLabel={t('support.export.progress')} />
-      )}
-      <Button
-        icon="share-outline"
-        label={t(isLoading ? 'support.export.progress' : 'support.export.submit')}
-        onPress={startExport}
-      />
-    </ActionBar>
-  );
-}
+import { FarmExportBar } from '../components/FarmExportBar';
+import { useListExportContentsQuery } from '../store/supportApi';
 
 function ExportContents(): ReactNode {
   const { t } = useTranslation();
@@ -89,7 +62,7 @@ function ExportContents(): ReactNode {
         </RowGroup>
         <Notice message={t('support.export.note')} />
       </ScrollBody>
-      <ExportBar />
+      <FarmExportBar />
     </>
   );
 }

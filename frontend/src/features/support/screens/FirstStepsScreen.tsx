@@ -13,6 +13,7 @@ import {
   StatusPill,
 } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
+import { useActiveFarm } from '@/store';
 
 import { FirstStepsCard } from '../components/FirstStepsCard';
 import { useFirstSteps } from '../hooks/useFirstSteps';
@@ -20,6 +21,7 @@ import { useFirstSteps } from '../hooks/useFirstSteps';
 function FirstStepList(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isWritable = useActiveFarm().access.level === 'full';
   const { steps, error, refetch } = useFirstSteps();
 
   if (error) return <QueryErrorView error={error} onRetry={refetch} />;
@@ -31,7 +33,7 @@ function FirstStepList(): ReactNode {
         <Notice tone="success" message={t('support.firstSteps.completed')} />
       )}
       <RowGroup>
-        {steps.map(({ tableName, icon, isDone, article }) => (
+        {steps.map(({ tableName, icon, isDone, article, link }) => (
           <ListRow
             key={tableName}
             icon={icon}
@@ -43,7 +45,9 @@ function FirstStepList(): ReactNode {
                 <StatusPill tone="success" icon="checkmark" label={t('support.firstSteps.done')} />
               ) : undefined
             }
-            onPress={() => navigation.navigate('HelpArticle', { article })}
+            onPress={() =>
+              navigation.navigate('HelpArticle', { article, link: isWritable ? link : undefined })
+            }
           />
         ))}
       </RowGroup>

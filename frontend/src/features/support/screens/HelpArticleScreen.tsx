@@ -1,9 +1,19 @@
+import { StackActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Notice, Screen, ScreenHeader, ScrollBody, Text } from '@/components/ui';
-import { useRouteParams } from '@/navigation/routes';
+import {
+  ActionBar,
+  Button,
+  Card,
+  Notice,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+  Text,
+} from '@/components/ui';
+import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 
 import { ContactRow } from '../components/ContactRow';
 
@@ -28,7 +38,8 @@ function StepRow({ stepNumber, text }: { stepNumber: number; text: string }): Re
 
 export function HelpArticleScreen(): ReactNode {
   const { t } = useTranslation();
-  const { article } = useRouteParams('HelpArticle');
+  const navigation = useAppNavigation();
+  const { article, link } = useRouteParams('HelpArticle');
   return (
     <Screen>
       <ScreenHeader title={article.title} subtitle={t('support.help')} />
@@ -41,6 +52,15 @@ export function HelpArticleScreen(): ReactNode {
         <Notice icon="bulb-outline" message={article.tip} />
         <ContactRow title={t('support.contact.moreHelp')} />
       </ScrollBody>
+      {link && (
+        <ActionBar>
+          <Button
+            icon="arrow-forward"
+            label={t('support.firstSteps.start')}
+            onPress={() => navigation.dispatch(StackActions.replace(link.name, link.params))}
+          />
+        </ActionBar>
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { RuleError } from '@aboio/domain/errors';
 import { sumBy } from 'es-toolkit';
 
 import type { FarmScope } from '@/database/context';
@@ -22,6 +23,8 @@ interface ExportTable {
 export interface ExportOptions {
   /** `progress` goes from 0 to 1. */
   onProgress?: (progress: number) => void;
+  /** Aborting it rejects with `export_cancelled` after the current page. */
+  signal?: AbortSignal;
   maxRowCount?: number;
 }
 
@@ -45,7 +48,7 @@ export async function listExportTables(
 export async function exportFarm(
   scope: FarmScope,
   describers: readonly TableDescriber[],
-  { onProgress, maxRowCount = MAX_WORKBOOK_ROW_COUNT }: ExportOptions = {},
+  { onProgress, signal, maxRowCount = MAX_WORKBOOK_ROW_COUNT }: ExportOptions = {},
 ): Promise<SharedFile> {
   const { name: farmName, timeZone } = await getFarm(scope);
   const tables = await listExportTables(scope, describers);
@@ -61,6 +64,9 @@ export async function exportFarm(
       maxRowCount,
       onSheet: (sheet) => builder.addSheet(sheet),
       onRecordsRead(recordCount) {
+        if (signal?.aborted) {
+          throw new RuleError('export_cancelled');
+        }
         readCount += recordCount;
         onProgress?.(readCount / totalCount);
       },
