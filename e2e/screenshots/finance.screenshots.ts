@@ -42,7 +42,7 @@ test('demo farm', async ({ openDemoDevice }) => {
     await device.confirm('Estornar');
     await device.tap('Voltar');
     await device.select('Situação', 'Quitadas');
-    await captureScreen(device, /^Paga$/, 'entries-paid');
+    await captureScreen(device, /^Paga em/, 'entries-paid');
   });
 
   await test.step('cash', async () => {

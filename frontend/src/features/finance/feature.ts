@@ -8,6 +8,7 @@ import type { CashDirection } from './components/cash/CashForm';
 import { AnimalFinanceSection } from './components/linked/AnimalFinanceSection';
 import { LotFinanceSection } from './components/linked/LotFinanceSection';
 import { FINANCE_DESCRIBERS } from './describers';
+import type { EntryValues } from './forms/entryValues';
 import type { CostCentreTarget, LinkTarget } from './repositories/ledgerRepository';
 import { AccountStatementScreen } from './screens/AccountStatementScreen';
 import { EditCashTransactionScreen, NewCashTransactionScreen } from './screens/CashFormScreens';
@@ -24,20 +25,23 @@ import { EditAccountTransferScreen, NewAccountTransferScreen } from './screens/T
 
 declare module '@/navigation/routes' {
   interface RouteParams {
-    NewEntry: { kind: EntryKind; link?: LinkTarget };
+    /** `copiedValues` fill every field but the due date. */
+    NewEntry: { kind: EntryKind; link?: LinkTarget; copiedValues?: EntryValues };
     EntryDetail: { entryId: string };
     EditEntry: { entryId: string };
     Settlement: { entryId: string };
-    NewCashTransaction: { direction: CashDirection; link?: LinkTarget };
+    NewCashTransaction: { direction: CashDirection; link?: LinkTarget; accountId?: string };
     /** For a transaction that belongs to no entry. A settlement is shown in `EntryDetail`. */
     CashTransactionDetail: { transactionId: string };
     EditCashTransaction: { transactionId: string };
     NewAccountTransfer: undefined;
     EditAccountTransfer: { transferId: string };
     AccountStatement: { accountId: string };
-    FinancialAccountForm: { accountId?: string };
+    /** Edits `accountId`, or else creates an account, with `newId` if it is given. */
+    FinancialAccountForm: { accountId?: string; newId?: string };
     CostCentreLedger: CostCentreTarget;
-    CostCentreForm: { costCentreId?: string };
+    /** Edits `costCentreId`, or else creates a centre, with `newId` if it is given. */
+    CostCentreForm: { costCentreId?: string; newId?: string };
     LinkedLedger: { link: LinkTarget; name: string };
   }
 }

@@ -8,7 +8,13 @@ import {
 
 import { formatCents, formatDate, joinDetails, t } from '@/i18n';
 
+import type { CashItem } from './repositories/cashItemRepository';
 import type { ClassificationLabels } from './repositories/classificationRepository';
+
+export type EntryTitleFields = Pick<
+  Entry,
+  'description' | 'seriesKind' | 'seriesNumber' | 'seriesLength'
+>;
 
 /** `Sal mineral · 2/3` */
 export function formatEntryTitle({
@@ -16,7 +22,7 @@ export function formatEntryTitle({
   seriesKind,
   seriesNumber,
   seriesLength,
-}: Entry): string {
+}: EntryTitleFields): string {
   return joinDetails(
     description,
     seriesKind === 'installments' && `${seriesNumber}/${seriesLength}`,
@@ -36,6 +42,20 @@ export function formatClassification({
     animalTag && t('herd.tagTitle', { tag: animalTag }),
     activity,
   );
+}
+
+/** The supplier or customer of a settlement, or the other account of a transfer. */
+export function formatCounterparty({
+  counterparty,
+  otherAccountName,
+  amountCents,
+}: CashItem): string | null {
+  if (otherAccountName === null) {
+    return counterparty;
+  }
+  return t(amountCents > 0 ? 'finance.cash.transferFrom' : 'finance.cash.transferTo', {
+    accountName: otherAccountName,
+  });
 }
 
 /** Describes the entries that `terms` would create. Returns undefined while they are incomplete. */

@@ -31,6 +31,8 @@ export const PERIOD_PRESETS = [
   'last90Days',
   'last12Months',
   'year',
+  'previousYear',
+  'next90Days',
 ] as const;
 export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
@@ -53,6 +55,10 @@ export function getPresetPeriod(preset: PeriodPreset, today: CalendarDate): Peri
       return { startDate: getMonthPeriod(addCalendarMonths(today, -11)).startDate, endDate: today };
     case 'year':
       return { startDate: `${today.slice(0, 4)}-01-01`, endDate: `${today.slice(0, 4)}-12-31` };
+    case 'previousYear':
+      return getPresetPeriod('year', addCalendarMonths(today, -12));
+    case 'next90Days':
+      return { startDate: today, endDate: addCalendarDays(today, 89) };
   }
 }
 

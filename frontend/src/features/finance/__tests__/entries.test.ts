@@ -17,7 +17,7 @@ import {
   listDueDateTotals,
   listEntries,
 } from '../repositories/entryListRepository';
-import { getEntry } from '../repositories/entryRepository';
+import { getEntry, listCounterparties } from '../repositories/entryRepository';
 import { createCostCentre } from '../services/costCentres';
 import { settleEntry } from '../services/settleEntry';
 import { cancelEntry, restoreEntries, updateEntry } from '../services/updateEntries';
@@ -148,6 +148,17 @@ describe('series', () => {
   });
 });
 
+it('suggests the most frequent supplier first, counting a series once', async () => {
+  await insertEntries(phone, { counterparty: 'Banco', seriesKind: 'monthly', seriesLength: 12 });
+  await insertEntry(phone, { counterparty: 'Cooperativa' });
+  await insertEntry(phone, { counterparty: 'Cooperativa' });
+  await insertEntry(phone, { counterparty: 'Laticínio', kind: 'receivable' });
+
+  const names = await listCounterparties(phone, { kind: 'payable', isTrade: false });
+
+  expect(names).toEqual(['Cooperativa', 'Banco']);
+});
+
 describe('list', () => {
   let accountId, lotId, parentId;
 
@@ -180,6 +191,7 @@ describe('list', () => {
     [{ kind: 'receivable' }, ['Leite']],
     [{ status: 'overdue' }, ['Cerca']],
     [{ status: 'paid' }, ['Energia']],
+    [{ status: 'openOrPaid', search: 'er' }, ['Energia', 'Cerca']],
     [{ dueMonth: '2027-03-01' }, ['Vacinas']],
     [{ search: 'RACAO' }, ['Ração 18%']],
     [{ search: 'agropecuaria' }, ['Vacinas']],

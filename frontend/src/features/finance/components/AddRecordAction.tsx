@@ -1,3 +1,4 @@
+import type { EntryKind } from '@aboio/domain/finance';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,8 +8,17 @@ import { useCanEdit } from '@/store';
 
 import type { LinkTarget } from '../repositories/ledgerRepository';
 
-/** "Lançar" and its menu. With `link` it is a plain button, and the new record gets that link. */
-export function AddRecordAction({ link }: { link?: LinkTarget }): ReactNode {
+interface AddRecordActionProps {
+  /** Makes it a plain button, whose new records get this link. */
+  link?: LinkTarget;
+  /** Preselected for a cash income or expense. */
+  accountId?: string;
+  /** Called as the form of an entry opens, so that a list can show its kind. */
+  onAddEntry?: (kind: EntryKind) => void;
+}
+
+/** "Lançar" and its menu. */
+export function AddRecordAction({ link, accountId, onAddEntry }: AddRecordActionProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
@@ -17,30 +27,37 @@ export function AddRecordAction({ link }: { link?: LinkTarget }): ReactNode {
     return null;
   }
 
+  function addEntry(kind: EntryKind): void {
+    onAddEntry?.(kind);
+    navigation.navigate('NewEntry', { kind, link });
+  }
+
   const linkableActions: SheetAction[] = [
     {
       label: t('finance.kinds.payable'),
       description: t('finance.add.payable'),
       icon: 'receipt-outline',
-      onPress: () => navigation.navigate('NewEntry', { kind: 'payable', link }),
+      onPress: () => addEntry('payable'),
     },
     {
       label: t('finance.kinds.receivable'),
       description: t('finance.add.receivable'),
       icon: 'calendar-outline',
-      onPress: () => navigation.navigate('NewEntry', { kind: 'receivable', link }),
+      onPress: () => addEntry('receivable'),
     },
     {
       label: t('finance.cash.directions.expense'),
       description: t('finance.add.expense'),
       icon: 'arrow-up',
-      onPress: () => navigation.navigate('NewCashTransaction', { direction: 'expense', link }),
+      onPress: () =>
+        navigation.navigate('NewCashTransaction', { direction: 'expense', link, accountId }),
     },
     {
       label: t('finance.cash.directions.income'),
       description: t('finance.add.income'),
       icon: 'arrow-down',
-      onPress: () => navigation.navigate('NewCashTransaction', { direction: 'income', link }),
+      onPress: () =>
+        navigation.navigate('NewCashTransaction', { direction: 'income', link, accountId }),
     },
   ];
   const transferAction: SheetAction = {

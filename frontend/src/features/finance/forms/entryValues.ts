@@ -1,7 +1,13 @@
 import { type Classification, type Entry, entryTable } from '@aboio/domain/finance';
+import { pick } from 'es-toolkit';
 import type { z } from 'zod';
 
-import { classificationValuesSchema, convertToClassification } from './classificationValues';
+import type { EntryItem } from '../repositories/entryRepository';
+import {
+  classificationValuesSchema,
+  convertToClassification,
+  readClassificationValues,
+} from './classificationValues';
 
 /** The values that the forms for a new entry and for an existing one share. */
 export const entryValuesSchema = entryTable.fields
@@ -14,6 +20,13 @@ export const entryValuesSchema = entryTable.fields
   })
   .extend({ classification: classificationValuesSchema });
 export type EntryValues = z.output<typeof entryValuesSchema>;
+
+export function readEntryValues(entry: EntryItem): EntryValues {
+  return {
+    ...pick(entry, ['description', 'amountCents', 'dueDate', 'counterparty', 'accountId']),
+    classification: readClassificationValues(entry),
+  };
+}
 
 export function convertToEntryFields({
   classification,

@@ -20,6 +20,7 @@ const STATUS_CONDITIONS = {
   open: OPEN_ENTRY_CONDITION,
   overdue: `${OPEN_ENTRY_CONDITION} AND dueDate < :today`,
   paid: "state = 'paid'",
+  openOrPaid: "state <> 'cancelled'",
   overpaid: 'settledCents > amountCents',
   cancelled: "settledCents < amountCents AND state = 'cancelled'",
 };
@@ -31,6 +32,7 @@ export interface EntryFilter {
   kind: EntryKind;
   status: EntryStatusFilter;
   today: CalendarDate;
+  /** Undefined while the search field is closed. */
   search?: string;
   /** Any date of the month. */
   dueMonth?: CalendarDate | null;

@@ -3,6 +3,7 @@ import { RuleError } from '@aboio/domain/errors';
 import {
   type CashTransaction,
   type Entry,
+  type EntryKind,
   type EntryState,
   entryTable,
 } from '@aboio/domain/finance';
@@ -94,4 +95,20 @@ export async function getEntryDetails(scope: FarmScope, args: EntryArgs): Promis
     settlements: await listSettlements(scope, args),
     followingCount: (await listFollowingEntries(scope, entry)).length,
   };
+}
+
+/** Returns the names used on trades, or else on the other entries, the most frequent first. */
+export async function listCounterparties(
+  { database, farmId }: FarmScope,
+  { kind, isTrade }: { kind: EntryKind; isTrade: boolean },
+): Promise<string[]> {
+  const rows = await database.getAll<{ counterparty: string }>(
+    `SELECT counterparty FROM entries
+     WHERE farmId = :farmId AND kind = :kind AND counterparty IS NOT NULL AND cancelledAt IS NULL
+       AND tradeId IS ${isTrade ? 'NOT NULL' : 'NULL'}
+     GROUP BY counterparty
+     ORDER BY COUNT(DISTINCT COALESCE(seriesId, id)) DESC, MAX(dueDate) DESC`,
+    { farmId, kind },
+  );
+  return rows.map(({ counterparty }) => counterparty);
 }

@@ -1,18 +1,11 @@
-import { RuleError } from '@aboio/domain/errors';
-import {
-  type CashTransaction,
-  cashTransactionTable,
-  type Period,
-  type TransferInput,
-} from '@aboio/domain/finance';
+import type { Period } from '@aboio/domain/finance';
+import { sumBy } from 'es-toolkit';
 
 import type { FarmScope } from '@/database/context';
 import { createOffsetPage, type Page } from '@/database/paging';
-import { listRows } from '@/database/rowReader';
-import type { SqlParameters } from '@/platform/database';
 
 import { LISTED_ACCOUNT_CONDITION } from './accountRepository';
-import { buildLabelColumns, type ClassificationLabels } from './classificationRepository';
+import { type CashItem, selectCashItems } from './cashItemRepository';
 
 const PAGE_SIZE = 60;
 
@@ -32,27 +25,6 @@ export interface StatementSummary {
   closingCents: number;
 }
 
-/** A settlement has the classification of its entry. */
-export interface CashItem
-  extends
-    ClassificationLabels,
-    Pick<
-      CashTransaction,
-      | 'id'
-      | 'accountId'
-      | 'amountCents'
-      | 'date'
-      | 'description'
-      | 'entryId'
-      | 'transferId'
-      | 'costCentreId'
-      | 'linkId'
-    > {
-  accountName: string | null;
-  /** The account on the other side of a transfer. */
-  otherAccountName: string | null;
-}
-
 export interface StatementLine extends CashItem {
   /** The balance after this transaction. */
   balanceCents: number;
@@ -63,44 +35,8 @@ interface StatementCursor {
   balanceCents: number;
 }
 
-export interface Transfer {
-  transferId: string;
-  debitId: string;
-  creditId: string;
-  fields: TransferInput;
-}
-
 const STATEMENT_CONDITION = `farmId = :farmId AND date BETWEEN :startDate AND :endDate
   AND deletedAt IS NULL AND (:accountId IS NULL OR accountId = :accountId)`;
-
-function selectCashItems(
-  { database, farmId }: FarmScope,
-  clauses: string,
-  parameters: SqlParameters,
-): Promise<CashItem[]> {
-  return database.getAll(
-    `WITH classified AS (
-       SELECT cash.id, cash.accountId, cash.amountCents, cash.date, cash.description, cash.entryId,
-         cash.transferId, cash.createdAt,
-         COALESCE(entries.costCentreId, cash.costCentreId) AS costCentreId,
-         COALESCE(entries.linkId, cash.linkId) AS linkId,
-         COALESCE(entries.activity, cash.activity) AS activity
-       FROM (SELECT * FROM cashTransactions ${clauses}) AS cash
-       LEFT JOIN entries ON entries.id = cash.entryId
-     )
-     SELECT classified.*, ${buildLabelColumns('classified')},
-       (SELECT name FROM financialAccounts WHERE id = classified.accountId) AS accountName,
-       (
-         SELECT name
-         FROM cashTransactions AS other
-         CROSS JOIN financialAccounts ON financialAccounts.id = other.accountId
-         WHERE other.transferId = classified.transferId AND other.id <> classified.id
-       ) AS otherAccountName
-     FROM classified
-     ORDER BY date DESC, createdAt DESC, id DESC`,
-    { ...parameters, farmId },
-  );
-}
 
 async function getClosingCents(
   { database, farmId }: FarmScope,
@@ -139,6 +75,17 @@ export async function getStatementSummary(
   return { ...flows, openingCents: closingCents - netCents, closingCents };
 }
 
+/** `transactions` run from the latest to the earliest, and `closingCents` follows the latest. */
+function addBalances(transactions: CashItem[], closingCents: number): StatementLine[] {
+  const lines: StatementLine[] = [];
+  let balanceCents = closingCents;
+  for (const transaction of transactions) {
+    lines.push({ ...transaction, balanceCents });
+    balanceCents -= transaction.amountCents;
+  }
+  return lines;
+}
+
 /** Lists the latest transaction first. */
 export async function listStatementLines(
   scope: FarmScope,
@@ -146,7 +93,7 @@ export async function listStatementLines(
   cursor: StatementCursor | null = null,
 ): Promise<Page<StatementLine, StatementCursor>> {
   const offset = cursor?.offset ?? 0;
-  let balanceCents = cursor?.balanceCents ?? (await getClosingCents(scope, filter));
+  const closingCents = cursor?.balanceCents ?? (await getClosingCents(scope, filter));
   const transactions = await selectCashItems(
     scope,
     `WHERE ${STATEMENT_CONDITION}
@@ -154,46 +101,21 @@ export async function listStatementLines(
      LIMIT ${PAGE_SIZE} OFFSET :offset`,
     { accountId: filter.accountId, ...filter.period, offset },
   );
-
-  const lines: StatementLine[] = [];
-  for (const transaction of transactions) {
-    lines.push({ ...transaction, balanceCents });
-    balanceCents -= transaction.amountCents;
-  }
+  const lines = addBalances(transactions, closingCents);
+  const balanceCents = closingCents - sumBy(lines, (line) => line.amountCents);
   const { items, nextCursor } = createOffsetPage(lines, PAGE_SIZE, offset);
   return { items, nextCursor: nextCursor === null ? null : { offset: nextCursor, balanceCents } };
 }
 
-export async function getCashItem(
+/** Returns every line of the period, the earliest first. */
+export async function getStatement(
   scope: FarmScope,
-  { transactionId }: { transactionId: string },
-): Promise<CashItem> {
-  const [item] = await selectCashItems(scope, 'WHERE id = :transactionId AND farmId = :farmId', {
-    transactionId,
+  filter: StatementFilter,
+): Promise<StatementSummary & { lines: StatementLine[] }> {
+  const summary = await getStatementSummary(scope, filter);
+  const transactions = await selectCashItems(scope, `WHERE ${STATEMENT_CONDITION}`, {
+    accountId: filter.accountId,
+    ...filter.period,
   });
-  if (!item) {
-    throw new RuleError('row_not_found', {
-      tableName: cashTransactionTable.name,
-      rowId: transactionId,
-    });
-  }
-  return item;
-}
-
-export async function getTransfer(
-  scope: FarmScope,
-  { transferId }: { transferId: string },
-): Promise<Transfer> {
-  const [debit, credit] = await listRows(scope, cashTransactionTable, {
-    where: 'transferId = :transferId',
-    orderBy: 'amountCents',
-    parameters: { transferId },
-    includeDeleted: true,
-  });
-  if (!debit || !credit) {
-    throw new RuleError('row_not_found', { tableName: cashTransactionTable.name, transferId });
-  }
-  const { accountId: toAccountId, amountCents, date, description } = credit;
-  const fields = { fromAccountId: debit.accountId, toAccountId, amountCents, date, description };
-  return { transferId, debitId: debit.id, creditId: credit.id, fields };
+  return { ...summary, lines: addBalances(transactions, summary.closingCents).reverse() };
 }

@@ -12,7 +12,7 @@ import {
   readClassificationValues,
 } from '../forms/classificationValues';
 import { getOnlyAccountId } from '../forms/getOnlyAccountId';
-import type { CashItem } from '../repositories/statementRepository';
+import type { CashItem } from '../repositories/cashItemRepository';
 import type { CashInput } from '../services/cashTransactions';
 import { useListAccountBalancesQuery } from '../store/accountsApi';
 import {
@@ -25,7 +25,7 @@ import {
 export function NewCashTransactionScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { direction, link } = useRouteParams('NewCashTransaction');
+  const { direction, link, accountId } = useRouteParams('NewCashTransaction');
   const farmId = useActiveFarmId();
   const today = useToday();
   const { showToast } = useToast();
@@ -51,7 +51,7 @@ export function NewCashTransactionScreen(): ReactNode {
             description: '',
             amountCents: undefined,
             date: today,
-            accountId: getOnlyAccountId(accounts),
+            accountId: accountId ?? getOnlyAccountId(accounts),
             classification: createClassificationValues(link),
           }}
           onSave={saveTransaction}

@@ -19,7 +19,7 @@ import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId, useCanEdit } from '@/store';
 
 import { listClassificationDetails } from '../components/classificationDetails';
-import type { CashItem } from '../repositories/statementRepository';
+import type { CashItem } from '../repositories/cashItemRepository';
 import {
   useDeleteAccountTransferMutation,
   useDeleteCashTransactionMutation,

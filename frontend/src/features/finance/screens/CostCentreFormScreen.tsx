@@ -11,6 +11,7 @@ import {
   QueryScreen,
   SelectField,
   TextField,
+  useToast,
 } from '@/components/ui';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
@@ -31,7 +32,9 @@ const formSchema = costCentreTable.fields.pick({ name: true, parentId: true });
 function CostCentreForm({ centre }: { centre?: CostCentreNode }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { newId } = useRouteParams('CostCentreForm');
   const farmId = useActiveFarmId();
+  const { showToast } = useToast();
   const [createCentre] = useCreateCostCentreMutation();
   const [updateCentre] = useUpdateCostCentreMutation();
   const [removeCentre] = useRemoveCostCentreMutation();
@@ -50,9 +53,10 @@ function CostCentreForm({ centre }: { centre?: CostCentreNode }): ReactNode {
       const fields = pickChangedFields(values, initialValues);
       await updateCentre({ farmId, costCentreId: centre.id, fields }).unwrap();
     } else {
-      await createCentre({ farmId, ...values }).unwrap();
+      await createCentre({ farmId, newId, ...values }).unwrap();
     }
     navigation.goBack();
+    showToast({ message: t('finance.costCentres.saved') });
   }
 
   return (

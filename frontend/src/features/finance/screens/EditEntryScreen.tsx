@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { pick } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +15,12 @@ import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
 import { EntryFields } from '../components/entries/EntryFields';
-import { readClassificationValues } from '../forms/classificationValues';
-import { convertToEntryFields, type EntryValues, entryValuesSchema } from '../forms/entryValues';
+import {
+  convertToEntryFields,
+  type EntryValues,
+  entryValuesSchema,
+  readEntryValues,
+} from '../forms/entryValues';
 import { formatEntryTitle } from '../labels';
 import type { EntryDetails } from '../repositories/entryRepository';
 import { useGetEntryDetailsQuery, useUpdateEntryMutation } from '../store/entriesApi';
@@ -29,10 +32,7 @@ function EditEntryForm({ entry, followingCount }: EntryDetails): ReactNode {
   const { showToast } = useToast();
   const [updateEntry] = useUpdateEntryMutation();
   const [includesFollowing, setIncludesFollowing] = useState(false);
-  const [initialValues] = useState<EntryValues>({
-    ...pick(entry, ['description', 'amountCents', 'dueDate', 'counterparty', 'accountId']),
-    classification: readClassificationValues(entry),
-  });
+  const [initialValues] = useState(readEntryValues(entry));
   const form = useForm({ resolver: zodResolver(entryValuesSchema), defaultValues: initialValues });
 
   async function saveEntry(values: EntryValues): Promise<void> {

@@ -17,6 +17,7 @@ import {
   pickChangedFields,
   QueryScreen,
   TextField,
+  useToast,
 } from '@/components/ui';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
@@ -37,7 +38,9 @@ const formSchema = financialAccountTable.fields
 function AccountForm({ account }: { account?: FinancialAccount }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { newId } = useRouteParams('FinancialAccountForm');
   const farmId = useActiveFarmId();
+  const { showToast } = useToast();
   const [createAccount] = useCreateFinancialAccountMutation();
   const [updateAccount] = useUpdateFinancialAccountMutation();
   const [removeAccount] = useRemoveFinancialAccountMutation();
@@ -55,9 +58,10 @@ function AccountForm({ account }: { account?: FinancialAccount }): ReactNode {
       const fields = pickChangedFields(values, initialValues);
       await updateAccount({ farmId, accountId: account.id, fields }).unwrap();
     } else {
-      await createAccount({ farmId, ...values }).unwrap();
+      await createAccount({ farmId, newId, ...values }).unwrap();
     }
     navigation.goBack();
+    showToast({ message: t('finance.accounts.saved') });
   }
 
   return (

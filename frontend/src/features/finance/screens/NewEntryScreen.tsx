@@ -30,7 +30,7 @@ const formSchema = z.discriminatedUnion('repetition', [
 export function NewEntryScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { kind, link } = useRouteParams('NewEntry');
+  const { kind, link, copiedValues } = useRouteParams('NewEntry');
   const farmId = useActiveFarmId();
   const today = useToday();
   const { showToast } = useToast();
@@ -40,12 +40,13 @@ export function NewEntryScreen(): ReactNode {
     defaultValues: {
       description: '',
       amountCents: undefined,
-      dueDate: today,
       repetition: 'single',
       seriesLength: DEFAULT_SERIES_LENGTH,
       classification: createClassificationValues(link),
       counterparty: null,
       accountId: null,
+      ...copiedValues,
+      dueDate: today,
     },
   });
   const { control } = form;

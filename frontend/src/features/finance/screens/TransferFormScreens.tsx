@@ -18,7 +18,7 @@ import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId, useToday } from '@/store';
 
 import { AccountField } from '../components/fields/AccountField';
-import type { Transfer } from '../repositories/statementRepository';
+import type { Transfer } from '../repositories/cashItemRepository';
 import {
   useDeleteAccountTransferMutation,
   useGetAccountTransferQuery,

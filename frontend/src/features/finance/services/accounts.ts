@@ -12,9 +12,11 @@ export type AccountInput = FieldsInput<typeof financialAccountTable>;
 /** Resolves with the id of the account. */
 export async function createFinancialAccount(
   context: FarmContext,
-  input: AccountInput,
+  { newId, ...input }: AccountInput & { newId?: string },
 ): Promise<string> {
-  const [change] = await saveChanges(context, () => [buildCreate(financialAccountTable, input)]);
+  const [change] = await saveChanges(context, () => [
+    buildCreate(financialAccountTable, input, newId),
+  ]);
   return change.rowId;
 }
 

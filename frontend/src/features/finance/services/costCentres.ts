@@ -13,9 +13,9 @@ type CostCentreInput = FieldsInput<typeof costCentreTable>;
 /** Resolves with the id of the centre. */
 export async function createCostCentre(
   context: FarmContext,
-  input: CostCentreInput,
+  { newId, ...input }: CostCentreInput & { newId?: string },
 ): Promise<string> {
-  const [change] = await saveChanges(context, () => [buildCreate(costCentreTable, input)]);
+  const [change] = await saveChanges(context, () => [buildCreate(costCentreTable, input, newId)]);
   return change.rowId;
 }
 

@@ -6,7 +6,7 @@ import type { FarmContext, FarmScope } from '@/database/context';
 import { assertNotFutureDate } from '@/database/farms';
 import { saveChanges } from '@/database/saveChanges';
 
-import { getTransfer } from '../repositories/statementRepository';
+import { getTransfer } from '../repositories/cashItemRepository';
 import type { CashInput } from './cashTransactions';
 
 async function buildTransferFields(

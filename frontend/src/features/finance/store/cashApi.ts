@@ -1,11 +1,7 @@
 import { appApi, defineFarmMutation, defineFarmPagedQuery, defineFarmQuery } from '@/store';
 
-import {
-  getCashItem,
-  getStatementSummary,
-  getTransfer,
-  listStatementLines,
-} from '../repositories/statementRepository';
+import { getCashItem, getTransfer } from '../repositories/cashItemRepository';
+import { getStatementSummary, listStatementLines } from '../repositories/statementRepository';
 import {
   deleteCashTransaction,
   recordCashTransaction,

@@ -6,7 +6,7 @@ import {
   listDueDateTotals,
   listEntries,
 } from '../repositories/entryListRepository';
-import { getEntryDetails } from '../repositories/entryRepository';
+import { getEntryDetails, listCounterparties } from '../repositories/entryRepository';
 import { createEntries } from '../services/createEntries';
 import { reverseSettlement, settleEntry } from '../services/settleEntry';
 import { cancelEntry, restoreEntries, updateEntry } from '../services/updateEntries';
@@ -21,6 +21,7 @@ export const {
   useGetEntryOverviewQuery,
   useGetEntryDetailsQuery,
   useListActivitiesQuery,
+  useListCounterpartiesQuery,
   useCreateEntriesMutation,
   useUpdateEntryMutation,
   useCancelEntryMutation,
@@ -34,6 +35,7 @@ export const {
     getEntryOverview: build.query(defineFarmQuery(getEntryOverview, ENTRY_STATE_TABLES)),
     getEntryDetails: build.query(defineFarmQuery(getEntryDetails, ENTRY_ITEM_TABLES)),
     listActivities: build.query(defineFarmQuery(listActivities, ['entries', 'cashTransactions'])),
+    listCounterparties: build.query(defineFarmQuery(listCounterparties, ['entries'])),
     createEntries: build.mutation(defineFarmMutation(createEntries)),
     updateEntry: build.mutation(defineFarmMutation(updateEntry)),
     cancelEntry: build.mutation(defineFarmMutation(cancelEntry)),

@@ -2,6 +2,8 @@ import { DEFAULT_PERMISSIONS } from '@aboio/domain/access';
 import { countBy } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
+import { insertAccount } from '@dev/testing/financeFixtures.ts';
+
 import { REPORT_DEFINITIONS } from '../definitions';
 import { listCatalog } from '../services/catalog';
 import { createReportScope } from '../services/runReport';
@@ -15,6 +17,7 @@ const FILTER_VALUES = {
   period: { startDate: '2027-03-11', endDate: '2027-03-15' },
   category: 'garrote',
   costCentreId: centreIds.Sanidade,
+  accountId: await insertAccount(phone, { name: 'Poupança' }),
   targetWeightKg: 400,
 };
 
@@ -37,7 +40,7 @@ describe.each(REPORT_DEFINITIONS)('$id', (definition) => {
 });
 
 it.each([
-  ['owner', { herd: 8, performance: 7, finance: 8, field: 5 }],
+  ['owner', { herd: 8, performance: 7, finance: 9, field: 5 }],
   ['manager', { herd: 8, performance: 7, field: 5 }],
   ['field', {}],
 ])('lists the reports that the role %s may see', (role, expectedCounts) => {
@@ -50,6 +53,7 @@ it.each([
   ['INVENTARIO', 'inventory'],
   ['gta', 'ageBands'],
   ['desfrute', 'production'],
+  ['contador', 'statement'],
   ['caixa fluxo', 'cashFlow'],
 ])('finds by "%s" the report %s', (searchText, expectedId) => {
   const catalog = listCatalog(REPORT_DEFINITIONS, DEFAULT_PERMISSIONS.owner, searchText);

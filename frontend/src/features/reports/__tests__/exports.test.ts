@@ -52,6 +52,12 @@ it('names the file after the report, the farm and the date', async () => {
   expect(name).toBe('Inventário do rebanho - Fazenda Teste - 2027-03-15.csv');
 });
 
+it('names the file of a period after its filters and dates', async () => {
+  const { name } = await exportReport('mortality', 'csv', { category: 'vaca' });
+
+  expect(name).toBe('Mortalidade por causa - Fazenda Teste - Vaca - 2027-01-01 a 2027-03-15.csv');
+});
+
 describe('XLSX', () => {
   it.each([
     ['inventory', 'Brinco', { t: 's', v: '001' }],

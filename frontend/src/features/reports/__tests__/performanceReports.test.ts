@@ -114,6 +114,21 @@ it('projects 450 kg from the latest interval of at least 14 days', async () => {
   ]);
 });
 
+it.each([
+  [450, '2028-03-02'],
+  [260, '2027-03-15'],
+])('expects half of the animals at %i kg on %s', async (targetWeightKg, expectedDate) => {
+  const { figures } = await readReport(phone, 'targetProjection', { targetWeightKg });
+
+  expect(figures['Metade no peso em']).toBe(expectedDate);
+});
+
+it('gives no date for a share that needs an animal with no projection', async () => {
+  const { figures } = await readReport(phone, 'targetProjection');
+
+  expect(figures['90% no peso em']).toBeNull();
+});
+
 describe('production', () => {
   it('is closing stock less opening stock and inflows, plus sales', async () => {
     const { figures } = await readReport(phone, 'production');

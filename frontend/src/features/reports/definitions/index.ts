@@ -11,6 +11,7 @@ import { arrobaCostReport } from './finance/arrobaCost';
 import { cashFlowReport } from './finance/cashFlow';
 import { costCentreExpensesReport } from './finance/costCentreExpenses';
 import { lotProfitabilityReport } from './finance/lotProfitability';
+import { statementReport } from './finance/statement';
 import { ageBandsReport } from './herd/ageBands';
 import { birthsReport } from './herd/births';
 import { compositionReport } from './herd/composition';
@@ -46,6 +47,7 @@ export const REPORT_DEFINITIONS: readonly ReportDefinition[] = [
   productionReport,
   lotProfitabilityReport,
   cashFlowReport,
+  statementReport,
   animalResultReport,
   activityResultReport,
   costCentreExpensesReport,

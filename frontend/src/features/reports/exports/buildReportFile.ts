@@ -28,7 +28,7 @@ export async function buildReportFile(
 ): Promise<SharedFile> {
   const scope = await createReportScope(farmScope);
   const document = await buildReportDocument(scope, definition, filters);
-  const baseName = [document.title, scope.farm.name, scope.today].join(' - ');
+  const { baseName } = document;
   switch (format) {
     case 'pdf':
       return pdfPrinter.printDocument(buildPrintDocument(document), baseName);

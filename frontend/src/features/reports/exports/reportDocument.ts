@@ -1,3 +1,4 @@
+import { listAccountBalances } from '@/features/finance/repositories/accountRepository';
 import { listCostCentreNodes } from '@/features/finance/repositories/costCentreRepository';
 import { formatCategory } from '@/features/herd/labels';
 import { formatDate, formatKg, joinDetails, t } from '@/i18n';
@@ -14,6 +15,8 @@ import { loadNameLookup } from '../repositories/nameLookup';
 /** A report with everything that a file says about it. */
 export interface ReportDocument {
   title: string;
+  /** The file name without its extension. It tells apart the files of two periods or lots. */
+  baseName: string;
   farmLine: string;
   /** The dates, and each filter that is on. */
   filterLine: string;
@@ -22,25 +25,29 @@ export interface ReportDocument {
   report: Report;
 }
 
+/** Returns the label and the value of each filter that is on, but for the period. */
 async function describeFilters(
   scope: ReportScope,
   { filterNames }: ReportDefinition,
   filters: ReportFilters,
-): Promise<string[]> {
+): Promise<{ label: string; value: string }[]> {
   const getLotName = await loadNameLookup(scope, 'lots');
   const getPaddockName = await loadNameLookup(scope, 'paddocks');
   const centres = await listCostCentreNodes(scope);
+  const accounts = await listAccountBalances(scope);
   const values = {
     period: null,
     lotId: filters.lotId && getLotName(filters.lotId),
     paddockId: filters.paddockId && getPaddockName(filters.paddockId),
     category: filters.category && formatCategory(filters.category),
     costCentreId: centres.find(({ id }) => id === filters.costCentreId)?.name,
+    accountId: accounts.find(({ id }) => id === filters.accountId)?.name,
     targetWeightKg: formatKg(filters.targetWeightKg),
   };
-  return filterNames
-    .filter((name) => values[name])
-    .map((name) => `${t(`reports.filters.${name}`)}: ${values[name]}`);
+  return filterNames.flatMap((name) => {
+    const value = values[name];
+    return value ? { label: t(`reports.filters.${name}`), value } : [];
+  });
 }
 
 export async function buildReportDocument(
@@ -49,15 +56,23 @@ export async function buildReportDocument(
   filters: ReportFilters,
 ): Promise<ReportDocument> {
   const { farm, today } = scope;
+  const { title, method } = definition.texts;
+  const activeFilters = await describeFilters(scope, definition, filters);
+  const sortableDates = definition.filterNames.includes('period')
+    ? t('reports.periods.range', { ...filters.period })
+    : today;
   return {
-    title: definition.texts.title,
+    title,
+    baseName: [title, farm.name, ...activeFilters.map(({ value }) => value), sortableDates].join(
+      ' - ',
+    ),
     farmLine: joinDetails(farm.name, `${farm.city}/${farm.state}`),
     filterLine: joinDetails(
       formatReportDates(definition, filters, today),
-      ...(await describeFilters(scope, definition, filters)),
+      ...activeFilters.map(({ label, value }) => `${label}: ${value}`),
     ),
     issueLine: t('reports.export.issuedOn', { date: formatDate(today) }),
-    method: definition.texts.method,
+    method,
     report: await definition.build(scope, filters),
   };
 }

@@ -14,7 +14,13 @@ export interface FilterSelection extends Omit<ReportFilters, 'period'> {
   period: PeriodPreset | Period;
 }
 
-export const CLEARED_FILTERS = { lotId: null, paddockId: null, category: null, costCentreId: null };
+export const CLEARED_FILTERS = {
+  lotId: null,
+  paddockId: null,
+  category: null,
+  costCentreId: null,
+  accountId: null,
+};
 
 export function createDefaultSelection({
   defaultPeriod = 'cropYear',
@@ -33,8 +39,9 @@ export function hasClearableFilter({
   paddockId,
   category,
   costCentreId,
+  accountId,
 }: FilterSelection): boolean {
-  return [lotId, paddockId, category, costCentreId].some((value) => value !== null);
+  return [lotId, paddockId, category, costCentreId, accountId].some((value) => value !== null);
 }
 
 export function resolveFilters(

@@ -28,6 +28,7 @@ export interface ReportFilters {
   paddockId: string | null;
   category: Category | null;
   costCentreId: string | null;
+  accountId: string | null;
   targetWeightKg: number;
 }
 export type ReportFilterName = keyof ReportFilters;

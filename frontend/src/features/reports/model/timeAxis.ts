@@ -1,9 +1,9 @@
 import { addCalendarDays, type CalendarDate } from '@aboio/domain/calendar';
-import type { Period } from '@aboio/domain/finance';
+import { getMonthPeriod, type Period } from '@aboio/domain/finance';
 import { countPeriodDays, listMonthKeys } from '@aboio/domain/reports';
-import { range, upperFirst } from 'es-toolkit';
+import { range } from 'es-toolkit';
 
-import { formatDate, formatDayMonth, formatMonth, formatMonthYear, t } from '@/i18n';
+import { formatDate, formatDayMonth, formatMonthTitle, formatMonthYear } from '@/i18n';
 
 const MAX_DAILY_BUCKET_COUNT = 31;
 
@@ -12,6 +12,8 @@ export interface TimeBucket {
   key: string;
   axisLabel: string;
   title: string;
+  /** The bucket's dates that are inside the axis. */
+  period: Period;
 }
 
 interface TimeAxis {
@@ -21,15 +23,25 @@ interface TimeAxis {
 }
 
 function createDayBucket(key: CalendarDate): TimeBucket {
-  return { key, axisLabel: formatDayMonth(key), title: formatDate(key) };
+  return {
+    key,
+    axisLabel: formatDayMonth(key),
+    title: formatDate(key),
+    period: { startDate: key, endDate: key },
+  };
 }
 
-function createMonthBucket(key: string): TimeBucket {
-  const title = t('reports.monthTitle', {
-    month: upperFirst(formatMonth(key)),
-    year: key.slice(0, 4),
-  });
-  return { key, axisLabel: formatMonthYear(key), title };
+function createMonthBucket(key: string, axisPeriod: Period): TimeBucket {
+  const { startDate, endDate } = getMonthPeriod(`${key}-01`);
+  return {
+    key,
+    axisLabel: formatMonthYear(key),
+    title: formatMonthTitle(startDate),
+    period: {
+      startDate: startDate > axisPeriod.startDate ? startDate : axisPeriod.startDate,
+      endDate: endDate < axisPeriod.endDate ? endDate : axisPeriod.endDate,
+    },
+  };
 }
 
 /** Splits a period of up to a month into days, and a longer one into months. */
@@ -39,6 +51,6 @@ export function createTimeAxis(period: Period): TimeAxis {
   const keyLength = (isDaily ? 'YYYY-MM-DD' : 'YYYY-MM').length;
   const buckets = isDaily
     ? range(dayCount).map((index) => createDayBucket(addCalendarDays(period.startDate, index)))
-    : listMonthKeys(period).map(createMonthBucket);
+    : listMonthKeys(period).map((key) => createMonthBucket(key, period));
   return { buckets, keyLength, getKey: (date) => date.slice(0, keyLength) };
 }

@@ -21,6 +21,7 @@ import {
   TextField,
 } from '@/components/ui';
 import { AccountField } from '@/features/finance/components/fields/AccountField';
+import { CounterpartyField } from '@/features/finance/components/fields/CounterpartyField';
 import { formatSchedule } from '@/features/finance/labels';
 import type { DraftSummary } from '@/features/movements/repositories/draftRepository';
 import { formatCents, formatDate, formatKg, formatNumber, joinDetails } from '@/i18n';
@@ -155,13 +156,12 @@ export function TradeForm({ subject, storedValues, onSave }: TradeFormProps): Re
         hint={t('trades.form.deductionsHint')}
         isOptional
       />
-      <TextField
+      <CounterpartyField
         control={control}
         name="counterparty"
         label={t(`trades.counterparties.${kind}`)}
-        autoCapitalize="words"
-        isOptional
-        isNullable
+        kind={kind === 'sale' ? 'receivable' : 'payable'}
+        isTrade
       />
       <TextField
         control={control}

@@ -86,7 +86,7 @@ export const performance = {
     keywords: 'alvo venda engorda',
     method: [
       'A data prevista é a da última pesagem mais os dias que faltam para o peso alvo, no GMD do último intervalo de 14 dias ou mais.',
-      'Fica sem previsão quem não tem esse intervalo, não está ganhando peso ou levaria mais de três anos.',
+      'Fica sem previsão quem não tem esse intervalo, não está ganhando peso ou levaria mais de três anos. Esses animais contam como os últimos nas datas da metade e dos 90%.',
     ],
     empty: 'Pese os animais de engorda duas vezes, com pelo menos 14 dias de intervalo.',
     hero: 'No peso em até 90 dias',
@@ -98,6 +98,8 @@ export const performance = {
       unknown: 'Sem previsão',
     },
     readyCount: 'No peso hoje',
+    halfReadyDate: 'Metade no peso em',
+    mostReadyDate: '90% no peso em',
     targetDate: 'Data prevista',
     now: 'Hoje',
     later: 'Após',

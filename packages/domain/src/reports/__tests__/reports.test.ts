@@ -15,6 +15,8 @@ it.each([
   ['previousCropYear', '2027-01-08', '2025-07-01', '2026-06-30'],
   ['previousMonth', '2027-03-31', '2027-02-01', '2027-02-28'],
   ['last30Days', '2027-01-30', '2027-01-01', '2027-01-30'],
+  ['previousYear', '2027-01-08', '2026-01-01', '2026-12-31'],
+  ['next90Days', '2027-01-01', '2027-01-01', '2027-03-31'],
   ['last12Months', '2027-01-08', '2026-02-01', '2027-01-08'],
 ])('resolves %s on %s to %s through %s', (preset, today, startDate, endDate) => {
   expect(getPresetPeriod(preset, today)).toEqual({ startDate, endDate });

@@ -12,7 +12,9 @@ import {
   useGetStatementSummaryQuery,
   useListStatementLinesInfiniteQuery,
 } from '../../store/cashApi';
+import { AddRecordAction } from '../AddRecordAction';
 import { PeriodStepper } from '../PeriodStepper';
+import { StatementExportButton } from './StatementExportButton';
 import { StatementRow } from './StatementRow';
 import { StatementSummaryCard } from './StatementSummaryCard';
 
@@ -45,30 +47,37 @@ export function Statement({ accountId, accountFilter }: StatementProps): ReactNo
     return <ListSkeleton />;
   }
   return (
-    <CardList
-      items={lines}
-      getKey={(line) => line.id}
-      getSection={(line) => ({ title: formatDate(line.date) })}
-      renderItem={(line) => <StatementRow line={line} showsAccount={accountId === null} />}
-      header={
-        <>
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <PeriodStepper date={month} onChange={setMonth} />
-            {accountFilter}
-          </View>
-          <StatementSummaryCard summary={summaryQuery.data} />
-        </>
-      }
-      empty={
-        <Notice
-          icon="swap-vertical"
-          title={t('finance.statement.emptyTitle')}
-          message={t('finance.statement.emptyMessage')}
-        />
-      }
-      onRefresh={syncNow}
-      hasFloatingAction
-      {...pagingProps}
-    />
+    <>
+      <CardList
+        items={lines}
+        getKey={(line) => line.id}
+        getSection={(line) => ({ title: formatDate(line.date) })}
+        renderItem={(line) => <StatementRow line={line} showsAccount={accountId === null} />}
+        header={
+          <>
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              <PeriodStepper date={month} onChange={setMonth} />
+              {accountFilter}
+            </View>
+            <StatementSummaryCard summary={summaryQuery.data}>
+              {lines.length > 0 && (
+                <StatementExportButton accountId={accountId} period={args.period} />
+              )}
+            </StatementSummaryCard>
+          </>
+        }
+        empty={
+          <Notice
+            icon="swap-vertical"
+            title={t('finance.statement.emptyTitle')}
+            message={t('finance.statement.emptyMessage')}
+          />
+        }
+        onRefresh={syncNow}
+        hasFloatingAction
+        {...pagingProps}
+      />
+      <AddRecordAction accountId={accountId ?? undefined} />
+    </>
   );
 }

@@ -5,7 +5,7 @@ import { ListRow, Text } from '@/components/ui';
 import { formatCents } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 
-import { formatClassification } from '../../labels';
+import { formatClassification, formatCounterparty, formatEntryTitle } from '../../labels';
 import type { StatementLine } from '../../repositories/statementRepository';
 import { SignedAmount } from '../Amount';
 
@@ -18,8 +18,8 @@ export function StatementRow({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { id, entryId, transferId, accountName } = line;
-  const classification = transferId ? t('finance.labels.transfer') : formatClassification(line);
+  const { id, entryId, accountName } = line;
+  const origin = formatCounterparty(line) ?? formatClassification(line);
 
   function openDetail(): void {
     if (entryId) {
@@ -31,8 +31,8 @@ export function StatementRow({
 
   return (
     <ListRow
-      title={line.description}
-      subtitle={showsAccount && accountName ? accountName : classification}
+      title={formatEntryTitle(line)}
+      subtitle={showsAccount && accountName ? accountName : origin}
       trailing={
         <>
           <SignedAmount amountCents={line.amountCents} />

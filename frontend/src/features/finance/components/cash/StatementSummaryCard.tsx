@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Divider } from '@/components/ui';
@@ -6,7 +6,10 @@ import { Card, Divider } from '@/components/ui';
 import type { StatementSummary } from '../../repositories/statementRepository';
 import { AmountLine } from '../AmountLine';
 
-export function StatementSummaryCard({ summary }: { summary: StatementSummary }): ReactNode {
+export function StatementSummaryCard({
+  summary,
+  children,
+}: PropsWithChildren<{ summary: StatementSummary }>): ReactNode {
   const { t } = useTranslation();
   const { openingCents, incomeCents, expenseCents, transferCents, closingCents } = summary;
   return (
@@ -31,6 +34,7 @@ export function StatementSummaryCard({ summary }: { summary: StatementSummary })
         label={t('finance.statement.closing')}
         amountCents={closingCents}
       />
+      {children}
     </Card>
   );
 }

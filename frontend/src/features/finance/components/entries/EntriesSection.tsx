@@ -102,14 +102,16 @@ export function EntriesSection(): ReactNode {
         items={entries}
         getKey={(entry) => entry.id}
         getSection={createSectionGetter(filter, totals)}
-        renderItem={(entry) => <EntryRow entry={entry} />}
+        renderItem={(entry) => (
+          <EntryRow entry={entry} prefersCounterparty={filter.search !== undefined} />
+        )}
         header={header}
         empty={overview.hasEntries ? renderEmptyView() : <NoEntriesView />}
         onRefresh={syncNow}
         hasFloatingAction
         {...pagingProps}
       />
-      <AddRecordAction />
+      <AddRecordAction onAddEntry={(kind) => setSelection({ kind, status: 'open' })} />
     </>
   );
 }

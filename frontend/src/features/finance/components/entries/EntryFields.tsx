@@ -8,6 +8,7 @@ import { DateField, MoneyField, TextField } from '@/components/ui';
 import type { EntryValues } from '../../forms/entryValues';
 import { AccountField } from '../fields/AccountField';
 import { ClassificationFields } from '../fields/ClassificationFields';
+import { CounterpartyField } from '../fields/CounterpartyField';
 
 interface EntryFieldsProps extends PropsWithChildren {
   kind: EntryKind;
@@ -40,15 +41,14 @@ export function EntryFields({
       />
       <DateField control={control} name="dueDate" label={t('finance.labels.dueDate')} />
       {children}
-      <ClassificationFields isLinkable={!belongsToTrade} />
-      <TextField
+      <CounterpartyField
         control={control}
         name="counterparty"
         label={t(`finance.counterparties.${kind}`)}
-        autoCapitalize="words"
-        isOptional
-        isNullable
+        kind={kind}
+        isTrade={belongsToTrade}
       />
+      <ClassificationFields isLinkable={!belongsToTrade} />
       <AccountField
         control={control}
         name="accountId"

@@ -1,17 +1,17 @@
 import { addCalendarMonths } from '@aboio/domain/calendar';
 import { getMonthPeriod } from '@aboio/domain/finance';
 import { range } from 'es-toolkit';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow, FilterChip, SearchField } from '@/components/ui';
 import { useNameOptions } from '@/features/herd/hooks/useNameOptions';
 import { formatMonthTitle } from '@/i18n';
 
-import { useAccountOptions, useCostCentreOptions } from '../../hooks/useFinanceOptions';
 import type { EntryFilter } from '../../repositories/entryListRepository';
+import { AccountChip, CostCentreChip } from '../FinanceChips';
 
-const OTHER_STATUSES = ['overdue', 'paid', 'overpaid', 'cancelled'] as const;
+const OTHER_STATUSES = ['overdue', 'paid', 'openOrPaid', 'overpaid', 'cancelled'] as const;
 
 /** From three months ahead back to two years ago. */
 const MONTH_OFFSETS = range(3, -25, -1);
@@ -26,23 +26,25 @@ export function EntryFilterBar({ filter, onChange }: EntryFilterBarProps): React
   const {
     status,
     today,
-    search = '',
+    search,
     dueMonth = null,
     costCentreId = null,
     lotId = null,
     accountId = null,
   } = filter;
-  const [isSearching, setIsSearching] = useState(false);
-  const costCentreOptions = useCostCentreOptions(costCentreId);
+  const isSearching = search !== undefined;
   const lotOptions = useNameOptions('lots', lotId);
-  const accountOptions = useAccountOptions(accountId);
   const months = MONTH_OFFSETS.map((offset) =>
     addCalendarMonths(getMonthPeriod(today).startDate, offset),
   );
 
+  /** A search also covers paid entries, since the bill that someone looks for is often an old one. */
   function toggleSearch(): void {
-    setIsSearching(!isSearching);
-    onChange({ search: '' });
+    if (isSearching) {
+      onChange({ search: undefined, status: status === 'openOrPaid' ? 'open' : status });
+    } else {
+      onChange({ search: '', status: status === 'open' ? 'openOrPaid' : status });
+    }
   }
 
   return (
@@ -71,9 +73,7 @@ export function EntryFilterBar({ filter, onChange }: EntryFilterBarProps): React
           value={dueMonth}
           onChange={(value) => onChange({ dueMonth: value })}
         />
-        <FilterChip
-          label={t('finance.labels.costCentre')}
-          options={costCentreOptions}
+        <CostCentreChip
           value={costCentreId}
           onChange={(value) => onChange({ costCentreId: value })}
         />
@@ -83,13 +83,7 @@ export function EntryFilterBar({ filter, onChange }: EntryFilterBarProps): React
           value={lotId}
           onChange={(value) => onChange({ lotId: value })}
         />
-        <FilterChip
-          label={t('finance.labels.account')}
-          allLabel={t('finance.statement.allAccounts')}
-          options={accountOptions}
-          value={accountId}
-          onChange={(value) => onChange({ accountId: value })}
-        />
+        <AccountChip value={accountId} onChange={(value) => onChange({ accountId: value })} />
       </ChipRow>
       {isSearching && (
         <SearchField

@@ -6,6 +6,7 @@ import { HeaderMenu, type SheetAction, useToast } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
+import { readEntryValues } from '../../forms/entryValues';
 import { formatEntryTitle } from '../../labels';
 import type { EntryDetails } from '../../repositories/entryRepository';
 import { useCancelEntryMutation, useRestoreEntriesMutation } from '../../store/entriesApi';
@@ -41,6 +42,13 @@ export function EntryMenu({ entry, followingCount }: Omit<EntryDetails, 'settlem
       label: t('finance.entryForm.editTitle'),
       icon: 'create-outline',
       onPress: () => navigation.navigate('EditEntry', { entryId }),
+    },
+    entry.tradeId === null && {
+      label: t('finance.entry.duplicate'),
+      description: t('finance.entry.duplicateHint'),
+      icon: 'copy-outline',
+      onPress: () =>
+        navigation.replace('NewEntry', { kind: entry.kind, copiedValues: readEntryValues(entry) }),
     },
     isCancellable && createCancelAction(t('finance.entry.cancel'), false),
     isCancellable &&

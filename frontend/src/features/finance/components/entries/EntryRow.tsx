@@ -12,7 +12,13 @@ import type { EntryItem } from '../../repositories/entryRepository';
 import { Amount } from '../Amount';
 import { EntryStatusPill } from './EntryStatusPill';
 
-export function EntryRow({ entry }: { entry: EntryItem }): ReactNode {
+interface EntryRowProps {
+  entry: EntryItem;
+  /** Shows the supplier or customer in place of the cost centre and the link. */
+  prefersCounterparty?: boolean;
+}
+
+export function EntryRow({ entry, prefersCounterparty }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canEdit = useCanEdit('finance');
@@ -27,7 +33,8 @@ export function EntryRow({ entry }: { entry: EntryItem }): ReactNode {
     tradeId,
   } = entry;
   const title = formatEntryTitle(entry);
-  const classification = tradeId === null ? formatClassification(entry) : '';
+  const hidesClassification = tradeId !== null || (prefersCounterparty && counterparty !== null);
+  const classification = hidesClassification ? '' : formatClassification(entry);
 
   return (
     <>

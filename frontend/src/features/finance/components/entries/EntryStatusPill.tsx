@@ -18,7 +18,7 @@ interface EntryStatusPillProps {
 export function EntryStatusPill({ entry, isCompact }: EntryStatusPillProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const { kind, dueDate, settledCents, amountCents } = entry;
+  const { kind, dueDate, paidAt, settledCents, amountCents } = entry;
   const status = getEntryStatus(entry, today);
   const when = formatRelativeDate(dueDate, today);
 
@@ -31,8 +31,14 @@ export function EntryStatusPill({ entry, isCompact }: EntryStatusPillProps): Rea
       />
     );
   }
-  if (status === 'paid') {
-    return <StatusPill tone="success" icon="checkmark" label={t(`finance.status.paid.${kind}`)} />;
+  if (paidAt !== null) {
+    return (
+      <StatusPill
+        tone="success"
+        icon="checkmark"
+        label={t(`finance.status.paid.${kind}`, { date: formatDayMonth(paidAt) })}
+      />
+    );
   }
   if (status === 'cancelled') {
     return <StatusPill label={t('finance.status.cancelled')} />;

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { type FormFieldProps, SelectField } from '@/components/ui';
+import type { FormFieldProps } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
 
 import { useAccountOptions } from '../../hooks/useFinanceOptions';
+import { CreatableSelectField } from './CreatableSelectField';
 
 export function AccountField<Values extends FieldValues, Output>(
   props: FormFieldProps<Values, Output>,
@@ -14,9 +15,12 @@ export function AccountField<Values extends FieldValues, Output>(
   const navigation = useAppNavigation();
   const { field } = useController({ control: props.control, name: props.name });
   const options = useAccountOptions(field.value);
-  const createAction = {
-    label: t('finance.accounts.new'),
-    onPress: () => navigation.navigate('FinancialAccountForm', {}),
-  };
-  return <SelectField options={options} createAction={createAction} {...props} />;
+  return (
+    <CreatableSelectField
+      options={options}
+      createLabel={t('finance.accounts.new')}
+      onCreate={(newId) => navigation.navigate('FinancialAccountForm', { newId })}
+      {...props}
+    />
+  );
 }

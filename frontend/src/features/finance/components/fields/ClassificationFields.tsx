@@ -4,14 +4,17 @@ import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipRow, ChoiceField, SelectField, TextField } from '@/components/ui';
+import { ChoiceField } from '@/components/ui';
 import { AnimalField } from '@/features/herd/components/pickers/AnimalFields';
 import { NameSelectField } from '@/features/herd/components/pickers/NameSelectField';
+import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
 import type { ClassificationValues } from '../../forms/classificationValues';
 import { useCostCentreOptions } from '../../hooks/useFinanceOptions';
 import { useListActivitiesQuery } from '../../store/entriesApi';
+import { CreatableSelectField } from './CreatableSelectField';
+import { SuggestionField } from './SuggestionField';
 
 /** A bill may arrive after its animal was sold or died. */
 const ANY_ANIMAL = { status: 'any' } as const;
@@ -22,8 +25,7 @@ interface ClassifiedValues {
 
 function ActivityField(): ReactNode {
   const { t } = useTranslation();
-  const { control, setValue } = useFormContext<ClassifiedValues>();
-  const selectedActivity = useWatch({ control, name: 'classification.activity' });
+  const { control } = useFormContext<ClassifiedValues>();
   const { currentData: usedActivities = [] } = useListActivitiesQuery({
     farmId: useActiveFarmId(),
   });
@@ -33,29 +35,12 @@ function ActivityField(): ReactNode {
   ]);
 
   return (
-    <>
-      <TextField
-        control={control}
-        name="classification.activity"
-        label={t('finance.linkTypes.activity')}
-        isNullable
-      />
-      <ChipRow>
-        {suggestions.map((activity) => (
-          <Chip
-            key={activity}
-            label={activity}
-            isSelected={activity === selectedActivity}
-            onPress={() =>
-              setValue('classification.activity', activity, {
-                shouldDirty: true,
-                shouldValidate: true,
-              })
-            }
-          />
-        ))}
-      </ChipRow>
-    </>
+    <SuggestionField
+      control={control}
+      name="classification.activity"
+      label={t('finance.linkTypes.activity')}
+      suggestions={suggestions}
+    />
   );
 }
 
@@ -63,16 +48,19 @@ function ActivityField(): ReactNode {
 export function ClassificationFields({ isLinkable = true }: { isLinkable?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { control } = useFormContext<ClassifiedValues>();
+  const navigation = useAppNavigation();
   const { costCentreId, linkType } = useWatch({ control, name: 'classification' });
   const costCentreOptions = useCostCentreOptions(costCentreId);
 
   return (
     <>
-      <SelectField
+      <CreatableSelectField
         control={control}
         name="classification.costCentreId"
         label={t('finance.labels.costCentre')}
         options={costCentreOptions}
+        createLabel={t('finance.costCentres.new')}
+        onCreate={(newId) => navigation.navigate('CostCentreForm', { newId })}
         isOptional
       />
       {isLinkable && (

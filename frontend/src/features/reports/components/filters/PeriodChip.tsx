@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@aboio/domain/calendar';
-import type { Period } from '@aboio/domain/finance';
+import { getMonthPeriod, type Period } from '@aboio/domain/finance';
 import {
   getPresetPeriod,
   PERIOD_PRESETS,
@@ -7,11 +7,13 @@ import {
   reportPeriodSchema,
 } from '@aboio/domain/reports';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { isEqual } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Chip, createSubmitHandler, DateField, OptionSheet } from '@/components/ui';
+import { formatMonthTitle } from '@/i18n';
 import { useToday } from '@/store';
 
 import { type FilterSelection, formatPeriod } from '../../model';
@@ -51,6 +53,11 @@ function CustomPeriodSheet({
   );
 }
 
+function formatCustomPeriod(period: Period): string {
+  const isWholeMonth = isEqual(period, getMonthPeriod(period.startDate));
+  return isWholeMonth ? formatMonthTitle(period.startDate) : formatPeriod(period);
+}
+
 interface PeriodChipProps {
   value: FilterSelection['period'];
   /** The dates that `value` stands for today. */
@@ -76,7 +83,8 @@ export function PeriodChip({
     });
   }
 
-  const label = typeof value === 'string' ? formatPreset(value) : formatPeriod(value);
+  const presets = PERIOD_PRESETS.filter((preset) => includesFuture || preset !== 'next90Days');
+  const label = typeof value === 'string' ? formatPreset(value) : formatCustomPeriod(value);
 
   return (
     <>
@@ -90,7 +98,7 @@ export function PeriodChip({
       <OptionSheet
         isOpen={openSheet === 'presets'}
         title={t('reports.filters.period')}
-        options={PERIOD_PRESETS.map((preset) => ({ value: preset, label: formatPreset(preset) }))}
+        options={presets.map((preset) => ({ value: preset, label: formatPreset(preset) }))}
         value={typeof value === 'string' ? value : null}
         onSelect={onChange}
         footer={

@@ -4,7 +4,11 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow, FilterChip } from '@/components/ui';
-import { useCostCentreOptions } from '@/features/finance/hooks/useFinanceOptions';
+import {
+  AccountChip,
+  CostCentreChip,
+  type IdChipProps,
+} from '@/features/finance/components/FinanceChips';
 import { formatCategory } from '@/features/herd/labels';
 import { useListNamedRowsQuery } from '@/features/herd/store/namesApi';
 import { useActiveFarmId } from '@/store';
@@ -17,11 +21,6 @@ import type {
 } from '../../model';
 import { PeriodChip } from './PeriodChip';
 import { TargetWeightChip } from './TargetWeightChip';
-
-interface IdChipProps {
-  value: string | null;
-  onChange: (value: string | null) => void;
-}
 
 /** Also offers closed lots and deleted rows, last, since a past period may be about them. */
 function LocationChip({
@@ -52,19 +51,6 @@ function LocationChip({
     <FilterChip
       label={label}
       allLabel={t(`herd.named.${tableName}.all`)}
-      options={options}
-      {...chipProps}
-    />
-  );
-}
-
-function CostCentreChip(chipProps: IdChipProps): ReactNode {
-  const { t } = useTranslation();
-  const options = useCostCentreOptions(chipProps.value);
-  return (
-    <FilterChip
-      label={t('reports.filters.costCentreId')}
-      allLabel={t('reports.filters.allCostCentres')}
       options={options}
       {...chipProps}
     />
@@ -122,6 +108,9 @@ export function ReportFilterBar({
         value={selection.costCentreId}
         onChange={(costCentreId) => onChange({ costCentreId })}
       />
+    ),
+    accountId: (
+      <AccountChip value={selection.accountId} onChange={(accountId) => onChange({ accountId })} />
     ),
     targetWeightKg: (
       <TargetWeightChip

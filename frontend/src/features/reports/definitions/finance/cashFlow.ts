@@ -20,6 +20,7 @@ import {
   listDailyCashFlows,
 } from '../../repositories/ledgerRepository';
 import { LABELS } from '../labels';
+import { statementReport } from './statement';
 
 const TEXTS = t('reports.finance.cashFlow', { returnObjects: true });
 const TERMS = [
@@ -40,6 +41,10 @@ function sumNetCents(days: DailyCashFlow[]): number {
     days,
     (day) => day.incomeCents - day.expenseCents + day.receivableCents - day.payableCents,
   );
+}
+
+function hasTransactions({ days }: CashFlowRow): boolean {
+  return days.some((day) => day.incomeCents + day.expenseCents > 0);
 }
 
 /** Looks at the end of each day from `fromDate` on. */
@@ -137,6 +142,13 @@ export const cashFlowReport: ReportDefinition = {
         rows.filter((row) => row.days.length > 0),
         {
           title: TEXTS.table,
+          getLink: (row) =>
+            hasTransactions(row)
+              ? {
+                  name: 'Report',
+                  params: { reportId: statementReport.id, selection: { period: row.period } },
+                }
+              : null,
           columns: [
             defineColumn('title', LABELS.period, (row) => row.title),
             defineColumn('section', LABELS.status, (row) =>

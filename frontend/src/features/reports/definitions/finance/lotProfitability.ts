@@ -67,7 +67,10 @@ export const lotProfitabilityReport: ReportDefinition = {
           title: animalResultReport.texts.title,
           subtitle: TEXTS.animalHint,
           icon: animalResultReport.icon,
-          link: { name: 'Report', params: { reportId: animalResultReport.id } },
+          link: {
+            name: 'Report',
+            params: { reportId: animalResultReport.id, selection: { lotId } },
+          },
         },
       ],
       table: buildTable(lots, {

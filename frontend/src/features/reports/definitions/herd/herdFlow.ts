@@ -9,6 +9,7 @@ import {
   defineColumn,
   FORMATS,
   type ReportDefinition,
+  type TimeBucket,
 } from '../../model';
 import {
   countOpeningHerd,
@@ -17,12 +18,12 @@ import {
   listHeadCountChanges,
 } from '../../repositories/herdEventRepository';
 import { LABELS } from '../labels';
+import { movementsReport } from './movements';
 
 const TEXTS = t('reports.herd.flow', { returnObjects: true });
 const FARM_REASONS: MovementReason[] = ['registration', 'birth', 'purchase', 'sale', 'death'];
 
-interface FlowRow {
-  title: string;
+interface FlowRow extends TimeBucket {
   openingCount: number;
   changes: HeadCountChange[];
   closingCount: number;
@@ -51,10 +52,10 @@ export const herdFlowReport: ReportDefinition = {
 
     const rows: FlowRow[] = [];
     let headCount = openingCount;
-    for (const { key, title } of buckets) {
-      const changes = changesByKey[key] ?? [];
+    for (const bucket of buckets) {
+      const changes = changesByKey[bucket.key] ?? [];
       const closingCount = headCount + sumBy(changes, (change) => change.headCount);
-      rows.push({ title, openingCount: headCount, changes, closingCount });
+      rows.push({ ...bucket, openingCount: headCount, changes, closingCount });
       headCount = closingCount;
     }
 
@@ -86,6 +87,13 @@ export const herdFlowReport: ReportDefinition = {
         rows.filter((row) => row.openingCount > 0 || row.changes.length > 0),
         {
           title: TEXTS.table,
+          getLink: ({ period, changes }) =>
+            changes.length > 0
+              ? {
+                  name: 'Report',
+                  params: { reportId: movementsReport.id, selection: { ...filters, period } },
+                }
+              : null,
           columns: [
             defineColumn('title', LABELS.period, (row) => row.title),
             defineColumn('subtitle', TEXTS.opening, (row) => row.openingCount, FORMATS.count),

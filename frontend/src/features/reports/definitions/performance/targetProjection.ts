@@ -89,6 +89,12 @@ export const targetProjectionReport: ReportDefinition = {
       return targetDates.filter((targetDate) => targetDate <= date).length;
     }
 
+    /** Returns null when too few animals have a projection to make up `share`. */
+    function getReadyDate(share: number): CalendarDate | null {
+      const date = targetDates[Math.ceil(rows.length * share) - 1] ?? null;
+      return date !== null && date < today ? today : date;
+    }
+
     return {
       hero: {
         label: TEXTS.hero,
@@ -100,6 +106,8 @@ export const targetProjectionReport: ReportDefinition = {
         }),
       },
       kpis: [
+        { label: TEXTS.halfReadyDate, value: getReadyDate(0.5), format: FORMATS.date },
+        { label: TEXTS.mostReadyDate, value: getReadyDate(0.9), format: FORMATS.date },
         { label: TEXTS.readyCount, value: countReadyBy(today), format: FORMATS.head },
         {
           label: TEXTS.states.unknown,
