@@ -10,9 +10,9 @@ const SWC_PACKAGES = [
   '@react-navigation',
   '@reduxjs/toolkit',
   '@shopify/flash-list',
+  'ensure-string',
   'gifted-charts-core',
   'immer',
-  'jschardet',
   'polylabel',
   'react-error-boundary',
   'react-native-',
@@ -42,7 +42,6 @@ function createProject(platform) {
       '^@backend/(.*)$': '<rootDir>/../backend/src/$1',
       '^@dev/(.*)$': '<rootDir>/../dev/$1',
       '^axios$': 'axios/dist/browser/axios.cjs',
-      '^jschardet$': '<rootDir>/../node_modules/jschardet/dist/jschardet.esm.min.js',
     },
     // Jest tries this pattern first, then the preset's.
     transform: {

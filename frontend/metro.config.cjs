@@ -3,16 +3,10 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
-const CONTEXT_OVERRIDES = new Map([
-  // The default export condition imports `node:zlib`, which Hermes lacks.
-  ['jschardet', { unstable_conditionNames: ['browser'] }],
-  // @hookform/resolvers uses `require`, which would bundle a second, CommonJS copy.
-  ['react-hook-form', { isESMImport: true }],
-]);
-
+// @hookform/resolvers uses `require`, which would bundle a second, CommonJS react-hook-form.
 config.resolver.resolveRequest = (context, moduleName, platform) =>
   context.resolveRequest(
-    { ...context, ...CONTEXT_OVERRIDES.get(moduleName) },
+    moduleName === 'react-hook-form' ? { ...context, isESMImport: true } : context,
     moduleName,
     platform,
   );

@@ -20,7 +20,6 @@ function mockLazyLibrary(libraryName) {
   throw new Error(`${libraryName} must be imported on first use`);
 }
 jest.mock('@xmldom/xmldom', () => mockLazyLibrary('@xmldom/xmldom'));
-jest.mock('jschardet', () => mockLazyLibrary('jschardet'));
 jest.mock('xlsx', () => mockLazyLibrary('xlsx'));
 
 /** A screen mounts further queries as each one resolves. */

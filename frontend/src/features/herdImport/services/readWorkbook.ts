@@ -32,7 +32,7 @@ async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) {
     return (await import('./readExcel')).readExcel(bytes);
   }
-  const text = await decodeText(bytes);
+  const text = decodeText(bytes);
   if (text === null) {
     throw new RuleError('import_file_unsupported');
   }

@@ -12,7 +12,7 @@ export async function readBoundaryFile(file: PickedFile, defaultName: string): P
   assertWithinSizeLimit(file.sizeBytes);
   const bytes = await file.readBytes();
   const isZipArchive = bytes[0] === 0x50 && bytes[1] === 0x4b;
-  const text = await decodeText(isZipArchive ? extractKml(bytes) : bytes);
+  const text = decodeText(isZipArchive ? extractKml(bytes) : bytes);
   if (text === null) {
     throw new RuleError('kml_invalid');
   }

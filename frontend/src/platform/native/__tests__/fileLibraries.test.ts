@@ -9,8 +9,24 @@ import { createPickedFile } from '@dev/testing/spreadsheetFixtures';
 
 // These libraries take other code paths where `Buffer` is missing.
 
-it('decodes Windows-1252 text', async () => {
-  expect(await decodeText(Uint8Array.of(70, 234, 109, 101, 97))).toBe('Fêmea');
+it.each([
+  ['UTF-8', [70, 195, 170, 226, 128, 147]],
+  ['UTF-8 with a BOM', [239, 187, 191, 70, 195, 170, 226, 128, 147]],
+  ['UTF-16LE', [255, 254, 70, 0, 234, 0, 19, 32]],
+  ['UTF-16BE', [254, 255, 0, 70, 0, 234, 32, 19]],
+  ['Windows-1252', [70, 234, 150]],
+])('decodes %s text', (_encoding, bytes) => {
+  expect(decodeText(new Uint8Array(bytes))).toBe('Fê–');
+});
+
+it('decodes Windows-1252 text whose only accent follows 300 kB', () => {
+  const bytes = new Uint8Array(300_001).fill(70).fill(234, -1);
+
+  expect(decodeText(bytes).slice(-2)).toBe('Fê');
+});
+
+it('takes a JPEG file as binary', () => {
+  expect(decodeText(Uint8Array.of(255, 216, 255, 224, 0, 16, 74, 70, 73, 70))).toBeNull();
 });
 
 it('reads the XLSX file that it wrote', async () => {
