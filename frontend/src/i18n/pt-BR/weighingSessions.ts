@@ -71,6 +71,8 @@ export const weighingSessions = {
     undoTitle: 'Desfazer a pesagem do brinco {{tag}}?',
     undoMessage: 'O peso de {{weight}} sai do histórico do animal.',
     undone: 'Pesagem desfeita: brinco {{tag}}, {{weight}}.',
+    showSummary: 'Ver o resumo até aqui',
+    showMissing: 'Ver a média e quem falta',
     discard: 'Descartar esta leitura',
     discardTitle: 'Descartar {{weight}}?',
     discardMessage: 'Este peso não será salvo para o animal.',
@@ -102,12 +104,17 @@ export const weighingSessions = {
   },
   keypad: {
     backspace: 'Apagar',
+    noTag: 'Sem brinco',
     tagTitle: 'Número do brinco',
     tagHint: 'Brinco com letras? Toque em Buscar.',
     unknownTag: 'Nenhum animal com este brinco',
     repeat: 'Já pesado: {{weight}}. Vale o novo peso.',
   },
-  register: { action: 'Cadastrar', title: 'Cadastro rápido' },
+  register: {
+    action: 'Cadastrar',
+    title: 'Cadastro rápido',
+    tagHint: 'Em branco, o animal recebe um número provisório.',
+  },
   attach: {
     action: 'Vincular',
     title: 'De qual animal é este chip?',

@@ -4,13 +4,9 @@ import { paddockTable } from '@aboio/domain/herd';
 import type { FarmScope } from '@/database/context';
 import { listRows } from '@/database/rowReader';
 import { type AnimalSummary, findAnimal } from '@/features/herd/repositories/animalRepository';
+import { findOnlyOccupancy } from '@/features/herd/repositories/occupancyRepository';
 
 import type { TargetChoice } from '../readingDraft';
-import {
-  listOccupancies,
-  type Occupancy,
-  type OccupancyFilter,
-} from '../repositories/occupancyRepository';
 
 interface Link {
   id: string;
@@ -83,12 +79,4 @@ async function linkLot(
 
 function createLink(id: string | null | undefined, source: Link['source']): Link | null {
   return id ? { id, source } : null;
-}
-
-async function findOnlyOccupancy(
-  scope: FarmScope,
-  filter: OccupancyFilter,
-): Promise<Occupancy | undefined> {
-  const occupancies = await listOccupancies(scope, filter);
-  return occupancies.length === 1 ? occupancies[0] : undefined;
 }

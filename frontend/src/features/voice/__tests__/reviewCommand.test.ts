@@ -103,6 +103,12 @@ it('registers an animal with its breed, lot and weight', async () => {
   });
 });
 
+it('registers an animal in the paddock of its lot', async () => {
+  await saveCommand({ action: 'register', tag: '77', category: 'boi', lotName: 'engorda um' });
+
+  expect(await findAnimalByTag(context, '77')).toMatchObject({ paddockName: 'Pasto 1' });
+});
+
 it('gives the weight of a registration the source voice', async () => {
   await saveCommand({ action: 'register', tag: '77', category: 'boi', weightKg: 280 });
 

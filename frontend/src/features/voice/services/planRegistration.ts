@@ -7,6 +7,7 @@ import { weighingTable, weightKgSchema } from '@aboio/domain/weight';
 import { buildCreate } from '@/database/changes';
 import { getFarm, getFarmToday } from '@/database/farms';
 import { saveChanges } from '@/database/saveChanges';
+import { findOnlyOccupancy } from '@/features/herd/repositories/occupancyRepository';
 import { deleteAnimals } from '@/features/herd/services/deleteAnimals';
 import {
   type AnimalRegistration,
@@ -63,10 +64,12 @@ export async function planRegistration(
   const weightKg = weightKgSchema.optional().parse(command.weightKg);
   const breed = await resolveName(context, 'breeds', command.breedName);
   const lot = await resolveName(context, 'lots', command.lotName);
+  const occupancy = lot && (await findOnlyOccupancy(context, { lotId: lot.id }));
   const registration: AnimalRegistration = {
     ...fields,
     breedId: breed?.id,
     lotId: lot?.id,
+    paddockId: occupancy?.paddockId,
     weightKg,
   };
   // Checks the registration's rules before the read-back. It writes nothing.

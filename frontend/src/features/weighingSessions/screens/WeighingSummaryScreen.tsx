@@ -29,7 +29,7 @@ export function WeighingSummaryScreen(): ReactNode {
 
   async function resumeSession(): Promise<void> {
     await reopenSession({ farmId, sessionId }).unwrap();
-    navigation.replace('Chute', { sessionId });
+    navigation.popTo('Chute', { sessionId });
   }
 
   if (error || !summary) {

@@ -2,6 +2,7 @@ import { appApi, defineFarmMutation, defineFarmPagedQuery, defineFarmQuery } fro
 
 import { findOwnSession, getSessionDetail, listSessions } from '../repositories/sessionRepository';
 import { getSessionProgress, getSessionSummary } from '../repositories/sessionSummaryRepository';
+import { registerChuteAnimal } from '../services/registerChuteAnimal';
 import {
   deleteSession,
   endSession,
@@ -23,6 +24,7 @@ export const {
   useEndWeighingSessionMutation,
   useReopenWeighingSessionMutation,
   useDeleteWeighingSessionMutation,
+  useRegisterChuteAnimalMutation,
 } = appApi.injectEndpoints({
   endpoints: (build) => ({
     findOwnWeighingSession: build.query(defineFarmQuery(findOwnSession, ['weighingSessions'])),
@@ -41,5 +43,6 @@ export const {
     endWeighingSession: build.mutation(defineFarmMutation(endSession)),
     reopenWeighingSession: build.mutation(defineFarmMutation(reopenSession)),
     deleteWeighingSession: build.mutation(defineFarmMutation(deleteSession)),
+    registerChuteAnimal: build.mutation(defineFarmMutation(registerChuteAnimal)),
   }),
 });

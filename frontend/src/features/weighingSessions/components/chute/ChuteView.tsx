@@ -21,6 +21,7 @@ import { ChuteNotice } from './ChuteNotice';
 import { type ChuteSheet, ChuteSheets } from './ChuteSheets';
 import { DraftCard } from './DraftCard';
 import { LastWeighingCard } from './LastWeighingCard';
+import { SummaryLink } from './SummaryLink';
 import { WeightCard } from './WeightCard';
 
 interface ChuteViewProps {
@@ -89,6 +90,7 @@ export function ChuteView({ session, progress }: ChuteViewProps): ReactNode {
         {sections.map((Section, index) => (
           <Section key={index} sessionId={session.id} />
         ))}
+        {progress.weighedCount > 0 && <SummaryLink session={session} />}
       </ScrollBody>
       <ActionBar direction="row">
         <ChuteActions

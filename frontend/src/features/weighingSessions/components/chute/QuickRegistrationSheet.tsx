@@ -6,17 +6,19 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { ChoiceField, FormSheet, TextField } from '@/components/ui';
+import { ChoiceField, FormSheet, Notice, TextField } from '@/components/ui';
+import { DEVICE_ICONS } from '@/features/devices/components/deviceIcons';
 import { NameSelectField } from '@/features/herd/components/pickers/NameSelectField';
 import { formatCategory } from '@/features/herd/labels';
 import type { AnimalSummary } from '@/features/herd/repositories/animalRepository';
-import { useRegisterAnimalMutation } from '@/features/herd/store/animalsApi';
 import { formatEid } from '@/i18n';
 import { useActiveFarmId } from '@/store';
 
+import { useRegisterChuteAnimalMutation } from '../../store/weighingSessionsApi';
+
 const registrationSchema = animalTable.fields
-  .pick({ tag: true, sex: true, category: true, breedId: true })
-  .extend({ lotId: idSchema.nullable() })
+  .pick({ sex: true, category: true, breedId: true })
+  .extend({ tag: animalTable.fields.shape.tag.nullable(), lotId: idSchema.nullable() })
   .refine(({ category, sex }) => isCategoryOfSex(category, sex), {
     path: ['category'],
     message: 'required',
@@ -42,11 +44,11 @@ export function QuickRegistrationSheet({
 }: QuickRegistrationSheetProps): ReactNode {
   const { t } = useTranslation();
   const farmId = useActiveFarmId();
-  const [registerAnimal] = useRegisterAnimalMutation();
+  const [registerAnimal] = useRegisterChuteAnimalMutation();
   const form = useForm({
     resolver: zodResolver(registrationSchema),
     defaultValues: {
-      tag,
+      tag: tag || null,
       lotId,
       sex: similarAnimal?.sex ?? 'M',
       category: similarAnimal?.category,
@@ -68,13 +70,20 @@ export function QuickRegistrationSheet({
       onClose={onClose}
       errorFields={{ tag_in_use: 'tag' }}
     >
+      {eid !== null && (
+        <Notice
+          icon={DEVICE_ICONS.rfid}
+          message={t('weighingSessions.eid', { eid: formatEid(eid) })}
+        />
+      )}
       <TextField
         control={control}
         name="tag"
         label={t('herd.labels.tag')}
-        hint={eid ? t('weighingSessions.eid', { eid: formatEid(eid) }) : undefined}
+        hint={t('weighingSessions.register.tagHint')}
         autoCapitalize="characters"
         autoCorrect={false}
+        isNullable
       />
       <ChoiceField
         control={control}

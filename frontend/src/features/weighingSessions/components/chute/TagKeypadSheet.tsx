@@ -52,13 +52,23 @@ export function TagKeypadSheet({
         label={t('common.actions.search')}
         onPress={onSearch}
       />
-      <Button
-        size="large"
-        className="flex-1"
-        label={t(isUnknown ? 'weighingSessions.register.action' : 'common.actions.continue')}
-        isDisabled={animal === undefined}
-        onPress={() => (animal ? onSelect(animal.id) : onRegister(tag))}
-      />
+      {tag === '' ? (
+        <Button
+          size="large"
+          variant="outline"
+          className="flex-1"
+          label={t('weighingSessions.keypad.noTag')}
+          onPress={() => onRegister(tag)}
+        />
+      ) : (
+        <Button
+          size="large"
+          className="flex-1"
+          label={t(isUnknown ? 'weighingSessions.register.action' : 'common.actions.continue')}
+          isDisabled={animal === undefined}
+          onPress={() => (animal ? onSelect(animal.id) : onRegister(tag))}
+        />
+      )}
     </View>
   );
 

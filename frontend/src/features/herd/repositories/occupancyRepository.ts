@@ -1,12 +1,12 @@
 import type { FarmScope } from '@/database/context';
 
-export interface Occupancy {
+interface Occupancy {
   lotId: string;
   paddockId: string;
   headCount: number;
 }
 
-export type OccupancyFilter = { lotId?: string; paddockId?: string };
+type OccupancyFilter = { lotId?: string; paddockId?: string };
 
 /** Counts the active animals of each lot in each paddock. */
 export function listOccupancies(
@@ -23,4 +23,13 @@ export function listOccupancies(
      GROUP BY lotId, paddockId`,
     { farmId, ...filter },
   );
+}
+
+/** Returns undefined when `filter` matches no pair of lot and paddock, or several. */
+export async function findOnlyOccupancy(
+  scope: FarmScope,
+  filter: OccupancyFilter,
+): Promise<Occupancy | undefined> {
+  const occupancies = await listOccupancies(scope, filter);
+  return occupancies.length === 1 ? occupancies[0] : undefined;
 }
