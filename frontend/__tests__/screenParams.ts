@@ -7,7 +7,7 @@ const SCREENS_WITHOUT_PARAMS = `
   Diagnostics EnableLock FarmDetail FarmExport FarmPicker FarmSettings FirstSteps Health HerdImport
   InviteCode JoinFarm MovementForm MovementHistory NewAccountTransfer NewFarm NewInvite OpenProblems
   PaddockImport PaddockMap Privacy Reminders Security SignIn Subscription Support SyncStatus Team
-  TradeList Voice WeighingSessionList WeighingSetup
+  TradeList TroughRound Voice WeighingSessionList WeighingSetup
 `
   .trim()
   .split(/\s+/);

@@ -15,6 +15,7 @@ import { OpenProblemsScreen } from './screens/OpenProblemsScreen';
 import { ReadingDetailScreen } from './screens/ReadingDetailScreen';
 import { ReadingFormScreen } from './screens/ReadingFormScreen';
 import { ReadingListScreen } from './screens/ReadingListScreen';
+import { TroughRoundScreen } from './screens/TroughRoundScreen';
 import type { DraftRequest } from './services/drafts';
 import { READING_MAP_SOURCE, READING_TIMELINE_SOURCE } from './sources';
 
@@ -24,6 +25,7 @@ declare module '@/navigation/routes' {
     ReadingList: ReadingFilter;
     ReadingDetail: { readingId: string };
     OpenProblems: undefined;
+    TroughRound: undefined;
   }
 }
 
@@ -37,6 +39,7 @@ export const readingsFeature: Feature = {
     { name: 'ReadingList', component: ReadingListScreen, isAllowed: readingTable.canRead },
     { name: 'ReadingDetail', component: ReadingDetailScreen, isAllowed: readingTable.canRead },
     { name: 'OpenProblems', component: OpenProblemsScreen, isAllowed: readingTable.canRead },
+    { name: 'TroughRound', component: TroughRoundScreen, isAllowed: canRecordFieldWork },
   ],
   fieldSections: [
     { order: 20, component: NewReadingSection },

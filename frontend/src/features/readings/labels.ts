@@ -12,6 +12,7 @@ import { joinDetails, t } from '@/i18n';
 import type { Tone } from '@/theme';
 
 import type { ReadingSummary } from './repositories/readingRepository';
+import type { TroughRound } from './repositories/troughRoundRepository';
 
 export const READING_ICONS: Record<ReadingType, IconName> = {
   trough: 'barley',
@@ -52,6 +53,14 @@ export function formatTarget({ type, animalTag, lotName, paddockName }: ReadingS
     return joinDetails(t('herd.tagTitle', { tag: animalTag }), paddockName);
   }
   return type === 'trough' ? joinDetails(lotName, paddockName) : (paddockName ?? lotName ?? '');
+}
+
+/** `3 de 8 lidos hoje` */
+export function formatRoundProgress({ pending, completed }: TroughRound): string {
+  return t('readings.round.progress', {
+    completedCount: completed.length,
+    count: pending.length + completed.length,
+  });
 }
 
 export function describeReading(

@@ -114,6 +114,18 @@ export const readings = {
     timeout: 'O sinal de GPS não chegou a tempo.',
     inaccurate: 'O sinal de GPS está fraco aqui.',
   },
+  round: {
+    title: 'Ronda dos cochos',
+    progress_zero: 'Nenhum cocho para ler',
+    progress_one: '{{completedCount}} de 1 lido hoje',
+    progress_other: '{{completedCount, number}} de {{count, number}} lidos hoje',
+    pending: 'Falta ler',
+    completed: 'Lidos hoje',
+    lastScore: 'nota {{score}} {{date}}',
+    finished: 'Todos os cochos foram lidos hoje.',
+    emptyTitle: 'Nenhum lote com animais',
+    emptyMessage: 'Cada lote com animais aparece aqui, para você ler o cocho todo dia.',
+  },
   unsavedReading: 'Leitura não salva',
   list: {
     history: 'Ver leituras',

@@ -12,8 +12,10 @@ import { createTestFarm, syncPhones, TEST_START_TIME } from '@dev/testing/testFa
 
 import { listOpenProblems } from '../repositories/problemRepository';
 import { deleteReading } from '../services/deleteReading';
+import { openReadingDraft } from '../services/drafts';
 import { setProblemResolved } from '../services/problems';
 import { recordReading } from '../services/recordReading';
+import { submitReadingDraft } from '../services/submitReadingDraft';
 
 let farm, phone, paddockId, lotId;
 
@@ -111,6 +113,23 @@ it('reopens an empty trough when the reading that resolved it is deleted', async
 
   expect(await listOpenProblems(phone)).toHaveLength(1);
 });
+
+it.each([
+  [0, 2, []],
+  [2, 0, [{ reportCount: 2 }]],
+  [2, 3, []],
+])(
+  'follows an edit from score %i to %i on the day after an empty trough',
+  async (savedScore, score, expectedProblems) => {
+    await reportTrough(0);
+    farm.clock.advanceDays(1);
+    const draft = await openReadingDraft(phone, { readingId: await reportTrough(savedScore) });
+
+    await submitReadingDraft(phone, { ...draft, values: { ...draft.values, score } });
+
+    expect(await listOpenProblems(phone)).toMatchObject(expectedProblems);
+  },
+);
 
 it('leaves out a deleted report', async () => {
   await deleteReading(phone, { readingId: await reportWater('dry') });

@@ -16,6 +16,7 @@ import { useActiveFarmId, useCanRecordFieldWork } from '@/store';
 
 import { formatOutcome, READING_ICONS, READING_TYPE_OPTIONS } from '../labels';
 import { useListReadingDraftsQuery } from '../store/draftsApi';
+import { TroughRoundLink } from './TroughRoundLink';
 
 function DraftRows(): ReactNode {
   const { t } = useTranslation();
@@ -83,6 +84,7 @@ export function NewReadingSection(): ReactNode {
         ))}
       </View>
       <DraftRows />
+      <TroughRoundLink />
     </>
   );
 }

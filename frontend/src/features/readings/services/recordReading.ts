@@ -8,7 +8,6 @@ import {
   readingTable,
   type ReadingTarget,
   type ReadingType,
-  TROUGH_SCORES,
 } from '@aboio/domain/readings';
 
 import { buildCreate, type Change } from '@/database/changes';
@@ -18,9 +17,8 @@ import { saveChanges } from '@/database/saveChanges';
 import { MAX_ACCURACY_M } from '@/features/paddocks/services/location';
 
 import type { ReadingFix, TargetChoice } from '../readingDraft';
-import { listProblemReports } from '../repositories/problemRepository';
 import { linkReadingTarget } from './linkReadingTarget';
-import { buildResolution, EMPTY_TROUGH } from './problems';
+import { buildFeedResolution } from './problems';
 
 export interface ReadingInput extends Partial<ReadingOutcome> {
   type: ReadingType;
@@ -54,7 +52,6 @@ export async function getRequiredTarget(
   return target;
 }
 
-/** Feed in a trough also resolves the earlier reports that it was empty. */
 export async function buildReading(
   scope: FarmScope,
   readingId: string,
@@ -75,18 +72,10 @@ export async function buildReading(
   const position = fix && { lat: fix.latitude, lng: fix.longitude, accuracyM: fix.accuracyM };
   const fields = { type, score, status, notes, takenAt, date, ...target, ...position };
 
-  const changes = [buildCreate(readingTable, fields, readingId)];
-  if (type === 'trough' && score !== TROUGH_SCORES.empty) {
-    const problem = {
-      ...EMPTY_TROUGH,
-      subjectId: target.lotId ?? target.paddockId,
-      resolvedAt: null,
-    };
-    const reports = await listProblemReports(scope, problem);
-    const earlierReports = reports.filter((report) => report.takenAt <= takenAt);
-    changes.push(...buildResolution(earlierReports, takenAt));
-  }
-  return changes;
+  return [
+    buildCreate(readingTable, fields, readingId),
+    ...(await buildFeedResolution(scope, { ...fields, id: readingId })),
+  ];
 }
 
 /** Links the lot and paddock that `input.target` leaves out. Resolves with the reading's id. */

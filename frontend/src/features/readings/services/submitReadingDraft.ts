@@ -9,6 +9,7 @@ import { listPhotos } from '@/features/photos/repositories/photoRepository';
 
 import type { ReadingDraft } from '../readingDraft';
 import { closeDraft } from './drafts';
+import { buildFeedCorrection, getReading } from './problems';
 import { assertValidOutcome, buildReading, getRequiredTarget } from './recordReading';
 
 /** Saves a new or edited reading with its photos, and deletes the draft, in one transaction. */
@@ -17,7 +18,7 @@ export function submitReadingDraft(context: FarmContext, draft: ReadingDraft): P
   return transactFarm(context, async (scope) => {
     const readingChanges = draft.isNew
       ? await buildReading(scope, readingId, { ...values, fix, takenAt })
-      : [await buildReadingUpdate(scope, draft)];
+      : await buildReadingUpdate(scope, draft);
     const photoChanges = await buildPhotoChanges(scope, draft);
     await writeChangeGroups(scope, [[...readingChanges, ...photoChanges]]);
     await closeDraft(scope, readingId, values.photoIds);
@@ -28,16 +29,21 @@ export function submitReadingDraft(context: FarmContext, draft: ReadingDraft): P
 async function buildReadingUpdate(
   scope: FarmScope,
   { readingId, initialValues, values }: ReadingDraft,
-): Promise<Change> {
+): Promise<Change[]> {
   assertValidOutcome(values);
   const { score, status, notes } = values;
   const isOutcomeChanged = score !== initialValues.score || status !== initialValues.status;
   const isTargetChanged = !isEqual(values.target, initialValues.target);
-  return buildUpdate(readingTable, readingId, {
+  const fields = {
     ...(isOutcomeChanged && { score, status, resolvedAt: null }),
     ...(isTargetChanged && (await getRequiredTarget(scope, values))),
     ...(notes !== initialValues.notes && { notes }),
-  });
+  };
+  const saved = await getReading(scope, readingId);
+  return [
+    buildUpdate(readingTable, readingId, fields),
+    ...(await buildFeedCorrection(scope, saved, { ...saved, ...fields })),
+  ];
 }
 
 async function buildPhotoChanges(

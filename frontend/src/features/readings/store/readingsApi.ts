@@ -8,6 +8,7 @@ import {
   listRecentTroughScores,
   READING_SUMMARY_TABLES,
 } from '../repositories/readingRepository';
+import { getTroughRound } from '../repositories/troughRoundRepository';
 import { getUnsentPhotos } from '../repositories/unsentPhotoRepository';
 import { deleteReading } from '../services/deleteReading';
 import { linkReadingTarget } from '../services/linkReadingTarget';
@@ -19,6 +20,7 @@ export const {
   useListLatestReadingsQuery,
   useListOpenProblemsQuery,
   useListRecentTroughScoresQuery,
+  useGetTroughRoundQuery,
   useFindReadingDetailQuery,
   useGetUnsentPhotosQuery,
   useLinkReadingTargetQuery,
@@ -30,6 +32,7 @@ export const {
     listLatestReadings: build.query(defineFarmQuery(listLatestReadings, READING_SUMMARY_TABLES)),
     listOpenProblems: build.query(defineFarmQuery(listOpenProblems, READING_SUMMARY_TABLES)),
     listRecentTroughScores: build.query(defineFarmQuery(listRecentTroughScores, ['readings'])),
+    getTroughRound: build.query(defineFarmQuery(getTroughRound, READING_SUMMARY_TABLES)),
     findReadingDetail: build.query(
       defineFarmQuery(findReadingDetail, [...READING_SUMMARY_TABLES, 'photoFiles']),
     ),
