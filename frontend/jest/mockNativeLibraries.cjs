@@ -1,7 +1,10 @@
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock('../global.css', () => ({}));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: jest.fn(() => true),
+}));
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
