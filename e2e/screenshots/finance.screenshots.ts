@@ -12,6 +12,8 @@ import { getFarmToday } from '@/database/farms';
 import { recordMovement } from '@/features/herd/services/recordMovement';
 
 import { expect, test } from '../support/fixtures.ts';
+import { saveQueryStates, saveSubmitStates } from '../support/screenshots.ts';
+import { setSubscriptionState } from '../support/teamScenarios.ts';
 
 /** Saves the screenshots once `text` shows. */
 async function captureScreen(device, text, name) {
@@ -20,20 +22,23 @@ async function captureScreen(device, text, name) {
 }
 
 test('demo farm', async ({ openDemoDevice }) => {
+  test.slow();
   const device = await openDemoDevice('finance');
   await device.goOffline();
 
   await test.step('entries', async () => {
     await captureScreen(device, 'Vencidas', 'entries');
-    await device.tap('Núcleo mineral · 2/3');
+    await saveQueryStates(device, 'finance-entry', () => device.tap('Núcleo mineral · 2/3'));
     await captureScreen(device, 'Conta prevista', 'entry');
     await device.tap('Dar baixa');
     await device.fill('Valor da baixa', '1.500');
     await device.fill('Juros e multa', '32,50');
     await captureScreen(device, 'Baixa parcial', 'settlement');
+    await saveSubmitStates(device, 'finance-settlement', () => device.tap('Confirmar baixa'));
     await device.tap('Confirmar baixa');
     await captureScreen(device, 'Falta pagar', 'entry-partial');
     await device.tap('Mais opções');
+    await captureScreen(device, 'Lançar outra igual', 'entry-menu');
     await device.tap('Editar lançamento');
     await captureScreen(device, 'Alterar também', 'entry-edit');
     await device.tap('Voltar');
@@ -43,12 +48,16 @@ test('demo farm', async ({ openDemoDevice }) => {
     await device.tap('Voltar');
     await device.select('Situação', 'Quitadas');
     await captureScreen(device, /^Paga em/, 'entries-paid');
+    await device.page.getByRole('radio', { name: /^A receber/ }).click();
+    await captureScreen(device, /^Recebida em/, 'entries-received');
   });
 
   await test.step('cash', async () => {
     await device.openTab('Caixa');
     await captureScreen(device, 'Saldo final', 'cash');
-    await device.tap('Saque para o caixa Conta corrente');
+    await device.tap('Período anterior');
+    await device.select('Conta', 'Caixa da fazenda');
+    await device.tap('Saque para o caixa');
     await captureScreen(device, 'Transferência não conta', 'transaction');
     await device.tap('Editar');
     await captureScreen(device, 'Entra em', 'transfer-form');
@@ -57,20 +66,21 @@ test('demo farm', async ({ openDemoDevice }) => {
   });
 
   await test.step('cost centres', async () => {
-    await device.openTab('Centros');
+    await saveQueryStates(device, 'finance-cost-centres', () => device.openTab('Centros'));
     await captureScreen(device, 'Administração', 'cost-centres');
     await device.tap('Administração');
     await captureScreen(device, 'Contabilidade', 'cost-centre-items');
     await device.tap('Editar centro de custo');
     await captureScreen(device, 'Dentro de', 'cost-centre-form');
     await device.tap('Arquivar ou excluir');
+    await captureScreen(device, 'Está em uso', 'cost-centre-archival');
     await device.confirm('Arquivar');
   });
 
   await test.step('accounts and trades', async () => {
     await device.openTab('Contas');
     await captureScreen(device, 'Contas da fazenda', 'accounts');
-    await device.tap('Compras e vendas');
+    await saveQueryStates(device, 'finance-trades', () => device.tap('Compras e vendas'));
     await captureScreen(device, 'Frigorífico', 'trades');
     await device.tap('Voltar');
     await device.tap('Lembretes');
@@ -88,16 +98,15 @@ test('demo farm', async ({ openDemoDevice }) => {
 });
 
 test('new farm', async ({ device }) => {
-  await device.runControl('database.pause');
-  await device.openTab('Finanças');
-  await captureScreen(device, 'Lançamentos', 'loading');
-  await device.runControl('database.restore');
+  await saveQueryStates(device, 'finance-entries', () => device.openTab('Finanças'));
   await captureScreen(device, 'Nenhum lançamento ainda', 'empty');
-  await device.runControl('database.failReads');
-  await device.openTab('Caixa');
-  await captureScreen(device, 'Não foi possível carregar', 'error');
-  await device.runControl('database.restore');
-  await device.tap('Tentar de novo');
+  await device.openTab('Centros');
+  await captureScreen(device, 'Administração', 'cost-centres-empty');
+  await device.openTab('Contas');
+  await device.tap('Compras e vendas');
+  await captureScreen(device, 'Nenhuma compra ou venda', 'trades-empty');
+  await device.tap('Voltar');
+  await saveQueryStates(device, 'finance-cash', () => device.openTab('Caixa'));
   await captureScreen(device, 'Nenhum movimento no mês', 'cash-empty');
 
   await device.tap('Lançar');
@@ -175,4 +184,11 @@ test('trade and warnings', async ({ nodePhone, openDevice }) => {
   await captureScreen(device, 'Resultado do lote', 'lot-section');
   await device.tap('Ver lançamentos');
   await captureScreen(device, 'Sal mineral', 'lot-items');
+
+  await device.launch();
+  await device.openTab('Finanças');
+  await setSubscriptionState(device, 'expire');
+  await captureScreen(device, 'Somente leitura', 'entries-read-only');
+  await device.tap('Financiamento');
+  await captureScreen(device, 'Vencimento', 'entry-read-only');
 });

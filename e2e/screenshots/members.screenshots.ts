@@ -16,6 +16,12 @@ test('team', async ({ device, createMember, pool }) => {
   await device.fill('E-mail', 'vaqueiro@aboio.test');
   await device.saveScreenshots('team-invite');
 
+  await device.goOffline();
+  await device.tap('Criar convite');
+  await expect(device.page.getByRole('alert')).toBeVisible();
+  await device.saveScreenshots('team-invite-offline');
+
+  await device.goOnline();
   await device.tap('Criar convite');
   await expect(device.getText('Convite criado')).toBeVisible();
   await device.saveScreenshots('team-invite-issued');

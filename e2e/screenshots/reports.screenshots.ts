@@ -10,6 +10,7 @@ import { saveScreenshotsWithText } from '../support/devices.ts';
 import { SMALL_PHONE_VIEWPORT } from '../support/environment.ts';
 import { test } from '../support/fixtures.ts';
 import { openReport } from '../support/reports.ts';
+import { saveQueryStates } from '../support/screenshots.ts';
 
 async function scrollToTable(device: Device) {
   await device.page.setViewportSize(SMALL_PHONE_VIEWPORT);
@@ -19,6 +20,7 @@ async function scrollToTable(device: Device) {
 }
 
 test('reports of the demo farm', async ({ openDemoDevice }) => {
+  test.slow();
   const device = await openDemoDevice();
   await device.goOffline();
   await device.openTab('Relatórios');
@@ -33,7 +35,7 @@ test('reports of the demo farm', async ({ openDemoDevice }) => {
   }
 
   await openReport(device, 'Rentabilidade por lote');
-  await device.tap('Ver os');
+  await saveQueryStates(device, 'reports-sources', () => device.tap('Ver os'));
   await saveScreenshotsWithText(device, 'reports-sources', 'Receitas e despesas');
 });
 
@@ -80,13 +82,10 @@ test('report states and sheets', async ({ nodePhone, openDevice }) => {
   await device.confirm('Aplicar');
   await device.tap('Voltar');
 
+  await device.page.getByRole('searchbox', { name: 'Buscar relatório' }).fill('trator');
+  await saveScreenshotsWithText(device, 'reports-catalog-no-results', 'Nada encontrado');
+
   await openReport(device, 'Nascimentos');
   await saveScreenshotsWithText(device, 'reports-empty', 'Nada neste período');
-  await device.runControl('database.failReads');
-  await device.select('Período', 'Mês passado');
-  await saveScreenshotsWithText(device, 'reports-error', 'Não foi possível carregar');
-  await device.runControl('database.restore');
-  await device.runControl('database.pause');
-  await device.select('Período', 'Últimos 30 dias');
-  await device.saveScreenshots('reports-loading');
+  await saveQueryStates(device, 'reports', () => device.select('Período', 'Mês passado'));
 });

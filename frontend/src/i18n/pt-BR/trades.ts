@@ -36,6 +36,8 @@ export const trades = {
     estimatedWeight_other:
       '{{count, number}} animais não têm pesagem. O peso sugerido usa a média dos outros.',
     deductionsHint: 'Funrural, frete, comissão e o que mais for abatido do valor.',
+    settled:
+      'Já há parcela com baixa. Para mudar o preço ou as parcelas, estorne a baixa antes. O nome, a GTA e a conta podem mudar.',
     payment: 'Pagamento',
     save: { purchase: 'Salvar compra', sale: 'Salvar venda' },
     saved: 'Preço salvo',
@@ -44,6 +46,11 @@ export const trades = {
     unpriced: 'Sem preço',
     unpricedNotice_one: '1 compra ou venda sem preço',
     unpricedNotice_other: '{{count, number}} compras ou vendas sem preço',
+    add: 'Registrar',
+    addHints: {
+      purchase: 'Animais que entraram na fazenda',
+      sale: 'Animais que saíram da fazenda',
+    },
     setPrice: 'Informar preço',
     sameDayTitle: 'Há outras no mesmo dia',
     priceOne: 'Só esta',

@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { HeaderMetric, MetricRow, Screen, SegmentedControl } from '@/components/ui';
 import { useIsTallScreen } from '@/hooks/useIsTallScreen';
@@ -44,11 +45,13 @@ function TotalBalance(): ReactNode {
 export function FinanceScreen(): ReactNode {
   const { t } = useTranslation();
   const [sectionName, setSectionName] = useState<keyof typeof SECTIONS>('entries');
+  // Leaves room for the results of a search.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const Section = SECTIONS[sectionName];
   return (
     <Screen>
       <TabHeader title={t('common.tabs.Finance')}>
-        <TotalBalance />
+        {!isKeyboardVisible && <TotalBalance />}
         <SegmentedControl
           options={SECTION_NAMES.map((value) => ({ value, label: t(`finance.sections.${value}`) }))}
           value={sectionName}

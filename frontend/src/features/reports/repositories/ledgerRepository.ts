@@ -2,6 +2,7 @@ import type { CalendarDate } from '@aboio/domain/calendar';
 import type { EntryKind, FlowTotals } from '@aboio/domain/finance';
 
 import type { FarmScope } from '@/database/context';
+import type { EntryTitleFields } from '@/features/finance/labels';
 import {
   buildLabelColumns,
   type ClassificationLabels,
@@ -11,6 +12,7 @@ import {
   getCostCentreParameter,
   listCostCentreNodes,
 } from '@/features/finance/repositories/costCentreRepository';
+import { OPEN_ENTRY_CONDITION } from '@/features/finance/repositories/entryListRepository';
 import type { LedgerItem } from '@/features/finance/repositories/ledgerRepository';
 import { buildLinkedLotSql, buildLotCondition } from '@/features/finance/repositories/placementSql';
 import { getLotParameters } from '@/features/finance/repositories/tradeShareRepository';
@@ -39,9 +41,8 @@ export interface SourceFilters extends LedgerFilters {
   activities?: string[];
 }
 
-export interface OpenEntry {
+export interface OpenEntry extends EntryTitleFields {
   entryId: string;
-  description: string;
   counterparty: string | null;
   costCentreName: string | null;
   dueDate: CalendarDate;
@@ -158,10 +159,11 @@ export async function listOpenEntries(
   kind: EntryKind,
 ): Promise<OpenEntry[]> {
   return scope.database.getAll(
-    `SELECT id AS entryId, description, counterparty, dueDate, remainingCents,
+    `SELECT id AS entryId, description, seriesKind, seriesNumber, seriesLength,
+       counterparty, dueDate, remainingCents,
        (SELECT name FROM costCentres WHERE id = costCentreId) AS costCentreName
      FROM entryStates
-     WHERE farmId = :farmId AND kind = :kind AND settledCents < amountCents AND state = 'open'
+     WHERE farmId = :farmId AND kind = :kind AND ${OPEN_ENTRY_CONDITION}
        AND ${COST_CENTRE_CONDITION} AND ${buildLotCondition('dueDate')}
      ORDER BY dueDate, id`,
     { ...(await getLedgerParameters(scope, filters)), kind },
@@ -188,7 +190,7 @@ export function listDailyCashFlows(
        SELECT MAX(dueDate, :today), 0, 0,
          IIF(kind = 'receivable', remainingCents, 0), IIF(kind = 'payable', remainingCents, 0)
        FROM entryStates
-       WHERE farmId = :farmId AND settledCents < amountCents AND state = 'open'
+       WHERE farmId = :farmId AND ${OPEN_ENTRY_CONDITION}
      )
      WHERE date <= :endDate
      GROUP BY date

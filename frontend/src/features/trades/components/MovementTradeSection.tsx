@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice, RowGroup, SectionLabel } from '@/components/ui';
+import { RowGroup, SectionErrorNotice, SectionLabel } from '@/components/ui';
 import type { MovementDetailSectionProps } from '@/features/movements/contributions';
-import { translateError } from '@/i18n';
 import { useActiveFarmId, useCanView } from '@/store';
 
 import { useFindMovementTradeQuery, useListUnpricedBatchesQuery } from '../store/tradesApi';
@@ -19,9 +18,12 @@ function MovementPrice({ movementId }: { movementId: string }): ReactNode {
   const { currentData: batches = [] } = batchesQuery;
   const batch = batches.find(({ movementIds }) => movementIds.includes(movementId));
 
-  const error = tradeQuery.error ?? batchesQuery.error;
-  if (error) {
-    return <Notice tone="error" title={t('trades.labels.price')} message={translateError(error)} />;
+  if (tradeQuery.error ?? batchesQuery.error) {
+    return (
+      <SectionErrorNotice
+        onRetry={() => Promise.all([tradeQuery.refetch(), batchesQuery.refetch()])}
+      />
+    );
   }
   if (!trade && !batch) {
     return null;

@@ -43,6 +43,8 @@ interface TradeFormProps {
   subject: DraftSummary & { kind: TradeKind; date: CalendarDate };
   /** The values of the trade that is being edited. */
   storedValues?: TradeValues;
+  /** An installment has a settlement, so the terms cannot change. */
+  hasSettlement?: boolean;
   onSave: (values: TradeValues) => Promise<void>;
 }
 
@@ -55,7 +57,12 @@ function estimateTotalWeightKg({
   return weighedCount === 0 ? null : roundToDecimals((totalWeightKg / weighedCount) * headCount, 1);
 }
 
-export function TradeForm({ subject, storedValues, onSave }: TradeFormProps): ReactNode {
+export function TradeForm({
+  subject,
+  storedValues,
+  hasSettlement,
+  onSave,
+}: TradeFormProps): ReactNode {
   const { t } = useTranslation();
   const { carcassYieldPercent } = useActiveFarm();
   const { kind, date, headCount, weighedCount } = subject;
@@ -107,6 +114,7 @@ export function TradeForm({ subject, storedValues, onSave }: TradeFormProps): Re
       onSubmit={onSave}
       errorFields={ERROR_FIELDS}
     >
+      {hasSettlement && <Notice tone="warning" message={t('trades.form.settled')} />}
       <ChoiceField
         control={control}
         name="priceUnit"

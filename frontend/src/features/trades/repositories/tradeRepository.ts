@@ -20,6 +20,7 @@ export interface TradeDetails {
   movementIds: string[];
   /** Includes any entry of an earlier price that was settled on another phone. */
   entries: EntryItem[];
+  hasSettlement: boolean;
   /** Another trade of its kind has one of its animals, as when two offline phones record a sale. */
   isBilledTwice: boolean;
 }
@@ -111,5 +112,12 @@ export async function getTradeDetails(
     { tradeId },
   );
   const isBilledTwice = movements.some(({ hasOtherTrade }) => hasOtherTrade === 1);
-  return { trade, movementIds: movements.map(({ id }) => id), entries, isBilledTwice };
+  const hasSettlement = entries.some(({ settledCents }) => settledCents > 0);
+  return {
+    trade,
+    movementIds: movements.map(({ id }) => id),
+    entries,
+    hasSettlement,
+    isBilledTwice,
+  };
 }

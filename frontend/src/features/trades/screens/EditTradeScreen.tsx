@@ -14,7 +14,7 @@ import {
 } from '../store/tradesApi';
 import { type TradeValues, tradeValuesSchema } from '../tradeValues';
 
-function EditTradeForm({ trade, movementIds, entries }: TradeDetails): ReactNode {
+function EditTradeForm({ trade, movementIds, entries, hasSettlement }: TradeDetails): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const farmId = useActiveFarmId();
@@ -34,7 +34,14 @@ function EditTradeForm({ trade, movementIds, entries }: TradeDetails): ReactNode
 
   return (
     <QueryScreen title={t('trades.detail.edit')} query={query}>
-      {(subject) => <TradeForm subject={subject} storedValues={storedValues} onSave={saveTrade} />}
+      {(subject) => (
+        <TradeForm
+          subject={subject}
+          storedValues={storedValues}
+          hasSettlement={hasSettlement}
+          onSave={saveTrade}
+        />
+      )}
     </QueryScreen>
   );
 }

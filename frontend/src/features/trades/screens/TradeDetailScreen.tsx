@@ -82,9 +82,8 @@ function TradeDetail({ details }: { details: TradeDetails }): ReactNode {
   const confirm = useConfirm();
   const { showToast } = useToast();
   const [deleteTrade] = useDeleteTradeMutation();
-  const { trade, entries } = details;
+  const { trade, entries, hasSettlement } = details;
   const isEditable = useCanEdit('finance') && trade.deletedAt === null && trade.movedHeadCount > 0;
-  const hasSettlement = entries.some(({ settledCents }) => settledCents > 0);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({

@@ -12,6 +12,7 @@ import {
 import { formatMonthTitle } from '@/i18n';
 import { useActiveFarmId, useSyncNow } from '@/store';
 
+import { AddTradeAction } from '../components/AddTradeAction';
 import { TradeRow } from '../components/TradeRow';
 import { UnpricedRow } from '../components/UnpricedRow';
 import { useListTradesQuery, useListUnpricedBatchesQuery } from '../store/tradesApi';
@@ -50,9 +51,14 @@ function TradeList(): ReactNode {
         'id' in item ? <TradeRow trade={item} /> : <UnpricedRow batch={item} allBatches={batches} />
       }
       empty={
-        <EmptyView title={t('trades.list.emptyTitle')} message={t('trades.list.emptyMessage')} />
+        <EmptyView
+          icon="pricetag-outline"
+          title={t('trades.list.emptyTitle')}
+          message={t('trades.list.emptyMessage')}
+        />
       }
       onRefresh={syncNow}
+      hasFloatingAction
     />
   );
 }
@@ -63,6 +69,7 @@ export function TradeListScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={t('trades.title')} />
       <TradeList />
+      <AddTradeAction />
     </Screen>
   );
 }

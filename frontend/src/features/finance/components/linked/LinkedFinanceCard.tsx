@@ -8,11 +8,11 @@ import {
   Divider,
   ListSkeleton,
   MetricValue,
-  Notice,
   type QueryResult,
+  SectionErrorNotice,
   Text,
 } from '@/components/ui';
-import { formatCents, translateError } from '@/i18n';
+import { formatCents } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 
 import type { LinkTarget } from '../../repositories/ledgerRepository';
@@ -46,14 +46,7 @@ export function LinkedFinanceCard<Data>({
   const { currentData, error, refetch } = query;
 
   if (error) {
-    return (
-      <Notice
-        tone="error"
-        title={t('finance.linked.title')}
-        message={translateError(error)}
-        action={{ label: t('common.actions.retry'), onPress: refetch }}
-      />
-    );
+    return <SectionErrorNotice onRetry={refetch} />;
   }
   if (currentData === undefined) {
     return <ListSkeleton rowCount={2} isPadded={false} />;

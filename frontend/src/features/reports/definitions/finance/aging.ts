@@ -3,6 +3,7 @@ import type { EntryKind } from '@aboio/domain/finance';
 import { type AgingBand, getAgingBand, OVERDUE_BANDS } from '@aboio/domain/reports';
 import { sumBy } from 'es-toolkit';
 
+import { formatEntryTitle } from '@/features/finance/labels';
 import { t } from '@/i18n';
 
 import {
@@ -69,7 +70,7 @@ function buildChartAndTable(
       getLink: ({ entryId }) => ({ name: 'EntryDetail', params: { entryId } }),
       columns: [
         defineColumn('section', TEXTS.band, (row) => TEXTS.bands[row.band]),
-        defineColumn('title', LABELS.description, (row) => row.description),
+        defineColumn('title', LABELS.description, formatEntryTitle),
         defineColumn('subtitle', TEXTS.counterparty, (row) => row.counterparty),
         defineColumn('exportOnly', LABELS.costCentre, (row) => row.costCentreName),
         defineColumn('caption', TEXTS.dueDate, (row) => row.dueDate, FORMATS.date),
