@@ -65,8 +65,7 @@ test('the user maps an unknown column and chooses a default category', async ({ 
   await device.select('ferro', 'Brinco');
   await device.tap('Conferir');
   await device.tap('Escolher categoria padrão');
-  await device.select('Categoria padrão', 'Vaca');
-  await device.tap('Conferir');
+  await device.choose('Vaca');
 
   await expect(device.getText('Importar 1 animal')).toBeVisible();
 });

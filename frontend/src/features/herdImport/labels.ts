@@ -1,6 +1,12 @@
-import type { ImportCounts, ImportKind } from '@aboio/domain/herdImport';
+import {
+  CATEGORY_TERMS,
+  type ImportCounts,
+  type ImportKind,
+  type ImportSettings,
+} from '@aboio/domain/herdImport';
 import { compact, uniq } from 'es-toolkit';
 import truncate from 'es-toolkit/compat/truncate';
+import { formatCategory } from '@/features/herd/labels';
 
 import { joinDetails, t } from '@/i18n';
 
@@ -9,6 +15,16 @@ const SAMPLE_COUNT = 3;
 const MAX_SAMPLE_LENGTH = 30;
 
 export const NEW_ROW_KEYS = ['newLots', 'newPaddocks', 'newBreeds'] as const;
+
+export const CATEGORY_OPTIONS = CATEGORY_TERMS.map((term) => ({
+  value: term,
+  label: term === 'bezerra' ? formatCategory('bezerro', 'F') : formatCategory(term),
+}));
+
+export function describeDefaultCategory({ columnFields }: ImportSettings): string {
+  const hintKey = columnFields.includes('sex') ? 'categoryBySexHint' : 'categoryHint';
+  return t(`herdImport.defaults.${hintKey}`);
+}
 
 /** `a, b e c`, ending in `e mais 12` when long. Hermes has no `Intl.ListFormat`. */
 export function formatList(items: readonly (string | number)[]): string {

@@ -1,13 +1,13 @@
-import { CATEGORY_TERMS, type ImportField, type ImportSettings } from '@aboio/domain/herdImport';
+import { type ImportField, type ImportSettings } from '@aboio/domain/herdImport';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup, SectionLabel } from '@/components/ui';
 import { useNameOptions } from '@/features/herd/hooks/useNameOptions';
-import { formatCategory } from '@/features/herd/labels';
 import { formatDate } from '@/i18n';
 import { usePlatformComponents } from '@/platform/PlatformContext';
 import { useToday } from '@/store';
+import { CATEGORY_OPTIONS, describeDefaultCategory } from '../labels';
 
 import { OptionRow, ValueRow } from './OptionRow';
 
@@ -24,16 +24,11 @@ interface SettingsProps {
 
 function DefaultCategoryRow({ settings, onChange }: SettingsProps): ReactNode {
   const { t } = useTranslation();
-  const options = CATEGORY_TERMS.map((term) => ({
-    value: term,
-    label: term === 'bezerra' ? formatCategory('bezerro', 'F') : formatCategory(term),
-  }));
-  const hintKey = settings.columnFields.includes('sex') ? 'categoryBySexHint' : 'categoryHint';
   return (
     <OptionRow
       label={t('herdImport.defaults.category')}
-      hint={t(`herdImport.defaults.${hintKey}`)}
-      options={[{ value: null, label: t('herdImport.defaults.none') }, ...options]}
+      hint={describeDefaultCategory(settings)}
+      options={[{ value: null, label: t('herdImport.defaults.none') }, ...CATEGORY_OPTIONS]}
       value={settings.defaultCategory ?? null}
       onSelect={(term) => onChange({ ...settings, defaultCategory: term ?? undefined })}
     />

@@ -14,6 +14,7 @@ import { Notice } from '@/components/ui';
 
 import { formatList, NEW_ROW_KEYS } from '../labels';
 import type { ImportSource } from '../services/importSheet';
+import { MissingCategoryNotice } from './MissingCategoryNotice';
 
 const WARNING_KEYS = ['undatedWeight', 'largeWeightChange', 'unknownDam'] as const;
 
@@ -93,10 +94,9 @@ export function PlanNotices({ source, plan, onEdit, onPreview }: PlanNoticesProp
   return (
     <>
       {hasError('category_missing') && (
-        <Notice
-          tone="warning"
-          message={t('herdImport.preview.categoryMissing')}
-          action={{ label: t('herdImport.preview.chooseCategory'), onPress: () => onEdit(source) }}
+        <MissingCategoryNotice
+          settings={settings}
+          onChange={(changedSettings) => onPreview({ sheet, settings: changedSettings })}
         />
       )}
       {hasError('animal_unknown') && (
