@@ -37,6 +37,7 @@ export const weighing = {
   errors: {
     weight_out_of_range: 'O peso deve ficar entre 20 e 1.500 kg.',
     weight_change_unconfirmed: 'O peso mudou mais de 30% desde a última pesagem. Confira o valor.',
+    weighing_before_birth: 'O animal de brinco {{tag}} ainda não tinha nascido nessa data.',
     animal_left_herd: 'O animal de brinco {{tag}} já tinha saído do rebanho nessa data.',
   },
 } as const;

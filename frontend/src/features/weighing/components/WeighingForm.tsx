@@ -52,7 +52,11 @@ export function WeighingForm({
       submitLabel={t('weighing.form.save')}
       submitIcon="checkmark"
       onSubmit={(weight) => saveWithConfirmation((isConfirmed) => onSave(weight, isConfirmed))}
-      errorFields={{ date_in_future: 'date', animal_left_herd: 'date' }}
+      errorFields={{
+        date_in_future: 'date',
+        animal_left_herd: 'date',
+        weighing_before_birth: 'date',
+      }}
       {...screenProps}
     >
       <RowGroup>

@@ -1,9 +1,14 @@
 import type { DailyWeight } from '@aboio/domain/weight';
-import { omitBy } from 'es-toolkit';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HeaderAction, RecordFallbackScreen, useConfirm, useToast } from '@/components/ui';
+import {
+  HeaderAction,
+  pickChangedFields,
+  RecordFallbackScreen,
+  useConfirm,
+  useToast,
+} from '@/components/ui';
 import { formatDate, formatKg } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
@@ -33,7 +38,7 @@ function CorrectionForm({ animal, weighing }: WeighingDetails): ReactNode {
   }, [isDeleted, navigation]);
 
   async function saveCorrection(weight: DailyWeight, isChangeConfirmed: boolean): Promise<void> {
-    const changedFields = omitBy(weight, (value, field) => value === initialWeighing[field]);
+    const changedFields = pickChangedFields({ ...weight }, initialWeighing);
     await correctWeighing({ ...ids, ...changedFields, isChangeConfirmed }).unwrap();
     showToast({ message: t('weighing.correction.saved') });
     navigation.goBack();

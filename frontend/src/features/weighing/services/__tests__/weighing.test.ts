@@ -26,6 +26,25 @@ function weighAnimal(input) {
 }
 
 describe('recordWeighing', () => {
+  it('refuses a date before the birth', async () => {
+    const calfId = await insertAnimal(phone, { birthDate: '2026-12-01' });
+
+    await expect(insertWeighing(phone, calfId, '2026-11-30', 30)).rejects.toMatchObject({
+      code: 'weighing_before_birth',
+    });
+  });
+
+  it('accepts a date before an estimated birth', async () => {
+    const calfId = await insertAnimal(phone, {
+      birthDate: '2026-12-01',
+      isBirthDateEstimated: true,
+    });
+
+    await insertWeighing(phone, calfId, '2026-11-30', 30);
+
+    expect((await getAnimal(phone, calfId)).lastWeightKg).toBe(30);
+  });
+
   it.each([{ weightKg: 280 }, { weightKg: 520 }, { weightKg: 521, isChangeConfirmed: true }])(
     'accepts %o after 400 kg',
     async (input) => {
