@@ -28,7 +28,7 @@ test('sends an animal and a weighing recorded offline to a second device', async
   await device.tap('Salvar');
   await openAnimal(device, '12');
   await weighAnimal(device, '412,5');
-  await expect(getValue(device, 'Peso em')).toContainText('412,5');
+  await expect(getValue(device, 'Peso')).toContainText('412,5');
   await expect(device.syncBadge).toContainText('offline · 2');
 
   await device.goOnline();

@@ -28,11 +28,11 @@ test.describe('an animal that weighed 400 kg 30 days ago', () => {
   test('has a change of over 30% saved after a confirmation, until it is undone', async () => {
     await weighAnimal(device, '530');
     await device.confirm('Confirmar peso');
-    await expect(getValue(device, 'Peso em')).toContainText('530');
+    await expect(getValue(device, 'Peso')).toContainText('530');
 
     await device.tap('Desfazer');
 
-    await expect(getValue(device, 'Peso em')).toContainText('400');
+    await expect(getValue(device, 'Peso')).toContainText('400');
   });
 
   test('keeps 412,5 kg when that weighing is reopened and saved', async () => {
@@ -41,7 +41,7 @@ test.describe('an animal that weighed 400 kg 30 days ago', () => {
     await device.tap('Pesagem · 412,5');
     await device.tap('Salvar pesagem');
 
-    await expect(getValue(device, 'Peso em')).toContainText('412,5');
+    await expect(getValue(device, 'Peso')).toContainText('412,5');
   });
 
   test('has its weighing deleted with no question about unsaved edits', async () => {

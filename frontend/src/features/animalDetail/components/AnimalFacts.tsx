@@ -9,6 +9,7 @@ import { formatDate } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 
 import type { AnimalProfile } from '../services/findAnimalProfile';
+import { AnimalPlacement } from './AnimalPlacement';
 
 function Relatives({ title, animals }: { title: string; animals: AnimalSummary[] }): ReactNode {
   const navigation = useAppNavigation();
@@ -47,14 +48,6 @@ export function AnimalFacts({ animal, dam, offspring }: AnimalProfile): ReactNod
           label={t('herd.labels.breed')}
           value={animal.breedName ?? t('herd.named.breeds.none')}
         />
-        <DetailRow
-          label={t('herd.labels.lot')}
-          value={animal.lotName ?? t('herd.named.lots.none')}
-        />
-        <DetailRow
-          label={t('herd.labels.paddock')}
-          value={animal.paddockName ?? t('herd.named.paddocks.none')}
-        />
         <DetailRow label={t('animalDetail.entryDate')} value={formatDate(animal.entryDate)} />
         {animal.origin !== null && (
           <DetailRow label={t('herd.labels.origin')} value={animal.origin} />
@@ -71,6 +64,7 @@ export function AnimalFacts({ animal, dam, offspring }: AnimalProfile): ReactNod
           </View>
         )}
       </RowGroup>
+      <AnimalPlacement animal={animal} />
       {dam && <Relatives title={t('herd.labels.dam')} animals={[dam]} />}
       {offspring.length > 0 && (
         <Relatives
