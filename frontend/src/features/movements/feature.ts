@@ -9,6 +9,7 @@ import { canRecordMovement } from './movementPolicy';
 import { MovementDetailScreen } from './screens/MovementDetailScreen';
 import { MovementFormScreen } from './screens/MovementFormScreen';
 import { MovementHistoryScreen } from './screens/MovementHistoryScreen';
+import { findBackdatingWarning } from './services/findBackdatingWarning';
 import { findCapacityWarning } from './services/findCapacityWarning';
 import { listMovementEntries } from './services/listMovementEntries';
 import { MOVEMENT_TABLES } from './store/movementsApi';
@@ -34,7 +35,7 @@ export const movementsFeature: Feature = {
     { name: 'MovementDetail', component: MovementDetailScreen },
     { name: 'MovementHistory', component: MovementHistoryScreen },
   ],
-  movementWarnings: [findCapacityWarning],
+  movementWarnings: [findBackdatingWarning, findCapacityWarning],
   fieldSections: [{ order: 50, component: MovementShortcuts }],
   animalActions: ANIMAL_ACTIONS,
   selectionActions: SELECTION_ACTIONS,

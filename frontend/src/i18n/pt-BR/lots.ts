@@ -22,6 +22,7 @@ export const lots = {
     paddocks: 'Onde está',
     move: 'Movimentar lote',
     moveIn: 'Trazer animais',
+    sell: 'Vender o lote',
     inactiveNotice: 'Este lote está encerrado. Ele continua no histórico e nos relatórios.',
     deletedNotice: 'Este lote foi excluído e não recebe mais animais.',
   },

@@ -27,8 +27,6 @@ export const movements = {
     destination: 'Para onde',
     record: 'Quando',
     unchanged: 'Não muda',
-    lotLocation: 'O lote {{lotName}} está em {{paddockName}}.',
-    followLot: 'Levar para {{paddockName}}',
     newAnimalsNote: 'Os animais comprados entram no rebanho com esta compra.',
     pickRegistered: 'Eles já estão cadastrados',
     registeredPurchaseHint: 'Marca como comprados animais que já estão cadastrados.',
@@ -48,7 +46,20 @@ export const movements = {
     saveUnpriced: 'Salvar sem preço',
     ignoreWarning: 'Continuar assim',
   },
+  backdating: {
+    title: 'Há registros depois de {{date}}',
+    transfer_one:
+      '1 animal foi movido depois dessa data. Esta transferência entra no histórico, mas vale o destino mais recente.',
+    transfer_other:
+      '{{count, number}} animais foram movidos depois dessa data. Esta transferência entra no histórico, mas vale o destino mais recente.',
+    exit_one:
+      '1 animal foi pesado ou movido depois dessa data, quando já teria saído do rebanho. Confira a data e o animal.',
+    exit_other:
+      '{{count, number}} animais foram pesados ou movidos depois dessa data, quando já teriam saído do rebanho. Confira a data e os animais.',
+  },
   capacity: {
+    used: '{{headCount, number}}\u00a0de\u00a0{{capacityHead, number}}\u00a0cab',
+    unused: 'cabem\u00a0{{capacityHead, number}}',
     exceeded: 'Acima da capacidade',
     limited: '{{name}} ficará com {{animals}}. A capacidade é de {{capacityHead, number}}.',
     unlimited: '{{name}} ficará com {{animals}}.',
@@ -116,6 +127,7 @@ export const movements = {
     movement_destination_required: 'Escolha o piquete ou o lote de destino.',
     movement_lot_unavailable: 'Este lote foi encerrado ou excluído. Escolha outro.',
     movement_paddock_unavailable: 'Este piquete foi excluído. Escolha outro.',
+    movement_without_effect: 'O gado escolhido já está neste destino. Escolha outro.',
     movement_without_animals: 'Não há nenhum animal do rebanho no que você escolheu.',
     movement_animal_inactive: 'Um dos animais já saiu do rebanho. Confira a seleção.',
     movement_before_entry: 'O brinco {{tag}} nasceu ou foi comprado depois desta data.',

@@ -15,6 +15,7 @@ export const paddocks = {
     title: 'Cadastre seus piquetes',
     message: 'Acompanhe a lotação, os dias de ocupação e o descanso de cada pasto.',
   },
+  filters: { all: 'Todos', occupied: 'Com gado', resting: 'Em descanso' },
   levels: {
     occupied: 'Ocupado',
     nearCapacity: 'No limite',
@@ -31,8 +32,6 @@ export const paddocks = {
     resting_other: 'Em descanso há {{count, number}} dias',
   },
   metrics: {
-    meanWeight: 'Peso médio',
-    dailyGain: 'GMD (kg/dia)',
     headPerHa: 'Cabeças/ha',
     animalUnitsPerHa: 'UA/ha',
     unweighed_one: '1 animal sem pesagem fica fora das contas de peso.',

@@ -13,6 +13,25 @@ export function isCategoryOfSex(category: Category, sex: Sex): boolean {
   return CATEGORIES_BY_SEX[sex].includes(category);
 }
 
+const OTHER_SEX_CATEGORIES: Record<Category, Category> = {
+  bezerro: 'bezerro',
+  garrote: 'novilha',
+  novilha: 'garrote',
+  boi: 'vaca',
+  touro: 'vaca',
+  vaca: 'boi',
+};
+
+/** Returns `category`, or its equivalent when it belongs to the other sex. */
+export function convertCategoryToSex(category: Category, sex: Sex): Category {
+  return isCategoryOfSex(category, sex) ? category : OTHER_SEX_CATEGORIES[category];
+}
+
+/** Returns undefined for `bezerro`, which may be of either sex. */
+export function findSexOfCategory(category: Category): Sex | undefined {
+  return category === 'bezerro' ? undefined : SEXES.find((sex) => isCategoryOfSex(category, sex));
+}
+
 export function suggestCategory(sex: Sex, ageMonths: number): Category {
   if (ageMonths <= 12) {
     return 'bezerro';

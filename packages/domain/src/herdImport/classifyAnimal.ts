@@ -1,5 +1,11 @@
 import { type CalendarDate, countCompletedMonths } from '../calendar/index.ts';
-import { type Category, isCategoryOfSex, type Sex, suggestCategory } from '../herd/index.ts';
+import {
+  convertCategoryToSex,
+  findSexOfCategory,
+  suggestCategory,
+  type Category,
+  type Sex,
+} from '../herd/index.ts';
 import type { CategoryTerm } from './keywordCells.ts';
 import type { ParsedRow } from './parseSheet.ts';
 import { RowError } from './RowError.ts';
@@ -9,21 +15,11 @@ interface Classification {
   category: Category;
 }
 
-/** What a default category becomes for an animal of the other sex. */
-const OTHER_SEX_CATEGORIES: Record<Category, Category> = {
-  bezerro: 'bezerro',
-  garrote: 'novilha',
-  novilha: 'garrote',
-  boi: 'vaca',
-  touro: 'vaca',
-  vaca: 'boi',
-};
-
 function classifyTerm(term: CategoryTerm): Classification {
   if (term === 'bezerra') {
     return { sex: 'F', category: 'bezerro' };
   }
-  return { sex: isCategoryOfSex(term, 'M') ? 'M' : 'F', category: term };
+  return { sex: findSexOfCategory(term) ?? 'M', category: term };
 }
 
 function classifyByTerm(term: CategoryTerm, rowSex?: Sex, storedSex?: Sex): Classification {
@@ -50,10 +46,9 @@ export function classifyAnimal(
     return classifyByTerm(term, row.sex, stored?.sex);
   }
   if (defaultCategory) {
-    const { sex, category } = classifyTerm(defaultCategory);
-    return row.sex && row.sex !== sex
-      ? { sex: row.sex, category: OTHER_SEX_CATEGORIES[category] }
-      : { sex, category };
+    const defaults = classifyTerm(defaultCategory);
+    const sex = row.sex ?? defaults.sex;
+    return { sex, category: convertCategoryToSex(defaults.category, sex) };
   }
   const ageMonths = row.birthDate ? countCompletedMonths(row.birthDate, today) : row.ageMonths;
   if (row.sex === undefined || ageMonths === undefined) {

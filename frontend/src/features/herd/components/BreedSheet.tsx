@@ -1,12 +1,18 @@
 import { breedTable, DEFAULT_GESTATION_DAYS } from '@aboio/domain/herd';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { omitBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { Button, FormSheet, IntegerField, TextField, useConfirm } from '@/components/ui';
+import {
+  Button,
+  FormSheet,
+  IntegerField,
+  pickChangedFields,
+  TextField,
+  useConfirm,
+} from '@/components/ui';
 import { useActiveFarmId } from '@/store';
 
 import type { BreedSummary } from '../repositories/breedRepository';
@@ -63,7 +69,7 @@ export function BreedSheet({ breed, onClose }: BreedSheetProps): ReactNode {
     if (!breed) {
       return createBreed({ farmId, ...fields }).unwrap();
     }
-    const changedFields = omitBy(fields, (value, field) => value === breed[field]);
+    const changedFields = pickChangedFields(fields, breed);
     return updateBreed({ farmId, breedId: breed.id, ...changedFields }).unwrap();
   }
 

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { usePagedItems } from '@/hooks/usePagedItems';
 
 import { useActiveFarmId } from '@/store';
 
@@ -15,8 +15,8 @@ export interface AnimalList {
   animals: AnimalSummary[] | undefined;
   totals: AnimalTotals | undefined;
   error: unknown;
-  isLoadingMore: boolean;
-  loadMore: () => void;
+  /** Props of `CardList`. */
+  pagingProps: { isLoadingMore: boolean; onEndReached?: () => void };
   refetch: () => Promise<unknown>;
   /** Resolves with every match, loaded or not. */
   listMatchingIds: () => Promise<string[]>;
@@ -25,19 +25,15 @@ export interface AnimalList {
 export function useAnimalList({ filter, sort }: AnimalListArgs): AnimalList {
   const farmId = useActiveFarmId();
   const pages = useListAnimalsInfiniteQuery({ farmId, filter, sort });
+  const { items: animals, pagingProps } = usePagedItems(pages, pages.data);
   const totals = useGetAnimalTotalsQuery({ farmId, filter });
   const [listMatchingIds] = useLazyListMatchingAnimalIdsQuery();
 
   return {
-    animals: useMemo(() => pages.data?.pages.flatMap((page) => page.items), [pages.data]),
+    animals,
     totals: totals.data,
     error: pages.error ?? totals.error,
-    isLoadingMore: pages.isFetchingNextPage,
-    loadMore: () => {
-      if (pages.hasNextPage) {
-        void pages.fetchNextPage();
-      }
-    },
+    pagingProps,
     refetch: () => Promise.all([pages.refetch(), totals.refetch()]),
     listMatchingIds: () => listMatchingIds({ farmId, filter }).unwrap(),
   };

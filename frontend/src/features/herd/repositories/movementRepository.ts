@@ -12,3 +12,18 @@ export async function getLatestMovementTime(
   );
   return recordedAt;
 }
+
+/** Finds the birth that entered the animal into the herd, unless other animals share it. */
+export function findOwnBirthMovement(
+  { database }: FarmScope,
+  animalId: string,
+): Promise<{ id: string } | null> {
+  return database.getFirst<{ id: string }>(
+    `SELECT movements.id
+     FROM placements
+     CROSS JOIN movements ON movements.id = placements.movementId
+     WHERE animalId = :animalId AND placements.reason = 'birth'
+       AND json_array_length(animalIds) = 1`,
+    { animalId },
+  );
+}

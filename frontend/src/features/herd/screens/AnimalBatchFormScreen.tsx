@@ -1,16 +1,16 @@
 import { idSchema } from '@aboio/domain/text';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { FormScreen, SectionLabel, useToast } from '@/components/ui';
+import { FormScreen, useToast } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
 import { BatchFields } from '../components/form/BatchFields';
-import { NameSelectField } from '../components/pickers/NameSelectField';
+import { PlacementFields } from '../components/form/PlacementFields';
 import {
   BATCH_ERROR_FIELDS,
   BATCH_FORM_DEFAULTS,
@@ -59,9 +59,9 @@ export function AnimalBatchFormScreen(): ReactNode {
       errorFields={BATCH_ERROR_FIELDS}
     >
       <BatchFields form={form} />
-      <SectionLabel title={t('herd.form.placement')} />
-      <NameSelectField control={form.control} name="lotId" tableName="lots" isOptional />
-      <NameSelectField control={form.control} name="paddockId" tableName="paddocks" isOptional />
+      <FormProvider {...form}>
+        <PlacementFields />
+      </FormProvider>
     </FormScreen>
   );
 }

@@ -1,5 +1,6 @@
+import type { CalendarDate } from '@aboio/domain/calendar';
 import { RuleError } from '@aboio/domain/errors';
-import { animalTable } from '@aboio/domain/herd';
+import { animalTable, movementTable } from '@aboio/domain/herd';
 import type { FieldsInput } from '@aboio/domain/tables';
 
 import { buildUpdate, type Change } from '@/database/changes';
@@ -8,6 +9,7 @@ import { getFarmToday } from '@/database/farms';
 import { saveChanges } from '@/database/saveChanges';
 
 import { type AnimalSummary, getAnimal } from '../repositories/animalRepository';
+import { findOwnBirthMovement } from '../repositories/movementRepository';
 import { assertUniqueIdentification } from './assertUniqueIdentification';
 import { assertValidTraits } from './assertValidTraits';
 import { buildTagRelease } from './buildTagRelease';
@@ -46,6 +48,16 @@ async function buildTransfer(
   });
 }
 
+/** Keeps the animal's birth movement on its birth date, since reports count births by movement. */
+async function buildBirthCorrection(
+  scope: FarmScope,
+  animalId: string,
+  birthDate: CalendarDate,
+): Promise<Change[]> {
+  const birth = await findOwnBirthMovement(scope, animalId);
+  return birth ? [buildUpdate(movementTable, birth.id, { date: birthDate })] : [];
+}
+
 /** A new lot or paddock is saved as a transfer dated today, in the same action. */
 export async function updateAnimal(
   context: FarmContext,
@@ -64,6 +76,7 @@ export async function updateAnimal(
     return [
       buildUpdate(animalTable, animal.id, fields),
       ...(reusesTag && fields.tag ? await buildTagRelease(scope, animal.id, fields.tag) : []),
+      ...(fields.birthDate ? await buildBirthCorrection(scope, animal.id, fields.birthDate) : []),
       ...(await buildTransfer(scope, animal, { lotId, paddockId })),
     ];
   });

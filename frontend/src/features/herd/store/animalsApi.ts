@@ -18,6 +18,7 @@ import {
 import { getLastOperationSequence } from '../repositories/operationRepository';
 import { attachEid } from '../services/attachEid';
 import { deleteAnimals } from '../services/deleteAnimals';
+import { reclassifyAnimals } from '../services/reclassifyAnimals';
 import { registerAnimal } from '../services/registerAnimal';
 import { listBatchTags, registerAnimalBatch } from '../services/registerAnimalBatch';
 import { updateAnimal } from '../services/updateAnimal';
@@ -39,6 +40,7 @@ export const {
   useRegisterAnimalBatchMutation,
   useAttachEidMutation,
   useUpdateAnimalMutation,
+  useReclassifyAnimalsMutation,
   useDeleteAnimalsMutation,
 } = appApi.injectEndpoints({
   endpoints: (build) => ({
@@ -75,6 +77,7 @@ export const {
     registerAnimalBatch: build.mutation(defineFarmMutation(registerAnimalBatch)),
     attachEid: build.mutation(defineFarmMutation(attachEid)),
     updateAnimal: build.mutation(defineFarmMutation(updateAnimal)),
+    reclassifyAnimals: build.mutation(defineFarmMutation(reclassifyAnimals)),
     deleteAnimals: build.mutation(defineFarmMutation(deleteAnimals)),
   }),
 });

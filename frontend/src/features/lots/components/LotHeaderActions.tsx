@@ -41,7 +41,14 @@ export function LotHeaderActions({ lot }: { lot: LotSummary }): ReactNode {
     }
   }
 
+  const saleAction: SheetAction = {
+    icon: 'truck-outline',
+    label: t('lots.detail.sell'),
+    description: t('herd.animalCount', { count: lot.headCount }),
+    onPress: () => navigation.navigate('MovementForm', { reason: 'sale', lotId: lot.id }),
+  };
   const actions: SheetAction[] = [
+    ...(lot.headCount > 0 ? [saleAction] : []),
     {
       icon: lot.active ? 'archive-outline' : 'refresh',
       label: t(`lots.${toggleKey}.action`),

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup, SectionLabel } from '@/components/ui';
+import { formatPaddockName } from '@/features/herd/labels';
 import { useAppNavigation } from '@/navigation/routes';
 
 import type { LotSummary } from '../repositories/lotRepository';
@@ -18,7 +19,7 @@ export function LotPaddocks({ lot }: { lot: LotSummary }): ReactNode {
             key={String(paddockId)}
             icon="fence"
             iconTone={paddockId ? 'success' : 'neutral'}
-            title={paddockName ?? t('herd.named.paddocks.none')}
+            title={formatPaddockName(paddockName) || t('herd.named.paddocks.none')}
             subtitle={t('herd.animalCount', { count: headCount })}
             onPress={
               paddockId ? () => navigation.navigate('PaddockDetail', { paddockId }) : undefined

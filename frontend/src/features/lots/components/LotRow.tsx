@@ -1,18 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui';
-import { formatLotName, formatPaddockName } from '@/features/herd/labels';
+import { formatLotName } from '@/features/herd/labels';
 import { HeadCount, WeightLine } from '@/features/paddocks/components/HerdFigures';
 import { joinDetails, t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
+import { formatLotPaddocks } from '../formatLotPaddocks';
 
 import type { LotSummary } from '../repositories/lotRepository';
-
-/** `Pasto 4` or `3 piquetes` */
-function formatPaddocks({ groups }: LotSummary): string | undefined {
-  const names = groups.flatMap(({ paddockName }) => paddockName ?? []).map(formatPaddockName);
-  return names.length > 1 ? t('paddocks.count', { count: names.length }) : names[0];
-}
 
 export function LotRow({ lot }: { lot: LotSummary }): ReactNode {
   const navigation = useAppNavigation();
@@ -24,7 +19,7 @@ export function LotRow({ lot }: { lot: LotSummary }): ReactNode {
       title={joinDetails(formatLotName(lot.name), lot.deletedAt && t('lots.deleted'))}
       subtitle={joinDetails(
         lot.purpose !== 'outro' && t(`herd.lotPurposes.${lot.purpose}`),
-        formatPaddocks(lot),
+        formatLotPaddocks(lot),
       )}
       trailing={<HeadCount headCount={lot.headCount} />}
       onPress={() => navigation.navigate('LotDetail', { lotId: lot.id })}

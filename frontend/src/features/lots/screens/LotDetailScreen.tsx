@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  ActionBar,
-  Button,
   ListRow,
   Notice,
   RecordFallbackScreen,
@@ -12,6 +10,7 @@ import {
   ScreenHeader,
   ScrollBody,
 } from '@/components/ui';
+import { formatLotName } from '@/features/herd/labels';
 import { HerdMetrics } from '@/features/paddocks/components/HerdFigures';
 import { joinDetails } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
@@ -23,6 +22,7 @@ import {
   useCanView,
   useSyncNow,
 } from '@/store';
+import { LotActionBar } from '../components/LotActionBar';
 
 import { LotHeaderActions } from '../components/LotHeaderActions';
 import { LotPaddocks } from '../components/LotPaddocks';
@@ -50,8 +50,11 @@ export function LotDetailScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader
-        title={lot.name}
-        subtitle={joinDetails(t('herd.labels.lot'), t(`herd.lotPurposes.${lot.purpose}`))}
+        title={formatLotName(lot.name)}
+        subtitle={joinDetails(
+          t('herd.labels.lot'),
+          lot.purpose !== 'outro' && t(`herd.lotPurposes.${lot.purpose}`),
+        )}
         actions={canEdit && !isDeleted && <LotHeaderActions lot={lot} />}
       />
       <ScrollBody onRefresh={syncNow}>
@@ -64,7 +67,9 @@ export function LotDetailScreen(): ReactNode {
             <ListRow
               icon="cow"
               title={t('lots.detail.viewAnimals')}
-              onPress={() => navigation.navigate('AnimalList', { title: lot.name, lotId })}
+              onPress={() =>
+                navigation.navigate('AnimalList', { title: formatLotName(lot.name), lotId })
+              }
             />
           )}
           <ListRow
@@ -78,17 +83,7 @@ export function LotDetailScreen(): ReactNode {
           <Section key={index} lotId={lotId} />
         ))}
       </ScrollBody>
-      {canMove && (hasAnimals || (lot.active && !isDeleted)) && (
-        <ActionBar>
-          <Button
-            icon={hasAnimals ? 'swap-horizontal' : 'enter-outline'}
-            label={t(hasAnimals ? 'lots.detail.move' : 'lots.detail.moveIn')}
-            onPress={() =>
-              navigation.navigate('MovementForm', hasAnimals ? { lotId } : { toLotId: lotId })
-            }
-          />
-        </ActionBar>
-      )}
+      {canMove && <LotActionBar lot={lot} />}
     </Screen>
   );
 }

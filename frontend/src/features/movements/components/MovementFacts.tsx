@@ -3,7 +3,7 @@ import { compact, uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DetailRow, HeroMetric, RowGroup } from '@/components/ui';
+import { DetailGroup, HeroMetric, type Detail } from '@/components/ui';
 import { formatCount, formatDateTime } from '@/i18n';
 import { useActiveFarm } from '@/store';
 
@@ -20,7 +20,7 @@ export function MovementFacts({ detail }: { detail: MovementDetail }): ReactNode
   const { reason, deathCause, animalIds } = movement;
   const removedCount = animalIds.length - animals.length;
 
-  const facts: [label: string, value: string | null][] = [
+  const facts: Detail[] = [
     [t('herd.labels.deathCause'), deathCause && t(`herd.deathCauses.${deathCause}`)],
     [t('movements.detail.fromLot'), joinNames(origins.map(({ lotName }) => lotName))],
     [t('herd.labels.toLot'), detail.toLotName],
@@ -40,11 +40,7 @@ export function MovementFacts({ detail }: { detail: MovementDetail }): ReactNode
           removedCount > 0 ? t('movements.detail.removed', { count: removedCount }) : undefined
         }
       />
-      <RowGroup>
-        {facts.map(
-          ([label, value]) => value && <DetailRow key={label} label={label} value={value} />,
-        )}
-      </RowGroup>
+      <DetailGroup details={facts} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import type { Occupancy } from '@aboio/domain/stocking';
 
 import type { FarmScope } from '@/database/context';
 import { listMatchingAnimalIds } from '@/features/herd/repositories/animalListRepository';
+import type { SqlParameters } from '@/platform/database';
 
 import { countNewAnimals, type MovementDraft } from '../movementDraft';
 
@@ -16,6 +17,7 @@ export interface DraftSummary {
 }
 
 export interface Arrival {
+  date: CalendarDate;
   toPaddockId: string;
   animalIds: string[];
   newHeadCount: number;
@@ -26,6 +28,11 @@ export interface ProjectedOccupancy extends Occupancy {
 }
 
 const IS_SELECTED = 'animals.id IN (SELECT value FROM json_each(:animalIds))';
+/** The transfers of `animals.id` that are dated after `:date`. */
+const LATER_TRANSFERS = `
+  SELECT 1 FROM placements
+  CROSS JOIN movements ON movements.id = placements.movementId
+  WHERE placements.animalId = animals.id AND position > 0 AND movements.date > :date`;
 
 /** Leaves out the animals of `selection` that are sold, dead or deleted. */
 export async function listMovableAnimalIds(
@@ -64,22 +71,29 @@ export async function summarizeMovementDraft(
   );
 }
 
-/** Returns the paddock's occupancy after `arrival`. Animals that are already in it count once. */
+/**
+ * Returns the paddock's occupancy today, given `arrival`. Animals that are already in it count once,
+ * and those that a later transfer takes to another paddock do not count.
+ */
 export function getProjectedOccupancy(
   { database, farmId }: FarmScope,
-  { toPaddockId, animalIds, newHeadCount }: Arrival,
+  { date, toPaddockId, animalIds, newHeadCount }: Arrival,
 ): Promise<ProjectedOccupancy> {
   return database.getOne<ProjectedOccupancy>(
     `SELECT name, capacityHead,
        :newHeadCount
-       + (SELECT COUNT(*) FROM animals WHERE ${IS_SELECTED} AND paddockId IS NOT :toPaddockId)
+       + (
+         SELECT COUNT(*) FROM animals
+         WHERE ${IS_SELECTED} AND paddockId IS NOT :toPaddockId
+           AND NOT EXISTS (${LATER_TRANSFERS} AND movements.toPaddockId IS NOT NULL)
+       )
        + (
          SELECT COUNT(*) FROM placements
          WHERE paddockId = :toPaddockId AND status = 'active' AND endDate IS NULL
        ) AS headCount
      FROM paddocks
      WHERE id = :toPaddockId AND farmId = :farmId`,
-    { farmId, toPaddockId, newHeadCount, animalIds: JSON.stringify(animalIds) },
+    { farmId, date, toPaddockId, newHeadCount, animalIds: JSON.stringify(animalIds) },
   );
 }
 
@@ -97,4 +111,44 @@ export function findEnteredAnimal(
      LIMIT 1`,
     { afterDate, animalIds: JSON.stringify(animalIds) },
   );
+}
+
+/** Counts those of `animalIds` that have a transfer dated after `date`. */
+export function countAnimalsMovedAfter(
+  scope: FarmScope,
+  { animalIds, date }: MovementDraft,
+): Promise<number> {
+  return countAnimalsWhere(scope, animalIds, `EXISTS (${LATER_TRANSFERS})`, { date });
+}
+
+/** Counts those of `animalIds` that have a transfer or a weighing dated after `date`. */
+export function countAnimalsHandledAfter(
+  scope: FarmScope,
+  { animalIds, date }: MovementDraft,
+): Promise<number> {
+  const condition = `lastWeighedAt > :date OR EXISTS (${LATER_TRANSFERS})`;
+  return countAnimalsWhere(scope, animalIds, condition, { date });
+}
+
+/** Counts those of `animalIds` that are in another lot or paddock than the destination. */
+export function countAnimalsOutsideDestination(
+  scope: FarmScope,
+  { animalIds, toLotId, toPaddockId }: MovementDraft,
+): Promise<number> {
+  const condition =
+    'lotId IS NOT ifnull(:toLotId, lotId) OR paddockId IS NOT ifnull(:toPaddockId, paddockId)';
+  return countAnimalsWhere(scope, animalIds, condition, { toLotId, toPaddockId });
+}
+
+async function countAnimalsWhere(
+  { database }: FarmScope,
+  animalIds: string[],
+  condition: string,
+  parameters: SqlParameters,
+): Promise<number> {
+  const { headCount } = await database.getOne<{ headCount: number }>(
+    `SELECT COUNT(*) AS headCount FROM animals WHERE ${IS_SELECTED} AND (${condition})`,
+    { ...parameters, animalIds: JSON.stringify(animalIds) },
+  );
+  return headCount;
 }

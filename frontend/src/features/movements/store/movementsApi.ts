@@ -18,7 +18,8 @@ import {
   summarizeMovementDraft,
 } from '../repositories/draftRepository';
 import { listMovements } from '../repositories/historyRepository';
-import { assertValidDraft, saveMovementDraft } from '../services/saveMovementDraft';
+import { assertValidDraft } from '../services/assertValidDraft';
+import { saveMovementDraft } from '../services/saveMovementDraft';
 import { undoMovements } from '../services/undoMovements';
 
 export const MOVEMENT_TABLES = ['movements', 'placements', 'animals', 'lots', 'paddocks'];

@@ -3,8 +3,9 @@ import { calculateGainPerDay } from '@aboio/domain/weight';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MetricRow, MetricTile, Text } from '@/components/ui';
-import { formatAdg, formatCount, formatFixed, formatKg, joinDetails } from '@/i18n';
+import { Text } from '@/components/ui';
+import { AnimalTotalsRow } from '@/features/herd/components/list/AnimalTotalsRow';
+import { formatAdg, formatCount, formatKg, joinDetails } from '@/i18n';
 
 interface TotalsProps {
   totals: HerdTotals;
@@ -37,32 +38,29 @@ export function WeightLine({ totals }: TotalsProps): ReactNode {
   );
 }
 
-export function HerdMetrics({ totals }: TotalsProps): ReactNode {
+export function UnweighedNote({ totals }: TotalsProps): ReactNode {
   const { t } = useTranslation();
-  const unweighedCount = totals.headCount - totals.weighedCount;
+  const count = totals.headCount - totals.weighedCount;
+  return (
+    count > 0 && (
+      <Text variant="helper" color="secondary">
+        {t('paddocks.metrics.unweighed', { count })}
+      </Text>
+    )
+  );
+}
+
+export function HerdMetrics({ totals }: TotalsProps): ReactNode {
   return (
     <>
-      <MetricRow>
-        <MetricTile
-          label={t('herd.labels.animals')}
-          value={formatCount(totals.headCount)}
-          unit={t('common.units.head')}
-        />
-        <MetricTile
-          label={t('paddocks.metrics.meanWeight')}
-          value={formatFixed(calculateMeanWeightKg(totals), 0)}
-          unit={t('common.units.kg')}
-        />
-        <MetricTile
-          label={t('paddocks.metrics.dailyGain')}
-          value={formatFixed(calculateGainPerDay(totals.gainKg, totals.gainDayCount), 3)}
-        />
-      </MetricRow>
-      {unweighedCount > 0 && (
-        <Text variant="helper" color="secondary">
-          {t('paddocks.metrics.unweighed', { count: unweighedCount })}
-        </Text>
-      )}
+      <AnimalTotalsRow
+        totals={{
+          headCount: totals.headCount,
+          meanWeightKg: calculateMeanWeightKg(totals),
+          gainKgPerDay: calculateGainPerDay(totals.gainKg, totals.gainDayCount),
+        }}
+      />
+      <UnweighedNote totals={totals} />
     </>
   );
 }

@@ -20,6 +20,7 @@ interface NamedListProps<Item> {
   searchPlaceholder: string;
   /** Shown above the items, except during a search. */
   summary: ReactNode;
+  filterChips?: ReactNode;
   /** Shown to a member who may edit the herd. */
   createAction: LabeledAction;
 }
@@ -29,6 +30,7 @@ export function NamedList<Item extends { id: string; name: string }>({
   items,
   searchPlaceholder,
   summary,
+  filterChips,
   createAction,
   ...listProps
 }: NamedListProps<Item>): ReactNode {
@@ -47,6 +49,7 @@ export function NamedList<Item extends { id: string; name: string }>({
         />
       )}
       {searchKey === '' && summary}
+      {filterChips}
     </>
   );
   return (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup } from '@/components/ui';
+import { formatLotName, formatPaddockName } from '@/features/herd/labels';
 import { useAppNavigation } from '@/navigation/routes';
 import { useCanView } from '@/store';
 
@@ -17,7 +18,7 @@ export function PaddockLots({ paddock }: { paddock: PaddockSummary }): ReactNode
         <ListRow
           key={String(lotId)}
           icon="layers-outline"
-          title={lotName ?? t('herd.named.lots.none')}
+          title={formatLotName(lotName) || t('herd.named.lots.none')}
           subtitle={t('herd.animalCount', { count: headCount })}
           onPress={lotId ? () => navigation.navigate('LotDetail', { lotId }) : undefined}
         />
@@ -27,7 +28,10 @@ export function PaddockLots({ paddock }: { paddock: PaddockSummary }): ReactNode
           icon="cow"
           title={t('paddocks.detail.viewAnimals')}
           onPress={() =>
-            navigation.navigate('AnimalList', { title: paddock.name, paddockId: paddock.id })
+            navigation.navigate('AnimalList', {
+              title: formatPaddockName(paddock.name),
+              paddockId: paddock.id,
+            })
           }
         />
       )}

@@ -5,10 +5,8 @@ import {
   ActionSheet,
   Button,
   EmptyView,
-  ListRow,
   ListSkeleton,
   QueryErrorView,
-  RowGroup,
   ScrollBody,
   type SheetAction,
 } from '@/components/ui';
@@ -16,9 +14,7 @@ import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId, useCanEdit, useSyncNow } from '@/store';
 
 import { useListPaddockSummariesQuery } from '../store/paddocksApi';
-import { NamedList } from './NamedList';
-import { PaddockRow } from './PaddockRow';
-import { StockingMetrics } from './StockingMetrics';
+import { PaddockList } from './PaddockList';
 
 export function PaddockSection(): ReactNode {
   const { t } = useTranslation();
@@ -56,25 +52,7 @@ export function PaddockSection(): ReactNode {
   }
   return (
     <>
-      <NamedList
-        items={paddocks}
-        renderItem={(paddock) => <PaddockRow paddock={paddock} />}
-        searchPlaceholder={t('paddocks.search')}
-        summary={
-          <>
-            <StockingMetrics paddocks={paddocks} />
-            <RowGroup>
-              <ListRow
-                icon="map-outline"
-                title={t('paddocks.map.title')}
-                subtitle={t('paddocks.map.description')}
-                onPress={() => navigation.navigate('PaddockMap')}
-              />
-            </RowGroup>
-          </>
-        }
-        createAction={{ label: t('paddocks.new'), onPress: () => setIsMenuOpen(true) }}
-      />
+      <PaddockList paddocks={paddocks} onCreate={() => setIsMenuOpen(true)} />
       <ActionSheet
         isOpen={isMenuOpen}
         title={t('paddocks.new')}

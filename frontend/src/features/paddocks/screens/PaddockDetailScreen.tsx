@@ -10,6 +10,7 @@ import {
   ScreenHeader,
   ScrollBody,
 } from '@/components/ui';
+import { formatPaddockName } from '@/features/herd/labels';
 import { formatHectares, joinDetails } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useContributions } from '@/registry/useContributions';
@@ -45,7 +46,7 @@ export function PaddockDetailScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader
-        title={paddock.name}
+        title={formatPaddockName(paddock.name)}
         subtitle={joinDetails(t('herd.labels.paddock'), area)}
         actions={canEdit && !isDeleted && <PaddockHeaderActions paddock={paddock} />}
       />

@@ -69,12 +69,23 @@ function PaddockForm({ paddock }: { paddock?: Paddock }): ReactNode {
     showToast({ message: t('paddocks.form.saved') });
   }
 
+  async function saveAndContinue(values: z.output<typeof formSchema>): Promise<void> {
+    await createPaddock({ farmId, ...values }).unwrap();
+    showToast({ message: t('paddocks.form.saved') });
+    // `reset` drops the input references that `setFocus` needs.
+    form.setFocus('name');
+    form.reset();
+  }
+
   return (
     <FormScreen
       form={form}
       title={t(paddock ? 'paddocks.form.editTitle' : 'paddocks.new')}
       submitLabel={t('paddocks.form.save')}
       onSubmit={savePaddock}
+      secondarySubmit={
+        paddock ? undefined : { label: t('herd.form.saveAndContinue'), onSubmit: saveAndContinue }
+      }
       errorFields={{ paddock_name_in_use: 'name' }}
     >
       <TextField

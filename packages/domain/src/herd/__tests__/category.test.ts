@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { suggestCategory } from '../index.ts';
+import { convertCategoryToSex, suggestCategory } from '../index.ts';
 
 describe('suggestCategory', () => {
   it.each([
@@ -14,4 +14,13 @@ describe('suggestCategory', () => {
   ])('gives sex %s at %d months the category %s', (sex, ageMonths, expected) => {
     expect(suggestCategory(sex, ageMonths)).toBe(expected);
   });
+});
+
+it.each([
+  ['garrote', 'F', 'novilha'],
+  ['vaca', 'M', 'boi'],
+  ['touro', 'M', 'touro'],
+  ['bezerro', 'F', 'bezerro'],
+])('converts %s for sex %s to %s', (category, sex, expectedCategory) => {
+  expect(convertCategoryToSex(category, sex)).toBe(expectedCategory);
 });

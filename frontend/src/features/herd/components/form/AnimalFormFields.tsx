@@ -9,7 +9,7 @@ import { useEidScan } from '@/features/devices/hooks/useEidScan';
 import type { AnimalForm } from '../../forms/animalForm';
 import type { AnimalSummary } from '../../repositories/animalRepository';
 import { AnimalField } from '../pickers/AnimalFields';
-import { NameSelectField } from '../pickers/NameSelectField';
+import { PlacementFields } from './PlacementFields';
 import { TagReuseNotice } from './TagReuseNotice';
 import { TraitFields } from './TraitFields';
 
@@ -49,29 +49,6 @@ function IdentificationFields({ form, animal }: AnimalFormFieldsProps): ReactNod
         trailing={<EidScanButton onEid={setEid} />}
         isOptional
         isNullable
-      />
-    </>
-  );
-}
-
-/** A movement cannot take an animal out of every lot or paddock, so a filled field is required. */
-function PlacementFields({ form, animal }: AnimalFormFieldsProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      <SectionLabel title={t('herd.form.placement')} />
-      <NameSelectField
-        control={form.control}
-        name="lotId"
-        tableName="lots"
-        isOptional={!animal?.lotId}
-      />
-      <NameSelectField
-        control={form.control}
-        name="paddockId"
-        tableName="paddocks"
-        hint={animal && t('herd.form.placementHint')}
-        isOptional={!animal?.paddockId}
       />
     </>
   );
@@ -140,7 +117,7 @@ export function AnimalFormFields({ form, animal }: AnimalFormFieldsProps): React
           isOptional
         />
       )}
-      {!animal?.exitDate && <PlacementFields form={form} animal={animal} />}
+      {!animal?.exitDate && <PlacementFields storedPlacement={animal} />}
       <OtherFields form={form} />
     </FormProvider>
   );

@@ -1,6 +1,13 @@
 import { addCalendarMonths, countCompletedMonths } from '@aboio/domain/calendar';
-import { CATEGORIES, CATEGORIES_BY_SEX, SEXES, suggestCategory } from '@aboio/domain/herd';
-import type { ReactNode } from 'react';
+import {
+  CATEGORIES,
+  CATEGORIES_BY_SEX,
+  convertCategoryToSex,
+  findSexOfCategory,
+  SEXES,
+  suggestCategory,
+} from '@aboio/domain/herd';
+import { useEffect, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +18,8 @@ import { useToday } from '@/store';
 import type { TraitFormValues } from '../../forms/traitForm';
 import { formatCategory } from '../../labels';
 import { NameSelectField } from '../pickers/NameSelectField';
+
+const USER_EDIT = { shouldDirty: true, shouldValidate: true };
 
 /** Sex, age, category and breed. Goes inside the `FormProvider` of a form with those values. */
 export function TraitFields(): ReactNode {
@@ -25,11 +34,21 @@ export function TraitFields(): ReactNode {
   const suggestedCategory = sex && ageMonths !== null ? suggestCategory(sex, ageMonths) : category;
   const categories = sex ? CATEGORIES_BY_SEX[sex] : CATEGORIES;
 
+  // A category such as `vaca` gives the sex, and a change of sex converts the category.
+  useEffect(() => {
+    const categorySex = category && findSexOfCategory(category);
+    if (categorySex && !sex) {
+      setValue('sex', categorySex, USER_EDIT);
+    } else if (categorySex && categorySex !== sex) {
+      setValue('category', convertCategoryToSex(category, sex), USER_EDIT);
+    }
+  }, [category, sex, setValue]);
+
   function changeAge(text: string): void {
     if (/^\d{0,3}$/.test(text)) {
       const date = text === '' ? null : addCalendarMonths(today, -Number(text));
       setValue('estimatedBirthDate', date);
-      setValue('birthDate', date, { shouldDirty: true, shouldValidate: true });
+      setValue('birthDate', date, USER_EDIT);
     }
   }
 

@@ -140,8 +140,7 @@ export function AnimalBrowser({
         renderItem={renderAnimal}
         header={header}
         empty={<NoAnimalsView filter={filter} onChangeFilter={setFilter} />}
-        onEndReached={list.loadMore}
-        isLoadingMore={list.isLoadingMore}
+        {...list.pagingProps}
         onRefresh={syncNow}
         hasFloatingAction={Boolean(floatingAction)}
       />

@@ -29,6 +29,18 @@ export function RegisterAction(): ReactNode {
             onPress: () => navigation.navigate('AnimalBatchForm'),
           },
           {
+            icon: 'baby-bottle-outline',
+            label: t('herd.movementReasons.birth'),
+            description: t('movements.descriptions.birth'),
+            onPress: () => navigation.navigate('MovementForm', { reason: 'birth' }),
+          },
+          {
+            icon: 'cart-outline',
+            label: t('herd.movementReasons.purchase'),
+            description: t('movements.descriptions.purchase'),
+            onPress: () => navigation.navigate('MovementForm', { reason: 'purchase' }),
+          },
+          {
             icon: 'document-text-outline',
             label: t('herd.empty.import'),
             description: t('herd.register.importDescription'),

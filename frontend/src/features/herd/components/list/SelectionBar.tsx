@@ -4,11 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { ActionBar, ActionSheet, Button, IconButton } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
 import { useContributions } from '@/registry/useContributions';
+import { useCanEdit } from '@/store';
 
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAnimalDeletion } from '../../hooks/useAnimalDeletion';
 import { useHerdActions } from '../../hooks/useHerdActions';
 import { useNextSave } from '../../hooks/useNextSave';
+import { type ClassificationField, ReclassificationSheets } from './ReclassificationSheets';
+
+const EDITABLE_FIELDS = [
+  { field: 'category', icon: 'cow' },
+  { field: 'breed', icon: 'ribbon-outline' },
+] as const;
 
 interface SelectionBarProps {
   animalIds: string[];
@@ -19,6 +26,12 @@ export function SelectionBar({ animalIds, onClose }: SelectionBarProps): ReactNo
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [editedField, setEditedField] = useState<ClassificationField | null>(null);
+  const editActions = (useCanEdit('herd') ? EDITABLE_FIELDS : []).map(({ field, icon }) => ({
+    icon,
+    label: t(`herd.reclassification.${field}`),
+    onPress: () => setEditedField(field),
+  }));
   const deletionActions = useAnimalDeletion(animalIds, onClose);
   const contributedActions = useHerdActions(useContributions('selectionActions'), animalIds).map(
     (action) => ({ ...action, onPress: () => openForm(action.onPress) }),
@@ -58,8 +71,14 @@ export function SelectionBar({ animalIds, onClose }: SelectionBarProps): ReactNo
       <ActionSheet
         isOpen={isMenuOpen}
         title={t('herd.animalCount', { count })}
-        actions={[...contributedActions, ...deletionActions]}
+        actions={[...contributedActions, ...editActions, ...deletionActions]}
         onClose={() => setIsMenuOpen(false)}
+      />
+      <ReclassificationSheets
+        animalIds={animalIds}
+        field={editedField}
+        onClose={() => setEditedField(null)}
+        onSaved={onClose}
       />
     </ActionBar>
   );

@@ -48,7 +48,7 @@ export function AnimalPickerList({
         contentContainerStyle={{ paddingHorizontal: 20 }}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={list.loadMore}
+        onEndReached={list.pagingProps.onEndReached}
       />
     );
   }

@@ -18,12 +18,15 @@ interface NameSelectFieldProps<Values extends FieldValues, Output> extends Omit<
   label?: string;
   /** With `isOptional`, the label of the option that stores null. */
   noneLabel?: string;
+  /** The second line of each option, by row id. */
+  descriptions?: ReadonlyMap<string, string>;
   isDisabled?: boolean;
 }
 
 /** Selects a lot, paddock or breed by id. A member who may edit the herd can create one here. */
 export function NameSelectField<Values extends FieldValues, Output>({
   tableName,
+  descriptions,
   ...fieldProps
 }: NameSelectFieldProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
@@ -41,7 +44,10 @@ export function NameSelectField<Values extends FieldValues, Output>({
       <SelectField
         label={t(`herd.named.${tableName}.label`)}
         noneLabel={fieldProps.isOptional ? t(`herd.named.${tableName}.none`) : undefined}
-        options={options}
+        options={options.map((option) => ({
+          ...option,
+          description: descriptions?.get(option.value),
+        }))}
         createAction={canCreate ? createAction : undefined}
         {...fieldProps}
       />

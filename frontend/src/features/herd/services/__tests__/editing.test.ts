@@ -43,6 +43,15 @@ describe('updateAnimal', () => {
     expect(await listTransfers()).toEqual([]);
   });
 
+  it('moves the birth of a calf to its corrected birth date', async () => {
+    const birth = { entryReason: 'birth', entryDate: '2027-03-02', birthDate: '2027-03-02' };
+    const animalId = await insertAnimal(phone, birth);
+
+    await updateAnimal(phone, { animalId, edit: { birthDate: '2027-02-27' } });
+
+    expect((await getAnimal(phone, animalId)).entryDate).toBe('2027-02-27');
+  });
+
   it('refuses to move a sold animal', async () => {
     const animalId = await insertSoldAnimal(phone);
     const edit = { lotId: await insertLot(phone) };

@@ -4,11 +4,12 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Notice, SectionLabel } from '@/components/ui';
+import { LotLocationNotice } from '@/features/herd/components/form/LotLocationNotice';
 import { NameSelectField } from '@/features/herd/components/pickers/NameSelectField';
-import { useGetLotSummaryQuery } from '@/features/lots/store/lotsApi';
 import { useActiveFarmId } from '@/store';
 
 import type { MovementFieldValues } from '../../forms/movementFields';
+import { useLotDescriptions, usePaddockDescriptions } from '../../hooks/useOptionDescriptions';
 import type { Arrival } from '../../repositories/draftRepository';
 import { formatProjectedOccupancy } from '../../services/findCapacityWarning';
 import { useGetProjectedOccupancyQuery } from '../../store/movementsApi';
@@ -30,33 +31,18 @@ function OccupancyNotice(arrival: Arrival): ReactNode {
   );
 }
 
-/** Offers the paddock that most of the destination lot is in. */
-function LotPaddockSuggestion({ lotId }: { lotId: string }): ReactNode {
-  const { t } = useTranslation();
-  const { setValue } = useFormContext<MovementFieldValues>();
-  const { currentData: lot } = useGetLotSummaryQuery({ farmId: useActiveFarmId(), lotId });
-  const { paddockId, paddockName } = lot?.groups[0] ?? {};
-  if (!lot || !paddockId || !paddockName) {
-    return null;
-  }
-  return (
-    <Notice
-      message={t('movements.form.lotLocation', { lotName: lot.name, paddockName })}
-      action={{
-        label: t('movements.form.followLot', { paddockName }),
-        onPress: () => setValue('toPaddockId', paddockId, { shouldDirty: true }),
-      }}
-    />
-  );
-}
-
 export function DestinationFields({
   animalIds,
   newHeadCount = 0,
-}: Partial<Omit<Arrival, 'toPaddockId'>>): ReactNode {
+}: Partial<Pick<Arrival, 'animalIds' | 'newHeadCount'>>): ReactNode {
   const { t } = useTranslation();
-  const { control } = useFormContext<MovementFieldValues>();
-  const [toLotId, toPaddockId] = useWatch({ control, name: ['toLotId', 'toPaddockId'] });
+  const { control, setValue } = useFormContext<MovementFieldValues>();
+  const [date, toLotId, toPaddockId] = useWatch({
+    control,
+    name: ['date', 'toLotId', 'toPaddockId'],
+  });
+  const paddockDescriptions = usePaddockDescriptions();
+  const lotDescriptions = useLotDescriptions();
   // Registered animals keep their lot and paddock when a destination is left empty.
   const selectProps = {
     control,
@@ -71,9 +57,11 @@ export function DestinationFields({
         name="toPaddockId"
         tableName="paddocks"
         label={t('herd.labels.toPaddock')}
+        descriptions={paddockDescriptions}
       />
       {toPaddockId && (
         <OccupancyNotice
+          date={date}
           toPaddockId={toPaddockId}
           animalIds={animalIds ?? []}
           newHeadCount={newHeadCount}
@@ -84,8 +72,15 @@ export function DestinationFields({
         name="toLotId"
         tableName="lots"
         label={t('herd.labels.toLot')}
+        descriptions={lotDescriptions}
       />
-      {toLotId && !toPaddockId && <LotPaddockSuggestion lotId={toLotId} />}
+      {toLotId && !toPaddockId && (
+        <LotLocationNotice
+          lotId={toLotId}
+          paddockId={toPaddockId}
+          onAccept={(paddockId) => setValue('toPaddockId', paddockId, { shouldDirty: true })}
+        />
+      )}
     </>
   );
 }

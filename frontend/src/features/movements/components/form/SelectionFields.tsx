@@ -15,6 +15,7 @@ import { useActiveFarmId } from '@/store';
 
 import { type HerdMovementValues, SELECTION_FIELDS } from '../../forms/herdMovementForm';
 import { useAddScannedAnimal } from '../../hooks/useAddScannedAnimal';
+import { useLotDescriptions, usePaddockDescriptions } from '../../hooks/useOptionDescriptions';
 import { useSummarizeMovementDraftQuery } from '../../store/movementsApi';
 
 interface SelectionProps {
@@ -67,6 +68,7 @@ function GroupSelection({
   const { currentData: summary } = useSummarizeMovementDraftQuery(
     isChosen && movableIds ? { farmId, animalIds: movableIds } : skipToken,
   );
+  const descriptions = { lotId: useLotDescriptions(), paddockId: usePaddockDescriptions() };
   const meanWeightKg = summary ? calculateMeanWeightKg(summary) : null;
 
   return (
@@ -74,6 +76,7 @@ function GroupSelection({
       control={control}
       name={name}
       tableName={name === 'lotId' ? 'lots' : 'paddocks'}
+      descriptions={descriptions[name]}
       hint={joinDetails(
         summary && t('herd.animalCount', { count: summary.headCount }),
         meanWeightKg !== null &&

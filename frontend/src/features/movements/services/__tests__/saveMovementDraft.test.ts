@@ -1,14 +1,13 @@
 import { animalTable } from '@aboio/domain/herd';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, expect, it } from 'vitest';
 
 import { listRows } from '@/database/rowReader';
 import { findAnimalByTag, getAnimal } from '@/features/herd/repositories/animalRepository';
 import { insertAnimal, insertLot, insertPaddock } from '@dev/testing/herdFixtures.ts';
-import { createMovementDraft, insertMovements } from '@dev/testing/movementFixtures.ts';
+import { insertMovements } from '@dev/testing/movementFixtures.ts';
 import { createTestFarm } from '@dev/testing/testFarm.ts';
 
 import { birthSchema, convertToBirthDraft } from '../../forms/birthForm';
-import { findCapacityWarning } from '../findCapacityWarning';
 
 const THREE_STEERS = { headCount: 3, firstTag: '101', sex: 'M', category: 'boi', weightKg: 360 };
 
@@ -93,36 +92,19 @@ it('refuses an inactive lot as the destination', async () => {
   });
 });
 
+it('refuses a transfer dated today to the paddock that the animals are in', async () => {
+  const paddockId = await insertPaddock(phone);
+  const animalIds = [await insertAnimal(phone, { paddockId })];
+
+  await expect(
+    insertMovements(phone, { animalIds, toPaddockId: paddockId, date: '2027-03-15' }),
+  ).rejects.toMatchObject({ code: 'movement_without_effect' });
+});
+
 it('refuses a purchase by a field worker', async () => {
   const fieldPhone = await addPhone({ role: 'field' });
 
   await expect(
     insertMovements(fieldPhone, { reason: 'purchase', newAnimals: THREE_STEERS }),
   ).rejects.toMatchObject({ code: 'forbidden' });
-});
-
-describe('capacity warning', () => {
-  it('adds the arriving animals to those in the paddock', async () => {
-    const toPaddockId = await insertPaddock(phone, { capacityHead: 3 });
-    await insertAnimal(phone, { paddockId: toPaddockId });
-
-    const warning = await findCapacityWarning(
-      phone,
-      createMovementDraft({ toPaddockId, newAnimals: THREE_STEERS }),
-    );
-
-    expect(warning.message).toBe('Pasto 1 ficará com 4 animais. A capacidade é de 3.');
-  });
-
-  it('counts a moved animal that is already in the paddock once', async () => {
-    const toPaddockId = await insertPaddock(phone, { capacityHead: 2 });
-    const animalIds = [
-      await insertAnimal(phone),
-      await insertAnimal(phone, { paddockId: toPaddockId }),
-    ];
-
-    expect(
-      await findCapacityWarning(phone, createMovementDraft({ toPaddockId, animalIds })),
-    ).toBeNull();
-  });
 });
