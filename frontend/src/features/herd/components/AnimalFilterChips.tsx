@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { FilterChip } from '@/components/ui';
 
 import type { AnimalFilter } from '../repositories/animalListRepository';
+import { AgeFilterChip } from './AgeFilterChip';
 import { NameFilterChip } from './NameFilterChip';
+import { RangeFilterChip } from './RangeFilterChip';
 
 interface AnimalFilterChipsProps {
   filter: AnimalFilter;
@@ -46,6 +48,14 @@ export function AnimalFilterChips({
           onChange={(category) => onChange({ ...filter, category })}
         />
       )}
+      <RangeFilterChip
+        label={t('herd.range.weight')}
+        hint={t('herd.range.weightHint')}
+        unit={t('common.units.kg')}
+        range={{ min: filter.minWeightKg ?? null, max: filter.maxWeightKg ?? null }}
+        onChange={({ min, max }) => onChange({ ...filter, minWeightKg: min, maxWeightKg: max })}
+      />
+      <AgeFilterChip filter={filter} onChange={onChange} />
       {!fixedFilter.breedId && (
         <NameFilterChip
           tableName="breeds"

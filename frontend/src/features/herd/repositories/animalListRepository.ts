@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@aboio/domain/calendar';
 import type { AnimalStatus, Category, Sex } from '@aboio/domain/herd';
 import { createNaturalSortKey, normalizeText } from '@aboio/domain/text';
 import { calculateGainPerDay } from '@aboio/domain/weight';
@@ -19,6 +20,11 @@ export interface AnimalFilter {
   breedId?: string | null;
   category?: Category | null;
   sex?: Sex | null;
+  /** This and the following bounds are inclusive. An animal without the value matches none. */
+  minWeightKg?: number | null;
+  maxWeightKg?: number | null;
+  minBirthDate?: CalendarDate | null;
+  maxBirthDate?: CalendarDate | null;
 }
 
 const SORT_EXPRESSIONS: Record<AnimalSort, string | null> = {
@@ -48,6 +54,12 @@ const PAGE_SIZE = 50;
 /** Fewer digits occur somewhere in nearly every EID. */
 const MIN_EID_SEARCH_LENGTH = 4;
 const EQUALITY_COLUMNS = ['lotId', 'paddockId', 'breedId', 'category', 'sex'] as const;
+const BOUND_CONDITIONS = [
+  ['minWeightKg', 'lastWeightKg >= :minWeightKg'],
+  ['maxWeightKg', 'lastWeightKg <= :maxWeightKg'],
+  ['minBirthDate', 'birthDate >= :minBirthDate'],
+  ['maxBirthDate', 'birthDate <= :maxBirthDate'],
+] as const;
 
 // `searchText` is `tag|name|eid`, without the parts that the animal lacks.
 const MATCHES_ANY_PART = 'instr(searchText, :searchKey) > 0';
@@ -83,6 +95,13 @@ function buildCondition(
     if (value) {
       conditions.push(`${column} IS :${column}`);
       parameters[column] = value === UNASSIGNED ? null : value;
+    }
+  }
+  for (const [field, condition] of BOUND_CONDITIONS) {
+    const bound = filter[field];
+    if (bound) {
+      conditions.push(condition);
+      parameters[field] = bound;
     }
   }
   if (searchKey !== '') {
