@@ -42,6 +42,8 @@ test('five minutes in the background lock the app over a half-filled form', asyn
   await device.tap('Usar biometria');
 
   await expect(passwordField).toHaveValue('pela metade');
+  // The context's clock cannot be restored, so no other test may reuse it.
+  await device.page.context().close();
 });
 
 test('an expired subscription leaves the farm read-only, with export', async ({

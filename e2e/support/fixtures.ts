@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Permissions, Role } from '@aboio/domain/access';
 import type { LoginRequest } from '@aboio/domain/auth';
 import type { MemberFarm } from '@aboio/domain/farms';
-import { type BrowserContext, expect, test as base } from '@playwright/test';
+import { expect, type Page, test as base } from '@playwright/test';
 import pg from 'pg';
 
 import { TEST_LOGINS, TEST_PASSWORD } from '@dev/seed/testLogins.ts';
@@ -15,13 +15,11 @@ import type { TestPhone } from '@dev/testing/testFarm.ts';
 import { t } from '@/i18n';
 
 import { Device } from './Device.ts';
-import { API_PORT, API_URL, PREVIEW_URL } from './environment.ts';
+import { API_PORT, API_URL } from './environment.ts';
+import { PagePool } from './PagePool.ts';
 import { seedDemoAccount } from './seedDemoAccount.ts';
 
 const DEMO_TEST_TIMEOUT_MS = 600_000;
-
-/** Chromium logs each refused request, and the app logs each fault that a test injects. */
-const EXPECTED_ERROR_PATTERN = /^Failed to load resource|Injected database fault/;
 
 interface Fixtures {
   /** A new subscribed account. It has no farm unless the test also uses `farm`. */
@@ -41,17 +39,23 @@ interface Fixtures {
   createMember: (role: Role, permissions?: Permissions) => Promise<TestAccount>;
 }
 
+interface WorkerFixtures {
+  databaseUrl: string;
+  pool: pg.Pool;
+  pagePool: PagePool;
+}
+
 /** Returns what the fakes would have stored after a sign-in through the screen. */
 async function createStoredSession(account: LoginRequest, farmId?: string) {
   const { user, subscription, accessToken, refreshToken } = await signInToApi(API_URL, account);
-  return [
-    { name: 'secure.account', value: JSON.stringify({ user, subscription }) },
-    { name: `secure.tokens.${user.id}`, value: JSON.stringify({ accessToken, refreshToken }) },
-    ...(farmId ? [{ name: 'activeFarmId', value: farmId }] : []),
-  ];
+  return {
+    'secure.account': JSON.stringify({ user, subscription }),
+    [`secure.tokens.${user.id}`]: JSON.stringify({ accessToken, refreshToken }),
+    ...(farmId && { activeFarmId: farmId }),
+  };
 }
 
-export const test = base.extend<Fixtures, { databaseUrl: string; pool: pg.Pool }>({
+export const test = base.extend<Fixtures, WorkerFixtures>({
   databaseUrl: [getE2eDatabaseUrl(API_PORT), { scope: 'worker' }],
 
   pool: [
@@ -62,6 +66,8 @@ export const test = base.extend<Fixtures, { databaseUrl: string; pool: pg.Pool }
     },
     { scope: 'worker' },
   ],
+
+  pagePool: [({ browser }, use) => use(new PagePool(browser)), { scope: 'worker' }],
 
   owner: async ({ pool }, use) => {
     await use(
@@ -103,31 +109,25 @@ export const test = base.extend<Fixtures, { databaseUrl: string; pool: pg.Pool }
     });
   },
 
-  launchDevice: async ({ browser }, use) => {
-    const contexts: BrowserContext[] = [];
-    const errors: string[] = [];
+  launchDevice: async ({ pagePool }, use) => {
+    const pages: Page[] = [];
 
     await use(async (account, farmId) => {
-      const localStorage = account ? await createStoredSession(account, farmId) : [];
-      const context = await browser.newContext({
-        storageState: { cookies: [], origins: [{ origin: PREVIEW_URL, localStorage }] },
-      });
-      contexts.push(context);
-      context.on('weberror', (webError) =>
-        errors.push(webError.error().stack ?? webError.error().message),
-      );
-      context.on('console', (message) => {
-        if (message.type() === 'error' && !EXPECTED_ERROR_PATTERN.test(message.text())) {
-          errors.push(message.text());
-        }
-      });
-      const device = new Device(await context.newPage());
+      const page = await pagePool.acquirePage();
+      pages.push(page);
+      if (account) {
+        const items = await createStoredSession(account, farmId);
+        await page.evaluate((items) => void Object.assign(localStorage, items), items);
+      }
+      const device = new Device(page);
       await device.launch();
       return device;
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
-    expect(errors, 'browser console errors').toEqual([]);
+    for (const page of pages.reverse()) {
+      await pagePool.releasePage(page);
+    }
+    expect(pagePool.takeErrors(), 'browser console errors').toEqual([]);
   },
 
   openDevice: async ({ launchDevice, owner, farm }, use) => {
