@@ -1,5 +1,11 @@
-import { createId } from '@aboio/domain/ids';
-import type { Fields, FieldsInput, TableDefinition, WriteKind } from '@aboio/domain/tables';
+import { createId, isDerivedId } from '@aboio/domain/ids';
+import type {
+  Fields,
+  FieldsInput,
+  RowMetadata,
+  TableDefinition,
+  WriteKind,
+} from '@aboio/domain/tables';
 
 /** One row's part in a user action. Nothing is written until `saveChanges` receives it. */
 export interface Change {
@@ -7,6 +13,8 @@ export interface Change {
   table: TableDefinition;
   rowId: string;
   fields: Fields;
+  /** Allows a delete of a row that is already deleted. */
+  isRepeated?: boolean;
 }
 
 export function buildCreate<Table extends TableDefinition>(
@@ -28,4 +36,17 @@ export function buildUpdate<Table extends TableDefinition>(
 
 export function buildDelete(table: TableDefinition, rowId: string): Change {
   return { kind: 'delete', table, rowId, fields: {} };
+}
+
+/**
+ * For an action that replaces the deleted ones among `rows`. Until such a row is pulled, another
+ * phone's row may have its derived id. The server then skips this delete, and the action with it.
+ */
+export function buildRepeatedDeletes(
+  table: TableDefinition,
+  rows: readonly RowMetadata[],
+): Change[] {
+  return rows
+    .filter(({ id, version, deletedAt }) => deletedAt !== null && version === 0 && isDerivedId(id))
+    .map(({ id }) => ({ ...buildDelete(table, id), isRepeated: true }));
 }

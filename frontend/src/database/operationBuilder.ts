@@ -28,7 +28,7 @@ export function buildOperation({
   if (kind === 'create' && storedRow) {
     throw new RuleError('row_exists', { tableName: table.name, rowId });
   }
-  if (kind !== 'create' && storedRow?.deletedAt !== null) {
+  if (kind !== 'create' && !change.isRepeated && storedRow?.deletedAt !== null) {
     throw new RuleError('row_not_found', { tableName: table.name, rowId });
   }
 

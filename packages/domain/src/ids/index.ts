@@ -1,6 +1,7 @@
-import { v4, v7 } from 'uuid';
+import { v4, v7, version as getUuidVersion } from 'uuid';
 
 const UUID_BYTE_COUNT = 16;
+const NAME_BASED_UUID_VERSION = 5;
 
 const state = { msecs: -Infinity, seq: 0, random: new Uint8Array(UUID_BYTE_COUNT) };
 
@@ -18,4 +19,9 @@ export function createId(): string {
   }
   state.seq += 1;
   return v7(state);
+}
+
+/** Two phones can derive the same id for rows with different values. */
+export function isDerivedId(id: string): boolean {
+  return getUuidVersion(id) === NAME_BASED_UUID_VERSION;
 }

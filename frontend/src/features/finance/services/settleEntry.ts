@@ -8,7 +8,7 @@ import {
 } from '@aboio/domain/finance';
 import { createId } from '@aboio/domain/ids';
 
-import { buildCreate, buildDelete, type Change } from '@/database/changes';
+import { buildCreate, buildDelete, buildRepeatedDeletes, type Change } from '@/database/changes';
 import type { FarmContext, FarmScope } from '@/database/context';
 import { assertNotFutureDate } from '@/database/farms';
 import { saveChanges } from '@/database/saveChanges';
@@ -64,6 +64,7 @@ async function buildSettlement(scope: FarmScope, input: SettlementInput): Promis
 export async function settleEntry(context: FarmContext, input: SettlementInput): Promise<string> {
   const [change] = await saveChanges(context, async (scope) => [
     await buildSettlement(scope, input),
+    ...buildRepeatedDeletes(cashTransactionTable, await listSettlements(scope, input)),
   ]);
   return change.rowId;
 }

@@ -9,7 +9,7 @@ import {
 import { isEqual, pick } from 'es-toolkit';
 import { z } from 'zod';
 
-import { buildDelete, buildUpdate, type Change } from '@/database/changes';
+import { buildDelete, buildRepeatedDeletes, buildUpdate, type Change } from '@/database/changes';
 import type { FarmContext, FarmScope } from '@/database/context';
 import { transactFarm } from '@/database/farmTransaction';
 import { saveChanges, writeChangeGroups } from '@/database/saveChanges';
@@ -42,11 +42,15 @@ export async function priceMovements(
   { movementIds, price }: { movementIds: string[]; price: TradeInput },
 ): Promise<string> {
   const [trade] = await saveChanges(context, async (scope) => {
-    const pricing = (await listPricings(scope, movementIds)).find((row) => row.deletedAt === null);
+    const pricings = await listPricings(scope, movementIds);
+    const pricing = pricings.find((row) => row.deletedAt === null);
     if (pricing) {
       throw new RuleError('movement_already_priced', { movementId: pricing.movementId });
     }
-    return buildTrade(scope, await summarizeMovements(scope, { movementIds }), price);
+    return [
+      ...(await buildTrade(scope, await summarizeMovements(scope, { movementIds }), price)),
+      ...buildRepeatedDeletes(tradeMovementTable, pricings),
+    ];
   });
   return trade.rowId;
 }
