@@ -7,10 +7,11 @@ import { calculateEpochStartVersion } from '@backend/sync/epoch.ts';
 /** The rows of each table as JSON, in the order of their foreign keys. */
 export type FarmBackup = Record<string, string>;
 
-/** Copies a farm's records and counter. Its memberships are left out. */
+/** Copies a farm's records, counter and memberships. */
 export async function createFarmBackup(pool: pg.Pool, farmId: string): Promise<FarmBackup> {
   const { rows } = await pool.query<FarmBackup>(
     `SELECT (SELECT json_agg(farms)::text FROM farms WHERE id = $1) AS farms,
+       (SELECT json_agg(memberships)::text FROM memberships WHERE farm_id = $1) AS memberships,
        (SELECT json_agg(synced_rows)::text FROM synced_rows WHERE farm_id = $1) AS synced_rows,
        (SELECT json_agg(applied_operations)::text FROM applied_operations WHERE farm_id = $1)
          AS applied_operations`,
@@ -28,6 +29,7 @@ export async function restoreFarmBackup(
   const client = await pool.connect();
   try {
     await client.query('BEGIN');
+    await client.query('DELETE FROM memberships WHERE farm_id = $1', [farmId]);
     await client.query('DELETE FROM farms WHERE id = $1', [farmId]);
     for (const [tableName, json] of Object.entries(backup)) {
       const columns = (await listWritableColumns(pool, tableName)).join(', ');

@@ -3,6 +3,7 @@ import { createId } from '@aboio/domain/ids';
 import { FakeClock } from '@dev/testing/FakeClock.ts';
 import { insertLot } from '@dev/testing/herdFixtures.ts';
 import { createTestFarm, syncPhones, TEST_START_TIME } from '@dev/testing/testFarm.ts';
+import { NIL } from 'uuid';
 import { describe, expect, it } from 'vitest';
 
 import { getRow } from '@/database/rowReader';
@@ -10,8 +11,17 @@ import { recordTankTotal } from '@/features/milk/services/recordMilk';
 import { listConflicts } from '@/sync/conflicts';
 
 const LOT_FIELDS = { name: 'Restored', purpose: 'cria' };
+const LOT_CONFLICT = {
+  kind: 'concurrentEdit',
+  tableName: 'lots',
+  rowId: createId(),
+  keptValues: { name: 'Kept' },
+  keptBy: createId(),
+  discardedValues: { name: 'Discarded' },
+  discardedBy: createId(),
+};
 
-function pushRestore(phone, table, payload, rowId = createId()) {
+function pushRestore(phone, table, payload, rowId = createId(), editTimes = undefined) {
   const operation = {
     id: createId(),
     operationGroupId: createId(),
@@ -20,6 +30,7 @@ function pushRestore(phone, table, payload, rowId = createId()) {
     table,
     rowId,
     payload,
+    editTimes,
     baseVersion: null,
     updatedAt: TEST_START_TIME,
   };
@@ -33,6 +44,8 @@ function pushRestore(phone, table, payload, rowId = createId()) {
 
 it.each([
   ['field', 'lots', LOT_FIELDS, 'forbidden'],
+  ['field', 'conflicts', LOT_CONFLICT, 'forbidden'],
+  ['manager', 'conflicts', { ...LOT_CONFLICT, keptValues: { name: 7 } }, 'forbidden'],
   ['manager', 'authors', { name: 'member' }, 'forbidden'],
   ['manager', 'lots', { ...LOT_FIELDS, createdBy: 'owner' }, 'payload_invalid'],
   ['manager', 'photos', { remoteKey: 'key', readingId: createId() }, 'payload_invalid'],
@@ -52,6 +65,46 @@ it('leaves a stored row unchanged', async () => {
   await pushRestore(phone, lotTable.name, LOT_FIELDS, lotId);
 
   expect(server.listRows(phone.farmId, lotTable.name)).toMatchObject([{ name: 'Stored' }]);
+});
+
+it.each([
+  ['field', 'Stored'],
+  ['manager', 'Restored'],
+])('leaves a lot whose rename a %s returns with the name %s', async (role, expectedName) => {
+  const { phone, server, addPhone } = await createTestFarm();
+  const lotId = await insertLot(phone, { name: 'Stored' });
+  await phone.sync();
+
+  await pushRestore(await addPhone({ role }), 'lots', LOT_FIELDS, lotId, { name: TEST_START_TIME });
+
+  expect(server.listRows(phone.farmId, lotTable.name)).toMatchObject([{ name: expectedName }]);
+});
+
+it('clamps an edit time that is in the future', async () => {
+  const { phone, server } = await createTestFarm();
+
+  await pushRestore(phone, 'lots', LOT_FIELDS, createId(), { name: '2099-01-01T00:00:00.000Z' });
+
+  expect(server.listRows(phone.farmId, 'lots')[0].editTimes).toEqual({ name: TEST_START_TIME });
+});
+
+it('stores no author for a returned conflict', async () => {
+  const { phone, server } = await createTestFarm();
+
+  await pushRestore(phone, 'conflicts', LOT_CONFLICT);
+
+  expect(server.listRows(phone.farmId, 'conflicts')).toMatchObject([
+    { keptBy: NIL, discardedBy: NIL },
+  ]);
+});
+
+it('hides a returned conflict from a member who may not read its table', async () => {
+  const { phone, addPhone } = await createTestFarm();
+
+  await pushRestore(phone, 'conflicts', { ...LOT_CONFLICT, tableName: 'financialAccounts' });
+
+  const countConflicts = async (role) => (await listConflicts(await addPhone({ role }))).length;
+  expect([await countConflicts('finance'), await countConflicts('manager')]).toEqual([1, 0]);
 });
 
 it('keeps the creation time of a row that a phone with a slow clock restores', async () => {
@@ -104,5 +157,45 @@ describe('a restored row with a derived id', () => {
     await phone.sync();
 
     expect(await listConflicts(phone)).toEqual([]);
+  });
+});
+
+describe("a derived id that another phone's row takes after a restore", () => {
+  const date = '2027-03-14';
+
+  async function replaceTankTotal() {
+    const { phone, server, clock, addPhone } = await createTestFarm();
+    const [absentPhone, offlinePhone] = [await addPhone(), await addPhone()];
+    const backup = server.createBackup();
+    await recordTankTotal(absentPhone, { date, volumeLitres: 400 });
+    await syncPhones(absentPhone, phone);
+    clock.advanceMinutes(1);
+    await recordTankTotal(offlinePhone, { date, volumeLitres: 620 });
+    server.restoreBackup(backup);
+    server.startEpoch();
+    await offlinePhone.sync();
+    clock.advanceMinutes(1);
+    return phone;
+  }
+
+  async function listDiscardedVolumes(phone) {
+    return (await listConflicts(phone)).map(({ discardedValues }) => discardedValues.volumeLitres);
+  }
+
+  it('lists the row that had it before', async () => {
+    const phone = await replaceTankTotal();
+
+    await phone.sync();
+
+    expect(await listDiscardedVolumes(phone)).toEqual([400]);
+  });
+
+  it('lists the value that an edit of the earlier row overwrites', async () => {
+    const phone = await replaceTankTotal();
+    await recordTankTotal(phone, { date, volumeLitres: 410 });
+
+    await phone.sync();
+
+    expect(await listDiscardedVolumes(phone)).toContain(620);
   });
 });

@@ -50,7 +50,6 @@ it("rebuilds a farm that is newer than the backup from its owner's phone", async
   const breeds = await listRows(phone, breedTable);
   await insertAnimal(phone, { breedId: breeds[0].id, entryDate: '2020-01-01' });
   await phone.sync();
-  await server.pool.query('DELETE FROM memberships WHERE farm_id = $1', [farm.id]);
   await restoreFarmBackup(server.pool, farm.id, {});
 
   await syncOrRecreateFarm(phone, session.client, phone.sync);
@@ -69,7 +68,6 @@ it('keeps the settings of a rebuilt farm when the response to its creation is lo
     memberFarmSchema,
   );
   await phone.sync();
-  await server.pool.query('DELETE FROM memberships WHERE farm_id = $1', [farm.id]);
   await restoreFarmBackup(server.pool, farm.id, {});
   const failingClient = {
     async request(request, schema) {

@@ -15,6 +15,11 @@ export interface StoredOperation extends SyncOperation {
   errorCode: string | null;
 }
 
+interface OperationRow extends Omit<StoredOperation, 'payload' | 'editTimes'> {
+  payload: string;
+  editTimes: string | null;
+}
+
 export function isUnsent({ state }: StoredOperation): boolean {
   return state === 'pending' || state === 'failed';
 }
@@ -35,6 +40,7 @@ export function appendOperations(
       'payload',
       'baseVersion',
       'updatedAt',
+      'editTimes',
     ],
     rows: operations.map((operation) => ({ ...operation, tableName: operation.table })),
   });
@@ -46,14 +52,20 @@ export async function selectOperations(
   clauses: string,
   parameters: SqlParameters = {},
 ): Promise<StoredOperation[]> {
-  const rows = await database.getAll<Omit<StoredOperation, 'payload'> & { payload: string }>(
+  const rows = await database.getAll<OperationRow>(
     `SELECT sequence, id, operationGroupId, tableName AS "table", rowId, op, payload, baseVersion,
-       updatedAt, state, attempts, errorCode
+       updatedAt, editTimes, state, attempts, errorCode
      FROM syncOperations
      ${clauses}`,
     { ...parameters, farmId },
   );
-  return rows.map((row) => ({ ...row, payload: JSON.parse(row.payload) as Fields }));
+  return rows.map((row) => ({
+    ...row,
+    payload: JSON.parse(row.payload) as Fields,
+    editTimes: row.editTimes
+      ? (JSON.parse(row.editTimes) as SyncOperation['editTimes'])
+      : undefined,
+  }));
 }
 
 export async function listRowIdsWithUnsentOperations(

@@ -6,7 +6,7 @@ import { listRowsByIds } from '@/database/rowReader';
 import { saveServerCopies } from '@/database/serverCopies';
 
 import { requeueAcknowledgedOperations } from './outbox';
-import { resetCursor, saveEpoch } from './syncState';
+import { getSyncState, recordEpochChange } from './syncState';
 import { markEveryRowUnconfirmed } from './unconfirmedRows';
 
 /** The server was restored from a backup: push every retained op again and pull from the start. */
@@ -15,9 +15,18 @@ export function prepareForNewEpoch(context: FarmContext): Promise<void> {
     await copyAcknowledgedRows(scope);
     await requeueAcknowledgedOperations(scope);
     await markEveryRowUnconfirmed(scope);
-    await resetCursor(scope);
-    await saveEpoch(scope, null);
+    await recordEpochChange(scope);
   });
+}
+
+/**
+ * Only a restore makes the server forget a membership that has synced. Its ops count as unsent from
+ * now on, so a sign-out before the new invite keeps them.
+ */
+export async function prepareForLostMembership(context: FarmContext): Promise<void> {
+  if ((await getSyncState(context)).epoch !== null) {
+    await prepareForNewEpoch(context);
+  }
 }
 
 /** These rows are about to have unsent ops, and a rebuild removes such a row if it has no copy. */

@@ -82,7 +82,13 @@ async function purgeTable(scope: FarmTransaction, tableName: string): Promise<vo
   for (const name of [tableName, ...derivedNames]) {
     await database.write(name, `DELETE FROM ${name} WHERE farmId = :farmId`, { farmId });
   }
-  for (const dependentName of ['conflicts', 'serverCopies', 'unconfirmedRows']) {
+  await database.write(
+    'unconfirmedRows',
+    `DELETE FROM unconfirmedRows
+     WHERE farmId = :farmId AND rowId IN (SELECT id FROM conflicts WHERE tableName = :tableName)`,
+    { farmId, tableName },
+  );
+  for (const dependentName of ['conflicts', 'serverCopies', 'pulledEdits', 'unconfirmedRows']) {
     await database.write(
       dependentName,
       `DELETE FROM ${dependentName} WHERE farmId = :farmId AND tableName = :tableName`,

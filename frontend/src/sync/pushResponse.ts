@@ -6,6 +6,7 @@ import { listRowIdsWithUnsentOperations, type StoredOperation } from '@/database
 import { deleteServerCopies, getServerCopies, saveServerCopies } from '@/database/serverCopies';
 
 import type { BlockedRows } from './BlockedRows';
+import { confirmRows } from './lostRows';
 import { deleteExpiredOperations, markOperationsAcknowledged, recordFailedAttempt } from './outbox';
 import { applyLocalOperation, listTableRows, rebuildRows } from './rebuildRows';
 import { saveEpoch } from './syncState';
@@ -61,6 +62,7 @@ async function reconcileRows(
   conflicted: StoredOperation[],
   serverRows: TableRow[],
 ): Promise<void> {
+  await confirmRows(scope, serverRows);
   const divergentIds = new Set([
     ...(await listRowIdsWithUnsentOperations(
       scope,

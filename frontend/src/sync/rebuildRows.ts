@@ -23,6 +23,7 @@ import { listRowsByIds } from '@/database/rowReader';
 import { writeRows } from '@/database/rowWriter';
 import { deleteServerCopies, getServerCopies, saveServerCopies } from '@/database/serverCopies';
 
+import { confirmRows } from './lostRows';
 import { clearUnconfirmedRows } from './unconfirmedRows';
 
 type RowKey = Pick<SyncOperation, 'table' | 'rowId'>;
@@ -39,11 +40,11 @@ export async function storeServerRows(
   rowsByTable: RowsByTable,
 ): Promise<void> {
   const tableRows = listTableRows(rowsByTable);
+  await confirmRows(scope, tableRows);
   const rowIds = tableRows.map(({ row }) => row.id);
   const editedIds = await listRowIdsWithUnsentOperations(scope, rowIds);
   const [editedRows, uneditedRows] = partition(tableRows, ({ row }) => editedIds.has(row.id));
 
-  await clearUnconfirmedRows(scope, rowIds);
   await writeRows(scope, { upserted: addFieldDefaults(groupRowsByTable(uneditedRows)) });
   await saveServerCopies(scope, editedRows);
   await rebuildRows(

@@ -3,7 +3,7 @@ import type { SyncTransport } from '@aboio/domain/sync';
 
 import type { FarmContext } from '@/database/context';
 
-import { prepareForNewEpoch } from './epochChange';
+import { prepareForLostMembership, prepareForNewEpoch } from './epochChange';
 import { lockFarm, wipeFarm } from './farmAccess';
 import { queueLostRows } from './lostRows';
 import { type ProgressListener, pullChanges } from './pull';
@@ -26,6 +26,9 @@ export async function syncFarm(
     } else if (isRefusal(error, 409, 'epoch_changed')) {
       await prepareForNewEpoch(context);
       await syncFarm(context, transport, onProgress);
+    } else if (isRefusal(error, 404, 'farm_not_found')) {
+      await prepareForLostMembership(context);
+      throw error;
     } else {
       throw error;
     }

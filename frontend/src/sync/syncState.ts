@@ -12,12 +12,14 @@ export interface SyncState {
   epoch: string | null;
   /** When a pull last reached the end, by the phone's clock. Null until the first one does. */
   lastSyncedAt: Instant | null;
+  /** When the phone last learned of a server restore, by its own clock. */
+  epochChangedAt: Instant | null;
 }
 
 /** Rejects when the farm has been wiped, which ends a sync run that is under way. */
 export async function getSyncState({ database, farmId }: FarmScope): Promise<SyncState> {
   const state = await database.getFirst<SyncState>(
-    'SELECT cursor, epoch, lastSyncedAt FROM syncStates WHERE farmId = :farmId',
+    'SELECT cursor, epoch, lastSyncedAt, epochChangedAt FROM syncStates WHERE farmId = :farmId',
     { farmId },
   );
   if (!state) {
@@ -26,14 +28,19 @@ export async function getSyncState({ database, farmId }: FarmScope): Promise<Syn
   return state;
 }
 
-export function saveEpoch(
-  { database, farmId }: FarmTransaction,
-  epoch: string | null,
-): Promise<void> {
+export function saveEpoch({ database, farmId }: FarmTransaction, epoch: string): Promise<void> {
   return database.write(
     'syncStates',
     'UPDATE syncStates SET epoch = :epoch WHERE farmId = :farmId',
     { farmId, epoch },
+  );
+}
+
+export function recordEpochChange({ database, farmId, clock }: FarmTransaction): Promise<void> {
+  return database.write(
+    'syncStates',
+    'UPDATE syncStates SET cursor = NULL, epoch = NULL, epochChangedAt = :now WHERE farmId = :farmId',
+    { farmId, now: clock.now().toISOString() },
   );
 }
 

@@ -21,7 +21,7 @@ export async function markEveryRowUnconfirmed({
   }
 }
 
-async function hasUnconfirmedRows({ database, farmId }: FarmScope): Promise<boolean> {
+export async function hasUnconfirmedRows({ database, farmId }: FarmScope): Promise<boolean> {
   const row = await database.getFirst(
     'SELECT 1 FROM unconfirmedRows WHERE farmId = :farmId LIMIT 1',
     { farmId },
@@ -50,16 +50,20 @@ export async function filterUnconfirmedRowIds(
   return new Set(rows.map(({ rowId }) => rowId));
 }
 
+/** Also deletes the rows' pulled edits, which date from before the restore. */
 export async function clearUnconfirmedRows(
-  scope: FarmTransaction,
+  { database, farmId }: FarmTransaction,
   rowIds: string[],
 ): Promise<void> {
-  if (rowIds.length > 0 && (await hasUnconfirmedRows(scope))) {
-    await scope.database.write(
-      'unconfirmedRows',
-      `DELETE FROM unconfirmedRows
+  if (rowIds.length === 0) {
+    return;
+  }
+  for (const tableName of ['unconfirmedRows', 'pulledEdits']) {
+    await database.write(
+      tableName,
+      `DELETE FROM ${tableName}
        WHERE farmId = :farmId AND rowId IN (SELECT value FROM json_each(:rowIds))`,
-      { farmId: scope.farmId, rowIds: JSON.stringify(rowIds) },
+      { farmId, rowIds: JSON.stringify(rowIds) },
     );
   }
 }

@@ -4,6 +4,7 @@ import { WEIGHING_SESSIONS_MIGRATION } from './003-weighingSessions';
 import { READINGS_MIGRATION } from './004-readings';
 import { FINANCE_MIGRATION } from './005-finance';
 import { HUSBANDRY_MIGRATION } from './006-husbandry';
+import { RESTORE_MIGRATION } from './007-restore';
 
 /** Append only: `PRAGMA user_version` holds the count of the migrations that a file has had. */
 export const MIGRATIONS: readonly string[] = [
@@ -13,4 +14,5 @@ export const MIGRATIONS: readonly string[] = [
   READINGS_MIGRATION,
   FINANCE_MIGRATION,
   HUSBANDRY_MIGRATION,
+  RESTORE_MIGRATION,
 ];

@@ -1,10 +1,10 @@
 import { pick, union } from 'es-toolkit';
 
 import type { Permissions } from '../access/index.ts';
+import { describeConflict, type NewConflict } from './conflict.ts';
 import { isSuccessorCreation, isDuplicateRow, mergeRepeatedCreate } from './existingRow.ts';
 import {
   createRecord,
-  describeConflict,
   type FieldStamp,
   mergeOperation,
   type MergeResult,
@@ -13,7 +13,7 @@ import {
 import { getWriteKind, listReferences, type SyncOperation } from './operation.ts';
 import type { OperationResult } from './protocol.ts';
 import { findTable } from './registry.ts';
-import type { ConflictFields } from './serverTables.ts';
+import { authorizeRestoration, mergeRestoredEdits } from './restoration.ts';
 import { parsePayload } from './validation.ts';
 
 export interface PushAuthor {
@@ -25,7 +25,10 @@ export interface PushAuthor {
 interface GroupContext {
   author: PushAuthor;
   records: ReadonlyMap<string, ServerRecord>;
-  /** The rows whose delete was skipped earlier in this push. Their replacements are duplicates too. */
+  /**
+   * The rows whose delete was skipped earlier in this push. Their replacements are duplicates too,
+   * also in ops of the first release, whose groups do not repeat that delete.
+   */
   undeletedRecords: readonly ServerRecord[];
   allocateVersion: () => number;
 }
@@ -33,7 +36,7 @@ interface GroupContext {
 interface GroupOutcome {
   results: OperationResult[];
   records: ServerRecord[];
-  conflicts: ConflictFields[];
+  conflicts: NewConflict[];
   undeletedRecords?: ServerRecord[];
 }
 
@@ -50,7 +53,7 @@ export function applyGroup(group: readonly SyncOperation[], context: GroupContex
     stagedRecords.get(rowId) ?? context.records.get(rowId);
   const validOperations: SyncOperation[] = [];
   const results: OperationResult[] = [];
-  const conflicts: ConflictFields[] = [];
+  const conflicts: NewConflict[] = [];
   let duplicatedRecord: ServerRecord | undefined;
 
   for (const receivedOperation of group) {
@@ -97,6 +100,9 @@ function applyOperation(
   operation: SyncOperation,
   stamp: FieldStamp,
 ): MergeResult {
+  if (operation.op === 'restore') {
+    return mergeRestoredEdits(stored ?? createRecord(operation, stamp), operation, stamp);
+  }
   if (!stored) {
     return { record: createRecord(operation, stamp), conflicts: [] };
   }
@@ -125,6 +131,10 @@ function checkOperation(
   if (!parsed.isValid || (stored && stored.tableName !== table.name)) {
     return 'payload_invalid';
   }
+  const parsedOperation = { ...operation, payload: parsed.payload };
+  if (operation.op === 'restore') {
+    return authorizeRestoration(parsedOperation, table, permissions, stored?.row) ?? 'forbidden';
+  }
   const storedRow = kind === 'create' ? null : stored?.row;
   if (storedRow === undefined) {
     return 'row_not_found';
@@ -132,7 +142,7 @@ function checkOperation(
   if (!table.canWrite(permissions, { kind, storedRow, payload: parsed.payload })) {
     return 'forbidden';
   }
-  return { ...operation, payload: parsed.payload };
+  return parsedOperation;
 }
 
 function hasValidReferences(operation: SyncOperation, findRecord: RecordFinder): boolean {
@@ -163,7 +173,7 @@ function skipDuplicateGroup(
       'duplicate',
       operation,
       { values: keptValues, userId: duplicatedRecord.row.createdBy },
-      { values: operation.payload, userId: author.userId },
+      { values: operation.payload, userId: author.userId, updatedAt: operation.updatedAt },
     );
   });
   const keptRecords = group

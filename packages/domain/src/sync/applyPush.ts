@@ -2,7 +2,6 @@ import { groupBy, mapValues, uniq, uniqBy } from 'es-toolkit';
 
 import type { Permissions } from '../access/index.ts';
 import type { Instant } from '../calendar/index.ts';
-import { createId } from '../ids/index.ts';
 import type { Fields } from '../tables/index.ts';
 import { idSchema } from '../text/index.ts';
 import { applyGroup } from './applyGroup.ts';
@@ -82,37 +81,53 @@ export function groupRowsByTable(records: readonly TableRow[]): RowsByTable {
   return mapValues(recordsByTable, (tableRecords) => tableRecords.map((record) => record.row));
 }
 
+/** A restore group holds other phones' writes, whose times are already on the server's clock. */
+function getGroupOrigin(
+  [firstOperation]: readonly SyncOperation[],
+  request: PushRequest,
+  serverTime: Instant,
+): Pick<PushRequest, 'deviceId' | 'deviceTime'> {
+  return firstOperation?.op === 'restore'
+    ? { deviceId: firstOperation.operationGroupId, deviceTime: serverTime }
+    : request;
+}
+
+function convertToServerClock(
+  operation: SyncOperation,
+  deviceTime: Instant,
+  serverTime: Instant,
+): SyncOperation {
+  const convertTime = (time: Instant): Instant => correctClockSkew(time, deviceTime, serverTime);
+  return {
+    ...operation,
+    updatedAt: convertTime(operation.updatedAt),
+    editTimes: operation.editTimes && mapValues(operation.editTimes, convertTime),
+  };
+}
+
 /** Validates, authorizes and merges a whole push in memory. */
 export function applyPush(request: PushRequest, state: PushState): PushOutcome {
   const { userId, permissions, serverTime } = state;
-  const author = { userId, permissions, deviceId: request.deviceId };
   const records = new Map(state.records.map((record) => [record.row.id, record]));
   const replayedIds = new Set(state.storedResults.map((result) => result.id));
   const operations = uniqBy(request.operations, (operation) => operation.id);
   let lastVersion = state.lastVersion;
   const allocateVersion = (): number => (lastVersion += 1);
 
-  const newOperations = operations
-    .filter((operation) => !replayedIds.has(operation.id))
-    .map((operation) => ({
-      ...operation,
-      updatedAt: correctClockSkew(
-        operation.updatedAt,
-        // A `restore` carries a pulled timestamp, which is already on the server's clock.
-        operation.op === 'restore' ? serverTime : request.deviceTime,
-        serverTime,
-      ),
-    }));
-
+  const newOperations = operations.filter((operation) => !replayedIds.has(operation.id));
   const groupResults: OperationResult[] = [];
   const undeletedRecords: ServerRecord[] = [];
   for (const group of groupOperations(newOperations)) {
-    const outcome = applyGroup(group, { author, records, undeletedRecords, allocateVersion });
+    const { deviceId, deviceTime } = getGroupOrigin(group, request, serverTime);
+    const outcome = applyGroup(
+      group.map((operation) => convertToServerClock(operation, deviceTime, serverTime)),
+      { author: { userId, permissions, deviceId }, records, undeletedRecords, allocateVersion },
+    );
     undeletedRecords.push(...(outcome.undeletedRecords ?? []));
-    const conflictRecords = outcome.conflicts.map((fields) => ({
+    const conflictRecords = outcome.conflicts.map(({ id, fields }) => ({
       ...createServerWrittenRecord({
         tableName: conflictTable.name,
-        id: createId(),
+        id,
         fields,
         version: allocateVersion(),
         userId,

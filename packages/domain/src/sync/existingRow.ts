@@ -1,11 +1,10 @@
 import { isEqual } from 'es-toolkit';
-import { version as getUuidVersion } from 'uuid';
 
-import type { FieldStamp, ServerRecord } from './mergeOperation.ts';
+import { isDerivedId } from '../ids/index.ts';
+import { createInitialStamps, type FieldStamp, type ServerRecord } from './mergeOperation.ts';
 import { getWriteKind, type SyncOperation } from './operation.ts';
 import { findTable } from './registry.ts';
-
-const NAME_BASED_UUID_VERSION = 5;
+import { conflictTable } from './serverTables.ts';
 
 /** Returns true when `operation` is about the device's own row, and `stored` is another with its id. */
 export function isDuplicateRow(
@@ -14,10 +13,10 @@ export function isDuplicateRow(
   deviceId: string,
 ): boolean {
   if (operation.op === 'restore') {
-    return false;
+    return stored.tableName !== conflictTable.name && !isSameRow(stored, operation);
   }
   if (getWriteKind(operation) === 'create') {
-    return !(stored.isRestored && isOriginalCreate(stored, operation));
+    return !(stored.isRestored && isSameRow(stored, operation));
   }
   // With version 0, the author had not pulled the row that was kept.
   return operation.baseVersion === 0 && stored.duplicateDeviceIds.includes(deviceId);
@@ -46,30 +45,24 @@ export function mergeRepeatedCreate(
   operation: SyncOperation,
   stamp: FieldStamp,
 ): ServerRecord {
-  if (operation.op === 'restore') {
-    return stored;
-  }
   const row = {
     ...stored.row,
     version: stamp.version,
     createdAt: stamp.updatedAt,
     createdBy: stamp.userId,
   };
-  return { ...stored, row, isRestored: false };
-}
-
-function isDerivedId(rowId: string): boolean {
-  return getUuidVersion(rowId) === NAME_BASED_UUID_VERSION;
+  const stamps = { ...stored.stamps, ...createInitialStamps(row.id, stamp) };
+  return { ...stored, row, stamps, isRestored: false };
 }
 
 /** Another phone may create a derived id with other values, so its time or values must match too. */
-function isOriginalCreate(
+function isSameRow(
   { tableName, row }: ServerRecord,
-  { payload, updatedAt }: SyncOperation,
+  { payload, updatedAt, editTimes = {} }: SyncOperation,
 ): boolean {
   const fields =
     isDerivedId(row.id) && updatedAt !== row.createdAt
-      ? Object.keys(payload)
+      ? Object.keys(payload).filter((field) => !(field in editTimes))
       : (findTable(tableName)?.immutableFields ?? []);
   return fields.every((field) => isEqual(row[field], payload[field]));
 }

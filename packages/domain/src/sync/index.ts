@@ -6,5 +6,6 @@ export * from './mergeOperation.ts';
 export * from './operation.ts';
 export * from './protocol.ts';
 export * from './registry.ts';
+export { canRestoreRow } from './restoration.ts';
 export * from './serverTables.ts';
 export * from './validation.ts';

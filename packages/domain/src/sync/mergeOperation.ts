@@ -1,9 +1,12 @@
-import { isEqual, mapValues, omit } from 'es-toolkit';
+import { isEqual, mapValues, omit, pick, uniqBy } from 'es-toolkit';
 
 import type { Instant } from '../calendar/index.ts';
-import type { Fields, SyncedRow } from '../tables/index.ts';
+import { isDerivedId } from '../ids/index.ts';
+import type { SyncedRow } from '../tables/index.ts';
+import { describeConflict, type NewConflict } from './conflict.ts';
 import { applyOperationToRow, createRowFromOperation, type SyncOperation } from './operation.ts';
-import type { ConflictFields } from './serverTables.ts';
+import { findTable } from './registry.ts';
+import { conflictTable } from './serverTables.ts';
 
 /** Who wrote a field's current value, and when. */
 export interface FieldStamp {
@@ -30,20 +33,24 @@ export interface ServerRecord {
 
 export interface MergeResult {
   record: ServerRecord;
-  conflicts: ConflictFields[];
+  conflicts: NewConflict[];
 }
 
-interface AuthoredValues {
-  values: Fields;
-  userId: string;
+/**
+ * After a restore, another phone's row may be the first to take a derived id. The stamp of `id`
+ * shows whether an op's author had seen this row, or only an earlier one with that id.
+ */
+export function createInitialStamps(rowId: string, stamp: FieldStamp): ServerRecord['stamps'] {
+  return isDerivedId(rowId) ? { id: stamp } : {};
 }
 
 export function createRecord(operation: SyncOperation, stamp: FieldStamp): ServerRecord {
+  const { table, payload } = operation;
   return {
-    tableName: operation.table,
-    accessTableName: operation.table,
+    tableName: table,
+    accessTableName: table === conflictTable.name ? String(payload.tableName) : table,
     row: { ...createRowFromOperation(operation, stamp.userId), version: stamp.version },
-    stamps: {},
+    stamps: createInitialStamps(operation.rowId, stamp),
     isRestored: operation.op === 'restore',
     duplicateDeviceIds: [],
   };
@@ -65,23 +72,6 @@ export function mergeOperation(
   return mergeUpdate(record, operation, stamp);
 }
 
-export function describeConflict(
-  kind: ConflictFields['kind'],
-  operation: SyncOperation,
-  kept: AuthoredValues,
-  discarded: AuthoredValues,
-): ConflictFields {
-  return {
-    kind,
-    tableName: operation.table,
-    rowId: operation.rowId,
-    keptValues: kept.values,
-    keptBy: kept.userId,
-    discardedValues: discarded.values,
-    discardedBy: discarded.userId,
-  };
-}
-
 function mergeIntoDeletedRow(
   record: ServerRecord,
   operation: SyncOperation,
@@ -91,7 +81,7 @@ function mergeIntoDeletedRow(
     return { record, conflicts: [] };
   }
   const deletion = { values: {}, userId: record.row.updatedBy };
-  const edit = { values: operation.payload, userId: stamp.userId };
+  const edit = { ...stamp, values: operation.payload };
   return { record, conflicts: [describeConflict('deleted', operation, deletion, edit)] };
 }
 
@@ -101,12 +91,14 @@ function mergeDelete(
   stamp: FieldStamp,
 ): MergeResult {
   const deletion = { values: {}, userId: stamp.userId };
-  const conflicts = listUnseenStamps(record, operation, stamp).map(([field, { userId }]) =>
-    describeConflict('deleted', operation, deletion, {
-      values: { [field]: record.row[field] },
-      userId,
-    }),
-  );
+  const unseenStamps = listUnseenStamps(record, operation, stamp);
+  const conflicts = uniqBy(unseenStamps, ([, { version }]) => version).map(([, writeStamp]) => {
+    const fields = unseenStamps
+      .filter(([, { version }]) => version === writeStamp.version)
+      .map(([field]) => field);
+    const write = { ...writeStamp, values: pick(record.row, fields) };
+    return describeConflict('deleted', operation, deletion, write);
+  });
   const row = applyOperationToRow(record.row, operation, stamp.userId);
   return { record: { ...record, row }, conflicts };
 }
@@ -116,15 +108,15 @@ function mergeUpdate(
   operation: SyncOperation,
   stamp: FieldStamp,
 ): MergeResult {
-  const conflicts: ConflictFields[] = [];
+  const conflicts: NewConflict[] = [];
   const supersededFields: string[] = [];
 
   for (const [field, storedStamp] of listUnseenStamps(record, operation, stamp)) {
     if (!(field in operation.payload)) {
       continue;
     }
-    const stored = { values: { [field]: record.row[field] }, userId: storedStamp.userId };
-    const incoming = { values: { [field]: operation.payload[field] }, userId: stamp.userId };
+    const stored = { ...storedStamp, values: { [field]: record.row[field] } };
+    const incoming = { ...stamp, values: { [field]: operation.payload[field] } };
     const [kept, discarded] = isLater(stamp, storedStamp) ? [incoming, stored] : [stored, incoming];
     if (kept === stored) {
       supersededFields.push(field);
@@ -140,7 +132,8 @@ function mergeUpdate(
   }
   const row = applyOperationToRow(record.row, { ...operation, payload }, stamp.userId);
   const stamps = { ...record.stamps, ...mapValues(payload, () => stamp) };
-  return { record: { ...record, row, stamps }, conflicts };
+  const editTimes = { ...row.editTimes, ...mapValues(payload, () => stamp.updatedAt) };
+  return { record: { ...record, row: { ...row, editTimes }, stamps }, conflicts };
 }
 
 /** Returns the fields whose current value the op's author had not seen when making the op. */
@@ -149,7 +142,10 @@ function listUnseenStamps(
   operation: SyncOperation,
   stamp: FieldStamp,
 ): [string, FieldStamp][] {
-  return Object.entries(record.stamps).filter(
+  const { id: creationStamp, ...editStamps } = record.stamps;
+  const fields = findTable(record.tableName)?.fields.shape ?? {};
+  const initialStamps = creationStamp && mapValues(fields, () => creationStamp);
+  return Object.entries({ ...initialStamps, ...editStamps }).filter(
     ([, stored]) =>
       stored.version > (operation.baseVersion ?? 0) &&
       // A failed op that is retried arrives after later ops of the same device.

@@ -14,13 +14,15 @@ export const syncOperationSchema = z.object({
   sequence: z.int().nonnegative(),
   table: z.string().max(64),
   rowId: idSchema,
-  /** `restore` returns a row that the server lost, from a phone that had pulled it. */
+  /** `restore` returns a row as a phone had pulled it before the server lost it or its edits. */
   op: z.enum(['upsert', 'delete', 'restore']),
   /** The changed fields only. */
   payload: z.record(z.string(), z.unknown()),
   /** The version of the row that the author had pulled, or null when the op creates the row. */
   baseVersion: z.int().nonnegative().nullable(),
   updatedAt: instantSchema,
+  /** Only for a `restore`: the `editTimes` of the row. */
+  editTimes: z.record(z.string(), instantSchema).optional(),
 });
 export type SyncOperation = z.infer<typeof syncOperationSchema>;
 

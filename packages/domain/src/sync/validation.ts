@@ -49,7 +49,7 @@ function parseUpdatePayload(table: TableDefinition, payload: Fields): PayloadRes
   return { isValid: true, payload: parsedPayload };
 }
 
-function isUpdatableField(table: TableDefinition, field: string): boolean {
+export function isUpdatableField(table: TableDefinition, field: string): boolean {
   return (
     Object.hasOwn(table.fields.shape, field) &&
     !table.immutableFields?.includes(field) &&

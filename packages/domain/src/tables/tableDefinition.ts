@@ -17,7 +17,11 @@ export const rowMetadataSchema = z.object({
   deletedAt: z.string().nullable(),
 });
 export type RowMetadata = z.infer<typeof rowMetadataSchema>;
-export type SyncedRow = RowMetadata & Fields;
+
+export interface SyncedRow extends RowMetadata, Fields {
+  /** Set by the server on an edited row: when each edited field got its value. */
+  editTimes?: Record<string, string>;
+}
 
 export type WriteKind = 'create' | 'update' | 'delete';
 
