@@ -19,6 +19,7 @@ import { createValidationError } from './http/requestValidation.ts';
 import { createLogger, createRequestLogger } from './logging/logger.ts';
 import type { Mailer } from './mail/mailer.ts';
 import { createSmtpMailer } from './mail/smtpMailer.ts';
+import { EpochService } from './sync/epoch.service.ts';
 
 /** Longer than the idle timeout of common proxies, which would otherwise reuse a closing socket. */
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
@@ -49,6 +50,7 @@ export async function createApp(
     rawBody: true,
     logger: ['fatal', 'error', 'warn'],
   });
+  await app.get(EpochService).startEpochIfRestored();
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   app.set('trust proxy', config.trustedProxyCount);
   app.set('etag', false);

@@ -42,6 +42,10 @@ export class AccessGuard implements CanActivate {
       const farmId = getFarmId(request);
       const { userId } = request.session;
       const membership = await this.memberships.findMembership(this.database, farmId, userId);
+      if (!membership) {
+        // After a restore, this gives the operator the id of a farm that only phones still have.
+        request.log.warn({ farmId, userId }, 'farm not found');
+      }
       authorizeMembership(farmId, membership, rule);
     }
     return true;

@@ -1,4 +1,5 @@
 import type { User } from '@aboio/domain/auth';
+import { idSchema } from '@aboio/domain/text';
 import { Injectable } from '@nestjs/common';
 
 import type { SqlExecutor } from '../database/database.service.ts';
@@ -28,12 +29,25 @@ export class AccountsRepository {
     return rows[0];
   }
 
+  async getIdNamespace(executor: SqlExecutor): Promise<string> {
+    const { rows } = await executor.query<{ namespace: string }>(
+      'SELECT namespace FROM account_id_namespace',
+    );
+    return idSchema.parse(rows[0]?.namespace);
+  }
+
+  /** A deleted account keeps its id. */
+  async isIdTaken(executor: SqlExecutor, userId: string): Promise<boolean> {
+    const { rowCount } = await executor.query('SELECT FROM users WHERE id = $1', [userId]);
+    return rowCount === 1;
+  }
+
   /** Returns false when `account.email` is taken. */
   async insertAccount(executor: SqlExecutor, account: Account): Promise<boolean> {
     const { rowCount } = await executor.query(
       `INSERT INTO users (id, email, name, password_hash, subscription_expires_at, is_email_verified)
        VALUES ($1, $2, $3, $4, $5, $6)
-       ON CONFLICT (email) DO NOTHING`,
+       ON CONFLICT DO NOTHING`,
       [
         account.id,
         account.email,

@@ -1,6 +1,6 @@
 import { ApiError } from '@aboio/domain/errors';
 import { Injectable } from '@nestjs/common';
-import { v7 as createId } from 'uuid';
+import { v5 as createNameBasedId } from 'uuid';
 
 import { DatabaseService, type SqlExecutor } from '../database/database.service.ts';
 import { createAccountDeletedError } from './accountErrors.ts';
@@ -33,7 +33,7 @@ export class AccountsService {
   }
 
   async createAccount(executor: SqlExecutor, fields: Omit<Account, 'id'>): Promise<Account> {
-    const account = { id: createId(), ...fields };
+    const account = { id: await this.deriveAccountId(executor, fields.email), ...fields };
     const isInserted = await this.accounts.insertAccount(executor, account);
     if (!isInserted) {
       throw new ApiError(409, {
@@ -52,5 +52,17 @@ export class AccountsService {
     await this.resetCodes.deleteCode(transaction, userId);
     await this.accounts.updatePasswordHash(transaction, userId, passwordHash);
     await this.sessions.deleteSessions(transaction, userId, keptSessionId);
+  }
+
+  /**
+   * An account that is created again after a restore gets its former id, so its phones open the
+   * database that holds its records.
+   */
+  private async deriveAccountId(executor: SqlExecutor, email: string): Promise<string> {
+    let accountId = createNameBasedId(email, await this.accounts.getIdNamespace(executor));
+    while (await this.accounts.isIdTaken(executor, accountId)) {
+      accountId = createNameBasedId(email, accountId);
+    }
+    return accountId;
   }
 }

@@ -1,9 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { v7 as createId } from 'uuid';
 
-import { DatabaseService } from '../database/database.service.ts';
-import { CountersRepository } from '../sync/counters.repository.ts';
-import { calculateEpochStartVersion } from '../sync/epoch.ts';
+import { FarmsService } from '../farms/farms.service.ts';
+import { EpochService } from '../sync/epoch.service.ts';
 import { AdminAccountsService } from './adminAccounts.service.ts';
 import type { AdminCommand } from './adminCommand.ts';
 import { readPassword } from './readPassword.ts';
@@ -11,9 +9,9 @@ import { readPassword } from './readPassword.ts';
 @Injectable()
 export class AdminService {
   constructor(
-    private readonly database: DatabaseService,
     private readonly accounts: AdminAccountsService,
-    private readonly counters: CountersRepository,
+    private readonly epochs: EpochService,
+    private readonly farms: FarmsService,
   ) {}
 
   /** Returns the line to print. */
@@ -42,16 +40,14 @@ export class AdminService {
       case 'change-email':
         await this.accounts.changeEmail(request.email, request['new-email']);
         return `Changed ${request.email} to ${request['new-email']}`;
+      case 'create-farm': {
+        const { email, id, name, city, state, 'area-ha': areaHa } = request;
+        const owner = await this.accounts.getAccount(email);
+        await this.farms.createFarm(owner.id, { id, name, city, state, areaHa });
+        return `Created farm ${id} for ${email}`;
+      }
       case 'start-epoch':
-        return `Started epoch ${await this.startEpoch()}`;
+        return `Started epoch ${await this.epochs.startEpoch()}`;
     }
-  }
-
-  private async startEpoch(): Promise<string> {
-    const epoch = createId();
-    await this.database.runInTransaction((transaction) =>
-      this.counters.startEpoch(transaction, epoch, calculateEpochStartVersion(new Date())),
-    );
-    return epoch;
   }
 }

@@ -71,7 +71,7 @@ export class AdminAccountsService {
     });
   }
 
-  private async getAccount(email: string): Promise<Account> {
+  async getAccount(email: string): Promise<Account> {
     const account = await this.accounts.findByEmail(this.database, email);
     if (!account) {
       throw new OperatorError(`No account has email ${email}`);

@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { emailSchema } from '@aboio/domain/auth';
+import { areaHaSchema, farmSchema } from '@aboio/domain/farms';
 import { nameSchema } from '@aboio/domain/text';
 import { z } from 'zod';
 
@@ -14,6 +15,7 @@ const USAGE = `Usage: npm run admin -- COMMAND
   reset-password --email EMAIL
   verify-email --email EMAIL
   change-email --email EMAIL --new-email EMAIL
+  create-farm --id UUID --email EMAIL --name NAME --city CITY --state UF --area-ha NUMBER
   start-epoch
 
 create-account and reset-password read the password from standard input.`;
@@ -49,6 +51,12 @@ const adminCommandSchema = z.discriminatedUnion(
       email: emailSchema,
       'new-email': emailSchema,
     }),
+    z.strictObject({
+      command: z.literal('create-farm'),
+      email: emailSchema,
+      ...farmSchema.pick({ id: true, name: true, city: true, state: true }).shape,
+      'area-ha': z.coerce.number('must be a number').pipe(areaHaSchema),
+    }),
     z.strictObject({ command: z.literal('start-epoch') }),
   ],
   'must be one of those below',
@@ -65,6 +73,10 @@ export function parseAdminCommand(args: string[]): AdminCommand {
         'new-email': { type: 'string' },
         name: { type: 'string' },
         'expires-on': { type: 'string' },
+        id: { type: 'string' },
+        city: { type: 'string' },
+        state: { type: 'string' },
+        'area-ha': { type: 'string' },
       },
     });
     return parseOperatorInput(adminCommandSchema, { command: positionals.join(' '), ...values });

@@ -24,9 +24,9 @@ export class MediaModule {
         { provide: MediaStorage, useValue: storage },
         {
           provide: MediaCleanupService,
-          inject: [DatabaseService, PhotosRepository],
-          useFactory: (database: DatabaseService, photos: PhotosRepository) =>
-            new MediaCleanupService(database, photos, storage, logger),
+          inject: [DatabaseService, PhotosRepository, MediaService],
+          useFactory: (database: DatabaseService, photos: PhotosRepository, media: MediaService) =>
+            new MediaCleanupService(database, photos, media, storage, logger),
         },
       ],
     };

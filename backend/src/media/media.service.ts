@@ -54,13 +54,18 @@ export class MediaService {
       await this.storage.saveFile(remoteKey, content);
     }
     if (photo.remoteKey === null) {
-      await this.database.runInTransaction((transaction) =>
-        this.serverRows.writeRows(transaction, { farmId: reference.farmId, userId }, [
-          { tableName: photoTable.name, id: photo.id, fields: { remoteKey } },
-        ]),
-      );
+      await this.saveRemoteKey(userId, reference);
     }
     return { remoteKey };
+  }
+
+  saveRemoteKey(userId: string, reference: PhotoReference): Promise<void> {
+    const fields = { remoteKey: getRemoteKey(reference) };
+    return this.database.runInTransaction((transaction) =>
+      this.serverRows.writeRows(transaction, { farmId: reference.farmId, userId }, [
+        { tableName: photoTable.name, id: reference.photoId, fields },
+      ]),
+    );
   }
 
   async readPhoto(reference: PhotoReference): Promise<{ content: Buffer; mimeType: string }> {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 import type { PhotoReference } from '@aboio/domain/readings';
@@ -14,6 +14,12 @@ function ignoreMissingPath(error: unknown): null {
     return null;
   }
   throw error;
+}
+
+/** A new entry survives a power loss only after its directory is flushed. */
+async function flushDirectory(directory: string): Promise<void> {
+  const handle = await open(directory);
+  await handle.sync().finally(() => handle.close());
 }
 
 /** Stores each file at `<mediaDirectory>/<remoteKey>`. */
@@ -45,5 +51,7 @@ export class MediaStorage {
     } finally {
       await rm(temporaryPath, { force: true });
     }
+    await flushDirectory(dirname(filePath));
+    await flushDirectory(this.mediaDirectory);
   }
 }

@@ -25,6 +25,20 @@ export class PhotosRepository {
     return rows[0]?.data;
   }
 
+  /** Returns the live photos among `photoIds` that have no `remoteKey`. */
+  async listUnlinkedPhotos(
+    executor: SqlExecutor,
+    farmId: string,
+    photoIds: string[],
+  ): Promise<Photo[]> {
+    const { rows } = await executor.query<{ data: Photo }>(
+      `SELECT photos.data ${FROM_FARM_PHOTOS}
+       AND photos.id = ANY($3) AND ${IS_LIVE} AND photos.data ->> 'remoteKey' IS NULL`,
+      [farmId, photoTable.name, photoIds],
+    );
+    return rows.map(({ data }) => data);
+  }
+
   /** Returns those of `photoIds` whose row or reading is deleted. An id with no row is left out. */
   async listDeletedIds(
     executor: SqlExecutor,

@@ -8,6 +8,14 @@ interface Counter {
   lastVersion: number;
 }
 
+/** Restoring a dump creates at least the table anew. */
+const DATABASE_IDENTITY = `concat_ws(
+  ':',
+  (pg_control_system()).system_identifier,
+  (SELECT oid FROM pg_database WHERE datname = current_database()),
+  'server_epoch'::regclass::oid
+)`;
+
 /** Each farm's change counter, and the server epoch within which its values are comparable. */
 @Injectable()
 export class CountersRepository {
@@ -55,6 +63,18 @@ export class CountersRepository {
        SET epoch = $1, start_versions = start_versions || $2::bigint, started_at = now()`,
       [epoch, startVersion],
     );
+  }
+
+  /** Locks the epoch, so that replicas which start together detect a restore once. */
+  async hasDatabaseIdentityChanged(transaction: SqlExecutor): Promise<boolean> {
+    const { rowCount } = await transaction.query(
+      `SELECT FROM server_epoch WHERE database_identity <> ${DATABASE_IDENTITY} FOR UPDATE`,
+    );
+    return rowCount === 1;
+  }
+
+  async saveDatabaseIdentity(transaction: SqlExecutor): Promise<void> {
+    await transaction.query(`UPDATE server_epoch SET database_identity = ${DATABASE_IDENTITY}`);
   }
 
   async listVersionGaps(executor: SqlExecutor, farmId: string): Promise<VersionGap[]> {

@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { ConnectionError, SessionExpiredError } from '@/api/errors';
 import { systemClock } from '@/database/context';
+import { listFarms } from '@/database/farms';
 import { openDatabase } from '@/database/openDatabase';
 
 import { type Account, AccountStore } from './AccountStore';
@@ -63,17 +64,22 @@ export class SessionManager {
 
     return this.mutex.runExclusive(async () => {
       const session = await this.openSession(account);
+      const hasStoredFarms = (await listFarms(session.context.database)).length > 0;
       try {
         await session.tokenStore.saveTokens(response);
         await session.storeFarms(response.farms);
+        if (!isCovered && hasStoredFarms) {
+          session.start();
+          await session.syncNow();
+        }
         if (!isCovered) {
-          await this.uploadUnsentWork(session);
           throw new RuleError('subscription_inactive');
         }
         await session.appLock.updatePassword(password);
         await this.accountStore.saveAccount(account);
       } catch (error) {
-        await this.closeSession(session, { keepsData: false });
+        // A restored server may lack a renewal, and with it records that only this phone has.
+        await this.closeSession(session, { keepsData: hasStoredFarms });
         throw error;
       }
       this.session = session;
@@ -97,13 +103,6 @@ export class SessionManager {
     const userId = account.user.id;
     const database = await openDatabase(await this.options.services.databaseFiles.open(userId));
     return new UserSession({ database, userId, clock: systemClock }, account, this.options);
-  }
-
-  private async uploadUnsentWork(session: UserSession): Promise<void> {
-    if (await session.hasUnsentWork()) {
-      session.start();
-      await session.syncNow();
-    }
   }
 
   private async closeSession(

@@ -5,6 +5,7 @@ import {
   type MemberFarm,
 } from '@aboio/domain/farms';
 import { Mutex } from 'async-mutex';
+import { sum } from 'es-toolkit';
 
 import { AuthenticatedClient } from '@/api/AuthenticatedClient';
 import { SessionExpiredError } from '@/api/errors';
@@ -13,6 +14,7 @@ import { createSyncTransport } from '@/api/syncTransport';
 import { TokenStore } from '@/api/TokenStore';
 import type { UserContext } from '@/database/context';
 import type { CommitListener } from '@/database/Database';
+import { listFarms } from '@/database/farms';
 import { transactFarm } from '@/database/farmTransaction';
 import { recordLatestTime } from '@/database/subscriptionAccess';
 import type { PlatformServices } from '@/platform';
@@ -21,6 +23,7 @@ import { syncOrRecreateFarm } from '@/sync/lostFarm';
 import type { ProgressListener } from '@/sync/pull';
 import { syncFarm } from '@/sync/syncFarm';
 import { SyncScheduler, type SyncStatus } from '@/sync/SyncScheduler';
+import { countUnconfirmedRows } from '@/sync/unconfirmedRows';
 
 import { type Account, AccountStore } from './AccountStore';
 import { AppLock } from './AppLock';
@@ -112,7 +115,11 @@ export class UserSession {
   async hasUnsentWork(): Promise<boolean> {
     const counts = await getUnsentCounts(this.context, this.options.syncTasks);
     const draftCount = await countDrafts(this.context.database);
-    return counts.pendingCount + counts.failedCount + draftCount > 0;
+    const farms = await listFarms(this.context.database);
+    const unconfirmedCounts = await Promise.all(
+      farms.map(({ id }) => countUnconfirmedRows({ ...this.context, farmId: id })),
+    );
+    return counts.pendingCount + counts.failedCount + draftCount + sum(unconfirmedCounts) > 0;
   }
 
   async refreshFarms(): Promise<void> {

@@ -7,6 +7,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vites
 
 import { getRow } from '@/database/rowReader';
 import { recordReading } from '@/features/readings/services/recordReading';
+import { createFarmBackup, restoreFarmBackup } from '@dev/server/farmBackup.ts';
 import { startTestServer } from '@dev/server/testServer.ts';
 import { signInToApi } from '@dev/testing/apiSession.ts';
 import { deleteRow, insertPaddock, insertRow } from '@dev/testing/herdFixtures.ts';
@@ -195,5 +196,17 @@ describe('the daily cleanup', () => {
     vi.advanceTimersByTime(CLEANUP_INTERVAL_MS);
 
     await expect.poll(() => readdir(directory), { timeout: 10_000 }).toEqual(expectedIds);
+  });
+
+  it('links a returned row to the file that outlasted a restore', async () => {
+    const backup = await createFarmBackup(server.pool, phone.farmId);
+    await uploadPhoto();
+    await restoreFarmBackup(server.pool, phone.farmId, backup);
+
+    vi.advanceTimersByTime(CLEANUP_INTERVAL_MS);
+
+    await expect
+      .poll(() => phone.sync().then(() => getRow(phone, photoTable, photoId)), { timeout: 10_000 })
+      .toMatchObject({ remoteKey: `${phone.farmId}/${photoId}` });
   });
 });

@@ -13,6 +13,7 @@ import {
   signInFarmOwner,
   signInMember,
 } from '@dev/server/__tests__/apiClient.ts';
+import { restoreFarmBackup } from '@dev/server/farmBackup.ts';
 import { setSubscription } from '@dev/server/testAccounts.ts';
 import { insertLot, insertPaddock, insertRow } from '@dev/testing/herdFixtures.ts';
 import { InMemorySecureStorage } from '@dev/testing/InMemorySecureStorage.ts';
@@ -143,6 +144,41 @@ it('uploads the unsent work before it refuses a sign-in with an inactive subscri
   await expect(signInAndSync(owner.account)).rejects.toThrow('subscription_inactive');
 
   expect(await listServerLotNames()).toEqual(['A']);
+});
+
+describe('synced records of a farm and a renewal that a restore has lost', () => {
+  beforeEach(async () => {
+    await saveLotsOffline(['A']);
+    await reconnect();
+    isConnected = false;
+    await setSubscription(server.pool, owner.account.id, '2020-01-01');
+    await restoreFarmBackup(server.pool, owner.farm.id, {});
+  });
+
+  async function signInAfterRenewal() {
+    await setSubscription(server.pool, owner.account.id, '2099-01-01');
+    await signInAndSync(owner.account);
+  }
+
+  it('outlast a sign-out', async () => {
+    await reconnect();
+    await store.dispatch(signOut());
+
+    await signInAfterRenewal();
+
+    expect(await listServerLotNames()).toEqual(['A']);
+  });
+
+  it('outlast a refused sign-in', async () => {
+    await server.pool.query('DELETE FROM sessions');
+    await reconnect();
+    await vi.waitUntil(() => store.getState().session.phase === 'signedOut', { timeout: 20_000 });
+    await expect(signInAndSync(owner.account)).rejects.toThrow('subscription_inactive');
+
+    await signInAfterRenewal();
+
+    expect(await listServerLotNames()).toEqual(['A']);
+  });
 });
 
 it('deletes the database when the account was deleted on another phone', async () => {
