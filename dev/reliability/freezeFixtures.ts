@@ -49,7 +49,9 @@ try {
   const session = await signInToApi(server.url, await server.createAccount(FIXTURE_LOGIN));
   let serial = 0;
   const phone = new SimulatedPhone(session);
-  await phone.openFarm(await session.createFarm(FARM_REQUEST), () => (serial += 1));
+  const farm = await session.createFarm(FARM_REQUEST);
+  await phone.openFarm(farm.id, () => (serial += 1));
+  await phone.sync();
   await runActions(phone, [
     'createLot',
     'registerAnimal',
@@ -62,6 +64,7 @@ try {
   await phone.syncWithFault({
     phoneIndex: 0,
     pageRowCount: 5000,
+    splitsPages: false,
     fault: { kind: 'lostResponse', requestIndex: 0 },
   });
   await runActions(phone, [

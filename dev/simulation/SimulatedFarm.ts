@@ -1,19 +1,22 @@
 import { DEFAULT_PERMISSIONS, type Permissions } from '@aboio/domain/access';
 import type { MemberFarm } from '@aboio/domain/farms';
+import { millisecondsInDay } from 'date-fns/constants';
 import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
 
 import { selectOperations } from '@/database/operationLog';
 import { retryFailedGroups } from '@/sync/failedGroups';
-import { getSyncState } from '@/sync/syncState';
+import { RECOVERY_TIMEOUT_DAYS } from '@/sync/waitingGroups';
 
 import { createFarmBackup, type FarmBackup, restoreFarmBackup } from '../server/farmBackup.ts';
 import type { TestServer } from '../server/testServer.ts';
 import type { ApiSession } from '../testing/apiSession.ts';
-import { assertInvariants, listStoredRecords, type StoredRecord } from './assertInvariants.ts';
+import { assertInvariants } from './assertInvariants.ts';
 import type { History } from './findLostWrites.ts';
-import type { Step } from './scenario.ts';
+import { MAX_CLOCK_OFFSET_MS, type Step } from './scenario.ts';
+import { findPermissions, listAppliedOperationIds } from './serverState.ts';
 import type { SimulatedPhone } from './SimulatedPhone.ts';
+import { runWithStalledPush } from './stalledPush.ts';
 import type { ActionName } from './userActions.ts';
 
 const MAX_SYNC_ROUND_COUNT = 40;
@@ -47,8 +50,7 @@ function getItem<Item>(items: Item[], index: number): Item {
 export class SimulatedFarm {
   private readonly phones: SimulatedPhone[];
   private backup: FarmBackup = {};
-  private readonly recordsBeforeRestore: StoredRecord[] = [];
-  private isRestored = false;
+  private readonly idsAppliedBeforeRestore: string[] = [];
   private serial = 0;
 
   constructor(
@@ -66,12 +68,15 @@ export class SimulatedFarm {
     }
     this.backup = await createFarmBackup(server.pool, this.farm.id);
     await Promise.all(
-      this.phones.map((phone) => phone.openFarm(this.farm, () => (this.serial += 1))),
+      this.phones.map((phone) => phone.openFarm(this.farm.id, () => (this.serial += 1))),
     );
+    await getItem(this.phones, 0).sync();
     for (const [choice, name] of INITIAL_ACTION_NAMES.entries()) {
       await getItem(this.phones, 0).runAction({ name, choice });
     }
-    await this.syncEveryPhone();
+    for (const phone of this.phones) {
+      await phone.sync();
+    }
   }
 
   async runStep(step: Step): Promise<void> {
@@ -93,6 +98,11 @@ export class SimulatedFarm {
           step.runs.map((run) => getItem(phones, run.phoneIndex).syncWithFault(run)),
         );
         return;
+      case 'syncDuringStalledPush':
+        return runWithStalledPush(
+          server.pool,
+          step.phoneIndexes.map((index) => () => getItem(phones, index).sync()),
+        );
       case 'setClockOffset':
         getItem(phones, step.phoneIndex).clockOffsetMs = step.offsetMs;
         return;
@@ -101,34 +111,33 @@ export class SimulatedFarm {
       case 'retryFailures':
         return retryFailedGroups(getItem(phones, step.phoneIndex));
       case 'discardFailures':
-        // After a restore, other phones may already hold what a failed op wrote.
-        return this.isRestored ? undefined : getItem(phones, step.phoneIndex).discardFailures();
+        return getItem(phones, step.phoneIndex).discardFailures();
+      case 'revokeMember':
+        return this.revokeMember(getItem(members, step.memberIndex));
+      case 'reinstallApp':
+        return getItem(phones, step.phoneIndex).reinstallApp();
       case 'createBackup':
         this.backup = await createFarmBackup(server.pool, farm.id);
         return;
       case 'restoreBackup':
-        this.isRestored = true;
-        this.recordsBeforeRestore.push(...(await listStoredRecords(server.pool, farm.id)));
-        return restoreFarmBackup(server.pool, farm.id, this.backup);
+        return this.restoreBackup();
     }
   }
 
-  /** Syncs with no faults until nothing changes, then discards the groups that are listed as failed. */
+  /** Syncs with no faults, lets the recovery timeout pass, and discards what is listed as failed. */
   async reachQuiescence(): Promise<void> {
-    if (this.isRestored) {
-      // A lost row returns only through a member who may write it.
-      for (const member of this.environment.members) {
-        await this.setPermissions(member, DEFAULT_PERMISSIONS.owner);
-      }
-      await Promise.all(this.phones.map((phone) => retryFailedGroups(phone)));
-    }
-    await this.syncUntilUnchanged();
-    await Promise.all(this.phones.map((phone) => phone.discardFailures()));
+    await this.repeatUntilUnchanged((phone) => phone.sync());
+    await this.repeatUntilUnchanged(async (phone) => {
+      phone.clockOffsetMs = MAX_CLOCK_OFFSET_MS + (RECOVERY_TIMEOUT_DAYS + 1) * millisecondsInDay;
+      await phone.sync();
+      await phone.discardFailures();
+    });
   }
 
-  async checkInvariants(): Promise<History> {
-    const records = await listStoredRecords(this.environment.server.pool, this.farm.id);
-    return assertInvariants(this.phones, records, this.recordsBeforeRestore);
+  checkInvariants(): Promise<History> {
+    const { phones, idsAppliedBeforeRestore } = this;
+    const { pool } = this.environment.server;
+    return assertInvariants({ pool, farmId: this.farm.id, phones, idsAppliedBeforeRestore });
   }
 
   async stop(): Promise<void> {
@@ -137,10 +146,28 @@ export class SimulatedFarm {
     await pool.query('DELETE FROM farms WHERE id = $1', [this.farm.id]);
   }
 
-  private async syncUntilUnchanged(): Promise<void> {
+  /** Only the owner's phones must return what they show: a member may not be allowed to write it. */
+  private async restoreBackup(): Promise<void> {
+    const { pool } = this.environment.server;
+    const appliedIds = await listAppliedOperationIds(pool, this.farm.id);
+    const appliedOperations = this.phones
+      .flatMap(({ saveLog }) => [...saveLog.operations, ...saveLog.abandonedOperations])
+      .filter(({ id }) => appliedIds.includes(id));
+    for (const phone of this.phones.filter(({ userId }) => userId === this.farm.ownerId)) {
+      phone.saveLog.recordHeldWrites(appliedOperations, await phone.readRowsById());
+    }
+    this.idsAppliedBeforeRestore.push(...appliedIds);
+    await restoreFarmBackup(pool, this.farm.id, this.backup);
+  }
+
+  private async repeatUntilUnchanged(
+    work: (phone: SimulatedPhone) => Promise<void>,
+  ): Promise<void> {
     for (let round = 0; round < MAX_SYNC_ROUND_COUNT; round += 1) {
       const previousPositions = await this.readSyncPositions();
-      await this.syncEveryPhone();
+      for (const phone of this.phones) {
+        await work(phone);
+      }
       if (isEqual(await this.readSyncPositions(), previousPositions)) {
         return;
       }
@@ -151,20 +178,27 @@ export class SimulatedFarm {
   private readSyncPositions(): Promise<unknown[]> {
     return Promise.all(
       this.phones.map(async (phone) => [
-        (await getSyncState(phone)).cursor,
+        await phone.database.getAll('SELECT cursor FROM syncStates'),
         await selectOperations(phone, 'WHERE farmId = :farmId AND acknowledgedAt IS NULL'),
       ]),
     );
   }
 
-  private async syncEveryPhone(): Promise<void> {
-    for (const phone of this.phones) {
-      await phone.sync();
+  private async revokeMember({ user }: ApiSession): Promise<void> {
+    const { server, owner } = this.environment;
+    if (await findPermissions(server.pool, this.farm.id, user.id)) {
+      const url = `/farms/${this.farm.id}/members/${user.id}`;
+      await owner.client.request({ method: 'DELETE', url }, z.unknown());
     }
   }
 
+  /** A revoked member joins again. */
   private async setPermissions({ user }: ApiSession, permissions: Permissions): Promise<void> {
-    await this.environment.owner.client.request(
+    const { server, owner } = this.environment;
+    if (!(await findPermissions(server.pool, this.farm.id, user.id))) {
+      return server.addMember(this.farm.id, user.id, 'manager', permissions);
+    }
+    await owner.client.request(
       {
         method: 'PUT',
         url: `/farms/${this.farm.id}/members/${user.id}`,

@@ -1,18 +1,13 @@
 import { ApiError, RuleError } from '@aboio/domain/errors';
-import type { MemberFarm } from '@aboio/domain/farms';
-import {
-  type PushRequest,
-  SYNCED_TABLES,
-  type SyncOperation,
-  type SyncTransport,
-} from '@aboio/domain/sync';
-import type { Fields, SyncedRow } from '@aboio/domain/tables';
-import { partition, pick } from 'es-toolkit';
+import { farmListResponseSchema } from '@aboio/domain/farms';
+import { type PushRequest, SYNCED_TABLES, type SyncTransport } from '@aboio/domain/sync';
+import type { SyncedRow } from '@aboio/domain/tables';
 
 import { ConnectionError } from '@/api/errors';
 import { createSyncTransport } from '@/api/syncTransport';
 import type { FarmContext } from '@/database/context';
 import { Database } from '@/database/Database';
+import { findFarm } from '@/database/farms';
 import { openDatabase } from '@/database/openDatabase';
 import { selectOperations } from '@/database/operationLog';
 import { listRows } from '@/database/rowReader';
@@ -23,23 +18,17 @@ import { syncFarm } from '@/sync/syncFarm';
 import type { ApiSession } from '../testing/apiSession.ts';
 import { openNodeSqlConnection } from '../testing/nodeSqlConnection.ts';
 import { observeStatements } from '../testing/observeStatements.ts';
-import { createFaultyTransport } from './faultyTransport.ts';
+import { createFaultyTransport, InjectedRefusal } from './faultyTransport.ts';
+import { SaveLog } from './SaveLog.ts';
 import type { SyncRun } from './scenario.ts';
 import { type Action, USER_ACTIONS } from './userActions.ts';
-
-export interface SavedOperation extends SyncOperation {
-  userId: string;
-  /** The row as the phone showed it, and the values that the user's discarded edits had replaced. */
-  seenValues: Fields[];
-}
 
 class CrashError extends Error {}
 
 /** The app's database and sync engine, with a record of everything that its user has saved. */
 export class SimulatedPhone implements FarmContext {
   clockOffsetMs = 0;
-  /** Leaves out the ops that the user has discarded. */
-  savedOperations: SavedOperation[] = [];
+  saveLog = new SaveLog();
   readonly clock = { now: (): Date => new Date(Date.now() + this.clockOffsetMs) };
   readonly userId: string;
   farmId = '';
@@ -56,24 +45,33 @@ export class SimulatedPhone implements FarmContext {
   });
   database = new Database(this.connection);
 
-  constructor(session: ApiSession) {
+  constructor(private readonly session: ApiSession) {
     this.userId = session.user.id;
     this.transport = createSyncTransport(session.client);
   }
 
-  /** Forgets the previous farm, which costs less than a new database for each run. */
-  async openFarm(farm: MemberFarm, createSerial: () => number): Promise<void> {
+  /** Wipes the previous farm, which costs less than a new database for each run. */
+  async openFarm(farmId: string, createSerial: () => number): Promise<void> {
     this.database = await openDatabase(this.connection);
-    await wipeFarm(this);
-    this.farmId = farm.id;
+    await this.reinstallApp();
+    this.farmId = farmId;
     this.createSerial = createSerial;
     this.clockOffsetMs = 0;
-    this.savedOperations = [];
+    this.saveLog = new SaveLog();
     this.delayedRequests = [];
-    await storeFarms(this, [farm]);
+  }
+
+  /** To the server, the previous installation is a phone that never syncs again. */
+  async reinstallApp(): Promise<void> {
+    await wipeFarm(this);
+    await this.connection.execute('DELETE FROM installation');
+    this.saveLog.recordWipe();
   }
 
   async runAction({ name, choice }: Action): Promise<void> {
+    if (!(await findFarm(this))) {
+      return;
+    }
     const seenRows = await this.readRowsById();
     const [latest] = await selectOperations(
       this,
@@ -89,21 +87,29 @@ export class SimulatedPhone implements FarmContext {
     const operations = await selectOperations(
       this,
       'WHERE farmId = :farmId AND sequence > :sequence',
-      {
-        sequence: latest?.sequence ?? 0,
-      },
+      { sequence: latest?.sequence ?? 0 },
     );
     for (const operation of operations) {
-      this.savedOperations.push({
-        ...operation,
-        userId: this.userId,
-        seenValues: [seenRows.get(operation.rowId) ?? {}],
-      });
+      const seenValues = [seenRows.get(operation.rowId) ?? {}];
+      this.saveLog.operations.push({ ...operation, seenValues });
     }
   }
 
-  sync(): Promise<void> {
-    return syncFarm(this, this.transport);
+  async sync(transport = this.transport): Promise<void> {
+    if (!(await findFarm(this))) {
+      const { farms } = await this.session.client.request(
+        { url: '/farms' },
+        farmListResponseSchema,
+      );
+      await storeFarms(this, farms);
+      if (farms.length === 0) {
+        return;
+      }
+    }
+    await syncFarm(this, transport);
+    if (!(await findFarm(this))) {
+      this.saveLog.recordWipe();
+    }
   }
 
   /** Rejects on any failure that `run.fault` does not explain, such as a 500. */
@@ -116,11 +122,11 @@ export class SimulatedPhone implements FarmContext {
     this.statementCountUntilCrash =
       run.fault.kind === 'restart' ? run.fault.statementCount : Infinity;
     try {
-      await syncFarm(this, transport);
+      await this.sync(transport);
     } catch (error) {
       if (error instanceof CrashError) {
         this.database = await openDatabase(this.connection);
-      } else if (!(error instanceof ConnectionError)) {
+      } else if (!(error instanceof ConnectionError || error instanceof InjectedRefusal)) {
         throw error;
       }
     } finally {
@@ -131,37 +137,27 @@ export class SimulatedPhone implements FarmContext {
 
   async discardFailures(): Promise<void> {
     for (const { operationGroupId } of (await listFailedGroups(this)).flat()) {
-      const discardedIds = (await listGroupsToDiscard(this, operationGroupId))
-        .flat()
-        .map(({ id }) => id);
+      this.saveLog.recordDiscard((await listGroupsToDiscard(this, operationGroupId)).flat());
       await discardFailedGroup(this, operationGroupId);
-      this.removeSavedOperations(discardedIds);
     }
   }
 
-  private removeSavedOperations(operationIds: string[]): void {
-    const [removed, kept] = partition(this.savedOperations, ({ id }) => operationIds.includes(id));
-    this.savedOperations = kept;
-    for (const { rowId, sequence, payload, seenValues } of removed) {
-      const replacedValues = seenValues.map((values) => pick(values, Object.keys(payload)));
-      kept
-        .filter((operation) => operation.rowId === rowId && operation.sequence > sequence)
-        .forEach((operation) => operation.seenValues.push(...replacedValues));
-    }
+  async readRowsById(): Promise<Map<string, SyncedRow>> {
+    const rows = await Promise.all(
+      SYNCED_TABLES.map((table) => listRows(this, table, { includeDeleted: true })),
+    );
+    return new Map(rows.flat().map((row) => [row.id, row]));
   }
 
+  /** A restore or a revocation may have happened since the original request. */
   private async deliverDuplicate(request: PushRequest): Promise<void> {
     try {
       await this.transport.push(request);
     } catch (error) {
-      if (!(error instanceof ApiError && error.body.code === 'epoch_changed')) {
+      const code = error instanceof ApiError ? error.body.code : null;
+      if (code !== 'epoch_changed' && code !== 'membership_revoked') {
         throw error;
       }
     }
-  }
-
-  private async readRowsById(): Promise<Map<string, SyncedRow>> {
-    const rows = await Promise.all(SYNCED_TABLES.map((table) => listRows(this, table)));
-    return new Map(rows.flat().map((row) => [row.id, row]));
   }
 }

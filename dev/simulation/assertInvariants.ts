@@ -1,64 +1,47 @@
 import assert from 'node:assert/strict';
 
-import {
-  conflictTable,
-  groupRowsByTable,
-  listReadableTableNames,
-  type ServerRecord,
-} from '@aboio/domain/sync';
+import { conflictTable, groupRowsByTable, listReadableTableNames } from '@aboio/domain/sync';
 import { difference } from 'es-toolkit';
 import type pg from 'pg';
 
-import { getFarm } from '@/database/farms';
 import { transactFarm } from '@/database/farmTransaction';
 import { writeRows } from '@/database/rowWriter';
 import { wipeFarm } from '@/sync/farmAccess';
 import { getOutboxCounts } from '@/sync/outbox';
+import { savePulledEdits } from '@/sync/pulledEdits';
 
 import { dumpFarmRows } from '../testing/dumpFarmRows.ts';
 import { findLostWrites, findRepeatedWrites, type History } from './findLostWrites.ts';
+import {
+  findPermissions,
+  listAppliedOperationIds,
+  listStoredRecords,
+  type StoredRecord,
+} from './serverState.ts';
 import type { SimulatedPhone } from './SimulatedPhone.ts';
 
-export type StoredRecord = Pick<ServerRecord, 'tableName' | 'accessTableName' | 'row'>;
-
-export async function listStoredRecords(pool: pg.Pool, farmId: string): Promise<StoredRecord[]> {
-  const { rows } = await pool.query<StoredRecord>(
-    `SELECT table_name AS "tableName", access_table_name AS "accessTableName", data AS "row"
-     FROM synced_rows
-     WHERE farm_id = $1`,
-    [farmId],
-  );
-  return rows;
+interface QuiescentFarm {
+  pool: pg.Pool;
+  farmId: string;
+  phones: SimulatedPhone[];
+  idsAppliedBeforeRestore: string[];
 }
 
-function listConflictRows(records: StoredRecord[]): StoredRecord['row'][] {
-  return records.filter(({ tableName }) => tableName === conflictTable.name).map(({ row }) => row);
-}
-
-/** Call after quiescence. Returns what was checked. */
-export async function assertInvariants(
-  phones: SimulatedPhone[],
-  records: StoredRecord[],
-  recordsBeforeRestore: StoredRecord[],
-): Promise<History> {
-  const earlierConflicts = listConflictRows(recordsBeforeRestore);
-  const history = {
-    operations: phones.flatMap((phone) => phone.savedOperations),
-    serverRows: records.map(({ row }) => row),
-    conflicts: [...listConflictRows(records), ...earlierConflicts].map((row) =>
-      conflictTable.fields.strip().parse(row),
-    ),
-  };
-
+/** Returns what was checked. */
+export async function assertInvariants(farm: QuiescentFarm): Promise<History> {
+  const { pool, farmId, phones } = farm;
+  const records = await listStoredRecords(pool, farmId);
+  const history = await buildHistory(farm, records);
   for (const phone of phones) {
     assert.deepEqual(
       { ...(await getOutboxCounts(phone.database)) },
       { pendingGroupCount: 0, failedGroupCount: 0 },
     );
+    const permissions = await findPermissions(pool, farmId, phone.userId);
+    const readableNames = permissions ? listReadableTableNames(permissions) : [];
     await assertEqualsRebuild(
       phone,
-      records,
-      earlierConflicts.map(({ id }) => id),
+      records.filter(({ accessTableName }) => readableNames.includes(accessTableName)),
     );
   }
   assert.deepEqual(findLostWrites(history), []);
@@ -66,29 +49,47 @@ export async function assertInvariants(
   return history;
 }
 
-/** Compares synced rows and derived state with those after a wipe and one write of the server's rows. */
-async function assertEqualsRebuild(
-  phone: SimulatedPhone,
+async function buildHistory(
+  { pool, farmId, phones, idsAppliedBeforeRestore }: QuiescentFarm,
   records: StoredRecord[],
-  earlierConflictIds: string[],
-): Promise<void> {
-  const farm = await getFarm(phone);
-  const readableNames = listReadableTableNames(farm.permissions);
-  const upserted = groupRowsByTable(
-    records.filter(({ accessTableName }) => readableNames.includes(accessTableName)),
-  );
+): Promise<History> {
+  const appliedIds = await listAppliedOperationIds(pool, farmId);
+  const undoneIds = difference(idsAppliedBeforeRestore, appliedIds);
+  const abandonedOperations = phones.flatMap(({ saveLog }) => saveLog.abandonedOperations);
+  const survivingOperations = [
+    ...phones.flatMap(({ saveLog }) => saveLog.operations),
+    ...abandonedOperations.filter(({ id }) => appliedIds.includes(id)),
+  ];
+  return {
+    operations: [
+      ...survivingOperations,
+      ...abandonedOperations.filter(({ id }) => undoneIds.includes(id)),
+    ],
+    requiredOperations: [
+      ...survivingOperations,
+      ...phones.flatMap(({ saveLog }) => saveLog.heldOperations),
+    ],
+    serverRows: records.map(({ row }) => row),
+    conflicts: records
+      .filter(({ tableName }) => tableName === conflictTable.name)
+      .map(({ row }) => conflictTable.fields.strip().parse(row)),
+  };
+}
+
+/** Compares synced rows and derived state with those after a wipe and one write of `records`. */
+async function assertEqualsRebuild(phone: SimulatedPhone, records: StoredRecord[]): Promise<void> {
   const actualRows = await dumpFarmRows(phone);
   await wipeFarm(phone);
-  await transactFarm(phone, (scope) => writeRows(scope, { upserted }));
+  await transactFarm(phone, async (scope) => {
+    await writeRows(scope, { upserted: groupRowsByTable(records) });
+    await savePulledEdits(scope, records);
+  });
   const expectedRows = await dumpFarmRows(phone);
 
   assert.deepEqual(
     {
       missingRows: difference(expectedRows, actualRows),
-      // A phone keeps the conflicts that a restore removed from the server.
-      surplusRows: difference(actualRows, expectedRows).filter(
-        (line) => !earlierConflictIds.some((id) => line.includes(id)),
-      ),
+      surplusRows: difference(actualRows, expectedRows),
     },
     { missingRows: [], surplusRows: [] },
   );

@@ -1,3 +1,4 @@
+import { ApiError } from '@aboio/domain/errors';
 import {
   encodeCursor,
   groupRowsByTable,
@@ -7,10 +8,12 @@ import {
   type PushResponse,
   type SyncTransport,
 } from '@aboio/domain/sync';
-import { sortBy } from 'es-toolkit';
+import { rowMetadataSchema } from '@aboio/domain/tables';
+import { chunk, range, sortBy } from 'es-toolkit';
 
 import { ConnectionError } from '@/api/errors';
 import { listTableRows } from '@/sync/rebuildRows';
+import { MAX_BATCH_WRITE_COUNT } from '@/sync/splitRows';
 
 import type { SyncRun } from './scenario.ts';
 import type { Action } from './userActions.ts';
@@ -18,6 +21,26 @@ import type { Action } from './userActions.ts';
 interface FaultHandlers {
   runAction: (action: Action) => Promise<void>;
   delayRequest: (request: PushRequest) => void;
+}
+
+/** What a proxy or an overloaded server answers to a whole request. */
+export class InjectedRefusal extends ApiError {
+  constructor(status: number) {
+    super(status, { code: 'injected_refusal', message: `The request was refused with ${status}` });
+  }
+}
+
+const SPLIT_PAGE_TRANSACTION_COUNT = 3;
+
+/** Adds rows of an unknown table, so that the phone stores the real rows in several transactions. */
+function padPage(page: PullResponse): PullResponse {
+  const rows = sortBy(Object.values(page.rows).flat(), ['version']);
+  const padding = chunk(rows, Math.ceil((rows.length + 1) / SPLIT_PAGE_TRANSACTION_COUNT))
+    .slice(1)
+    .flatMap((batch) => batch.slice(0, 1))
+    .map((row) => ({ ...rowMetadataSchema.parse(row), id: 'padding' }))
+    .flatMap((row) => range(MAX_BATCH_WRITE_COUNT).map(() => row));
+  return { ...page, rows: { ...page.rows, padding } };
 }
 
 /** Returns what a server with a smaller page would, so that a child may precede its parent. */
@@ -38,7 +61,7 @@ function truncatePage(request: PullRequest, page: PullResponse, rowCount: number
 
 export function createFaultyTransport(
   transport: SyncTransport,
-  { fault, pageRowCount }: SyncRun,
+  { fault, pageRowCount, splitsPages }: SyncRun,
   handlers: FaultHandlers,
 ): SyncTransport {
   let requestCount = 0;
@@ -49,6 +72,9 @@ export function createFaultyTransport(
     requestCount += 1;
     if (isAffected && fault.kind === 'lostRequest') {
       throw new ConnectionError('the request was lost');
+    }
+    if (isAffected && fault.kind === 'refusal') {
+      throw new InjectedRefusal(fault.status);
     }
     const response = await send();
     if (isAffected && fault.kind === 'lostResponse') {
@@ -61,7 +87,10 @@ export function createFaultyTransport(
     return response;
   }
 
-  async function pushWithDuplicate(request: PushRequest): Promise<PushResponse> {
+  async function pushWithFault(request: PushRequest): Promise<PushResponse> {
+    if (fault.kind === 'sizeLimit' && request.operations.length > fault.maxOperationCount) {
+      throw new InjectedRefusal(413);
+    }
     if (fault.kind === 'delayedDuplicate') {
       handlers.delayRequest(request);
     }
@@ -73,11 +102,12 @@ export function createFaultyTransport(
   }
 
   return {
-    push: (request) => sendWithFault(() => pushWithDuplicate(request)),
+    push: (request) => sendWithFault(() => pushWithFault(request)),
     pull: async (request) => {
       pullCount += 1;
       const page = await sendWithFault(() => transport.pull(request));
-      return truncatePage(request, page, pageRowCount * pullCount);
+      const shortPage = truncatePage(request, page, pageRowCount * pullCount);
+      return splitsPages ? padPage(shortPage) : shortPage;
     },
   };
 }

@@ -1,21 +1,25 @@
+import { isDerivedId } from '@aboio/domain/ids';
 import { type ConflictFields, groupOperations } from '@aboio/domain/sync';
 import type { SyncedRow } from '@aboio/domain/tables';
 import { isEqual } from 'es-toolkit';
-import { version as getUuidVersion } from 'uuid';
 
-import type { SavedOperation } from './SimulatedPhone.ts';
+import type { SavedOperation } from './SaveLog.ts';
 
 // These rules use what each user saw and saved, and none of the versions or stamps of the merge.
 
 export interface History {
+  /** Every saved op, except those abandoned before they reached the server. */
   operations: SavedOperation[];
+  /** The writes that the server or some phone still had after every restore, wipe and discard. */
+  requiredOperations: SavedOperation[];
   serverRows: SyncedRow[];
   conflicts: ConflictFields[];
 }
 
 /** Describes each saved write that is not in effect, not listed, and not knowingly replaced. */
-export function findLostWrites({ operations, serverRows, conflicts }: History): string[] {
-  return operations.flatMap((operation) => {
+export function findLostWrites(history: History): string[] {
+  const { operations, requiredOperations, serverRows, conflicts } = history;
+  return requiredOperations.flatMap((operation) => {
     const isSameRow = ({ rowId }: { rowId: string }): boolean => rowId === operation.rowId;
     const row = serverRows.find(({ id }) => id === operation.rowId);
     const rowConflicts = conflicts.filter(isSameRow);
@@ -23,7 +27,7 @@ export function findLostWrites({ operations, serverRows, conflicts }: History): 
 
     if (operation.op === 'delete') {
       const isSkipped = rowConflicts.some(
-        ({ kind, discardedBy }) => kind === 'duplicate' && discardedBy === operation.userId,
+        ({ kind, discardedValues }) => kind === 'duplicate' && isEqual(discardedValues, {}),
       );
       return row?.deletedAt || isSkipped ? [] : [`${rowName} was not deleted`];
     }
@@ -55,7 +59,7 @@ function replacesSeenValue(
 /** Only a derived id can be created by two phones. Any other `duplicate` is an op applied twice. */
 export function findRepeatedWrites({ operations, conflicts }: History): ConflictFields[] {
   const explainedIds = groupOperations(operations)
-    .filter((group) => group.some(({ rowId }) => getUuidVersion(rowId) === 5))
+    .filter((group) => group.some(({ rowId }) => isDerivedId(rowId)))
     .flatMap((group) => group.map(({ rowId }) => rowId));
   return conflicts.filter(
     ({ kind, rowId }) => kind === 'duplicate' && !explainedIds.includes(rowId),

@@ -7,9 +7,11 @@ import { z } from 'zod';
 import { parseOperatorInput } from '@backend/process/operatorError.ts';
 import { runEntryPoint } from '@backend/process/runEntryPoint.ts';
 
+import { checkDatabaseOutages } from '../reliability/checkDatabaseOutages.ts';
 import { drainBacklog } from '../reliability/drainBacklog.ts';
 import { startTestServer, type TestServer } from '../server/testServer.ts';
 import { runSimulation } from './runSimulation.ts';
+import { OVERLAPPING_PUSH_SCENARIO } from './scenario.ts';
 
 const optionsSchema = z.object({
   runs: z.coerce.number('must be a positive integer').int().positive().default(100),
@@ -19,6 +21,7 @@ const optionsSchema = z.object({
     .default(randomInt(2 ** 31)),
   shrink: z.boolean().default(false),
   backlog: z.boolean().default(false),
+  outages: z.boolean().default(false),
 });
 
 async function checkFullBacklog(server: TestServer): Promise<void> {
@@ -47,9 +50,14 @@ await runEntryPoint(async () => {
       seed: { type: 'string' },
       shrink: { type: 'boolean' },
       backlog: { type: 'boolean' },
+      outages: { type: 'boolean' },
     },
   });
-  const { runs, seed, shrink, backlog } = parseOperatorInput(optionsSchema, values);
+  const { runs, seed, shrink, backlog, outages } = parseOperatorInput(optionsSchema, values);
+  if (outages) {
+    await checkDatabaseOutages();
+    return;
+  }
   const server = await startTestServer();
   try {
     if (backlog) {
@@ -61,6 +69,7 @@ await runEntryPoint(async () => {
       runCount: runs,
       seed,
       shrinks: shrink,
+      scenarios: [OVERLAPPING_PUSH_SCENARIO],
       onRunPassed(totals) {
         if (totals.runCount % 25 === 0 || totals.runCount === runs) {
           console.log('No violation:', totals);

@@ -7,6 +7,7 @@ import type { History } from './findLostWrites.ts';
 import { MEMBER_COUNT, scenarioArbitrary, type Step } from './scenario.ts';
 import { SimulatedFarm, type SimulationEnvironment } from './SimulatedFarm.ts';
 import { SimulatedPhone } from './SimulatedPhone.ts';
+import { createStallTrigger } from './stalledPush.ts';
 
 interface SimulationOptions {
   runCount: number;
@@ -49,6 +50,7 @@ export async function runSimulation(
   { runCount, seed, shrinks = false, scenarios = [], onRunPassed }: SimulationOptions,
 ): Promise<SimulationTotals> {
   const totals = { runCount: 0, operationCount: 0, conflictCount: 0 };
+  await createStallTrigger(server.pool);
   const owner = await createSession(server);
   const members = await Promise.all(
     Array.from({ length: MEMBER_COUNT }, () => createSession(server)),
