@@ -51,7 +51,8 @@ export interface AcceptedRow {
   source: ParsedRow;
   /** The animal as it will be after the import. */
   animal: { id: string; tag: string; sex: Sex; category: Category };
-  isNewAnimal: boolean;
+  /** Set for a new animal. It precedes `movements`. */
+  registration?: PlannedMovement;
   breedName?: string;
   lotName?: string;
   paddockName?: string;

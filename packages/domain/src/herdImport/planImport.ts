@@ -23,7 +23,6 @@ function planHistoryRow(context: PlanContext, herd: HerdIndex, row: ParsedRow): 
     lineNumber: row.lineNumber,
     source: row,
     animal,
-    isNewAnimal: false,
     fields: {},
     movements: [],
     weighings,
@@ -86,7 +85,7 @@ function linkDams(herd: HerdIndex, rows: readonly AcceptedRow[]): AcceptedRow[] 
       unlinkedRows.push(row);
     } else if (dam.id !== herd.findAnimal(row.source)?.damId) {
       row.damId = dam.id;
-      row.outcome = row.isNewAnimal ? 'created' : 'updated';
+      row.outcome = row.registration ? 'created' : 'updated';
     }
   }
   return unlinkedRows;

@@ -22,6 +22,8 @@ export interface PlanContext {
   findBreedName: (row: ParsedRow) => string | undefined;
 }
 
+type Destination = Omit<PlannedMovement, 'reason'>;
+
 /** Tags are reused, so a row that contradicts a sold or dead holder describes another animal. */
 function assertNotReusedTag(
   row: ParsedRow,
@@ -62,14 +64,11 @@ function planExit(
   return { reason: row.status === 'sold' ? 'sale' : 'death', date: row.exitDate ?? today };
 }
 
-function planPlacement(
-  row: ParsedRow,
-  stored: HerdAnimal | undefined,
-  destination: Omit<PlannedMovement, 'reason'>,
-): PlannedMovement | undefined {
-  if (!stored) {
-    return { ...destination, reason: 'registration', date: row.entryDate ?? destination.date };
-  }
+function planRegistration(row: ParsedRow, destination: Destination): PlannedMovement {
+  return { reason: 'registration', ...destination, date: row.entryDate ?? destination.date };
+}
+
+function planTransfer(stored: HerdAnimal, destination: Destination): PlannedMovement | undefined {
   const { toLotId = stored.lotId, toPaddockId = stored.paddockId } = destination;
   const isMoved = toLotId !== stored.lotId || toPaddockId !== stored.paddockId;
   return isMoved ? { ...destination, reason: 'transfer' } : undefined;
@@ -123,7 +122,7 @@ export function planRegisterRow(
     : undefined;
 
   const destination = { date: exitDate ?? today, toLotId: lot?.id, toPaddockId: paddock?.id };
-  const movements = [planPlacement(row, stored, destination), exit].filter(
+  const movements = [stored && planTransfer(stored, destination), exit].filter(
     (movement) => movement !== undefined,
   );
   const { eid, name, origin, sisbov, notes } = row;
@@ -140,7 +139,7 @@ export function planRegisterRow(
     lineNumber: row.lineNumber,
     source: row,
     animal: { id, tag: stored?.tag ?? row.tag, sex, category },
-    isNewAnimal: !stored,
+    registration: stored ? undefined : planRegistration(row, destination),
     breedName: breed?.name,
     lotName: lot?.name,
     paddockName: paddock?.name,

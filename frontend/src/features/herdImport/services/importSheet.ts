@@ -7,8 +7,9 @@ import {
   planImport,
   type Sheet,
 } from '@aboio/domain/herdImport';
-import { chunk, compact, delay } from 'es-toolkit';
+import { compact, delay, groupBy } from 'es-toolkit';
 
+import type { Change } from '@/database/changes';
 import type { FarmContext, FarmScope } from '@/database/context';
 import { getFarmToday } from '@/database/farms';
 import { transactFarm } from '@/database/farmTransaction';
@@ -19,7 +20,7 @@ import { getLatestMovementTime } from '@/features/herd/repositories/movementRepo
 import { loadHerdSnapshot } from '../repositories/herdSnapshotRepository';
 import { buildImportGroups } from './buildImportGroups';
 
-const GROUPS_PER_BATCH = 500;
+const CHANGES_PER_BATCH = 1500;
 
 export interface ImportSource {
   sheet: Sheet;
@@ -54,6 +55,15 @@ async function getImportTime(scope: FarmScope, { weighings }: HerdSnapshot): Pro
   return getNextRecordedAt(scope.clock, latestTime);
 }
 
+function splitIntoBatches(groups: Change[][]): Change[][][] {
+  let changeCount = 0;
+  const groupsByBatchIndex = groupBy(groups, (changes) => {
+    changeCount += changes.length;
+    return Math.floor(changeCount / CHANGES_PER_BATCH);
+  });
+  return Object.values(groupsByBatchIndex);
+}
+
 export async function previewImport(scope: FarmScope, source: ImportSource): Promise<ImportPlan> {
   return (await compareWithHerd(scope, source)).plan;
 }
@@ -69,7 +79,7 @@ export function importSheet(
   return transactFarm(context, async (scope) => {
     const { plan, snapshot } = await compareWithHerd(scope, source);
     const groups = buildImportGroups(plan, await getImportTime(scope, snapshot));
-    const batches = chunk(groups, GROUPS_PER_BATCH);
+    const batches = splitIntoBatches(groups);
     for (const [batchIndex, batch] of batches.entries()) {
       await writeChangeGroups(scope, batch);
       onProgress?.((batchIndex + 1) / batches.length);

@@ -1,4 +1,4 @@
-import { animalTable, lotTable } from '@aboio/domain/herd';
+import { animalTable, lotTable, movementTable } from '@aboio/domain/herd';
 import { countOutcomes } from '@aboio/domain/herdImport';
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
@@ -35,6 +35,16 @@ describe('a register', () => {
       lastWeightKg: 412.5,
       lastWeighedAt: '2027-03-01',
     });
+  });
+
+  it('registers the animals of one lot together, 50 to a movement', async () => {
+    const { phone } = await createTestFarm();
+    const lines = range(52).map((index) => `${index};Boi;${index === 7 ? 'Recria' : 'Engorda'}`);
+
+    await importContent(phone, ['brinco;categoria;lote', ...lines].join('\n'));
+
+    const movements = await listRows(phone, movementTable);
+    expect(movements.map(({ animalIds }) => animalIds.length)).toEqual([50, 1, 1]);
   });
 
   it('is not written by its preview', async () => {
