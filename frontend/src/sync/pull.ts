@@ -1,6 +1,7 @@
 import { type PullResponse, SCHEMA_VERSION, type SyncTransport } from '@aboio/domain/sync';
 import { chunk, noop } from 'es-toolkit';
 
+import { runWithSmallCache } from '@/database/connectionPragmas';
 import type { FarmContext } from '@/database/context';
 import { transactFarm } from '@/database/farmTransaction';
 import { listStoredAnimalIds, rebuildAnimalHistories } from '@/database/projections/animalState';
@@ -24,10 +25,7 @@ const ANIMALS_PER_TRANSACTION = 100;
 /** The part of a first pull's progress that the pages take. The rest is for derived state. */
 const DOWNLOAD_FRACTION = 0.8;
 
-/**
- * Pulls until nothing is left. A first pull derives each animal's weights and placements once,
- * after the last page, instead of once for each of its records.
- */
+/** Pulls until nothing is left. */
 export async function pullChanges(
   context: FarmContext,
   transport: SyncTransport,
@@ -35,14 +33,23 @@ export async function pullChanges(
 ): Promise<void> {
   const { lastSyncedAt } = await getSyncState(context);
   if (lastSyncedAt === null) {
-    await pullPages(context, transport, (progress) => onProgress(progress * DOWNLOAD_FRACTION));
-    await deriveAnimalHistories(context, (progress) =>
-      onProgress(DOWNLOAD_FRACTION + progress * (1 - DOWNLOAD_FRACTION)),
-    );
+    await runWithSmallCache(context.database, () => runFirstPull(context, transport, onProgress));
   } else {
     await pullPages(context, transport, onProgress);
   }
   await transactFarm(context, saveSyncTime);
+}
+
+/** Derives each animal's weights and placements once, after the last page. */
+async function runFirstPull(
+  context: FarmContext,
+  transport: SyncTransport,
+  onProgress: ProgressListener,
+): Promise<void> {
+  await pullPages(context, transport, (progress) => onProgress(progress * DOWNLOAD_FRACTION));
+  await deriveAnimalHistories(context, (progress) =>
+    onProgress(DOWNLOAD_FRACTION + progress * (1 - DOWNLOAD_FRACTION)),
+  );
 }
 
 /** The next page downloads while the current one is stored. */
