@@ -13,5 +13,11 @@ export async function dumpFarmRows({ database, farmId }: FarmScope): Promise<str
     const rows = await database.getAll(`SELECT * FROM ${name} WHERE farmId = :farmId`, { farmId });
     lines.push(rows.map((row) => `${name} ${JSON.stringify(row)}`));
   }
+  const dailyWeights = await database.getAll(
+    `SELECT * FROM dailyWeights
+     WHERE animalId NOT IN (SELECT id FROM animals WHERE farmId <> :farmId)`,
+    { farmId },
+  );
+  lines.push(dailyWeights.map((row) => `dailyWeights ${JSON.stringify(row)}`));
   return lines.flat().sort();
 }

@@ -12,7 +12,7 @@ import { getFarmSubscriptionAccess } from '@/database/subscriptionAccess';
 
 import { resetCursor } from './syncState';
 
-const ANIMAL_STATE_TABLE_NAMES = ['movementAnimals', 'placements', 'dailyWeights'];
+const ANIMAL_STATE_TABLE_NAMES = ['movementAnimals', 'placements'];
 
 /** Stores farms from any server response. Never removes one: only a revocation does. */
 export async function storeFarms(

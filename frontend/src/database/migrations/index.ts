@@ -5,6 +5,7 @@ import { READINGS_MIGRATION } from './004-readings';
 import { FINANCE_MIGRATION } from './005-finance';
 import { HUSBANDRY_MIGRATION } from './006-husbandry';
 import { RESTORE_MIGRATION } from './007-restore';
+import { REPORT_INDEXES_MIGRATION } from './008-reportIndexes';
 
 /** Append only: `PRAGMA user_version` holds the count of the migrations that a file has had. */
 export const MIGRATIONS: readonly string[] = [
@@ -15,4 +16,5 @@ export const MIGRATIONS: readonly string[] = [
   FINANCE_MIGRATION,
   HUSBANDRY_MIGRATION,
   RESTORE_MIGRATION,
+  REPORT_INDEXES_MIGRATION,
 ];

@@ -22,8 +22,8 @@ const INSERT_DAILY_WEIGHTS = `
     WHERE weighings.deletedAt IS NULL
     GROUP BY survivor.id, weighings.date
   )
-  INSERT INTO dailyWeights (animalId, date, farmId, weightKg, gainKg, dayCount)
-  SELECT collapsed.animalId, collapsed.date, :farmId, collapsed.weightKg,
+  INSERT INTO dailyWeights (animalId, date, weightKg, gainKg, dayCount)
+  SELECT collapsed.animalId, collapsed.date, collapsed.weightKg,
     collapsed.weightKg - LAG(collapsed.weightKg, 1, earlier.weightKg) OVER history,
     julianday(collapsed.date) - julianday(LAG(collapsed.date, 1, earlier.date) OVER history)
   FROM collapsed
@@ -55,13 +55,13 @@ const UPDATE_ANIMAL_WEIGHTS = `
  * costs the same however long the history is. Returns the animals whose first date changed.
  */
 export async function refreshDailyWeights(
-  { database, farmId }: FarmTransaction,
+  { database }: FarmTransaction,
   staleDates: Map<string, CalendarDate>,
 ): Promise<string[]> {
   if (staleDates.size === 0) {
     return [];
   }
-  const parameters = { farmId, staleDates: JSON.stringify(Object.fromEntries(staleDates)) };
+  const parameters = { staleDates: JSON.stringify(Object.fromEntries(staleDates)) };
   await database.write('dailyWeights', DELETE_STALE_WEIGHTS, parameters);
   await database.write('dailyWeights', INSERT_DAILY_WEIGHTS, parameters);
   const rows = await database.getAll<{ id: string }>(SELECT_IDS_WITH_NEW_FIRST_DATE, parameters);

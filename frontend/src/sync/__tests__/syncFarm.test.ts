@@ -77,6 +77,17 @@ describe('a revoked membership', () => {
 
     expect(await memberPhone.database.getAll('SELECT tag FROM animals')).toEqual([{ tag: 'own' }]);
   });
+
+  it('wipes the daily weights, which have no farmId', async () => {
+    const { phone, server, addPhone } = await createWeighedAnimal();
+    await phone.sync();
+    const memberPhone = await addPhone({ role: 'manager' });
+    server.revokeMember(phone.farmId, memberPhone.userId);
+
+    await memberPhone.sync();
+
+    expect(await memberPhone.database.getAll('SELECT * FROM dailyWeights')).toEqual([]);
+  });
 });
 
 describe('a permission change', () => {

@@ -4,13 +4,8 @@ import { MIN_RELIABLE_INTERVAL_DAYS } from '@aboio/domain/reports';
 
 import type { FarmScope } from '@/database/context';
 
-import {
-  ACTIVE_ANIMAL_CONDITION,
-  CATEGORY_CONDITION,
-  getFilterParameters,
-  type HerdFilters,
-  LOCATION_CONDITION,
-} from './filterSql';
+import { ACTIVE_ANIMAL_CONDITION, getFilterParameters, type HerdFilters } from './filterSql';
+import { buildPeriodWeightsSql } from './periodWeightsSql';
 
 export const GAIN_TABLES = ['animals', 'dailyWeights', 'placements', 'lots', 'breeds'];
 
@@ -46,37 +41,14 @@ interface MeanWeight {
   headCount: number;
 }
 
-// A weight belongs where its animal was on the day before. If it had no lot or paddock yet, that
-// is its first one: the last placement with no origin.
-const WEIGHT_LOT_ID = `(
-  SELECT lotId FROM placements INDEXED BY lotChangesByAnimal
-  WHERE animalId = weights.animalId AND (startDate < date OR fromLotId IS NULL)
-    AND (lotId IS NOT fromLotId OR status <> 'active')
-  ORDER BY position DESC LIMIT 1
-)`;
-
-const PERIOD_WEIGHTS = `(
-  SELECT *
-  FROM (
-    SELECT animalId, date, weightKg, gainKg, dayCount,
-      ${WEIGHT_LOT_ID} AS lotId,
-      (
-        SELECT paddockId FROM placements
-        WHERE animalId = weights.animalId AND (startDate < date OR fromPaddockId IS NULL)
-        ORDER BY position DESC LIMIT 1
-      ) AS paddockId
-    FROM dailyWeights AS weights
-    WHERE date BETWEEN :startDate AND :endDate AND farmId = :farmId
-  )
-  WHERE ${LOCATION_CONDITION} AND ${CATEGORY_CONDITION}
-)`;
-
 const GROUP_GAIN_COLUMNS = `TOTAL(gainKg) AS gainKg, TOTAL(dayCount) AS dayCount,
   COUNT(DISTINCT animalId) AS headCount`;
 
 export function getTotalGain(scope: FarmScope, filters: HerdFilters): Promise<GroupGain> {
   return scope.database.getOne(
-    `SELECT ${GROUP_GAIN_COLUMNS} FROM ${PERIOD_WEIGHTS} WHERE dayCount > 0`,
+    `SELECT ${GROUP_GAIN_COLUMNS}
+     FROM ${buildPeriodWeightsSql(filters, { needsLot: false })}
+     WHERE dayCount > 0`,
     getFilterParameters(scope, filters),
   );
 }
@@ -86,7 +58,10 @@ export function listLotGains(
   filters: HerdFilters,
 ): Promise<(GroupGain & { lotId: string | null })[]> {
   return scope.database.getAll(
-    `SELECT lotId, ${GROUP_GAIN_COLUMNS} FROM ${PERIOD_WEIGHTS} WHERE dayCount > 0 GROUP BY lotId`,
+    `SELECT lotId, ${GROUP_GAIN_COLUMNS}
+     FROM ${buildPeriodWeightsSql(filters, { needsLot: true })}
+     WHERE dayCount > 0
+     GROUP BY lotId`,
     getFilterParameters(scope, filters),
   );
 }
@@ -98,12 +73,11 @@ export function listBreedOriginGains(
   return scope.database.getAll(
     `SELECT breedId, origin, SUM(gainKg) AS gainKg, SUM(dayCount) AS dayCount, COUNT(*) AS headCount
      FROM (
-       SELECT animalId, SUM(gainKg) AS gainKg, SUM(dayCount) AS dayCount
-       FROM ${PERIOD_WEIGHTS}
+       SELECT breedId, origin, SUM(gainKg) AS gainKg, SUM(dayCount) AS dayCount
+       FROM ${buildPeriodWeightsSql(filters, { needsLot: false })}
        WHERE dayCount > 0
        GROUP BY animalId
      )
-     CROSS JOIN animals ON animals.id = animalId
      GROUP BY breedId, origin`,
     getFilterParameters(scope, filters),
   );
@@ -116,16 +90,12 @@ export function listAnimalGains(
 ): Promise<(ListedAnimal & WeightAndGain)[]> {
   // With a single MAX, SQLite takes the ungrouped columns from the row that holds the maximum.
   return scope.database.getAll(
-    `SELECT weights.*, ${WEIGHT_LOT_ID} AS lotId, tag, sex, category
-     FROM (
-       SELECT animalId, SUM(gainKg) AS gainKg, SUM(dayCount) AS dayCount,
-         MAX(date) AS date, weightKg
-       FROM ${PERIOD_WEIGHTS}
-       WHERE dayCount >= ${MIN_RELIABLE_INTERVAL_DAYS}
-       GROUP BY animalId
-     ) AS weights
-     CROSS JOIN animals ON animals.id = animalId
-     ORDER BY gainKg / dayCount DESC, tagSortKey`,
+    `SELECT animalId, tag, sex, category, lotId, weightKg, MAX(date) AS date,
+       SUM(gainKg) AS gainKg, SUM(dayCount) AS dayCount
+     FROM ${buildPeriodWeightsSql(filters, { needsLot: true })}
+     WHERE dayCount >= ${MIN_RELIABLE_INTERVAL_DAYS}
+     GROUP BY animalId
+     ORDER BY SUM(gainKg) / SUM(dayCount) DESC, length(tag), tag`,
     getFilterParameters(scope, filters),
   );
 }
@@ -143,11 +113,11 @@ export function listMeanWeights(
     `SELECT lotId, bucketKey, AVG(weightKg) AS meanWeightKg, COUNT(*) AS headCount
      FROM (
        SELECT substr(date, 1, :keyLength) AS bucketKey, MAX(date), weightKg, lotId
-       FROM ${PERIOD_WEIGHTS}
-       WHERE dayCount > 0 OR date IS NOT (SELECT birthDate FROM animals WHERE id = animalId)
+       FROM ${buildPeriodWeightsSql(filters, { needsLot: true })}
+       WHERE dayCount > 0 OR date IS NOT birthDate
        GROUP BY animalId, bucketKey
      )
-     GROUP BY bucketKey, lotId
+     GROUP BY lotId, bucketKey
      ORDER BY bucketKey DESC`,
     { ...getFilterParameters(scope, filters), keyLength },
   );

@@ -30,7 +30,7 @@ function buildLastWeightSql(dateCondition: string): string {
 const SELECT_STOCK_FLOWS = `
   WITH stays AS (
     SELECT arrival.animalId, COALESCE(arrival.lotId, departure.lotId) AS lotId, arrival.reason,
-      arrival.startDate, departure.position AS endPosition,
+      arrival.startDate, departure.fromPaddockId,
       IIF(departure.startDate <= :endDate, departure.reason, NULL) AS exitReason,
       IIF(departure.startDate <= :endDate, departure.startDate, :endDate) AS lastDate
     FROM placements AS arrival INDEXED BY lotChangesByAnimal
@@ -44,6 +44,13 @@ const SELECT_STOCK_FLOWS = `
       AND arrival.farmId = :farmId AND arrival.startDate <= :endDate
       AND (departure.startDate IS NULL OR departure.startDate >= :startDate)
   ),
+  closingPaddocks AS MATERIALIZED (
+    SELECT animalId, paddockId
+    FROM paddocks
+    CROSS JOIN placements ON paddockId = paddocks.id AND status = 'active'
+    WHERE :isByPaddock AND paddocks.farmId = :farmId
+      AND startDate <= :endDate AND (endDate IS NULL OR endDate > :endDate)
+  ),
   weighedStays AS MATERIALIZED (
     SELECT animalId, lotId, exitReason, startDate < :startDate AS isOpening,
       CASE
@@ -52,13 +59,9 @@ const SELECT_STOCK_FLOWS = `
       END AS startKg,
       ${buildLastWeightSql('date <= lastDate')} AS endKg,
       (SELECT weightKg FROM dailyWeights WHERE animalId = stays.animalId ORDER BY date) AS firstKg,
-      IIF(:isByPaddock, (
-        SELECT paddockId FROM placements
-        WHERE animalId = stays.animalId AND startDate <= lastDate
-          AND (endPosition IS NULL OR position < endPosition)
-        ORDER BY position DESC LIMIT 1
-      ), NULL) AS paddockId
+      IIF(exitReason IS NULL, closingPaddocks.paddockId, fromPaddockId) AS paddockId
     FROM stays
+    LEFT JOIN closingPaddocks USING (animalId)
     WHERE :lotId IS NULL OR lotId = :lotId
   )
   SELECT lotId, paddockId,
@@ -82,7 +85,7 @@ const SELECT_STOCK_FLOWS = `
   FROM weighedStays
   GROUP BY lotId, paddockId`;
 
-/** Without `isByPaddock`, every `paddockId` is null and the query reads half as many pages. */
+/** Without `isByPaddock`, every `paddockId` is null and the query reads fewer pages. */
 export async function listStockFlows(
   scope: FarmScope,
   filters: HerdFilters,
