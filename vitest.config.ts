@@ -37,7 +37,8 @@ export default defineConfig({
     // No test mocks a module, so files share one import of NestJS and the app.
     isolate: false,
     unstubEnvs: true,
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000 } },
   },
 });

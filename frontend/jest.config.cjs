@@ -55,5 +55,6 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  testTimeout: 60_000,
+  // With a cold cache, a file's first test also compiles the modules that load lazily.
+  testTimeout: 180_000,
 };
