@@ -10,11 +10,13 @@ import { App } from '@/root/App';
 import { exposeControls } from './controls/devControl';
 import { CONTROL_GROUPS, fakeComponents, fakeServices } from './fakes';
 import { installFontScale } from './fakes/fakeFontScale';
+import { installScreenReader } from './fakes/fakeScreenReader';
 import { PreviewFrame } from './PreviewFrame';
 
 // Detaches inactive tabs and screens, as on a phone.
 enableScreens();
 installFontScale();
+installScreenReader();
 exposeControls(CONTROL_GROUPS);
 
 function PreviewApp(): ReactNode {

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Text, Touchable } from '@/components/ui';
+import { Icon, MAX_COMPACT_FONT_SCALE, TAB_ROLE, Text, Touchable } from '@/components/ui';
 
 import { TAB_LAYOUTS } from './tabs';
 
@@ -21,11 +21,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       {tabs.map(({ name, icon }) => {
         const isSelected = state.routes[state.index]?.name === name;
         const color = isSelected ? 'success' : 'muted';
+        const label = t(`common.tabs.${name}`);
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
             onPress={() => navigation.navigate(name)}
             className="flex-1 items-center gap-0.5 pb-1.5 pt-2"
           >
@@ -43,8 +46,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
-              {t(`common.tabs.${name}`)}
+              {label}
             </Text>
           </Touchable>
         );

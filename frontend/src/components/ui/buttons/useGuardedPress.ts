@@ -30,9 +30,10 @@ export function useGuardedPress(onPress: PressHandler): GuardedPress {
   const [isPending, setIsPending] = useState(false);
 
   async function runHandler(): Promise<void> {
-    setIsPending(true);
     try {
-      await onPress();
+      const result = onPress();
+      setIsPending(result instanceof Promise);
+      await result;
     } catch (error) {
       showError(error);
     }

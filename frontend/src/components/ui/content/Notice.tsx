@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { colors, type Tone } from '@/theme';
 
+import { useAnnouncement } from '../accessibility/useAnnouncement';
 import { Touchable } from '../buttons/Touchable';
 import { type LabeledAction, useGuardedPress } from '../buttons/useGuardedPress';
 import { Icon, type IconName } from './Icon';
@@ -40,10 +41,10 @@ function NoticeAction({ label, onPress, tone }: LabeledAction & { tone: Tone }):
 }
 
 export function Notice({ message, title, tone = 'info', icon, action }: NoticeProps): ReactNode {
+  useAnnouncement(tone === 'error' || tone === 'warning' ? (title ?? message) : undefined);
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
       className="flex-row gap-3 rounded-control border px-3.5 py-3"
       style={{ backgroundColor: colors[tone].tint, borderColor: colors[tone].border }}
     >

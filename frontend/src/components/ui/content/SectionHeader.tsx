@@ -13,14 +13,14 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, linkLabel, onPressLink }: SectionHeaderProps): ReactNode {
-  // The link's touch target takes the 12-point gaps above and below the label.
+  // The link's touch target takes the gaps above and below the label.
   return (
-    <View className="-my-3 min-h-11 flex-row items-center">
+    <View className="-my-3.5 min-h-touch flex-row items-center">
       <View className="flex-1">
         <SectionLabel title={title} />
       </View>
       {linkLabel !== undefined && (
-        <Touchable onPress={onPressLink} className="min-h-11 justify-center pl-4 pt-1">
+        <Touchable onPress={onPressLink} className="min-h-touch justify-center pl-4 pt-1">
           <Text variant="label" color="brand">
             {linkLabel}
           </Text>

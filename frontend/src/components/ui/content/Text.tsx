@@ -7,6 +7,8 @@ export type TextVariant = keyof typeof typography;
 type FontWeight = keyof typeof fonts;
 
 export const MAX_FONT_SCALE = 1.6;
+/** For labels that share a row of four or five, which would otherwise shrink to different sizes. */
+export const MAX_COMPACT_FONT_SCALE = 1.1;
 
 const DEFAULT_WEIGHTS: Record<TextVariant, FontWeight> = {
   liveWeight: 'extrabold',
@@ -48,6 +50,8 @@ export function Text({
         variant === 'overline' && { textTransform: 'uppercase' },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,
+        // With a fixed line height, a rounding error makes iOS shrink the text to 4 points.
+        textProps.adjustsFontSizeToFit && { lineHeight: undefined },
       ]}
       {...textProps}
     />

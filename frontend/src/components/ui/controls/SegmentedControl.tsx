@@ -2,8 +2,9 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { TAB_ROLE } from '../accessibility/tabRole';
 import { Touchable } from '../buttons/Touchable';
-import { Text } from '../content/Text';
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, Text } from '../content/Text';
 
 const SURFACES = {
   header: { className: 'bg-brand-deep', color: 'inverseMuted' },
@@ -34,7 +35,7 @@ export function SegmentedControl<Value extends string>({
         return (
           <Touchable
             key={option.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             className="shrink grow py-1"
@@ -50,6 +51,7 @@ export function SegmentedControl<Value extends string>({
                 color={isSelected ? 'success' : SURFACES[surface].color}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={options.length > 3 ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
               >
                 {option.label}
               </Text>

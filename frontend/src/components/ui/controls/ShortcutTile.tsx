@@ -5,7 +5,7 @@ import type { Tone } from '@/theme';
 import { Touchable } from '../buttons/Touchable';
 import type { IconName } from '../content/Icon';
 import { IconTile } from '../content/IconTile';
-import { Text } from '../content/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../content/Text';
 
 interface ShortcutTileProps {
   label: string;
@@ -22,7 +22,13 @@ export function ShortcutTile({ label, icon, tone, onPress }: ShortcutTileProps):
       className="flex-1 items-center gap-1.5 rounded-card border border-surface-border bg-surface-card px-1 py-3"
     >
       <IconTile icon={icon} tone={tone} />
-      <Text variant="caption" weight="semibold" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="caption"
+        weight="semibold"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

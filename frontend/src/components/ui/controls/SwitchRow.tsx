@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { Pressable, Switch, View } from 'react-native';
 
 import { colors } from '@/theme';
 
@@ -25,18 +25,30 @@ export function SwitchRow({
   isDisabled,
 }: SwitchRowProps): ReactNode {
   return (
-    <View className="min-h-touch flex-row items-center gap-3 py-3">
-      {icon && <IconTile icon={icon} />}
-      <View className="flex-1">
-        <Text variant="bodyStrong">{label}</Text>
-        {hint !== undefined && (
-          <Text variant="helper" color="secondary">
-            {hint}
-          </Text>
-        )}
-      </View>
+    <View className="flex-row items-center gap-3">
+      {/* The label widens the touch target. Screen readers get its text from the switch. */}
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        disabled={isDisabled}
+        onPress={() => onChange(!value)}
+        className="min-h-touch flex-1 flex-row items-center gap-3 py-3 active:opacity-60"
+      >
+        {icon && <IconTile icon={icon} />}
+        <View className="flex-1">
+          <Text variant="bodyStrong">{label}</Text>
+          {hint !== undefined && (
+            <Text variant="helper" color="secondary">
+              {hint}
+            </Text>
+          )}
+        </View>
+      </Pressable>
       <Switch
-        aria-label={label}
+        // `Switch` does not translate `aria-label` to its native prop.
+        accessibilityLabel={label}
+        accessibilityHint={hint}
         value={value}
         onValueChange={onChange}
         disabled={isDisabled}

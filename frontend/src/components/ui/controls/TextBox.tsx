@@ -1,10 +1,13 @@
 import { clsx } from 'clsx';
 import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { colors, fonts, typography } from '@/theme';
 
 import { MAX_FONT_SCALE } from '../content/Text';
+
+/** iOS also draws the cursor in this color, and Android draws it opaque behind the text. */
+const SELECTION_COLOR = Platform.OS === 'ios' ? colors.brand.primary : colors.brand.soft;
 
 export interface TextBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -36,6 +39,8 @@ export function TextBox({
       <TextInput
         placeholderTextColor={colors.text.muted}
         cursorColor={colors.brand.primary}
+        selectionColor={SELECTION_COLOR}
+        selectionHandleColor={colors.brand.primary}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         onFocus={(event) => {

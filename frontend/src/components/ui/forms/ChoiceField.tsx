@@ -4,7 +4,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Touchable } from '../buttons/Touchable';
-import { Text } from '../content/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../content/Text';
 import { Chip } from '../controls/Chip';
 import type { Option, OptionValue } from '../overlays/OptionSheet';
 import { Field, type FormFieldProps } from './Field';
@@ -48,6 +48,7 @@ function ScoreTile({ option, isSelected, onPress }: ChoiceProps): ReactNode {
         color={color}
         numberOfLines={2}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         className="text-center"
       >
         {option.label}
@@ -73,10 +74,13 @@ export function ChoiceField<Values extends FieldValues, Output>({
   variant = 'chips',
   ...fieldProps
 }: ChoiceFieldProps<Values, Output>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const Choice = variant === 'chips' ? ChoiceChip : ScoreTile;
   return (
-    <Field error={fieldState.error} {...fieldProps}>
+    <Field ref={ref} error={fieldState.error} {...fieldProps}>
       <View
         role="radiogroup"
         aria-label={fieldProps.label}

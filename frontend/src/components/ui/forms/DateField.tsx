@@ -3,6 +3,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { formatDate } from '@/i18n';
 import { usePlatformComponents } from '@/platform/PlatformContext';
@@ -30,10 +31,14 @@ export function DateField<Values extends FieldValues, Output>({
 }: DateFieldProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
   const { DatePicker } = usePlatformComponents();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [pickerDate, setPickerDate] = useState<CalendarDate | null>(null);
 
   function openPicker(): void {
+    Keyboard.dismiss();
     const date: CalendarDate = field.value || lightFormat(new Date(), 'yyyy-MM-dd');
     if (minimumDate && date < minimumDate) {
       setPickerDate(minimumDate);
@@ -43,7 +48,7 @@ export function DateField<Values extends FieldValues, Output>({
   }
 
   return (
-    <Field error={fieldState.error} {...fieldProps}>
+    <Field ref={ref} error={fieldState.error} {...fieldProps}>
       <PickerBox
         label={fieldProps.label}
         valueText={field.value ? formatDate(field.value) : undefined}

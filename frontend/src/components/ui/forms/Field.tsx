@@ -1,12 +1,21 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+  use,
+  useImperativeHandle,
+  useRef,
+} from 'react';
 import type { Control, FieldError, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { translateErrorCode } from '@/i18n';
 
+import { useAnnouncement } from '../accessibility/useAnnouncement';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
+import { ScrollToFieldContext } from './FormBody';
 
 /** The `type` of a field error whose `message` is user text. Any other message is an error code. */
 export const TRANSLATED_ERROR_TYPE = 'translated';
@@ -33,6 +42,12 @@ function translateFieldError({ type, message = '' }: FieldError): string {
     : translateErrorCode(message, {}, 'value_invalid');
 }
 
+interface FieldProps extends FieldLabelProps, PropsWithChildren {
+  error?: FieldError;
+  /** Takes `field.ref` for a control with no text input, so a failed submit scrolls to it. */
+  ref?: Ref<{ focus: () => void }>;
+}
+
 /** The label above a control, and its error or hint below. */
 export function Field({
   label,
@@ -40,11 +55,25 @@ export function Field({
   isOptional,
   error,
   className,
+  ref,
   children,
-}: PropsWithChildren<FieldLabelProps & { error?: FieldError }>): ReactNode {
+}: FieldProps): ReactNode {
   const { t } = useTranslation();
+  const viewRef = useRef<View>(null);
+  const scrollToField = use(ScrollToFieldContext);
+  const errorMessage = error && translateFieldError(error);
+
+  useAnnouncement(errorMessage && `${label}: ${errorMessage}`);
+  useImperativeHandle(ref, () => ({
+    focus() {
+      if (viewRef.current) {
+        scrollToField?.(viewRef.current);
+      }
+    },
+  }));
+
   return (
-    <View className={className}>
+    <View ref={viewRef} className={className}>
       <View className="mb-1.5 flex-row items-baseline gap-1.5">
         <Text variant="label" color="secondary" className="shrink">
           {label}
@@ -59,8 +88,8 @@ export function Field({
       {error && (
         <View className="mt-1.5 flex-row gap-1">
           <Icon name="alert-circle" size={18} color="danger" />
-          <Text role="alert" aria-live="polite" variant="helper" color="danger" className="flex-1">
-            {translateFieldError(error)}
+          <Text role="alert" variant="helper" color="danger" className="flex-1">
+            {errorMessage}
           </Text>
         </View>
       )}

@@ -1,45 +1,15 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { noop } from 'es-toolkit';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../buttons/Button';
 import type { IconName } from '../content/Icon';
-import { ActionBar } from '../layout/ActionBar';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
+import { FormBody } from './FormBody';
 import { createSubmitHandler, type ErrorFields, FormErrorNotice } from './submission';
+import { useBackLock } from './useBackLock';
 import { useDiscardGuard } from './useDiscardGuard';
-
-/** Keeps the error line below the focused field visible. */
-const FOCUSED_FIELD_MARGIN = 40;
-
-/** Scrolling fields above an action bar. Both stay above the keyboard. */
-export function FormBody({
-  actions,
-  children,
-}: PropsWithChildren<{ actions: ReactNode }>): ReactNode {
-  const insets = useSafeAreaInsets();
-  const [actionBarHeight, setActionBarHeight] = useState(0);
-  return (
-    <>
-      <KeyboardAwareScrollView
-        bottomOffset={actionBarHeight - insets.bottom + FOCUSED_FIELD_MARGIN}
-        keyboardShouldPersistTaps="handled"
-        style={{ flex: 1 }}
-        contentContainerStyle={{ padding: 16, gap: 16 }}
-      >
-        {children}
-      </KeyboardAwareScrollView>
-      <KeyboardStickyView
-        offset={{ opened: insets.bottom }}
-        onLayout={(event) => setActionBarHeight(event.nativeEvent.layout.height)}
-      >
-        <ActionBar>{actions}</ActionBar>
-      </KeyboardStickyView>
-    </>
-  );
-}
 
 interface FormScreenProps<Values extends FieldValues, Output> extends PropsWithChildren {
   form: UseFormReturn<Values, unknown, Output>;
@@ -71,6 +41,8 @@ export function FormScreen<Values extends FieldValues, Output>({
 }: FormScreenProps<Values, Output>): ReactNode {
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   useDiscardGuard(isDirty && !isSubmitting);
+  // Leaving would hide a failed save, and the `goBack` of a successful one would close a second screen.
+  useBackLock(isSubmitting);
 
   const actions = (
     <>
@@ -94,7 +66,12 @@ export function FormScreen<Values extends FieldValues, Output>({
 
   return (
     <Screen>
-      <ScreenHeader title={title} subtitle={subtitle} actions={headerActions}>
+      <ScreenHeader
+        title={title}
+        subtitle={subtitle}
+        actions={headerActions}
+        onBack={isSubmitting ? noop : undefined}
+      >
         {headerContent}
       </ScreenHeader>
       <FormBody actions={actions}>{children}</FormBody>

@@ -32,12 +32,15 @@ export function SelectField<Values extends FieldValues, Output>({
   ...fieldProps
 }: SelectFieldProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   const noneOption = { value: null, label: noneLabel ?? t('common.form.none') };
 
   return (
-    <Field error={fieldState.error} {...fieldProps}>
+    <Field ref={ref} error={fieldState.error} {...fieldProps}>
       <PickerBox
         label={fieldProps.label}
         valueText={options.find((option) => option.value === field.value)?.label}

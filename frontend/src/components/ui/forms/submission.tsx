@@ -6,6 +6,7 @@ import {
   type UseFormReturn,
   useFormState,
 } from 'react-hook-form';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getErrorCode, logUnexpectedError, translateError, translateErrorCode } from '@/i18n';
 
@@ -46,10 +47,12 @@ export function FormErrorNotice<Values extends FieldValues, Output>({
   includesFieldErrors,
 }: FormErrorNoticeProps<Values, Output>): ReactNode {
   const { errors } = useFormState({ control });
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   if (errors.root?.message) {
     return <Notice tone="error" message={errors.root.message} />;
   }
-  if (includesFieldErrors && Object.keys(errors).length > 0) {
+  // Above a small phone's keyboard, the notice would leave no room for the invalid field.
+  if (includesFieldErrors && !isKeyboardVisible && Object.keys(errors).length > 0) {
     return <Notice tone="error" message={translateErrorCode('form_invalid')} />;
   }
   return null;

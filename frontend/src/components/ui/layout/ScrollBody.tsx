@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
+import { KeyboardSpacer } from './KeyboardSpacer';
 import { type ScrollOptions, useScrollProps } from './useScrollProps';
 
 /** A padded, scrolling column with 12 points between its children. */
@@ -15,6 +16,7 @@ export function ScrollBody({
       {...scrollProps}
     >
       {children}
+      <KeyboardSpacer />
     </ScrollView>
   );
 }

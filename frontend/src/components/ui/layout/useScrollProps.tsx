@@ -18,7 +18,11 @@ export interface ScrollOptions {
 
 type ScrollProps = Pick<
   ScrollViewProps,
-  'contentContainerStyle' | 'keyboardDismissMode' | 'keyboardShouldPersistTaps' | 'refreshControl'
+  | 'contentContainerStyle'
+  | 'keyboardDismissMode'
+  | 'keyboardShouldPersistTaps'
+  | 'refreshControl'
+  | 'tabIndex'
 >;
 
 /** The page padding and pull to refresh that `ScrollBody` and `CardList` share. */
@@ -34,6 +38,7 @@ export function useScrollProps({ onRefresh, hasFloatingAction }: ScrollOptions):
   }
 
   return {
+    tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: 'on-drag',
     contentContainerStyle: {

@@ -7,6 +7,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { colors } from '@/theme';
 
 import { SectionLabel, type SectionLabelProps } from '../content/SectionLabel';
+import { KeyboardSpacer } from '../layout/KeyboardSpacer';
 import { type ScrollOptions, useScrollProps } from '../layout/useScrollProps';
 import { Divider } from './RowGroup';
 
@@ -84,11 +85,12 @@ export function CardList<Item>({
         <View className="gap-3 pt-3">
           {isLoadingMore && (
             <ActivityIndicator
-              aria-label={t('common.states.loading')}
+              accessibilityLabel={t('common.states.loading')}
               color={colors.brand.primary}
             />
           )}
           {footer}
+          <KeyboardSpacer />
         </View>
       }
       {...scrollProps}

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ForegroundColor, Tone } from '@/theme';
 
@@ -10,6 +10,9 @@ import { Text } from '../content/Text';
 import { Checkbox } from '../controls/Checkbox';
 
 const ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 py-3';
+
+/** When `trailing` would leave the text less than this, it moves below the text. */
+const MIN_TEXT_WIDTH = 88;
 
 export interface ListRowProps extends PropsWithChildren {
   title: string;
@@ -47,23 +50,26 @@ export function ListRow({
   testID,
   children,
 }: ListRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const isCheckbox = isChecked !== undefined;
   const content = (
     <>
       {isCheckbox && <Checkbox isChecked={isChecked} />}
       {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
-      <View className="flex-1">
-        <Text variant="bodyStrong" color={titleColor}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="helper" color={subtitleColor}>
-            {subtitle}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
+        <View className="shrink grow" style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}>
+          <Text variant="bodyStrong" color={titleColor}>
+            {title}
           </Text>
-        )}
-        {children}
+          {Boolean(subtitle) && (
+            <Text variant="helper" color={subtitleColor}>
+              {subtitle}
+            </Text>
+          )}
+          {children}
+        </View>
+        {Boolean(trailing) && <View className="items-end gap-0.5">{trailing}</View>}
       </View>
-      {Boolean(trailing) && <View className="items-end gap-0.5">{trailing}</View>}
     </>
   );
 

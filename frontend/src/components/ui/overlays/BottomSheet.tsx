@@ -1,29 +1,25 @@
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { moveScreenReaderFocus } from '../accessibility/screenReaderFocus';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../content/Text';
 import { Overlay } from './Overlay';
+import { ENTER_TIMING, EXIT_TIMING, useSheetMotion } from './useSheetMotion';
 
-const SLIDE_DISTANCE = 400;
-const DISMISS_DISTANCE = 80;
-const SLIDE_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
-
-export interface SheetProps {
-  isOpen: boolean;
+interface SheetHeaderProps {
   onClose: () => void;
   title: string;
   subtitle?: string;
+}
+
+export interface SheetProps extends SheetHeaderProps {
+  isOpen: boolean;
 }
 
 interface BottomSheetProps extends SheetProps, PropsWithChildren {
@@ -31,6 +27,37 @@ interface BottomSheetProps extends SheetProps, PropsWithChildren {
   footer?: ReactNode;
   /** Set to false when `children` hold their own list. They then get no padding. */
   isScrollable?: boolean;
+}
+
+function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const titleRef = useRef<View>(null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => moveScreenReaderFocus(titleRef), ENTER_TIMING.duration);
+    return () => clearTimeout(timer);
+  }, [title]);
+
+  return (
+    <View className="flex-row items-start pb-1 pl-5 pr-2">
+      <View ref={titleRef} accessible className="flex-1 pb-1 pt-3">
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="helper" color="secondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <IconButton
+        icon="close"
+        color="secondary"
+        label={t('common.actions.close')}
+        onPress={onClose}
+      />
+    </View>
+  );
 }
 
 function SheetPanel({
@@ -41,31 +68,19 @@ function SheetPanel({
   isScrollable = true,
   children,
 }: BottomSheetProps): ReactNode {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const offset = useSharedValue(SLIDE_DISTANCE);
-  const backdropStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / SLIDE_DISTANCE }));
-  const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-
-  useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset]);
-
-  const dragGesture = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetY(8)
-    .onUpdate((event) => offset.set(Math.max(0, event.translationY)))
-    .onEnd((event) => {
-      offset.set(withTiming(0, SLIDE_TIMING));
-      if (event.translationY > DISMISS_DISTANCE) {
-        onClose();
-      }
-    });
+  const motion = useSheetMotion(onClose);
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, which the panel already pads.
+      keyboardVerticalOffset={-insets.bottom}
+      // The second tap of a double tap must not close the sheet or press a button that slides by.
+      onStartShouldSetResponderCapture={motion.isMoving}
       style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 16 }}
     >
-      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+      <Animated.View style={[StyleSheet.absoluteFill, motion.backdropStyle]}>
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -73,40 +88,27 @@ function SheetPanel({
           className="flex-1 bg-surface-backdrop"
         />
       </Animated.View>
-      <Animated.View style={[{ flexShrink: 1 }, panelStyle]}>
+      <Animated.View style={[{ flexShrink: 1 }, motion.panelStyle]}>
         <View
           role="dialog"
           aria-modal
           aria-label={title}
+          // A flattened view is no ancestor of its children, and would get no escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onClose}
+          onLayout={motion.handlePanelLayout}
           className="shrink rounded-t-sheet bg-surface-card"
           style={{ paddingBottom: insets.bottom + 12 }}
         >
-          <GestureDetector gesture={dragGesture}>
-            <View collapsable={false} className="pb-1 pl-5 pr-2 pt-2">
-              <View className="-ml-3 h-1 w-10 self-center rounded-full bg-surface-outline" />
-              <View className="flex-row items-start">
-                <View className="flex-1 pb-1 pt-3">
-                  <Text role="heading" variant="heading">
-                    {title}
-                  </Text>
-                  {subtitle !== undefined && (
-                    <Text variant="helper" color="secondary">
-                      {subtitle}
-                    </Text>
-                  )}
-                </View>
-                <IconButton
-                  icon="close"
-                  color="secondary"
-                  label={t('common.actions.close')}
-                  onPress={onClose}
-                />
-              </View>
+          <GestureDetector gesture={motion.dragGesture}>
+            <View collapsable={false} className="pt-2">
+              <View className="h-1 w-10 self-center rounded-full bg-surface-outline" />
+              <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
             </View>
           </GestureDetector>
           {isScrollable ? (
             <ScrollView
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
               contentContainerClassName="gap-3 px-5 py-1"
@@ -128,11 +130,12 @@ function SheetPanel({
  * input belongs in a component inside the sheet or in a react-hook-form field.
  */
 export function BottomSheet(props: BottomSheetProps): ReactNode {
+  const exitDurationMs = useReducedMotion() ? 0 : EXIT_TIMING.duration;
   if (!props.isOpen) {
     return null;
   }
   return (
-    <Overlay onClose={props.onClose}>
+    <Overlay onClose={props.onClose} exitDurationMs={exitDurationMs}>
       <SheetPanel {...props} />
     </Overlay>
   );

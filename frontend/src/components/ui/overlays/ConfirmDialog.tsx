@@ -12,7 +12,6 @@ import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { Button } from '../buttons/Button';
 import { Text } from '../content/Text';
 import { BottomSheet } from './BottomSheet';
-import { useToast } from './toastContext';
 
 interface ConfirmOptions {
   title: string;
@@ -39,18 +38,12 @@ export function useConfirm(): Confirm {
 /** Shows concurrent requests one at a time, oldest first. */
 export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
-  const { hideToast } = useToast();
   const [[request], setRequests] = useState<ConfirmRequest[]>([]);
 
   const confirm = useCallback<Confirm>(
-    (options) => {
-      // A toast would cover the message.
-      hideToast();
-      return new Promise((resolve) =>
-        setRequests((requests) => [...requests, { ...options, resolve }]),
-      );
-    },
-    [hideToast],
+    (options) =>
+      new Promise((resolve) => setRequests((requests) => [...requests, { ...options, resolve }])),
+    [],
   );
 
   function resolveRequest(isConfirmed: boolean): void {

@@ -13,7 +13,7 @@ import { SearchField } from '../controls/SearchField';
 import { NoResultsView } from '../states/StateViews';
 import { BottomSheet, type SheetProps } from './BottomSheet';
 
-const MAX_OPTION_COUNT_WITHOUT_SEARCH = 8;
+const MAX_OPTION_COUNT_WITHOUT_SEARCH = 10;
 
 export type OptionValue = string | number | boolean | null;
 

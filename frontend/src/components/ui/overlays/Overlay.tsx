@@ -1,86 +1,73 @@
-import {
-  createContext,
-  type Dispatch,
-  type PropsWithChildren,
-  type ReactNode,
-  type SetStateAction,
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useId,
-  useLayoutEffect,
-  useState,
-} from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { type PropsWithChildren, use, useId, useLayoutEffect } from 'react';
+import { Keyboard } from 'react-native';
 
+import { useBackHandler } from '@/hooks/useBackHandler';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
-/** The content of each open overlay by id, in the order that they opened. */
-type Layers = ReadonlyMap<string, ReactNode>;
+import { LastPressedContext, moveScreenReaderFocus } from '../accessibility/screenReaderFocus';
+import { type Layer, SetLayersContext } from './OverlayHost';
+import { useToast } from './toastContext';
 
-const LayersContext = createContext<Layers>(new Map());
-const SetLayersContext = createContext<Dispatch<SetStateAction<Layers>> | null>(null);
+/** The screen behind must be visible to screen readers before it can take their focus. */
+const FOCUS_RETURN_DELAY_MS = 100;
 
-export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
-  const [layers, setLayers] = useState<Layers>(new Map());
-  return (
-    <SetLayersContext value={setLayers}>
-      <LayersContext value={layers}>{children}</LayersContext>
-    </SetLayersContext>
-  );
+function updateLayer(layers: Layer[], id: string, changes: Partial<Layer>): Layer[] {
+  return layers.map((layer) => (layer.id === id ? { ...layer, ...changes } : layer));
 }
 
-/** Draws the open overlays over `children`. Screen readers reach only the topmost layer. */
-export function OverlayHost({ children }: PropsWithChildren): ReactNode {
-  const layers = useContext(LayersContext);
-  return (
-    <>
-      <View collapsable={false} aria-hidden={layers.size > 0} className="flex-1">
-        {children}
-      </View>
-      {[...layers].map(([id, content], index) => (
-        <View
-          key={id}
-          collapsable={false}
-          aria-hidden={index < layers.size - 1}
-          className="absolute inset-0 overflow-hidden"
-        >
-          {content}
-        </View>
-      ))}
-    </>
-  );
+interface OverlayProps extends PropsWithChildren {
+  onClose: () => void;
+  /** How long `children` stay after the overlay unmounts, with `IsClosingContext` set. */
+  exitDurationMs?: number;
 }
 
 /**
  * Renders `children` in the `OverlayHost` while mounted. It replaces `Modal`, because iOS cannot
  * present two sibling modals. `children` see the host's React contexts, not the caller's.
  */
-export function Overlay({ onClose, children }: PropsWithChildren<{ onClose: () => void }>): null {
+export function Overlay({ onClose, exitDurationMs = 0, children }: OverlayProps): null {
   const id = useId();
   const setLayers = useRequiredContext(SetLayersContext, 'SetLayersContext');
-  const handleBackPress = useEffectEvent(() => {
+  const lastPressedRef = use(LastPressedContext);
+  const { hideToast } = useToast();
+
+  useBackHandler(() => {
     onClose();
     return true;
   });
 
+  // Both would cover the overlay.
   useLayoutEffect(() => {
-    setLayers((layers) => new Map(layers).set(id, children));
+    Keyboard.dismiss();
+    hideToast();
+  }, [hideToast]);
+
+  useLayoutEffect(() => {
+    const layer = { id, content: children, isClosing: false };
+    setLayers((layers) =>
+      layers.some((other) => other.id === id) ? updateLayer(layers, id, layer) : [...layers, layer],
+    );
   }, [id, children, setLayers]);
 
   useLayoutEffect(() => {
-    Keyboard.dismiss();
-    return () => setLayers((layers) => new Map([...layers].filter(([layerId]) => layerId !== id)));
-  }, [id, setLayers]);
-
-  // Android calls the newest listener first, so the topmost overlay closes.
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return;
+    function removeLayer(): void {
+      setLayers((layers) => layers.filter((layer) => layer.id !== id));
     }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+    function startExit(): void {
+      setLayers((layers) => updateLayer(layers, id, { isClosing: true }));
+      setTimeout(removeLayer, exitDurationMs);
+    }
+    return exitDurationMs > 0 ? startExit : removeLayer;
+  }, [id, exitDurationMs, setLayers]);
+
+  useLayoutEffect(() => {
+    const openerRef = lastPressedRef.current;
+    return () => {
+      // An overlay that replaces this one has the same opener.
+      lastPressedRef.current = openerRef;
+      setTimeout(() => moveScreenReaderFocus(openerRef), FOCUS_RETURN_DELAY_MS);
+    };
+  }, [lastPressedRef]);
 
   return null;
 }

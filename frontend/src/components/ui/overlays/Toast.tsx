@@ -1,13 +1,15 @@
-import { clsx } from 'clsx';
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { logUnexpectedError, translateError } from '@/i18n';
-import { shadows } from '@/theme';
+import { colors, radii, shadows } from '@/theme';
 
+import { announceMessage } from '../accessibility/useAnnouncement';
+import { useHasScreenReader } from '../accessibility/useHasScreenReader';
 import { Touchable } from '../buttons/Touchable';
 import { useGuardedPress } from '../buttons/useGuardedPress';
 import { Icon } from '../content/Icon';
@@ -16,6 +18,9 @@ import { ToastContext, type Toaster, type ToastOptions } from './toastContext';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;
+/** A screen reader's user has to hear the message and then find "Desfazer". */
+const SCREEN_READER_DURATION_MS = 30_000;
+const FADE_TIMING = { duration: 150 };
 
 /** Clears the tab bar with a floating action above it, and an action bar of two buttons. */
 const BOTTOM_OFFSET = 144;
@@ -28,7 +33,16 @@ const ICONS = {
 
 /** Only "Desfazer" takes touches, so a toast never blocks the next action. */
 const styles = StyleSheet.create({
-  toast: { pointerEvents: 'box-none', boxShadow: shadows.floating },
+  toast: {
+    position: 'absolute',
+    left: 16,
+    right: 16,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.card,
+    boxShadow: shadows.floating,
+    pointerEvents: 'box-none',
+  },
   message: { pointerEvents: 'none' },
 });
 
@@ -45,15 +59,21 @@ function Toast({
     onClose();
     return onUndo?.();
   });
+  const opacity = useSharedValue(0);
+
+  useEffect(() => opacity.set(withTiming(1, FADE_TIMING)), [opacity]);
 
   return (
-    <View
+    <Animated.View
       role={tone === 'error' ? 'alert' : 'status'}
-      className={clsx(
-        'absolute inset-x-4 flex-row items-center rounded-card',
-        tone === 'error' ? 'bg-error-text' : 'bg-surface-dark',
-      )}
-      style={[styles.toast, { bottom: BOTTOM_OFFSET + Math.max(insets.bottom, keyboardHeight) }]}
+      style={[
+        styles.toast,
+        {
+          opacity,
+          bottom: BOTTOM_OFFSET + Math.max(insets.bottom, keyboardHeight),
+          backgroundColor: tone === 'error' ? colors.error.text : colors.surface.dark,
+        },
+      ]}
     >
       <View className="flex-1 flex-row items-center gap-3 px-4 py-3.5" style={styles.message}>
         <Icon name={ICONS[tone]} color="inverse" />
@@ -68,12 +88,20 @@ function Toast({
           </Text>
         </Touchable>
       )}
-    </View>
+    </Animated.View>
   );
+}
+
+function getDurationMs({ onUndo, tone }: ToastOptions, hasScreenReader: boolean): number {
+  if (onUndo && hasScreenReader) {
+    return SCREEN_READER_DURATION_MS;
+  }
+  return onUndo || tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
 }
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const hasScreenReader = useHasScreenReader();
   const toaster = useMemo<Toaster>(
     () => ({
       showToast: setToast,
@@ -90,12 +118,10 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
     if (!toast) {
       return;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const durationMs =
-      toast.onUndo || toast.tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
-    const timer = setTimeout(() => setToast(null), durationMs);
+    announceMessage(toast.message);
+    const timer = setTimeout(() => setToast(null), getDurationMs(toast, hasScreenReader));
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, hasScreenReader]);
 
   return (
     <ToastContext value={toaster}>

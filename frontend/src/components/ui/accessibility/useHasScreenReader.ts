@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** True while TalkBack or VoiceOver is on. */
+export function useHasScreenReader(): boolean {
+  const [isEnabled, setIsEnabled] = useState(false);
+
+  useEffect(() => {
+    AccessibilityInfo.isScreenReaderEnabled().then(setIsEnabled, console.error);
+    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setIsEnabled);
+    return () => subscription.remove();
+  }, []);
+
+  return isEnabled;
+}
