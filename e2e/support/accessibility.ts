@@ -1,8 +1,13 @@
 import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 
-/** A phone has no keyboard focus order for its scroll views to join. */
-const DISABLED_RULES = { 'scrollable-region-focusable': { enabled: false } };
+/** Skips the work that only passing results, style sheet rules and frames need. */
+const AXE_OPTIONS: axe.RunOptions = {
+  resultTypes: ['violations'],
+  selectors: false,
+  preload: false,
+  iframes: false,
+};
 
 /** Returns one line for each element with a serious or critical axe violation. */
 export async function listSeriousViolations(page: Page): Promise<string[]> {
@@ -10,9 +15,8 @@ export async function listSeriousViolations(page: Page): Promise<string[]> {
     await page.evaluate(axe.source);
   }
   const violations: axe.Result[] = await page.evaluate(
-    async (rules) =>
-      (await window.axe.run('main', { rules, resultTypes: ['violations'] })).violations,
-    DISABLED_RULES,
+    async (options) => (await window.axe.run('main', options)).violations,
+    AXE_OPTIONS,
   );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { PlatformComponents, PlatformServices } from '@/platform';
 
 import type { DevControlGroup } from '../controls/devControl';
+import { navigationControls } from '../controls/navigationControls';
 import { fakeBiometrics, biometricsControls } from './fakeBiometrics';
 import { fakeCamera, cameraControls } from './fakeCamera';
 import { fakeConfig } from './fakeConfig';
@@ -65,6 +66,7 @@ export const CONTROL_GROUPS: readonly DevControlGroup[] = [
   ...speechRecognizerControls,
   lifecycleControls,
   fontScaleControls,
+  navigationControls,
   subscriptionControls,
   databaseControls,
   systemLinkControls,

@@ -6,6 +6,7 @@ import { ConfirmProvider, OverlayHost, OverlayProvider } from '@/components/ui';
 import type { ScreenDefinition } from '@/registry/feature';
 import { colors } from '@/theme';
 
+import { navigationRef } from './navigationRef';
 import type { RouteName, StackParamList } from './routes';
 
 const Stack = createStackNavigator<StackParamList>();
@@ -45,7 +46,11 @@ export function StackNavigator({
   );
 
   return (
-    <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={NAVIGATION_THEME}
+      documentTitle={{ enabled: false }}
+    >
       <OverlayProvider>
         <ConfirmProvider>
           {providers.reduceRight(
