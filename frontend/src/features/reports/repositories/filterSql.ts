@@ -11,7 +11,8 @@ export const LOCATION_CONDITION = `(:lotId IS NULL OR lotId = :lotId)
 
 /** For a row with `animalId`. An animal has no history of categories, so this is its current one. */
 export const CATEGORY_CONDITION = `(
-  :category IS NULL OR (SELECT category FROM animals WHERE id = animalId) = :category
+  :category IS NULL
+  OR +animalId IN (SELECT id FROM animals WHERE farmId = :farmId AND category = :category)
 )`;
 
 /** For a row of `animals`. */
