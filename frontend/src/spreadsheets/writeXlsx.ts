@@ -51,6 +51,7 @@ export async function writeXlsx(sheets: OutputSheet[]): Promise<Uint8Array> {
     };
     utils.book_append_sheet(workbook, worksheet, buildSheetName(sheet.name, workbook.SheetNames));
   }
-  const options = { type: 'array', bookType: 'xlsx', bookSST: true, compression: true } as const;
-  return new Uint8Array(write(workbook, options) as ArrayBuffer);
+  // With no `Buffer`, as in Hermes, this type gives a Uint8Array. `array` converts through a string.
+  const options = { type: 'buffer', bookType: 'xlsx', bookSST: true, compression: true } as const;
+  return new Uint8Array(write(workbook, options) as Uint8Array);
 }
