@@ -13,7 +13,7 @@ export function listDairyFemales(
     scope,
     `animals.id IN (
        SELECT id
-       FROM animals
+       FROM animals INDEXED BY animalsByLot
        WHERE farmId = :farmId AND status = 'active'
          AND lotId IN (SELECT id FROM lots WHERE purpose = 'leite')
        UNION
