@@ -12,6 +12,9 @@ import {
 
 const GRACEFUL_SHUTDOWN = { signal: 'SIGTERM', timeout: 10_000 } as const;
 
+/** Covers an export with an empty Metro cache, on a machine that is running the other tests. */
+const SERVER_START_TIMEOUT_MS = 1_200_000;
+
 function findChromium(): string {
   // The headless shell opens a context in half the time that the full browser takes.
   const command =
@@ -29,6 +32,8 @@ export default defineConfig({
   tsconfig: 'e2e/tsconfig.json',
   globalSetup: './e2e/support/buildPreview.ts',
   fullyParallel: true,
+  // A test idles while it waits for the app's timers, so it takes three to keep two cores busy.
+  workers: 3,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
@@ -46,7 +51,14 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'e2e', testMatch: '*.spec.ts' },
+    {
+      name: 'e2e',
+      testMatch: '*.spec.ts',
+      // `npm test` runs this project beside Vitest and Jest, which compete for the cores.
+      timeout: 300_000,
+      expect: { timeout: 45_000 },
+      use: { actionTimeout: 45_000 },
+    },
     { name: 'screenshots', testMatch: '*.screenshots.ts' },
   ],
   webServer: [
@@ -54,14 +66,14 @@ export default defineConfig({
       command: 'npm run --silent node:source -- dev/server/e2eServer.ts',
       env: { PORT: String(API_PORT) },
       url: `${API_URL}/health`,
+      timeout: SERVER_START_TIMEOUT_MS,
       reuseExistingServer: !process.env.CI,
       gracefulShutdown: GRACEFUL_SHUTDOWN,
     },
     {
-      command: `npm start --workspace dev/app -- --port ${PREVIEW_PORT}`,
-      // Stops Expo from downloading the desktop debugger.
-      env: { EXPO_UNSTABLE_HEADLESS: '1' },
-      url: `${PREVIEW_URL}/status`,
+      command: `npm run export --workspace dev/app && npm run serve --workspace dev/app -- --port ${PREVIEW_PORT}`,
+      url: PREVIEW_URL,
+      timeout: SERVER_START_TIMEOUT_MS,
       reuseExistingServer: !process.env.CI,
       gracefulShutdown: GRACEFUL_SHUTDOWN,
     },

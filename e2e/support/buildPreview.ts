@@ -2,7 +2,10 @@ import { request } from '@playwright/test';
 
 import { PREVIEW_URL } from './environment.ts';
 
-/** Waits for Metro's first build, so that no test spends its timeout on it or hides its error. */
+/**
+ * A reused Metro server builds on the first request. This waits for that build, so that no test
+ * spends its timeout on it or hides its error.
+ */
 export default async function buildPreview(): Promise<void> {
   const client = await request.newContext({ baseURL: PREVIEW_URL, timeout: 0 });
   const html = await (await client.get('/')).text();
