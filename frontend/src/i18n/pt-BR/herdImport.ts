@@ -98,6 +98,13 @@ export const herdImport = {
     switchToRegister: 'Importar como cadastro',
     failed: 'Nada foi importado',
   },
+  categoryAlias: {
+    message: 'O Aboio não conhece a categoria “{{value}}”.',
+    action: 'Dizer qual é',
+    title: 'O que é “{{value}}”?',
+    hint: 'Vale para todas as linhas com essa categoria.',
+    bySexHint: 'Vale para todas as linhas com essa categoria, e acompanha o sexo de cada animal.',
+  },
   newRows: {
     newLots_one: '1 lote: {{names}}',
     newLots_other: '{{count, number}} lotes: {{names}}',
@@ -108,6 +115,10 @@ export const herdImport = {
   },
   newRowLabels: { newLots: 'Lotes novos', newPaddocks: 'Piquetes novos', newBreeds: 'Raças novas' },
   warnings: {
+    sexChange_one:
+      'A linha {{lines}} troca o sexo de um animal do rebanho. Confira se o brinco não é de outro.',
+    sexChange_other:
+      'As linhas {{lines}} trocam o sexo de animais do rebanho. Confira se os brincos não são de outros.',
     undatedWeight_one:
       '1 peso sem data fica com a de hoje. Para mudar, volte e escolha a data padrão.',
     undatedWeight_other:

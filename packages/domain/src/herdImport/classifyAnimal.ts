@@ -34,6 +34,13 @@ function classifyByTerm(term: CategoryTerm, rowSex?: Sex, storedSex?: Sex): Clas
   return { sex, category };
 }
 
+/** The user chose `term` for many rows, so it becomes its equivalent for each row's sex. */
+function classifyBySex(term: CategoryTerm, knownSex: Sex | undefined): Classification {
+  const { sex: termSex, category } = classifyTerm(term);
+  const sex = knownSex ?? termSex;
+  return { sex, category: convertCategoryToSex(category, sex) };
+}
+
 /** The category comes from the row, the stored animal, the default or the age, in that order. */
 export function classifyAnimal(
   row: ParsedRow,
@@ -41,14 +48,15 @@ export function classifyAnimal(
   defaultCategory: CategoryTerm | undefined,
   today: CalendarDate,
 ): Classification {
+  if (row.category?.isAlias) {
+    return classifyBySex(row.category.term, row.sex ?? stored?.sex);
+  }
   const term = row.category?.term ?? stored?.category;
   if (term) {
     return classifyByTerm(term, row.sex, stored?.sex);
   }
   if (defaultCategory) {
-    const defaults = classifyTerm(defaultCategory);
-    const sex = row.sex ?? defaults.sex;
-    return { sex, category: convertCategoryToSex(defaults.category, sex) };
+    return classifyBySex(defaultCategory, row.sex);
   }
   const ageMonths = row.birthDate ? countCompletedMonths(row.birthDate, today) : row.ageMonths;
   if (row.sex === undefined || ageMonths === undefined) {

@@ -14,7 +14,8 @@ const STOP_WORD_PATTERN = /\b(d[aeo]|del|em|en|of|in|kgs?)\b/g;
 const HEADER_PATTERNS: Record<ImportField, RegExp[]> = {
   tag: [
     /^((n|no|nro?|num|numero|id|cod|codigo) )?(brincos?|caravana|arete|crotal|(ear ?)?tag)( (visual|manejo|animal|atual|id|no?|number))?$|^(vid|idv|visual (id|tag)|(id|identificacao) visual)$/,
-    /^((n|no|nro?|num|numero|id|cod|codigo) )?(animal|manejo|vaca|identificacao|identificacion|ident)( (animal|id|no|number))?$/,
+    /^((n|no|nro?|num|numero|id|cod|codigo) )?(animal|manejo|vaca|matriz|identificacao|identificacion|ident)( (animal|id|no|number))?$/,
+    /^(no?|numero|brinco) (bezerr[ao]|cria)$/,
     /^(n|no|nro?|num|numero|number|cod|codigo)$/,
     /^id$/,
   ],
@@ -25,17 +26,21 @@ const HEADER_PATTERNS: Record<ImportField, RegExp[]> = {
   name: [/^(nome|nombre|name|apelido)( (animal|vaca))?$/],
   sex: [/^(sexo|sex|genero|gender|m f|sexo m f)$/],
   category: [/^(categoria|category|cat|categ)( (animal|atual))?$/, /^(classe|clase|class)$/],
-  breed: [/^(raca|raza|breed)( animal)?$/],
+  breed: [/^(raca|raza|breed)( animal| cruzamento)?$/],
   birthDate: [/^((data|dt|fecha|date) )?(nasc(imento|to)?|nacimiento|birth ?(date)?|dob|nascido)$/],
   ageMonths: [/^(idade|edad|age) (meses|months|m)$/],
-  lot: [/^((nome|no?) )?(lote|lot)( (atual|origem|manejo))?$/, /^(grupo|group|mob|rodeo|tropa)$/],
+  lot: [
+    /^((nome|no?) )?(lote|lot)( (atual|origem|manejo|ordenha))?$/,
+    /^(grupo|group|mob|rodeo|tropa)$/,
+  ],
   paddock: [
     /^(piquete|pasto|curral|invernada|potrei?ro|corral|baia|paddock|pasture|pen)( atual)?$/,
+    /^(manga|local|localizacao)$/,
   ],
   weightKg: [
     /^(peso (vivo )?(atual|actual)|ult(imo)? peso|peso ult(ima)? pesagem|(current|last) weight)$/,
     /^(\d+o? )?(peso|pesagem peso|(live ?)?weight|wt|pv)( vivo| animal)? ?\d*$/,
-    /^(peso final|final weight)$/,
+    /^(peso final|final weight|quilos)$/,
     /^(peso|weight)\b.*(@|\b(arrobas?|lbs?|libras?|pounds?))$/,
   ],
   weighingDate: [

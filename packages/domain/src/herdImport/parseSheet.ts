@@ -19,7 +19,7 @@ import {
 } from './keywordCells.ts';
 import { catchRowError, type RejectedRow, RowError } from './RowError.ts';
 import type { ImportField, ImportSettings } from './settings.ts';
-import { type Cell, formatCell, type Sheet, type SheetRow } from './sheet.ts';
+import { createKeyword, formatCell, type Cell, type Sheet, type SheetRow } from './sheet.ts';
 import { extractTable, type Table } from './table.ts';
 import {
   parseAgeMonths,
@@ -42,13 +42,15 @@ export interface ParsedRow {
   eid?: string;
   name?: string;
   sex?: Sex;
-  category?: { term: CategoryTerm; text: string };
+  category?: { term: CategoryTerm; text: string; isAlias: boolean };
   breedName?: string;
   birthDate?: CalendarDate;
   isBirthDateEstimated?: boolean;
   ageMonths?: number;
   lotName?: string;
   paddockName?: string;
+  /** The header of the paddock column, which makes the cell `3` mean `Pasto 3`. */
+  paddockHeader?: string;
   weights: ImportedWeight[];
   entryDate?: CalendarDate;
   origin?: string;
@@ -59,8 +61,18 @@ export interface ParsedRow {
   exitDate?: CalendarDate;
 }
 
+function parseCategory(cell: Cell, { categoryAliases }: ImportSettings): ParsedRow['category'] {
+  const alias = categoryAliases?.find(({ keyword }) => keyword === createKeyword(cell));
+  return {
+    term: alias?.term ?? parseCategoryTerm(cell),
+    text: formatCell(cell),
+    isAlias: alias !== undefined,
+  };
+}
+
 function createRowParser(context: ParseContext): (row: SheetRow) => ParsedRow {
   const { columnFields } = context.settings;
+  const paddockHeader = context.table.headers[columnFields.indexOf('paddock')];
 
   function createReader<Value>(
     field: ImportField,
@@ -74,10 +86,7 @@ function createRowParser(context: ParseContext): (row: SheetRow) => ParsedRow {
     eid: createReader('eid', parseEid),
     name: createReader('name', parseName),
     sex: createReader('sex', parseSex),
-    category: createReader('category', (cell) => ({
-      term: parseCategoryTerm(cell),
-      text: formatCell(cell),
-    })),
+    category: createReader('category', (cell) => parseCategory(cell, context.settings)),
     breedName: createReader('breed', parseName),
     birth: createBirthReader(context, columnFields.indexOf('birthDate')),
     ageMonths: createReader('ageMonths', parseAgeMonths),
@@ -111,6 +120,7 @@ function createRowParser(context: ParseContext): (row: SheetRow) => ParsedRow {
       ageMonths: readers.birth(row) ? undefined : readers.ageMonths(row),
       lotName: readers.lotName(row),
       paddockName: readers.paddockName(row),
+      paddockHeader,
       weights: readers.weights(row),
       entryDate: readers.entryDate(row),
       origin: readers.origin(row),

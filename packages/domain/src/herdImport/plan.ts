@@ -72,7 +72,7 @@ export interface ImportPlan {
   newLots: NamedRow[];
   newPaddocks: NamedRow[];
   /** The line numbers of accepted rows that the user should know about. */
-  warnings: Record<'undatedWeight' | 'largeWeightChange' | 'unknownDam', number[]>;
+  warnings: Record<'sexChange' | 'undatedWeight' | 'largeWeightChange' | 'unknownDam', number[]>;
 }
 
 export type ImportCounts = Record<PlannedRow['outcome'] | 'weighings', number>;

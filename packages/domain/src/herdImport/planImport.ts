@@ -2,7 +2,7 @@ import type { CalendarDate } from '../calendar/index.ts';
 import { createTagKey } from '../herd/index.ts';
 import { createBreedFinder, createBreedKey } from './breedNames.ts';
 import { HerdIndex } from './HerdIndex.ts';
-import { NameCatalog } from './NameCatalog.ts';
+import { createLotKey, createPaddockKey, NameCatalog } from './NameCatalog.ts';
 import type { ParsedRow } from './parseSheet.ts';
 import type { AcceptedRow, HerdSnapshot, ImportPlan, PlannedRow } from './plan.ts';
 import { type PlanContext, planRegisterRow } from './planRegisterRow.ts';
@@ -107,8 +107,8 @@ export function planImport(
     settings,
     today,
     breeds: new NameCatalog(snapshot.breeds, createBreedKey),
-    lots: new NameCatalog(snapshot.lots),
-    paddocks: new NameCatalog(snapshot.paddocks),
+    lots: new NameCatalog(snapshot.lots, createLotKey),
+    paddocks: new NameCatalog(snapshot.paddocks, createPaddockKey),
     weightHistory: new WeightHistory(snapshot.weighings, today),
     findBreedName: createBreedFinder(snapshot.breeds),
   };
@@ -129,6 +129,7 @@ export function planImport(
     newLots: context.lots.newRows,
     newPaddocks: context.paddocks.newRows,
     warnings: {
+      sexChange: listLineNumbers(acceptedRows.filter((row) => !row.isNewAnimal && row.fields.sex)),
       undatedWeight: listLineNumbers(undatedWeightRows),
       largeWeightChange: listLineNumbers(largeChangeRows),
       unknownDam: listLineNumbers(unknownDamRows),

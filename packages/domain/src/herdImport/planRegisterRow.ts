@@ -118,7 +118,7 @@ export function planRegisterRow(
   const { lotName = defaults.defaultLotName, paddockName = defaults.defaultPaddockName } = row;
   const lot = isInHerd ? context.lots.resolveName(lotName, stored?.lotId) : undefined;
   const paddock = isInHerd
-    ? context.paddocks.resolveName(paddockName, stored?.paddockId)
+    ? context.paddocks.resolveName(paddockName, stored?.paddockId, row.paddockHeader)
     : undefined;
 
   const destination = { date: exitDate ?? today, toLotId: lot?.id, toPaddockId: paddock?.id };

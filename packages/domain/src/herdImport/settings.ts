@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../calendar/index.ts';
 import type { DateOrder } from './dateCells.ts';
 import type { CategoryTerm } from './keywordCells.ts';
+import { createKeyword } from './sheet.ts';
 
 export const IMPORT_KINDS = ['animals', 'weighings'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
@@ -46,6 +47,8 @@ export interface ImportSettings {
   dateOrder: DateOrder;
   /** The date of weights that have none. */
   defaultWeighingDate?: CalendarDate;
+  /** What the user said that unknown categories mean. `keyword` comes from `createKeyword`. */
+  categoryAliases?: { keyword: string; term: CategoryTerm }[];
   /** This and the following defaults apply to new animals only. */
   defaultCategory?: CategoryTerm;
   defaultBreedName?: string;
@@ -65,4 +68,17 @@ export function assignColumnField(
   );
   columnFields[columnIndex] = field;
   return { ...settings, columnFields };
+}
+
+/** Reads every spelling of the category `text` as `term`. */
+export function addCategoryAlias(
+  settings: ImportSettings,
+  text: string,
+  term: CategoryTerm,
+): ImportSettings {
+  const { categoryAliases = [] } = settings;
+  return {
+    ...settings,
+    categoryAliases: [...categoryAliases, { keyword: createKeyword(text), term }],
+  };
 }

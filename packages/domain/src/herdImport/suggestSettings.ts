@@ -18,8 +18,10 @@ type ColumnFields = ImportSettings['columnFields'];
 const UNSUGGESTED_FIELDS: ImportField[] = ['status', 'exitDate'];
 const REGISTER_FIELDS: ImportField[] = ['name', 'sex', 'category', 'breed', 'birthDate'];
 const WEIGHING_SHEET_PATTERN = /\b(pesage[mn]s?|pesajes?|weighings?)\b/;
-const COW_HEADER_PATTERN = /\bvaca\b/;
+const COW_HEADER_PATTERN = /\b(vaca|matriz)\b/;
 const CALF_HEADER_PATTERN = /^((no?|numero|brinco) )?(d[ao] )?(bezerr[ao]|cria)$/;
+const AGE_HEADER_PATTERN = /^(idade|edad|age)$/;
+const AGE_UNIT_PATTERN = /\d ?(mes|ano|month|year)/;
 /** More than a day's milk or a dose, which are also kept under date headers. */
 const MIN_UNLABELED_WEIGHT_KG = 100;
 const MIN_NUMBERED_ROW_COUNT = 20;
@@ -40,20 +42,39 @@ function isRowNumberColumn(
 }
 
 /** A column whose header is only a date is a weighing when its values are large enough. */
-function matchColumn({ rows }: Table, header: string, columnIndex: number): HeaderMatch | null {
-  const isWeighing =
+function isDatedWeightColumn({ rows }: Table, header: string, columnIndex: number): boolean {
+  return (
     findDateText(header) === header &&
     rows.some(
       ({ cells }) => Number.parseFloat(formatCell(cells[columnIndex])) >= MIN_UNLABELED_WEIGHT_KG,
-    );
-  return matchHeader(isWeighing ? `peso ${header}` : header);
+    )
+  );
+}
+
+/** The header `Idade` does not tell months from years, so every value has to. */
+function isAgeColumnWithUnits({ rows }: Table, header: string, columnIndex: number): boolean {
+  if (!AGE_HEADER_PATTERN.test(createKeyword(header))) {
+    return false;
+  }
+  const ages = rows
+    .map(({ cells }) => createKeyword(cells[columnIndex]))
+    .filter((text) => /\d/.test(text));
+  return ages.length > 0 && ages.every((age) => AGE_UNIT_PATTERN.test(age));
+}
+
+function matchColumn(table: Table, header: string, columnIndex: number): HeaderMatch | null {
+  if (isAgeColumnWithUnits(table, header, columnIndex)) {
+    return { field: 'ageMonths', rank: 1 };
+  }
+  return matchHeader(isDatedWeightColumn(table, header, columnIndex) ? `peso ${header}` : header);
 }
 
 /** In `Vaca | Bezerro | Nascimento`, only the user knows which animal the row describes. */
-function isCowBesideCalf({ headers }: Table, columnIndex: number): boolean {
+function isInCowAndCalfPair({ headers }: Table, columnIndex: number): boolean {
+  const patterns = [COW_HEADER_PATTERN, CALF_HEADER_PATTERN];
   return (
-    COW_HEADER_PATTERN.test(createKeyword(headers[columnIndex])) &&
-    headers.some((header) => CALF_HEADER_PATTERN.test(createKeyword(header)))
+    patterns.some((pattern) => pattern.test(createKeyword(headers[columnIndex]))) &&
+    patterns.every((pattern) => headers.some((header) => pattern.test(createKeyword(header))))
   );
 }
 
@@ -62,7 +83,7 @@ function suggestColumnFields(table: Table): ColumnFields {
   const matchedFields = new Set(matches.map((match) => match?.field));
 
   function isSuggested({ field, rank }: HeaderMatch, columnIndex: number): boolean {
-    if (UNSUGGESTED_FIELDS.includes(field) || isCowBesideCalf(table, columnIndex)) {
+    if (UNSUGGESTED_FIELDS.includes(field) || isInCowAndCalfPair(table, columnIndex)) {
       return false;
     }
     if (field === 'weighingDate' && !matchedFields.has('weightKg')) {

@@ -4,7 +4,6 @@ import {
   extractTable,
   findAmbiguousDate,
   type ImportPlan,
-  type RowErrorCode,
 } from '@aboio/domain/herdImport';
 import { compact } from 'es-toolkit';
 import { type ReactNode, useMemo } from 'react';
@@ -14,9 +13,9 @@ import { Notice } from '@/components/ui';
 
 import { formatList, NEW_ROW_KEYS } from '../labels';
 import type { ImportSource } from '../services/importSheet';
-import { MissingCategoryNotice } from './MissingCategoryNotice';
+import { CategoryNotices } from './CategoryNotices';
 
-const WARNING_KEYS = ['undatedWeight', 'largeWeightChange', 'unknownDam'] as const;
+const WARNING_KEYS = ['sexChange', 'undatedWeight', 'largeWeightChange', 'unknownDam'] as const;
 
 export interface PlanNoticesProps {
   source: ImportSource;
@@ -86,20 +85,18 @@ function DateOrderNotice({
 export function PlanNotices({ source, plan, onEdit, onPreview }: PlanNoticesProps): ReactNode {
   const { t } = useTranslation();
   const { sheet, settings } = source;
-
-  function hasError(errorCode: RowErrorCode): boolean {
-    return plan.rows.some((row) => row.outcome === 'rejected' && row.errorCode === errorCode);
-  }
+  const hasUnknownAnimals = plan.rows.some(
+    (row) => row.outcome === 'rejected' && row.errorCode === 'animal_unknown',
+  );
 
   return (
     <>
-      {hasError('category_missing') && (
-        <MissingCategoryNotice
-          settings={settings}
-          onChange={(changedSettings) => onPreview({ sheet, settings: changedSettings })}
-        />
-      )}
-      {hasError('animal_unknown') && (
+      <CategoryNotices
+        plan={plan}
+        settings={settings}
+        onChange={(changedSettings) => onPreview({ sheet, settings: changedSettings })}
+      />
+      {hasUnknownAnimals && (
         <Notice
           tone="warning"
           message={t('herdImport.preview.animalsUnknown')}

@@ -1,4 +1,9 @@
-import { type Sheet, suggestSettings, suggestSheet } from '@aboio/domain/herdImport';
+import {
+  suggestSettings,
+  suggestSheet,
+  type ImportPlan,
+  type Sheet,
+} from '@aboio/domain/herdImport';
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
@@ -22,10 +27,12 @@ function suggestSource(sheets: [Sheet, ...Sheet[]]): ImportSource {
   return { sheet, settings: suggestSettings(sheet) };
 }
 
-/** The steps after a file is read. The current one follows from the state of the two requests. */
+/** The steps after a file is read. The current one follows from the plan and the import request. */
 export function WorkbookSteps({ workbook, onChangeFile }: WorkbookStepsProps): ReactNode {
   const farmId = useActiveFarmId();
   const [source, setSource] = useState(() => suggestSource(workbook.sheets));
+  // Kept while a changed setting is previewed, so that the columns step does not flash.
+  const [plan, setPlan] = useState<ImportPlan>();
   const [progress, setProgress] = useState(0);
   const [previewImport, preview] = usePreviewImportMutation();
   const [importSheet, result] = useImportSheetMutation();
@@ -33,13 +40,15 @@ export function WorkbookSteps({ workbook, onChangeFile }: WorkbookStepsProps): R
 
   function editSource(editedSource: ImportSource): void {
     setSource(editedSource);
+    setPlan(undefined);
     preview.reset();
     result.reset();
   }
 
-  function previewSource(editedSource: ImportSource): Promise<unknown> {
+  async function previewSource(editedSource: ImportSource): Promise<void> {
+    const { data } = await previewImport({ farmId, ...editedSource });
     setSource(editedSource);
-    return previewImport({ farmId, ...editedSource });
+    setPlan(data);
   }
 
   function startImport(): void {
@@ -49,7 +58,7 @@ export function WorkbookSteps({ workbook, onChangeFile }: WorkbookStepsProps): R
 
   // Going back returns to the previous step, and does nothing while rows are being written.
   usePreventRemove(!result.isSuccess, () => {
-    if (!preview.isSuccess) {
+    if (!plan) {
       onChangeFile();
     } else if (!result.isLoading) {
       editSource(source);
@@ -68,14 +77,14 @@ export function WorkbookSteps({ workbook, onChangeFile }: WorkbookStepsProps): R
       />
     );
   }
-  if (preview.isSuccess && result.isLoading) {
-    return <ProgressStep {...stepProps} plan={preview.data} progress={progress} />;
+  if (plan && result.isLoading) {
+    return <ProgressStep {...stepProps} plan={plan} progress={progress} />;
   }
-  if (preview.isSuccess) {
+  if (plan) {
     return (
       <PreviewStep
         {...stepProps}
-        plan={preview.data}
+        plan={plan}
         error={result.error}
         onEdit={editSource}
         onPreview={previewSource}

@@ -1,0 +1,68 @@
+import { addCategoryAlias } from '@aboio/domain/herdImport';
+import { beforeEach, expect, it } from 'vitest';
+
+import { insertAnimal, insertLot, insertPaddock } from '@dev/testing/herdFixtures.ts';
+import { createTestFarm } from '@dev/testing/testFarm.ts';
+
+import { importSheet } from '../importSheet';
+import { importContent, readSource } from './importContent';
+
+let phone;
+
+beforeEach(async () => {
+  ({ phone } = await createTestFarm());
+});
+
+it('reads a category alias by the sex of each row', async () => {
+  const { sheet, settings } = await readSource('brinco;sexo;categoria\n1;M;Sobreano\n2;F;SOBREANO');
+
+  const { rows } = await importSheet(phone, {
+    sheet,
+    settings: addCategoryAlias(settings, 'Sobreano', 'garrote'),
+  });
+
+  expect(rows).toMatchObject([
+    { animal: { category: 'garrote' } },
+    { animal: { category: 'novilha' } },
+  ]);
+});
+
+it.each([
+  ['Lote 4', '4'],
+  ['4', 'Lote 04'],
+])('finds the lot %s by the cell %s', async (name, cell) => {
+  await insertLot(phone, { name });
+
+  const { newLots } = await importContent(phone, `brinco;categoria;lote\n1;Boi;${cell}`);
+
+  expect(newLots).toEqual([]);
+});
+
+it.each([
+  ['Pasto', 'Pasto 3'],
+  ['Curral', '3'],
+])('reads 3 under the header %s as the paddock %s', async (header, paddockName) => {
+  await insertPaddock(phone, { name: 'Pasto 3' });
+
+  const { rows } = await importContent(phone, `brinco;categoria;${header}\n1;Boi;3`);
+
+  expect(rows).toMatchObject([{ paddockName }]);
+});
+
+it('warns of a row that changes the sex of a stored animal', async () => {
+  await insertAnimal(phone, { tag: '12', sex: 'F', category: 'vaca' });
+
+  const { warnings } = await importContent(phone, 'brinco;categoria\n12;Touro\n13;Boi');
+
+  expect(warnings.sexChange).toEqual([2]);
+});
+
+it.each([
+  ['Brinco;Idade\n1;18 meses\n2;3 anos', ['tag', 'ageMonths']],
+  ['Brinco;Idade\n1;18 meses\n2;3', ['tag', null]],
+  ['Nº Bezerro;Nº Mãe\n601;12', ['tag', 'damTag']],
+  ['Matriz;Nº Bezerro\n12;601', [null, null]],
+  ['Matriz;Raça/Cruzamento;Localização\n12;Gir;Baixada', ['tag', 'breed', 'paddock']],
+])('suggests for %j the fields %j', async (content, expectedFields) => {
+  expect((await readSource(content)).settings.columnFields).toEqual(expectedFields);
+});
