@@ -34,6 +34,8 @@ export const paddocks = {
   metrics: {
     headPerHa: 'Cabeças/ha',
     animalUnitsPerHa: 'UA/ha',
+    unmeasured_one: '1 animal em piquete sem área fica fora da lotação.',
+    unmeasured_other: '{{count, number}} animais em piquetes sem área ficam fora da lotação.',
     unweighed_one: '1 animal sem pesagem fica fora das contas de peso.',
     unweighed_other: '{{count, number}} animais sem pesagem ficam fora das contas de peso.',
   },
@@ -131,6 +133,7 @@ export const paddocks = {
     },
     updateNote:
       'Piquetes com o mesmo nome recebem o novo contorno. A área e a capacidade já informadas não mudam.',
+    exclusionHint: 'Desmarque o que não é piquete, como a divisa da fazenda ou a reserva.',
     nothingNew: 'Não há nada novo para importar neste arquivo.',
     submit_one: 'Importar 1 piquete',
     submit_other: 'Importar {{count, number}} piquetes',
@@ -169,7 +172,7 @@ export const paddocks = {
     polygon_self_intersecting:
       'O contorno está cruzando a si mesmo. Marque os cantos na ordem da cerca.',
     fence_vertex_repeated: 'Este canto já foi marcado. Siga para o próximo ou toque em Concluir.',
-    location_denied: 'Permita que o Aboio use a localização nos ajustes do celular.',
+    location_denied: 'Permita que o Aboio use a localização exata nos ajustes do celular.',
     location_disabled: 'A localização do celular está desligada. Ligue e tente de novo.',
     location_timeout: 'Sem sinal de GPS. Vá para um lugar aberto e tente de novo.',
     location_inaccurate:

@@ -10,8 +10,8 @@ import {
   RowGroup,
   ScrollBody,
 } from '@/components/ui';
-import { UNASSIGNED } from '@/features/herd/animalQuery';
 import { NamedList } from '@/features/paddocks/components/NamedList';
+import { UnassignedRow } from '@/features/paddocks/components/UnassignedRow';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId, useCanEdit, useSyncNow } from '@/store';
 
@@ -21,7 +21,6 @@ import { LotRow } from './LotRow';
 function LotShortcuts({ unassignedCount }: { unassignedCount: number }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const title = t('herd.named.lots.none');
   return (
     <RowGroup>
       <ListRow
@@ -30,15 +29,7 @@ function LotShortcuts({ unassignedCount }: { unassignedCount: number }): ReactNo
         subtitle={t('movements.history.description')}
         onPress={() => navigation.navigate('MovementHistory')}
       />
-      {unassignedCount > 0 && (
-        <ListRow
-          icon="cow"
-          iconTone="warning"
-          title={title}
-          subtitle={t('herd.animalCount', { count: unassignedCount })}
-          onPress={() => navigation.navigate('AnimalList', { title, lotId: UNASSIGNED })}
-        />
-      )}
+      {unassignedCount > 0 && <UnassignedRow tableName="lots" headCount={unassignedCount} />}
     </RowGroup>
   );
 }

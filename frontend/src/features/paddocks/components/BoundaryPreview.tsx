@@ -14,7 +14,9 @@ import {
   MetricTile,
   Notice,
   StatusPill,
+  Text,
 } from '@/components/ui';
+import type { IdSelection } from '@/features/herd/hooks/useIdSelection';
 import { formatCount, formatHectares } from '@/i18n';
 import { colors, type Tone } from '@/theme';
 
@@ -28,12 +30,19 @@ const ACTION_TONES: Record<BoundaryPlan['action'], Tone> = {
   skip: 'neutral',
 };
 
-export interface BoundaryPreviewProps {
+interface BoundaryPreviewProps {
   plans: BoundaryPlan[];
   rejected: RejectedBoundary[];
+  /** The names of the boundaries that the user unchecked. */
+  exclusion: IdSelection;
 }
 
-function PreviewRow({ item }: { item: BoundaryPlan | RejectedBoundary }): ReactNode {
+interface PreviewRowProps {
+  item: BoundaryPlan | RejectedBoundary;
+  exclusion: IdSelection;
+}
+
+function PreviewRow({ item, exclusion }: PreviewRowProps): ReactNode {
   const { t } = useTranslation();
   if ('reason' in item) {
     return (
@@ -51,6 +60,8 @@ function PreviewRow({ item }: { item: BoundaryPlan | RejectedBoundary }): ReactN
     <ListRow
       leading={<PolygonThumbnail polygon={item.boundary.polygon} tone={tone} />}
       title={item.boundary.name}
+      isChecked={!exclusion.selectedIds.has(item.boundary.name)}
+      onPress={() => exclusion.toggleId(item.boundary.name)}
       subtitle={formatHectares(item.boundary.areaHa)}
       trailing={<StatusPill label={t(`paddocks.import.actions.${item.action}`)} tone={tone} />}
     />
@@ -78,10 +89,11 @@ function PreviewMap({ plans }: { plans: BoundaryPlan[] }): ReactNode {
   );
 }
 
-export function BoundaryPreview({ plans, rejected }: BoundaryPreviewProps): ReactNode {
+export function BoundaryPreview({ plans, rejected, exclusion }: BoundaryPreviewProps): ReactNode {
   const { t } = useTranslation();
-  const createCount = plans.filter(({ action }) => action === 'create').length;
-  const updateCount = plans.filter(({ action }) => action === 'update').length;
+  const checkedPlans = plans.filter(({ boundary }) => !exclusion.selectedIds.has(boundary.name));
+  const createCount = checkedPlans.filter(({ action }) => action === 'create').length;
+  const updateCount = checkedPlans.filter(({ action }) => action === 'update').length;
   const sortedPlans = [...plans].sort((left, right) =>
     compareNaturally(left.boundary.name, right.boundary.name),
   );
@@ -97,15 +109,20 @@ export function BoundaryPreview({ plans, rejected }: BoundaryPreviewProps): Reac
           color={rejected.length > 0 ? 'danger' : 'primary'}
         />
       </MetricRow>
-      {plans.length > 0 && <PreviewMap plans={plans} />}
+      {checkedPlans.length > 0 && <PreviewMap plans={checkedPlans} />}
       {updateCount > 0 && <Notice message={t('paddocks.import.updateNote')} />}
+      {plans.length > 1 && (
+        <Text variant="helper" color="secondary">
+          {t('paddocks.import.exclusionHint')}
+        </Text>
+      )}
     </>
   );
   return (
     <CardList
       items={[...rejected, ...sortedPlans]}
       getKey={(_item, index) => String(index)}
-      renderItem={(item) => <PreviewRow item={item} />}
+      renderItem={(item) => <PreviewRow item={item} exclusion={exclusion} />}
       header={header}
     />
   );

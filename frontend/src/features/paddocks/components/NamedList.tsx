@@ -21,6 +21,8 @@ interface NamedListProps<Item> {
   /** Shown above the items, except during a search. */
   summary: ReactNode;
   filterChips?: ReactNode;
+  /** Those of `items` that `filterChips` select. */
+  filteredItems?: readonly Item[];
   /** Shown to a member who may edit the herd. */
   createAction: LabeledAction;
 }
@@ -31,6 +33,7 @@ export function NamedList<Item extends { id: string; name: string }>({
   searchPlaceholder,
   summary,
   filterChips,
+  filteredItems = items,
   createAction,
   ...listProps
 }: NamedListProps<Item>): ReactNode {
@@ -55,7 +58,7 @@ export function NamedList<Item extends { id: string; name: string }>({
   return (
     <>
       <CardList
-        items={items.filter(({ name }) => normalizeText(name).includes(searchKey))}
+        items={filteredItems.filter(({ name }) => normalizeText(name).includes(searchKey))}
         getKey={(item) => item.id}
         header={header}
         empty={<NoResultsView onClear={() => setSearchText('')} />}

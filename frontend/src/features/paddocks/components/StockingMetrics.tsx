@@ -7,6 +7,9 @@ import { formatFixed, formatNumber } from '@/i18n';
 
 import type { PaddockSummary } from '../repositories/paddockRepository';
 
+/** From this area on, the decimals would not fit in a tile. */
+const MIN_ROUNDED_AREA_HA = 1000;
+
 export function StockingMetrics({ paddocks }: { paddocks: readonly PaddockSummary[] }): ReactNode {
   const { t } = useTranslation();
   const { areaHa, headPerHa, animalUnitsPerHa } = calculateFarmStocking(paddocks);
@@ -14,7 +17,7 @@ export function StockingMetrics({ paddocks }: { paddocks: readonly PaddockSummar
     <MetricRow>
       <MetricTile
         label={t('herd.labels.area')}
-        value={formatNumber(areaHa, 2)}
+        value={formatNumber(areaHa, (areaHa ?? 0) < MIN_ROUNDED_AREA_HA ? 2 : 0)}
         unit={t('common.units.hectare')}
       />
       <MetricTile label={t('paddocks.metrics.headPerHa')} value={formatFixed(headPerHa, 2)} />

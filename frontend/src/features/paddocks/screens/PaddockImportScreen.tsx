@@ -1,3 +1,4 @@
+import type { RejectedBoundary } from '@aboio/domain/geography/kml';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,16 +12,20 @@ import {
   ScrollBody,
   useToast,
 } from '@/components/ui';
+import { useIdSelection } from '@/features/herd/hooks/useIdSelection';
 import { translateError } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
-import { BoundaryPreview, type BoundaryPreviewProps } from '../components/BoundaryPreview';
+import { BoundaryPreview } from '../components/BoundaryPreview';
 import { usePickBoundaryFile } from '../hooks/usePickBoundaryFile';
+import type { BoundaryPlan } from '../services/importBoundaries';
 import { useImportBoundariesMutation, usePlanBoundaryImportMutation } from '../store/paddocksApi';
 
-interface Preview extends BoundaryPreviewProps {
+interface Preview {
   fileName: string;
+  plans: BoundaryPlan[];
+  rejected: RejectedBoundary[];
 }
 
 export function PaddockImportScreen(): ReactNode {
@@ -33,8 +38,11 @@ export function PaddockImportScreen(): ReactNode {
   const [importBoundaries] = useImportBoundariesMutation();
   const [preview, setPreview] = useState<Preview | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const exclusion = useIdSelection();
   const boundaries = (preview?.plans ?? [])
-    .filter(({ action }) => action !== 'skip')
+    .filter(
+      ({ action, boundary }) => action !== 'skip' && !exclusion.selectedIds.has(boundary.name),
+    )
     .map(({ boundary }) => boundary);
 
   async function previewFile(): Promise<void> {
@@ -43,6 +51,7 @@ export function PaddockImportScreen(): ReactNode {
       if (file) {
         const plans = await planBoundaryImport({ farmId, boundaries: file.boundaries }).unwrap();
         setPreview({ fileName: file.name, plans, rejected: file.rejected });
+        exclusion.clearIds();
         setErrorMessage(null);
       }
     } catch (error) {
@@ -64,7 +73,7 @@ export function PaddockImportScreen(): ReactNode {
         subtitle={preview?.fileName}
       />
       {preview ? (
-        <BoundaryPreview {...preview} />
+        <BoundaryPreview {...preview} exclusion={exclusion} />
       ) : (
         <ScrollBody>
           <EmptyView
