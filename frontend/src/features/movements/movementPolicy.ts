@@ -16,3 +16,12 @@ export function canUndoMovement(permissions: Permissions, reason: MovementReason
     movementTable.canWrite(permissions, { kind: 'delete', storedRow: { reason }, payload: {} })
   );
 }
+
+/** An entry into the herd keeps its date, which its first weighings share. */
+export function canCorrectMovementDate(permissions: Permissions, reason: MovementReason): boolean {
+  const isEntry = reason === 'registration' || reason === 'purchase' || reason === 'birth';
+  return (
+    !isEntry &&
+    movementTable.canWrite(permissions, { kind: 'update', storedRow: { reason }, payload: {} })
+  );
+}

@@ -100,6 +100,13 @@ export const movements = {
     recordedAt: 'Registrado em',
     animals: 'Como estão hoje',
   },
+  dateCorrection: {
+    action: 'Corrigir a data',
+    title: 'Mudar a data para {{date}}?',
+    message:
+      'A movimentação está em {{date}}. O histórico dos animais e os dias de pastejo são recalculados.',
+    done: 'Data corrigida',
+  },
   undo: {
     action: 'Desfazer movimentação',
     title: 'Desfazer a movimentação?',

@@ -8,10 +8,11 @@ import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useFarmScreens } from '@/navigation/useFarmScreens';
 import { useContributions } from '@/registry/useContributions';
 import { useActiveFarm } from '@/store';
+import { CorrectDateAction } from '../components/CorrectDateAction';
 
 import { MovementFacts } from '../components/MovementFacts';
 import { UndoMovementAction } from '../components/UndoMovementAction';
-import { canUndoMovement } from '../movementPolicy';
+import { canCorrectMovementDate, canUndoMovement } from '../movementPolicy';
 import { useFindMovementDetailQuery } from '../store/movementsApi';
 
 export function MovementDetailScreen(): ReactNode {
@@ -27,6 +28,7 @@ export function MovementDetailScreen(): ReactNode {
     return <RecordFallbackScreen title={t('herd.labels.movement')} query={query} />;
   }
   const { movement } = detail;
+  const isWritable = access.level === 'full';
   const header = (
     <>
       <MovementFacts detail={detail} />
@@ -40,6 +42,12 @@ export function MovementDetailScreen(): ReactNode {
       <ScreenHeader
         title={t(`herd.movementReasons.${movement.reason}`)}
         subtitle={formatDate(movement.date)}
+        actions={
+          isWritable &&
+          canCorrectMovementDate(permissions, movement.reason) && (
+            <CorrectDateAction movement={movement} />
+          )
+        }
       />
       <CardList
         items={detail.animals}
@@ -57,7 +65,7 @@ export function MovementDetailScreen(): ReactNode {
         )}
         header={header}
       />
-      {access.level === 'full' && canUndoMovement(permissions, movement.reason) && (
+      {isWritable && canUndoMovement(permissions, movement.reason) && (
         <UndoMovementAction detail={detail} />
       )}
     </Screen>

@@ -19,6 +19,7 @@ import {
 } from '../repositories/draftRepository';
 import { listMovements } from '../repositories/historyRepository';
 import { assertValidDraft } from '../services/assertValidDraft';
+import { correctMovementDate } from '../services/correctMovementDate';
 import { saveMovementDraft } from '../services/saveMovementDraft';
 import { undoMovements } from '../services/undoMovements';
 
@@ -43,6 +44,7 @@ export const {
   useGetProjectedOccupancyQuery,
   useReviewMovementDraftMutation,
   useSaveMovementDraftMutation,
+  useCorrectMovementDateMutation,
   useUndoMovementsMutation,
 } = appApi.injectEndpoints({
   endpoints: (build) => ({
@@ -55,6 +57,7 @@ export const {
     getProjectedOccupancy: build.query(defineFarmQuery(getProjectedOccupancy, MOVEMENT_TABLES)),
     reviewMovementDraft: build.mutation(defineFarmMutation(reviewMovementDraft)),
     saveMovementDraft: build.mutation(defineFarmMutation(saveMovementDraft)),
+    correctMovementDate: build.mutation(defineFarmMutation(correctMovementDate)),
     undoMovements: build.mutation(defineFarmMutation(undoMovements)),
   }),
 });

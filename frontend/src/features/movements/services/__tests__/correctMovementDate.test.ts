@@ -1,0 +1,54 @@
+import { beforeEach, expect, it } from 'vitest';
+
+import { getAnimal } from '@/features/herd/repositories/animalRepository';
+import { insertAnimal, insertPaddock } from '@dev/testing/herdFixtures.ts';
+import { insertMovements } from '@dev/testing/movementFixtures.ts';
+import { createTestFarm } from '@dev/testing/testFarm.ts';
+
+import { correctMovementDate } from '../correctMovementDate';
+
+let phone;
+let addPhone;
+let animalId;
+
+beforeEach(async () => {
+  ({ phone, addPhone } = await createTestFarm());
+  animalId = await insertAnimal(phone, { entryReason: 'purchase', entryDate: '2027-01-01' });
+});
+
+async function insertTransfer(name, date) {
+  const toPaddockId = await insertPaddock(phone, { name });
+  const [movementId] = await insertMovements(phone, { animalIds: [animalId], toPaddockId, date });
+  return movementId;
+}
+
+it('reorders the transfers on another phone', async () => {
+  const otherPhone = await addPhone();
+  await insertTransfer('Pasto 2', '2027-03-05');
+  const movementId = await insertTransfer('Pasto 3', '2027-03-10');
+  await phone.sync();
+  await otherPhone.sync();
+
+  await correctMovementDate(phone, { movementId, date: '2027-03-01' });
+  await phone.sync();
+  await otherPhone.sync();
+
+  expect((await getAnimal(otherPhone, animalId)).paddockName).toBe('Pasto 2');
+});
+
+it('changes the exit date of a sold animal', async () => {
+  const [movementId] = await insertMovements(phone, { animalIds: [animalId], reason: 'sale' });
+
+  await correctMovementDate(phone, { movementId, date: '2027-02-20' });
+
+  expect((await getAnimal(phone, animalId)).exitDate).toBe('2027-02-20');
+});
+
+it.each([
+  ['2026-12-31', 'movement_before_entry'],
+  ['2027-03-16', 'date_in_future'],
+])('refuses to date a sale %s with %s', async (date, code) => {
+  const [movementId] = await insertMovements(phone, { animalIds: [animalId], reason: 'sale' });
+
+  await expect(correctMovementDate(phone, { movementId, date })).rejects.toMatchObject({ code });
+});
