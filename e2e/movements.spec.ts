@@ -28,7 +28,7 @@ test('a scanned animal is recorded as dead, with its cause', async ({ device }) 
   await device.openTab('Morte');
   await device.choose('Picada de cobra');
   await device.runControl('devices.sendEid', '076000000000002');
-  await device.page.getByRole('button', { name: 'Animais: 1 animal' }).waitFor();
+  await device.page.getByRole('button', { name: 'Animais: Brinco 2' }).waitFor();
 
   await device.tap('Confirmar morte');
 

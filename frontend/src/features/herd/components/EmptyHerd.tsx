@@ -1,15 +1,17 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyView, ScrollBody } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
 import { useCanEdit, useSyncNow } from '@/store';
+import { RegistrationSheet } from './RegistrationSheet';
 
 export function EmptyHerd(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const syncNow = useSyncNow();
   const canRegister = useCanEdit('herd');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <ScrollBody onRefresh={syncNow}>
       <EmptyView
@@ -31,12 +33,13 @@ export function EmptyHerd(): ReactNode {
             />
             <Button
               variant="ghost"
-              label={t('herd.empty.registerBatch')}
-              onPress={() => navigation.navigate('AnimalBatchForm')}
+              label={t('herd.empty.moreWays')}
+              onPress={() => setIsSheetOpen(true)}
             />
           </>
         )}
       </EmptyView>
+      <RegistrationSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </ScrollBody>
   );
 }

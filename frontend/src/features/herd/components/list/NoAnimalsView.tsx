@@ -22,6 +22,7 @@ export function NoAnimalsView({ filter, onChangeFilter }: NoAnimalsViewProps): R
   return (
     <NoResultsView
       title={t('herd.list.noResults')}
+      message={searchText === '' ? t('herd.list.noMatches') : undefined}
       onClear={Object.values(filter).some(Boolean) ? () => onChangeFilter({}) : undefined}
     >
       {canRegister && isValidEid(searchText) && (

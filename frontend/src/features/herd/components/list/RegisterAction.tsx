@@ -1,53 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, FloatingAction } from '@/components/ui';
-import { useAppNavigation } from '@/navigation/routes';
+import { FloatingAction } from '@/components/ui';
+import { RegistrationSheet } from '../RegistrationSheet';
 
 export function RegisterAction(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <FloatingAction label={t('herd.register.action')} onPress={() => setIsOpen(true)} />
-      <ActionSheet
-        isOpen={isOpen}
-        title={t('herd.register.action')}
-        onClose={() => setIsOpen(false)}
-        actions={[
-          {
-            icon: 'cow',
-            label: t('herd.register.single'),
-            description: t('herd.register.singleDescription'),
-            onPress: () => navigation.navigate('AnimalForm'),
-          },
-          {
-            icon: 'pricetags-outline',
-            label: t('herd.register.batch'),
-            description: t('herd.register.batchDescription'),
-            onPress: () => navigation.navigate('AnimalBatchForm'),
-          },
-          {
-            icon: 'baby-bottle-outline',
-            label: t('herd.movementReasons.birth'),
-            description: t('movements.descriptions.birth'),
-            onPress: () => navigation.navigate('MovementForm', { reason: 'birth' }),
-          },
-          {
-            icon: 'cart-outline',
-            label: t('herd.movementReasons.purchase'),
-            description: t('movements.descriptions.purchase'),
-            onPress: () => navigation.navigate('MovementForm', { reason: 'purchase' }),
-          },
-          {
-            icon: 'document-text-outline',
-            label: t('herd.empty.import'),
-            description: t('herd.register.importDescription'),
-            onPress: () => navigation.navigate('HerdImport'),
-          },
-        ]}
-      />
+      <RegistrationSheet isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
   );
 }

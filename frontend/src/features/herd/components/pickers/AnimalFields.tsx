@@ -77,18 +77,19 @@ export function AnimalsField<Values extends FieldValues, Output>({
     animalIds: animalIds.slice(0, MAX_PREVIEW_TAG_COUNT),
   });
   const [isOpen, setIsOpen] = useState(false);
+  const onlyAnimal = animalIds.length === 1 ? previewAnimals[0] : undefined;
+  const countText =
+    animalIds.length > 0 ? t('herd.animalCount', { count: animalIds.length }) : undefined;
   const tagPreview = t('herd.selection.tagPreview', {
     tags: previewAnimals.map((animal) => animal.tag).join(', '),
     count: Math.max(0, animalIds.length - MAX_PREVIEW_TAG_COUNT),
   });
 
   return (
-    <Field error={fieldState.error} hint={tagPreview} {...fieldProps}>
+    <Field error={fieldState.error} hint={onlyAnimal ? undefined : tagPreview} {...fieldProps}>
       <PickerBox
         label={fieldProps.label}
-        valueText={
-          animalIds.length > 0 ? t('herd.animalCount', { count: animalIds.length }) : undefined
-        }
+        valueText={onlyAnimal ? formatAnimalLabel(onlyAnimal) : countText}
         placeholder={t('herd.selection.pickAnimals')}
         icon="search-outline"
         isInvalid={fieldState.invalid}
