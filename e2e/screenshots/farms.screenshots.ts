@@ -1,3 +1,4 @@
+import { API_URL } from '../support/environment.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 test('sign-in', async ({ launchDevice, owner }) => {
@@ -6,6 +7,10 @@ test('sign-in', async ({ launchDevice, owner }) => {
 
   await device.tap('Entrar');
   await device.saveScreenshots('sign-in-invalid');
+
+  await device.signIn({ ...owner, password: 'senha-errada' });
+  await expect(device.getText('E-mail ou senha incorretos')).toBeVisible();
+  await device.saveScreenshots('sign-in-refused');
 
   await device.runControl('subscription.deactivate');
   await device.signIn(owner);
@@ -34,13 +39,25 @@ test('first farm', async ({ launchDevice, owner }) => {
   await device.saveScreenshots('new-farm-state');
 
   await device.choose('Acre (AC)');
+  await device.fill('Cidade', 'Xapuri');
+  await device.fill('Área total', '850');
+  await device.goOffline();
+  await device.tap('Criar fazenda');
+  await expect(device.getText('sem conexão')).toBeVisible();
+  await device.saveScreenshots('new-farm-offline');
   await device.tap('Voltar');
   await device.saveScreenshots('new-farm-discard');
+
+  await device.launch();
+  await expect(device.getText('Não foi possível carregar')).toBeVisible();
+  await device.saveScreenshots('farm-picker-offline');
+  await device.goOnline();
+  await device.page.route(`${API_URL}/**`, () => {});
+  await device.tap('Tentar de novo');
+  await device.saveScreenshots('farm-picker-loading');
 });
 
 test('open farm', async ({ device }) => {
-  await device.saveScreenshots('herd-empty');
-
   await device.tap('Fazenda aberta');
   await device.saveScreenshots('farm-switcher');
 

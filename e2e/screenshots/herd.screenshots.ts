@@ -1,5 +1,3 @@
-import { seedHerd } from '@dev/seed/herd/seedHerd.ts';
-import { runSeedSteps } from '@dev/seed/seedStep.ts';
 import {
   insertAnimal,
   insertDuplicateAnimal,
@@ -8,17 +6,19 @@ import {
 
 import { expect, test } from '../support/fixtures.ts';
 import { getAnimalRows, searchHerd } from '../support/herdSteps.ts';
+import { saveQueryStates, saveSubmitStates } from '../support/screenshots.ts';
+import { createSeededRanch } from './createSeededRanch.ts';
 
-async function openFirstAnimal(device, rowText) {
-  await getAnimalRows(device).filter({ hasText: rowText }).first().click();
-}
+const COW = { tag: 'BBG 0834/25', sex: 'F', category: 'vaca', entryDate: '2025-01-01' };
 
 test('registration', async ({ nodePhone, device }) => {
   await expect(device.getText('Seu rebanho começa aqui')).toBeVisible();
   await device.saveScreenshots('herd-empty');
 
   await device.tap('Cadastrar vários');
-  await device.fill('Primeiro brinco', 'A-001');
+  await device.saveScreenshots('herd-register-menu');
+  await device.tap('Vários de uma vez');
+  await device.fill('Primeiro brinco', 'BBG 0834/25');
   await device.fill('Quantidade', '60');
   await device.choose('Macho');
   await device.fill('Idade (meses)', '18');
@@ -32,128 +32,97 @@ test('registration', async ({ nodePhone, device }) => {
   await device.tap('Salvar');
   await device.saveScreenshots('animal-form-errors');
 
-  await insertSoldAnimal(nodePhone, { tag: '1234', entryDate: '2025-01-01' }, '2025-06-10');
+  await insertSoldAnimal(nodePhone, COW, '2025-06-10');
   await nodePhone.sync();
   await device.sync();
-  await device.fill('Brinco', '1234');
+  await device.fill('Chip', '');
+  await device.choose('Vaca');
+  await device.fill('Brinco', COW.tag);
   await expect(device.getText('Reutilizar brinco')).toBeVisible();
   await device.saveScreenshots('animal-form-tag-reuse');
+  await device.tap('Reutilizar brinco');
+  await saveSubmitStates(device, 'animal-form', () => device.tap('Salvar'));
 
   await device.tap('Lote:');
   await device.tap('Novo lote');
   await device.saveScreenshots('animal-form-new-lot');
+  await device.tap('Fechar');
+  await device.tap('Salvar');
+  await device.select('Situação', 'Todas as situações');
+  await expect(device.getText('BBG 0834/25 (2025)')).toBeVisible();
+  await device.saveScreenshots('herd-reused-tag');
 });
 
-test.describe('on a seeded ranch', () => {
-  let device;
+test('herd list', async ({ nodePhone, openDevice }) => {
+  await createSeededRanch(nodePhone);
+  const device = await openDevice();
+  await device.select('Categoria', 'Boi');
+  await device.saveScreenshots('herd-list');
 
-  test.beforeEach(async ({ nodePhone, openDevice }) => {
-    await runSeedSteps(nodePhone, { steps: [seedHerd], headCount: 120, seed: 7 });
-    await nodePhone.sync();
-    device = await openDevice();
-    await expect(getAnimalRows(device).first()).toBeVisible();
+  await device.tap('Ordem');
+  await device.saveScreenshots('herd-sort');
+  await device.choose('Mais pesados');
+  await device.tap('Peso');
+  await device.fill('A partir de', '450');
+  await device.fill('Até', '400');
+  await device.confirm('Filtrar');
+  await device.saveScreenshots('herd-weight-filter');
+  await device.fill('Até', '');
+  await device.confirm('Filtrar');
+
+  await device.goOffline();
+  await device.tap('Selecionar');
+  await device.tap('Selecionar todos');
+  await device.saveScreenshots('herd-selection');
+  await device.tap('Mais opções');
+  await device.saveScreenshots('herd-selection-menu');
+  await device.tap('Mudar a categoria');
+  await device.choose('Touro');
+  await device.saveScreenshots('herd-reclassification');
+  await device.confirm('Cancelar');
+  await device.tap('Cancelar seleção');
+
+  await searchHerd(device, 'Mimosa');
+  await expect(device.getText('Nenhum animal encontrado')).toBeVisible();
+  await device.saveScreenshots('herd-no-results');
+
+  await device.runControl('database.failReads');
+  await searchHerd(device, '12');
+  await expect(device.getText('Não foi possível carregar')).toBeVisible();
+  await device.saveScreenshots('herd-error');
+});
+
+test('duplicates and breeds', async ({ nodePhone, openDevice }) => {
+  await insertAnimal(nodePhone, {
+    ...COW,
+    name: 'Estrela',
+    birthDate: '2020-09-14',
+    weightKg: 468.5,
   });
+  await insertDuplicateAnimal(nodePhone, { ...COW, eid: '076000999000111' });
+  await nodePhone.sync();
+  const device = await openDevice();
+  await expect(getAnimalRows(device)).toHaveCount(2);
+  await device.saveScreenshots('herd-duplicates-notice');
+  await saveQueryStates(device, 'herd-duplicates', () => device.tap('Resolver'));
+  await device.saveScreenshots('herd-duplicates');
+  await device.tap('Unir: é o mesmo animal');
+  await device.confirm('Unir');
+  await expect(device.getText('Nenhum cadastro repetido')).toBeVisible();
+  await device.saveScreenshots('herd-duplicates-empty');
+  await device.tap('Ver o rebanho');
+  await searchHerd(device, 'estrela');
+  await getAnimalRows(device).click();
+  await expect(device.getText('Movimentos')).toBeVisible();
+  await device.saveScreenshots('animal-merged');
+  await device.tap('Voltar');
 
-  test('herd list', async ({ nodePhone }) => {
-    await device.select('Categoria', 'Boi');
-    await device.saveScreenshots('herd-list');
-    await device.tap('Ordem');
-    await device.saveScreenshots('herd-sort');
-    await device.choose('Brinco');
-
-    await device.tap('Selecionar');
-    await getAnimalRows(device).nth(0).click();
-    await getAnimalRows(device).nth(1).click();
-    await device.saveScreenshots('herd-selection');
-    await device.tap('Cancelar seleção');
-
-    await searchHerd(device, 'Mimosa');
-    await expect(device.getText('Nenhum animal encontrado')).toBeVisible();
-    await device.saveScreenshots('herd-no-results');
-    await device.tap('Limpar filtros');
-    await device.tap('Cadastrar');
-    await device.saveScreenshots('herd-register-menu');
-    await device.tap('Fechar');
-
-    const cow = { tag: 'BBG 0834/25', sex: 'F', category: 'vaca', entryDate: '2025-01-01' };
-    await insertAnimal(nodePhone, {
-      ...cow,
-      name: 'Estrela',
-      birthDate: '2020-09-14',
-      weightKg: 468.5,
-    });
-    await insertDuplicateAnimal(nodePhone, { ...cow, eid: '076000999000111' });
-    await nodePhone.sync();
-    await device.sync();
-    await searchHerd(device, 'BBG');
-    await expect(getAnimalRows(device)).toHaveCount(2);
-    await device.saveScreenshots('herd-duplicates-notice');
-    await device.tap('Resolver');
-    await expect(device.getText('Mesmo brinco')).toBeVisible();
-    await device.saveScreenshots('herd-duplicates');
-    await device.tap('Voltar');
-
-    await device.openTab('Mais');
-    await device.tap('Raças');
-    await expect(device.getText('No rebanho')).toBeVisible();
-    await device.saveScreenshots('breeds');
-    await device.tap('Braford');
-    await device.saveScreenshots('breed-form');
-  });
-
-  test('animal detail', async () => {
-    await device.select('Categoria', 'Boi');
-    await openFirstAnimal(device, 'Boi');
-    await expect(device.getText('Movimentos')).toBeVisible();
-    await device.saveScreenshots('animal-detail');
-
-    await device.tap('Pesar');
-    await device.fill('Peso', '812,5');
-    await device.saveScreenshots('weighing-form');
-    await device.tap('Salvar pesagem');
-    await expect(device.getText('Confirmar peso')).toBeVisible();
-    await device.saveScreenshots('weighing-confirmation');
-    await device.confirm('Confirmar peso');
-    await device.tap('Pesagem · 812,5');
-    await expect(device.getText(/^Pesou/)).toBeVisible();
-    await device.saveScreenshots('weighing-correction');
-    await device.tap('Voltar');
-
-    await device.tap('Mais opções');
-    await device.saveScreenshots('animal-menu');
-    await device.tap('Excluir animal');
-    await device.saveScreenshots('animal-deletion');
-    await device.confirm('Cancelar');
-    await device.tap('Editar');
-    await device.tap('Mãe:');
-    await device.saveScreenshots('animal-picker');
-  });
-
-  test('cow and sold animal', async () => {
-    await device.select('Categoria', 'Vaca');
-    await openFirstAnimal(device, 'Vaca');
-    await expect(device.getText('Movimentos')).toBeVisible();
-    await device.getText(/^\d crias?$/).scrollIntoViewIfNeeded();
-    await device.saveScreenshots('animal-facts');
-    await device.tap('Voltar');
-
-    await device.select('Categoria', 'Todas as categorias');
-    await device.select('Situação', 'Vendidos');
-    await openFirstAnimal(device, 'Vendid');
-    await expect(device.getText('Não conta mais no rebanho')).toBeVisible();
-    await device.saveScreenshots('animal-sold');
-  });
-
-  test('loading and error', async () => {
-    await device.runControl('database.pause');
-    await openFirstAnimal(device, 'Boi');
-    await device.saveScreenshots('animal-loading');
-    await device.runControl('database.restore');
-    await device.tap('Voltar');
-
-    await device.runControl('database.failReads');
-    await searchHerd(device, '12');
-    await expect(device.getText('Não foi possível carregar')).toBeVisible();
-    await device.saveScreenshots('herd-error');
-  });
+  await device.openTab('Mais');
+  await saveQueryStates(device, 'breeds', () => device.tap('Raças'));
+  await device.saveScreenshots('breeds');
+  await device.tap('Braford');
+  await device.fill('Nome', 'Angus');
+  await device.confirm('Salvar');
+  await expect(device.getText('já está cadastrada')).toBeVisible();
+  await device.saveScreenshots('breed-form');
 });

@@ -61,6 +61,17 @@ test('import of a workbook', async ({ device }) => {
 
   await device.tap('Voltar');
   await device.tap('Voltar');
+  await pickImportFile(device, 'gado.csv', 'Brinco;Categoria\nBBG 0834/25;Sobreano\n13;');
+  await device.tap('Conferir');
+  await expect(device.getText('não conhece a categoria')).toBeVisible();
+  await device.saveScreenshots('import-unknown-category');
+  await device.tap('Dizer qual é');
+  await device.saveScreenshots('import-category-alias');
+  await device.choose('Garrote');
+  await expect(device.getText('Importar 1 animal')).toBeVisible();
+  await device.tap('Voltar');
+  await device.tap('Voltar');
+
   await pickImportFile(device, 'confinamento.xlsx', FEEDLOT_WORKBOOK);
   await expect(device.getText('Lote/Origem')).toBeVisible();
   await device.saveScreenshots('import-columns');

@@ -1,20 +1,20 @@
 import { test } from '../support/fixtures.ts';
 import { createSmallRanch } from '../support/ranchScenarios.ts';
+import { saveQueryStates, saveSubmitStates } from '../support/screenshots.ts';
+import { createSeededRanch } from './createSeededRanch.ts';
 
-test('movement history', async ({ openDemoDevice }) => {
-  const device = await openDemoDevice();
+test('movement history', async ({ nodePhone, openDevice }) => {
+  await createSeededRanch(nodePhone);
+  const device = await openDevice();
   await device.openTab('Campo');
   await device.page.getByRole('group', { name: 'Legenda' }).scrollIntoViewIfNeeded();
   await device.saveScreenshots('movement-shortcuts');
-  await device.tap('Histórico');
-  await device.page.getByTestId('movement-row').first().waitFor();
+  await saveQueryStates(device, 'movement-history', () => device.tap('Histórico'));
   await device.saveScreenshots('movement-history');
   await device.select('Motivo', 'Compra');
-  await device.page
-    .getByRole('button', { name: /^Compra/ })
-    .first()
-    .click();
-  await device.getText('Animais comprados').waitFor();
+  const purchaseRow = device.page.getByRole('button', { name: /^Compra/ }).first();
+  await purchaseRow.waitFor();
+  await saveQueryStates(device, 'movement-detail', () => purchaseRow.click());
   await device.saveScreenshots('movement-detail');
   await device.tap('Desfazer movimentação');
   await device.saveScreenshots('movement-undo-entry');
@@ -27,6 +27,9 @@ test('movement forms', async ({ nodePhone, openDevice }) => {
   await device.tap('Histórico');
   await device.getText('Nenhuma movimentação').waitFor();
   await device.saveScreenshots('movement-history-empty');
+  await device.select('Lote', 'Cria');
+  await device.getText('com estes filtros').waitFor();
+  await device.saveScreenshots('movement-history-no-results');
 
   for (const [label, name] of [
     ['compra', 'purchase'],
@@ -45,10 +48,17 @@ test('movement forms', async ({ nodePhone, openDevice }) => {
   await device.tap('Mover animais');
   await device.openTab('Lote todo');
   await device.select('Lote', 'Cria');
-  await device.select('Piquete de destino', 'Pasto 2');
+  await device.tap('Piquete de destino');
+  await device.saveScreenshots('movement-destinations');
+  await device.choose('Pasto 2');
   await device.getText('Acima da capacidade').waitFor();
   await device.saveScreenshots('movement-form-transfer');
+  await saveSubmitStates(device, 'movement-form', () => device.tap('Confirmar transferência'));
   await device.tap('Confirmar transferência');
   await device.getText('Continuar assim').waitFor();
   await device.saveScreenshots('movement-capacity-warning');
+  await device.confirm('Continuar assim');
+  await device.page.getByTestId('movement-row').click();
+  await device.getText('Piquete de origem').waitFor();
+  await device.saveScreenshots('movement-saved');
 });

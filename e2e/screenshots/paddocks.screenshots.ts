@@ -4,34 +4,39 @@ import { createKml, createPolygonXml } from '@dev/testing/kmlFixtures.ts';
 
 import { expect, test } from '../support/fixtures.ts';
 import { markFenceCorners, pickMapFile } from '../support/ranchScenarios.ts';
+import { saveQueryStates, saveSubmitStates } from '../support/screenshots.ts';
+import { createSeededRanch } from './createSeededRanch.ts';
 
 const POLYGONS = createPaddockGrid(125, 25, new Random(1));
 const FARM_KML = createKml(
   POLYGONS.map((polygon, index) => [`P${index + 1}`, createPolygonXml(polygon)]),
 );
 
-test('lots and paddocks of the demo ranch', async ({ openDemoDevice }) => {
-  const device = await openDemoDevice();
-  await device.openTab('Lotes');
-  await device.page.getByTestId('lot-row').first().waitFor();
+test('lots of a seeded ranch', async ({ nodePhone, openDevice }) => {
+  await createSeededRanch(nodePhone);
+  const device = await openDevice();
+  await saveQueryStates(device, 'lot-list', () => device.openTab('Lotes'));
   await device.saveScreenshots('lot-list');
-  await device.tap('Engorda 1');
-  await device.getText('Onde está').waitFor();
+  await saveQueryStates(device, 'lot-detail', () => device.tap('Engorda 1'));
   await device.saveScreenshots('lot-detail');
-  await device.tap('Voltar');
+  await saveQueryStates(device, 'lot-animals', () => device.tap('Ver os animais'));
+  await device.saveScreenshots('lot-animals');
+});
 
-  await device.openTab('Piquetes');
-  await device.getText('Mapa da fazenda').waitFor();
+test('paddocks of the demo ranch', async ({ openDemoDevice }) => {
+  const device = await openDemoDevice();
+  await saveQueryStates(device, 'paddock-list', () => device.openTab('Piquetes'));
   await device.saveScreenshots('paddock-list');
   await device.tap('Mapa da fazenda');
   await device.tap('Onde estou');
   await device.saveScreenshots('paddock-map');
   await device.tap('Voltar');
-  await device.page
-    .getByRole('button', { name: /^Pasto \d+ Ocupado/ })
-    .first()
-    .click();
-  await device.getText('Contorno').first().waitFor();
+
+  await device.page.getByRole('searchbox').fill('Várzea');
+  await device.saveScreenshots('paddock-list-no-results');
+  await device.tap('Limpar filtros');
+  const occupiedRow = device.page.getByRole('button', { name: /^Pasto \d+ Ocupado/ }).first();
+  await saveQueryStates(device, 'paddock-detail', () => occupiedRow.click());
   await device.saveScreenshots('paddock-detail');
   await device.getText('Últimas ocupações').scrollIntoViewIfNeeded();
   await device.saveScreenshots('paddock-detail-history');
@@ -58,6 +63,7 @@ test('fence survey', async ({ device }) => {
   await device.tap('Cadastrar piquete');
   await device.fill('Nome', 'Várzea do Córrego');
   await device.saveScreenshots('paddock-form');
+  await saveSubmitStates(device, 'paddock-form', () => device.tap('Salvar piquete'));
   await device.tap('Salvar piquete');
   await device.tap('Marcar contorno');
   await device.saveScreenshots('paddock-polygon-sources');
@@ -71,9 +77,15 @@ test('fence survey', async ({ device }) => {
   await device.saveScreenshots('fence-start');
   await markFenceCorners(device, POLYGONS[0]);
   await device.saveScreenshots('fence-corners');
+
+  await device.tap('Voltar');
+  await device.tap('Voltar');
+  await device.tap('Mapa da fazenda');
+  await device.getText('O mapa ainda está vazio').waitFor();
+  await device.saveScreenshots('paddock-map-empty');
 });
 
-test('map of 125 imported paddocks', async ({ device }) => {
+test('map of 124 imported paddocks', async ({ device }) => {
   await device.openTab('Piquetes');
   await device.tap('Importar mapa');
   await pickMapFile(device, 'brinco;peso');
@@ -82,10 +94,12 @@ test('map of 125 imported paddocks', async ({ device }) => {
   await pickMapFile(device, FARM_KML);
   await device.getText('Conferir mapa').waitFor();
   await device.saveScreenshots('paddock-import-preview');
+  await device.page.getByRole('checkbox', { name: /^P2 / }).click();
+  await device.saveScreenshots('paddock-import-exclusion');
 
-  await device.tap('Importar 125 piquetes');
+  await device.tap('Importar 124 piquetes');
   await device.tap('Mapa da fazenda');
-  await expect(device.getText('125 piquetes importados')).toBeHidden();
+  await expect(device.getText('124 piquetes importados')).toBeHidden();
   await device.saveScreenshots('paddock-map-large');
   await device.tap('Aproximar');
   await device.tap('Aproximar');
