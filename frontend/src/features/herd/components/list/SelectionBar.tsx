@@ -2,11 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar, ActionSheet, Button, IconButton } from '@/components/ui';
+import { useBackHandler } from '@/hooks/useBackHandler';
 import { useAppNavigation } from '@/navigation/routes';
 import { useContributions } from '@/registry/useContributions';
 import { useCanEdit } from '@/store';
 
-import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAnimalDeletion } from '../../hooks/useAnimalDeletion';
 import { useHerdActions } from '../../hooks/useHerdActions';
 import { useNextSave } from '../../hooks/useNextSave';
@@ -45,7 +45,13 @@ export function SelectionBar({ animalIds, onClose }: SelectionBarProps): ReactNo
     navigate();
   }
 
-  useAndroidBack(onClose);
+  useBackHandler(() => {
+    if (!navigation.isFocused()) {
+      return false;
+    }
+    onClose();
+    return true;
+  });
 
   return (
     <ActionBar direction="row">

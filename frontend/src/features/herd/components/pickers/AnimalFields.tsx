@@ -32,13 +32,16 @@ export function AnimalField<Values extends FieldValues, Output>({
 }: AnimalFieldProps<Values, Output> & { onSelect?: (animal: AnimalSummary) => void }): ReactNode {
   const { t } = useTranslation();
   const farmId = useActiveFarmId();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const animalId: string | null = field.value;
   const { currentData: animal } = useFindAnimalQuery(animalId ? { farmId, animalId } : skipToken);
   const [isOpen, setIsOpen] = useState(false);
 
   return (
-    <Field error={fieldState.error} {...fieldProps}>
+    <Field ref={ref} error={fieldState.error} {...fieldProps}>
       <PickerBox
         label={fieldProps.label}
         valueText={animal ? formatAnimalLabel(animal) : undefined}
@@ -70,7 +73,10 @@ export function AnimalsField<Values extends FieldValues, Output>({
   ...fieldProps
 }: AnimalFieldProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const animalIds: string[] = field.value;
   const { currentData: previewAnimals = [] } = useListAnimalsByIdsQuery({
     farmId: useActiveFarmId(),
@@ -86,7 +92,12 @@ export function AnimalsField<Values extends FieldValues, Output>({
   });
 
   return (
-    <Field error={fieldState.error} hint={onlyAnimal ? undefined : tagPreview} {...fieldProps}>
+    <Field
+      ref={ref}
+      error={fieldState.error}
+      hint={onlyAnimal ? undefined : tagPreview}
+      {...fieldProps}
+    >
       <PickerBox
         label={fieldProps.label}
         valueText={onlyAnimal ? formatAnimalLabel(onlyAnimal) : countText}
