@@ -5,6 +5,8 @@ export const fileErrors = {
     'O arquivo passa de {{maxMegabytes}} MB. Salve só a aba do rebanho, sem fotos, e tente de novo.',
   import_workbook_too_large:
     'Descompactada, a planilha passa de {{maxMegabytes}} MB. Copie só as linhas preenchidas para um arquivo novo ou salve a aba como CSV.',
+  import_too_many_cells:
+    'A planilha tem mais de {{maxCellCount, number}} células. Copie só as linhas do rebanho para um arquivo novo ou salve a aba como CSV.',
   import_file_protected:
     'A planilha está protegida por senha. Salve uma cópia sem senha e tente de novo.',
   import_file_corrupt:

@@ -182,6 +182,8 @@ export const paddocks = {
     kml_too_large: 'O mapa passa de {{maxSizeMb}} MB. Exporte só os piquetes, sem imagens.',
     kml_without_polygons:
       'O arquivo não tem áreas fechadas. No Google Earth, desenhe cada piquete como polígono.',
+    kml_too_many_elements:
+      'O mapa tem itens demais. Exporte só os piquetes, sem trilhas nem pontos.',
     kml_too_many_polygons:
       'O arquivo tem mais de {{maxCount, number}} áreas. Divida em partes menores.',
   },

@@ -33,6 +33,8 @@ type Ring = number[][];
 
 /** About 1 cm. */
 const COORDINATE_DECIMAL_COUNT = 7;
+/** Each element takes over 1 kB of memory once parsed. */
+const MAX_ELEMENT_COUNT = 150_000;
 
 /** Reads each polygon and closed path. A repeated name gets a suffix: `Pasto`, `Pasto (2)`. */
 export function parseKml(text: string, defaultName: string): ParsedKml {
@@ -64,6 +66,9 @@ export function parseKml(text: string, defaultName: string): ParsedKml {
 }
 
 function parseDocument(text: string): Document {
+  if (text.split(/<[^/]/, MAX_ELEMENT_COUNT + 1).length > MAX_ELEMENT_COUNT) {
+    throw new RuleError('kml_too_many_elements', { maxCount: MAX_ELEMENT_COUNT });
+  }
   let document: Document;
   try {
     // Recoverable errors, such as a bare `&` in a description, are ignored. A fatal one throws.

@@ -123,6 +123,7 @@ it.each([
   ['a truncated KMZ', KMZ.slice(0, 200), 'kml_invalid'],
   ['an archive with no KML', zipSync({ 'pastos.shp': Buffer.alloc(9) }), 'kml_invalid'],
   ['a map with only points', createKml([['Sede', POINT_XML]]), 'kml_without_polygons'],
+  ['150,001 elements', '<a/>'.repeat(150_001), 'kml_too_many_elements'],
   ['2,001 polygons', createFarmKml(...range(2001).map(String)), 'kml_too_many_polygons'],
   [
     'a KMZ that expands past 10 MB',
