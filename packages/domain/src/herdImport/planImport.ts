@@ -129,7 +129,9 @@ export function planImport(
     newLots: context.lots.newRows,
     newPaddocks: context.paddocks.newRows,
     warnings: {
-      sexChange: listLineNumbers(acceptedRows.filter((row) => !row.isNewAnimal && row.fields.sex)),
+      sexChange: listLineNumbers(
+        acceptedRows.filter((row) => row.outcome === 'updated' && row.fields.sex),
+      ),
       undatedWeight: listLineNumbers(undatedWeightRows),
       largeWeightChange: listLineNumbers(largeChangeRows),
       unknownDam: listLineNumbers(unknownDamRows),
