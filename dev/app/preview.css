@@ -8,9 +8,19 @@ textarea {
   scrollbar-width: none;
 }
 
-/* react-native-web ignores `thumbColor` while a switch is on. */
+/* A phone's switch is larger than react-native-web's, with a white thumb inside its track. */
+div:has(> input[role='switch']) {
+  zoom: 1.3;
+}
+
+div:has(+ div + input[role='switch']) {
+  height: 100% !important;
+}
+
 div:has(+ input[role='switch']) {
   background-color: white !important;
+  box-shadow: none !important;
+  scale: 0.82;
 }
 
 /* A covered screen keeps its size, as on a phone. With rows of height 0, FlashList mounts them all. */

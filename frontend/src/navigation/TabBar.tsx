@@ -6,11 +6,18 @@ import { View } from 'react-native';
 
 import { Icon, MAX_COMPACT_FONT_SCALE, TAB_ROLE, Text, Touchable } from '@/components/ui';
 
+import type { TabName } from './routes';
 import { TAB_LAYOUTS } from './tabs';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const tabs = TAB_LAYOUTS.filter((tab) => state.routeNames.includes(tab.name));
+
+  function openTab(name: TabName): void {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
 
   return (
     <View
@@ -29,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             aria-selected={isSelected}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => openTab(name)}
             className="flex-1 items-center gap-0.5 pb-1.5 pt-2"
           >
             <View

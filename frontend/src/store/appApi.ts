@@ -16,7 +16,7 @@ export const appApi = createApi({
   baseQuery: fakeBaseQuery<AppError>(),
   tagTypes: ['Table'],
   // The default holds every invalidation until no mutation is pending, and one may wait for a slow
-  // link. `invalidateTables` handles the queries that are running.
+  // link. A query that is invalidated while it runs is run again when it ends.
   invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });

@@ -7,9 +7,8 @@ import { createNetworkAwareClient } from '@/session/createNetworkAwareClient';
 import { SessionManager } from '@/session/SessionManager';
 import type { SyncStatus } from '@/sync/SyncScheduler';
 
-import { appApi } from './appApi';
+import { appApi, createTableTags } from './appApi';
 import { createCommitBatcher } from './createCommitBatcher';
-import { invalidateTables } from './invalidateTables';
 import { type AppDispatch, type AppThunk, rootReducer, type RootState } from './rootReducer';
 import { refreshSnapshot, signOut } from './sessionThunks';
 import { StoreDependencies } from './StoreDependencies';
@@ -21,7 +20,7 @@ export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispa
 
 function refreshStore(tableNames: string[]): AppThunk {
   return async (dispatch, getState) => {
-    void dispatch(invalidateTables(tableNames));
+    dispatch(appApi.util.invalidateTags(createTableTags(tableNames)));
     await dispatch(refreshSnapshot());
     if (getState().syncStatus.pull) {
       await delay(LONG_PULL_REFRESH_INTERVAL_MS);

@@ -2,6 +2,8 @@ import tokens from './tokens.json';
 
 export const { colors, fonts, radii, shadows, sizes, typography } = tokens;
 
+export type TextVariant = keyof typeof typography;
+
 /** A status palette in `colors`. Its `text` has 4.5:1 contrast on its `tint`. */
 export type Tone = 'success' | 'warning' | 'error' | 'info' | 'neutral';
 

@@ -11,6 +11,7 @@ export * from './charts/TrendChart';
 export type { ChartSeries } from './charts/series';
 export * from './content/Card';
 export * from './content/EarTag';
+export { MAX_COMPACT_FONT_SCALE, useFontScale } from './content/fontScale';
 export * from './content/Icon';
 export * from './content/IconTile';
 export * from './content/IntroCard';

@@ -91,6 +91,16 @@ it('runs a query again when a commit lands while it is refetching', async () => 
   await expect.poll(getCachedLotCount).toBe(2);
 });
 
+it('runs each query once more for a commit that lands while one of them is running', async () => {
+  await store.dispatch(endpoints.countLots.initiate({ farmId, isOther: true }));
+  afterRead.mockClear().mockImplementationOnce(saveLot);
+
+  await store.dispatch(endpoints.countLots.initiate({ farmId }));
+
+  await expect.poll(getCachedLotCount).toBe(1);
+  expect(afterRead).toHaveBeenCalledTimes(3);
+});
+
 it('deletes the local data at sign-out when nothing is unsent', async () => {
   await store.dispatch(signOut());
 

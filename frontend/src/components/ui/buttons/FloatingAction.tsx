@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { shadows } from '@/theme';
 
+import { MAX_COMPACT_FONT_SCALE } from '../content/fontScale';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Touchable } from './Touchable';
@@ -24,7 +25,7 @@ export function FloatingAction({
       style={{ bottom: insets.bottom + 16, boxShadow: shadows.floating }}
     >
       <Icon name={icon} size={24} color="inverse" />
-      <Text variant="bodyStrong" color="inverse">
+      <Text variant="bodyStrong" color="inverse" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>

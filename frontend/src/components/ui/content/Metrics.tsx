@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { Text as NativeText, useWindowDimensions, View } from 'react-native';
+import { Text as NativeText, View, type ViewProps } from 'react-native';
 
 import { UNKNOWN_VALUE } from '@/i18n';
 import { fonts, type ForegroundColor, foregroundColors, typography } from '@/theme';
@@ -8,9 +8,12 @@ import { fonts, type ForegroundColor, foregroundColors, typography } from '@/the
 import { Touchable } from '../buttons/Touchable';
 import { Card } from './Card';
 import { estimateTextWidthEm } from './estimateTextWidth';
-import { MAX_FONT_SCALE, Text } from './Text';
+import { useFontScale } from './fontScale';
+import { Text } from './Text';
 
 const UNIT_FONT_RATIO = 0.58;
+/** Below this size the unit would be unreadable, so it wraps to a second line instead. */
+const MIN_ONE_LINE_FONT_SIZE = 17;
 
 interface MetricValueProps {
   value: string;
@@ -19,7 +22,7 @@ interface MetricValueProps {
   color?: ForegroundColor;
 }
 
-/** A figure on one line that shrinks to its container's width, so no digit is ever cut off. */
+/** A figure that shrinks to its container's width, so no digit is ever cut off. */
 export function MetricValue({
   value,
   unit,
@@ -27,10 +30,16 @@ export function MetricValue({
   color,
 }: MetricValueProps): ReactNode {
   const [availableWidth, setAvailableWidth] = useState(Infinity);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale(variant);
   const suffix = unit && value !== UNKNOWN_VALUE ? ` ${unit}` : '';
-  const widthEm = estimateTextWidthEm(value) + estimateTextWidthEm(suffix) * UNIT_FONT_RATIO;
-  const fontSize = Math.min(typography[variant].fontSize * fontScale, availableWidth / widthEm);
+  const valueWidthEm = estimateTextWidthEm(value);
+  const oneLineFontSize =
+    availableWidth / (valueWidthEm + estimateTextWidthEm(suffix) * UNIT_FONT_RATIO);
+  const fontSize = Math.min(
+    typography[variant].fontSize * fontScale,
+    Math.max(oneLineFontSize, MIN_ONE_LINE_FONT_SIZE),
+    availableWidth / valueWidthEm,
+  );
 
   return (
     <View
@@ -48,7 +57,7 @@ export function MetricValue({
           allowFontScaling={false}
           style={{
             fontFamily: fonts.medium,
-            fontSize: fontSize * UNIT_FONT_RATIO,
+            fontSize: Math.max(fontSize, MIN_ONE_LINE_FONT_SIZE) * UNIT_FONT_RATIO,
             letterSpacing: 0,
             color: foregroundColors[color === 'inverse' ? 'inverseMuted' : 'secondary'],
           }}
@@ -62,6 +71,16 @@ export function MetricValue({
 
 interface MetricProps extends Omit<MetricValueProps, 'variant'> {
   label: string;
+}
+
+/** Has a screen reader speak the label and the figure as one item. */
+function getGroupProps(label: string, { value, unit = '' }: MetricValueProps): ViewProps {
+  return {
+    accessible: true,
+    role: 'group',
+    'aria-label': label,
+    accessibilityValue: { text: `${value} ${unit}` },
+  };
 }
 
 interface MetricTileProps extends MetricProps {
@@ -98,7 +117,7 @@ export function MetricTile({
     );
   }
   return (
-    <View role="group" aria-label={label} className={className}>
+    <View {...getGroupProps(label, valueProps)} className={className}>
       {content}
     </View>
   );
@@ -111,7 +130,7 @@ export function MetricRow({ children }: PropsWithChildren): ReactNode {
 /** A figure on the green header. Goes inside a `MetricRow`. */
 export function HeaderMetric({ label, ...valueProps }: MetricProps & MetricValueProps): ReactNode {
   return (
-    <View role="group" aria-label={label} className="flex-1 justify-between">
+    <View {...getGroupProps(label, valueProps)} className="flex-1 justify-between">
       <Text variant="caption" color="inverseMuted">
         {label}
       </Text>
@@ -132,7 +151,7 @@ export function HeroMetric({
 }: HeroMetricProps): ReactNode {
   return (
     <Card variant="highlight" className="gap-3">
-      <View role="group" aria-label={label}>
+      <View {...getGroupProps(label, valueProps)}>
         <Text variant="overline" color="brand">
           {label}
         </Text>

@@ -6,7 +6,8 @@ import { colors, type Tone } from '@/theme';
 import { useAnnouncement } from '../accessibility/useAnnouncement';
 import { Touchable } from '../buttons/Touchable';
 import { type LabeledAction, useGuardedPress } from '../buttons/useGuardedPress';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { LineIcon } from './LineIcon';
 import { Text } from './Text';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
@@ -48,7 +49,7 @@ export function Notice({ message, title, tone = 'info', icon, action }: NoticePr
       className="flex-row gap-3 rounded-control border px-3.5 py-3"
       style={{ backgroundColor: colors[tone].tint, borderColor: colors[tone].border }}
     >
-      <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={tone} />
+      <LineIcon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={tone} />
       <View className="flex-1">
         {title !== undefined && (
           <Text variant="label" color={tone}>

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { fonts, type ForegroundColor, foregroundColors, typography } from '@/theme';
+import {
+  fonts,
+  type ForegroundColor,
+  foregroundColors,
+  type TextVariant,
+  typography,
+} from '@/theme';
 
-export type TextVariant = keyof typeof typography;
+import { getMaxFontScale } from './fontScale';
+
 type FontWeight = keyof typeof fonts;
-
-export const MAX_FONT_SCALE = 1.6;
-/** For labels that share a row of four or five, which would otherwise shrink to different sizes. */
-export const MAX_COMPACT_FONT_SCALE = 1.1;
 
 const DEFAULT_WEIGHTS: Record<TextVariant, FontWeight> = {
   liveWeight: 'extrabold',
@@ -44,7 +47,7 @@ export function Text({
 }: TextProps): ReactNode {
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'liveWeight' ? 1 : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         { ...typography[variant], fontFamily: fonts[weight], color: foregroundColors[color] },
         variant === 'overline' && { textTransform: 'uppercase' },

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { TAB_ROLE } from '../accessibility/tabRole';
 import { Touchable } from '../buttons/Touchable';
-import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, Text } from '../content/Text';
+import { MAX_COMPACT_FONT_SCALE } from '../content/fontScale';
+import { Text } from '../content/Text';
 
 const SURFACES = {
   header: { className: 'bg-brand-deep', color: 'inverseMuted' },
@@ -51,7 +52,7 @@ export function SegmentedControl<Value extends string>({
                 color={isSelected ? 'success' : SURFACES[surface].color}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={options.length > 3 ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               >
                 {option.label}
               </Text>

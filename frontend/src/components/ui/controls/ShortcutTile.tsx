@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import type { Tone } from '@/theme';
 
 import { Touchable } from '../buttons/Touchable';
+import { MAX_COMPACT_FONT_SCALE } from '../content/fontScale';
 import type { IconName } from '../content/Icon';
 import { IconTile } from '../content/IconTile';
-import { MAX_COMPACT_FONT_SCALE, Text } from '../content/Text';
+import { Text } from '../content/Text';
 
 interface ShortcutTileProps {
   label: string;

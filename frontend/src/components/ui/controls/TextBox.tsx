@@ -4,7 +4,7 @@ import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { colors, fonts, typography } from '@/theme';
 
-import { MAX_FONT_SCALE } from '../content/Text';
+import { getMaxFontScale } from '../content/fontScale';
 
 /** iOS also draws the cursor in this color, and Android draws it opaque behind the text. */
 const SELECTION_COLOR = Platform.OS === 'ios' ? colors.brand.primary : colors.brand.soft;
@@ -41,7 +41,7 @@ export function TextBox({
         cursorColor={colors.brand.primary}
         selectionColor={SELECTION_COLOR}
         selectionHandleColor={colors.brand.primary}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={getMaxFontScale('body')}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         onFocus={(event) => {
           setIsFocused(true);

@@ -4,7 +4,8 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Touchable } from '../buttons/Touchable';
-import { MAX_COMPACT_FONT_SCALE, Text } from '../content/Text';
+import { MAX_COMPACT_FONT_SCALE } from '../content/fontScale';
+import { Text } from '../content/Text';
 import { Chip } from '../controls/Chip';
 import type { Option, OptionValue } from '../overlays/OptionSheet';
 import { Field, type FormFieldProps } from './Field';

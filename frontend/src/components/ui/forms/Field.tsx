@@ -13,7 +13,7 @@ import { View } from 'react-native';
 import { translateErrorCode } from '@/i18n';
 
 import { useAnnouncement } from '../accessibility/useAnnouncement';
-import { Icon } from '../content/Icon';
+import { LineIcon } from '../content/LineIcon';
 import { Text } from '../content/Text';
 import { ScrollToFieldContext } from './FormBody';
 
@@ -87,7 +87,7 @@ export function Field({
       {children}
       {error && (
         <View className="mt-1.5 flex-row gap-1">
-          <Icon name="alert-circle" size={18} color="danger" />
+          <LineIcon name="alert-circle" size={18} color="danger" />
           <Text role="alert" variant="helper" color="danger" className="flex-1">
             {errorMessage}
           </Text>

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { clsx } from 'clsx';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { colors } from '@/theme';
 
 import { SectionLabel, type SectionLabelProps } from '../content/SectionLabel';
 import { KeyboardSpacer } from '../layout/KeyboardSpacer';
+import { ScrollToTopOnTabPress } from '../layout/ScrollToTopOnTabPress';
 import { type ScrollOptions, useScrollProps } from '../layout/useScrollProps';
 import { Divider } from './RowGroup';
 
@@ -40,6 +41,7 @@ export function CardList<Item>({
   ...scrollOptions
 }: CardListProps<Item>): ReactNode {
   const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<Item>>(null);
   const scrollProps = useScrollProps(scrollOptions);
 
   function isInSameCard(item: Item, neighbor: Item | undefined): boolean {
@@ -72,6 +74,7 @@ export function CardList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={renderRow}
@@ -91,6 +94,7 @@ export function CardList<Item>({
           )}
           {footer}
           <KeyboardSpacer />
+          <ScrollToTopOnTabPress scrollRef={listRef} />
         </View>
       }
       {...scrollProps}

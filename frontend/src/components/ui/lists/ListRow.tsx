@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ForegroundColor, Tone } from '@/theme';
 
 import { Touchable } from '../buttons/Touchable';
+import { useFontScale } from '../content/fontScale';
 import { Icon, type IconName } from '../content/Icon';
 import { IconTile } from '../content/IconTile';
 import { Text } from '../content/Text';
@@ -50,7 +51,7 @@ export function ListRow({
   testID,
   children,
 }: ListRowProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isCheckbox = isChecked !== undefined;
   const content = (
     <>

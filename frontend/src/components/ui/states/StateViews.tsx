@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useIsTallScreen } from '@/hooks/useIsTallScreen';
 import { translateError } from '@/i18n';
@@ -8,12 +9,15 @@ import { usePlatformServices } from '@/platform/PlatformContext';
 
 import { Button } from '../buttons/Button';
 import type { PressHandler } from '../buttons/useGuardedPress';
+import { useFontScale } from '../content/fontScale';
 import type { IconName } from '../content/Icon';
 import { IconTile } from '../content/IconTile';
 import { Text } from '../content/Text';
 import { PastureIllustration } from './PastureIllustration';
 
 const ICON_TILE_SIZE = 72;
+/** In points at the default font size. On a shorter screen the actions need the room. */
+const MIN_ILLUSTRATED_HEIGHT = 540;
 
 interface MessageProps extends PropsWithChildren {
   title: string;
@@ -55,9 +59,10 @@ export function EmptyView({
   ...messageProps
 }: MessageProps & { icon?: IconName }): ReactNode {
   const isTall = useIsTallScreen();
+  const hasIllustration = useSafeAreaFrame().height / useFontScale() >= MIN_ILLUSTRATED_HEIGHT;
   return (
     <StateView
-      picture={<PastureIllustration width={isTall ? 260 : 160} icon={icon} />}
+      picture={hasIllustration && <PastureIllustration width={isTall ? 260 : 160} icon={icon} />}
       titleVariant={isTall ? 'title' : 'heading'}
       {...messageProps}
     />
