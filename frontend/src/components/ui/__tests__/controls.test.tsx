@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { CardList, ScrollBody, SwitchRow, Text } from '..';
+import { CardList, EarTag, ScrollBody, SwitchRow, Text } from '..';
 import { renderWithProviders } from './renderWithProviders';
 
 it('names a switch with the prop that the native view reads', () => {
@@ -17,6 +17,12 @@ it('toggles a switch when its label is pressed', () => {
   fireEvent.press(screen.getByText('Lembretes', { includeHiddenElements: true }));
 
   expect(onChange).toHaveBeenCalledWith(true);
+});
+
+it('names an ear tag for screen readers', () => {
+  renderWithProviders(<EarTag tag="1234" />);
+
+  expect(screen.getByText('1234')).toHaveAccessibleName('Brinco 1234');
 });
 
 it('sets no line height on text that shrinks to fit', () => {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { t } from '@/i18n';
 import { colors } from '@/theme';
 
 import { estimateTextWidthEm } from './estimateTextWidth';
@@ -39,6 +40,7 @@ export function EarTag({ tag, size = 'medium' }: EarTagProps): ReactNode {
       <View className="absolute -inset-x-2 bottom-0 top-[34%] items-center justify-center">
         {canPrintOnEarTag(tag) ? (
           <Text
+            aria-label={t('herd.tagTitle', { tag })}
             weight="extrabold"
             allowFontScaling={false}
             numberOfLines={1}

@@ -10,7 +10,7 @@ import { moveScreenReaderFocus } from '../accessibility/screenReaderFocus';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../content/Text';
 import { Overlay } from './Overlay';
-import { ENTER_TIMING, EXIT_TIMING, useSheetMotion } from './useSheetMotion';
+import { ENTER_TIMING, EXIT_DURATION_MS, useSheetMotion } from './useSheetMotion';
 
 interface SheetHeaderProps {
   onClose: () => void;
@@ -130,7 +130,7 @@ function SheetPanel({
  * input belongs in a component inside the sheet or in a react-hook-form field.
  */
 export function BottomSheet(props: BottomSheetProps): ReactNode {
-  const exitDurationMs = useReducedMotion() ? 0 : EXIT_TIMING.duration;
+  const exitDurationMs = useReducedMotion() ? 0 : EXIT_DURATION_MS;
   if (!props.isOpen) {
     return null;
   }

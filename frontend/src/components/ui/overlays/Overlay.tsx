@@ -43,22 +43,16 @@ export function Overlay({ onClose, exitDurationMs = 0, children }: OverlayProps)
   }, [hideToast]);
 
   useLayoutEffect(() => {
-    const layer = { id, content: children, isClosing: false };
+    const layer = { id, content: children, exitDurationMs, isClosing: false };
     setLayers((layers) =>
       layers.some((other) => other.id === id) ? updateLayer(layers, id, layer) : [...layers, layer],
     );
-  }, [id, children, setLayers]);
+  }, [id, children, exitDurationMs, setLayers]);
 
-  useLayoutEffect(() => {
-    function removeLayer(): void {
-      setLayers((layers) => layers.filter((layer) => layer.id !== id));
-    }
-    function startExit(): void {
-      setLayers((layers) => updateLayer(layers, id, { isClosing: true }));
-      setTimeout(removeLayer, exitDurationMs);
-    }
-    return exitDurationMs > 0 ? startExit : removeLayer;
-  }, [id, exitDurationMs, setLayers]);
+  useLayoutEffect(
+    () => () => setLayers((layers) => updateLayer(layers, id, { isClosing: true })),
+    [id, setLayers],
+  );
 
   useLayoutEffect(() => {
     const openerRef = lastPressedRef.current;

@@ -5,16 +5,20 @@ import {
   type ReactNode,
   type SetStateAction,
   use,
+  useLayoutEffect,
   useRef,
   useState,
 } from 'react';
 import { View } from 'react-native';
+
+import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 import { LastPressedContext, type ViewRef } from '../accessibility/screenReaderFocus';
 
 export interface Layer {
   id: string;
   content: ReactNode;
+  exitDurationMs: number;
   /** True during the exit animation. */
   isClosing: boolean;
 }
@@ -36,6 +40,29 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
   );
 }
 
+function LayerView({ layer, isTopmost }: { layer: Layer; isTopmost: boolean }): ReactNode {
+  const { id, content, exitDurationMs, isClosing } = layer;
+  const setLayers = useRequiredContext(SetLayersContext, 'SetLayersContext');
+
+  useLayoutEffect(() => {
+    function removeLayer(): void {
+      setLayers((layers) => layers.filter((other) => other.id !== id));
+    }
+    if (isClosing && exitDurationMs === 0) {
+      removeLayer();
+    } else if (isClosing) {
+      const timer = setTimeout(removeLayer, exitDurationMs);
+      return () => clearTimeout(timer);
+    }
+  }, [id, exitDurationMs, isClosing, setLayers]);
+
+  return (
+    <View collapsable={false} aria-hidden={!isTopmost} className="absolute inset-0 overflow-hidden">
+      <IsClosingContext value={isClosing}>{content}</IsClosingContext>
+    </View>
+  );
+}
+
 /** Draws the overlays over `children`. Screen readers reach only the topmost open layer. */
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   const layers = use(LayersContext);
@@ -46,14 +73,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
         {children}
       </View>
       {layers.map((layer) => (
-        <View
-          key={layer.id}
-          collapsable={false}
-          aria-hidden={layer !== topLayer}
-          className="absolute inset-0 overflow-hidden"
-        >
-          <IsClosingContext value={layer.isClosing}>{layer.content}</IsClosingContext>
-        </View>
+        <LayerView key={layer.id} layer={layer} isTopmost={layer === topLayer} />
       ))}
     </>
   );

@@ -14,7 +14,9 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { IsClosingContext } from './OverlayHost';
 
 export const ENTER_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
-export const EXIT_TIMING = { duration: 200, easing: Easing.in(Easing.quad) };
+const EXIT_TIMING = { duration: 180, easing: Easing.in(Easing.quad) };
+/** Includes the frames that pass before the animation starts. */
+export const EXIT_DURATION_MS = EXIT_TIMING.duration + 50;
 
 const DISMISS_DISTANCE = 80;
 /** In points per second. */
