@@ -17,6 +17,7 @@ const PERMISSION_TEXTS = {
   localNetwork: 'O Aboio usa a rede local quando o servidor está na mesma rede do celular.',
   location: 'O Aboio usa a sua localização para marcar leituras de campo e desenhar piquetes.',
   microphone: 'O Aboio usa o microfone para você registrar pesagens e leituras por voz.',
+  motion: 'O Aboio não usa os dados de movimento e de atividade física do celular.',
   photos: 'O Aboio acessa as fotos que você escolher para anexar a uma leitura de campo.',
   speech: 'O Aboio usa o reconhecimento de fala para transformar o que você diz em registros.',
 };
@@ -77,7 +78,14 @@ const config: ExpoConfig = {
     blockedPermissions: isDevelopmentBuild ? [] : ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
-    ['expo-build-properties', { android: { usesCleartextTraffic: isDevelopmentBuild } }],
+    [
+      'expo-build-properties',
+      {
+        android: { usesCleartextTraffic: isDevelopmentBuild },
+        // Without scenes, an app built with Xcode 27 crashes at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 120, backgroundColor: BRAND_COLOR },
@@ -91,7 +99,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: PERMISSION_TEXTS.location,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links Core Motion, so the App Store refuses an upload without this text.
+        motionUsagePermission: PERMISSION_TEXTS.motion,
       },
     ],
     [
@@ -118,7 +127,9 @@ const config: ExpoConfig = {
       { android: { datePicker: { colorAccent: { light: tokens.colors.brand.primary } } } },
     ],
     'expo-font',
+    './plugins/withKeyboardReaders.cjs',
     './plugins/withoutBackups.cjs',
+    './plugins/withoutUnusedPermissions.cjs',
     './plugins/withRequiredApiUrl.cjs',
   ],
   extra: {
