@@ -13,12 +13,16 @@ const REFOCUS_INTERVAL_MS = 250;
 function CaptureInput(): ReactNode {
   const manager = useDeviceManager();
   const input = useRef<TextInput>(null);
+  const currentText = useRef('');
+  // The native input ignores `clear` when a newer key has arrived, and keeps this as a prefix.
+  const consumedText = useRef('');
 
   // A tap outside the input, a scroll and an opening sheet each take its focus.
   useEffect(() => {
     const timer = setInterval(() => {
       if (!input.current?.isFocused()) {
         // Keys were lost meanwhile, so a partial frame must not join the next one.
+        consumedText.current = currentText.current;
         input.current?.clear();
         input.current?.focus();
       }
@@ -26,9 +30,18 @@ function CaptureInput(): ReactNode {
     return () => clearInterval(timer);
   }, []);
 
-  function handleFrame(text: string): void {
+  function handleTextChange(text: string): void {
+    const isAppended = text !== currentText.current && text.startsWith(currentText.current);
+    if (!isAppended) {
+      consumedText.current = '';
+    }
+    currentText.current = text;
+  }
+
+  function handleSubmit(text: string): void {
+    const eid = parseEidFrame(text.slice(consumedText.current.length));
+    consumedText.current = text;
     input.current?.clear();
-    const eid = parseEidFrame(text);
     if (eid !== null) {
       manager.eids.dispatchEid(eid);
     }
@@ -44,7 +57,8 @@ function CaptureInput(): ReactNode {
       caretHidden
       showSoftInputOnFocus={false}
       submitBehavior="submit"
-      onSubmitEditing={(event) => handleFrame(event.nativeEvent.text)}
+      onChangeText={handleTextChange}
+      onSubmitEditing={(event) => handleSubmit(event.nativeEvent.text)}
       className="absolute h-px w-px opacity-0"
     />
   );
