@@ -2,16 +2,19 @@ import { ExpoSpeechRecognitionModule as recognition } from 'expo-speech-recognit
 
 import { nativeSpeechRecognizer } from '../nativeSpeechRecognizer';
 
-jest.mock('expo-speech-recognition', () => ({ ExpoSpeechRecognitionModule: {} }));
+jest.mock('expo-speech-recognition', () => ({
+  ExpoSpeechRecognitionModule: {},
+  SpeechRecognizerErrorAndroid: { ERROR_SERVER_DISCONNECTED: 11 },
+}));
 jest.useFakeTimers();
 
 const listeners = new Map();
 
 beforeEach(() => {
   Object.assign(recognition, {
-    start: jest.fn(),
+    start: jest.fn(() => listeners.get('audiostart')()),
     stop: () => listeners.get('end')(),
-    abort: () => listeners.get('error')({ error: 'aborted', message: '' }),
+    abort: jest.fn(() => listeners.get('error')({ error: 'aborted', message: '' })),
     isRecognitionAvailable: () => true,
     getSupportedLocales: async () => ({ installedLocales: [] }),
     getPermissionsAsync: async () => ({ granted: false }),
@@ -22,6 +25,8 @@ beforeEach(() => {
     },
   });
 });
+
+afterEach(() => jest.runAllTimersAsync());
 
 async function startListening() {
   const controller = new AbortController();
@@ -67,16 +72,30 @@ it('resolves with an empty text after silence', async () => {
 });
 
 it.each([
-  ['language-not-supported', 'speech_language_missing'],
-  ['network', 'speech_offline'],
-  ['audio-capture', 'speech_interrupted'],
-])('rejects the error %s as %s', async (error, code) => {
+  [{ error: 'language-not-supported', code: 12 }, 'speech_language_missing'],
+  [{ error: 'network', code: 2 }, 'speech_offline'],
+  [{ error: 'network', code: 11 }, 'speech_interrupted'],
+  [{ error: 'interrupted' }, 'speech_interrupted'],
+])('rejects the error %j as %s', async (event, code) => {
   const { utterance } = await startListening();
 
-  listeners.get('error')({ error, message: '' });
+  listeners.get('error')(event);
   recognition.stop();
 
   await expect(utterance).rejects.toMatchObject({ code });
+});
+
+it('keeps the transcript when Android answers a stop with an error', async () => {
+  recognition.stop = () => {
+    listeners.get('error')({ error: 'client', code: 5 });
+    listeners.get('end')();
+  };
+  const { utterance } = await startListening();
+
+  listeners.get('result')({ results: [{ transcript: 'o 12 deu 380' }] });
+  jest.advanceTimersByTime(1800);
+
+  expect(await utterance).toBe('o 12 deu 380');
 });
 
 it('starts no session until the aborted one has ended', async () => {
@@ -84,9 +103,47 @@ it('starts no session until the aborted one has ended', async () => {
   controller.abort();
 
   const next = await startListening();
+  await jest.advanceTimersByTimeAsync(1000);
 
   expect(recognition.start).toHaveBeenCalledTimes(1);
   next.controller.abort();
+  recognition.stop();
+});
+
+it('leaves 300 ms between two sessions', async () => {
+  await startListening();
+  recognition.stop();
+
+  await startListening();
+  await jest.advanceTimersByTimeAsync(299);
+  expect(recognition.start).toHaveBeenCalledTimes(1);
+  await jest.advanceTimersByTimeAsync(1);
+
+  expect(recognition.start).toHaveBeenCalledTimes(2);
+  recognition.stop();
+});
+
+it('ignores the late end event of the previous session', async () => {
+  recognition.start = jest.fn();
+  const { utterance } = await startListening();
+
+  listeners.get('end')();
+  listeners.get('audiostart')();
+  listeners.get('result')({ results: [{ transcript: 'confirmar' }] });
+  listeners.get('end')();
+
+  expect(await utterance).toBe('confirmar');
+});
+
+it('defers an abort until the microphone has started', async () => {
+  recognition.start = jest.fn();
+  const { controller } = await startListening();
+
+  controller.abort();
+  expect(recognition.abort).not.toHaveBeenCalled();
+  listeners.get('audiostart')();
+
+  expect(recognition.abort).toHaveBeenCalledTimes(1);
   recognition.stop();
 });
 
