@@ -7,13 +7,16 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { createNativeServices, nativeComponents } from '@/platform/native';
 import { App } from '@/root/App';
+import { FEATURES } from '@/root/features';
+import { createStore } from '@/store/createStore';
 
-const services = createNativeServices();
+const platform = { services: createNativeServices(), components: nativeComponents };
+const store = createStore(platform.services, FEATURES);
 
 function NativeApp(): ReactNode {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <App services={services} components={nativeComponents} />
+      <App platform={platform} store={store} />
     </SafeAreaProvider>
   );
 }

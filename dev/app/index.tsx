@@ -6,6 +6,8 @@ import type { ReactNode } from 'react';
 import { enableScreens } from 'react-native-screens';
 
 import { App } from '@/root/App';
+import { FEATURES } from '@/root/features';
+import { createStore } from '@/store/createStore';
 
 import { exposeControls } from './controls/devControl';
 import { CONTROL_GROUPS, fakeComponents, fakeServices } from './fakes';
@@ -19,10 +21,13 @@ installFontScale();
 installScreenReader();
 exposeControls(CONTROL_GROUPS);
 
+const platform = { services: fakeServices, components: fakeComponents };
+const store = createStore(platform.services, FEATURES);
+
 function PreviewApp(): ReactNode {
   return (
     <PreviewFrame controlGroups={CONTROL_GROUPS}>
-      <App services={fakeServices} components={fakeComponents} />
+      <App platform={platform} store={store} />
     </PreviewFrame>
   );
 }

@@ -4,6 +4,7 @@ import { launchApp } from './launchApp';
 import { authorTable, conflictTable, SYNCED_TABLES } from '@aboio/domain/sync';
 import { act, screen } from '@testing-library/react-native';
 import { partition } from 'es-toolkit';
+import { openDatabaseAsync } from 'expo-sqlite';
 
 import { QueryErrorView } from '@/components/ui';
 import { Skeleton } from '@/components/ui/states/Skeleton';
@@ -41,9 +42,6 @@ beforeAll(async () => {
   context = await seedPhone();
   screenParams = await getScreenParams(context);
 });
-
-// Pending timers would keep each test's store in memory.
-afterEach(() => jest.clearAllTimers());
 
 function countMounted(component) {
   return screen.UNSAFE_queryAllByType(component).length;
@@ -95,4 +93,14 @@ describe('signed in', () => {
   it.each(listContributions(FEATURES, 'reports'))('loads the $id report', ({ id }) =>
     expectToLoad(ReportScreen, { name: 'Report', params: { reportId: id } }),
   );
+
+  it('keeps its database connection when Android mounts the app again', async () => {
+    const [{ name, component }] = listContributions(FEATURES, 'tabs');
+    await expectToLoad(component, { name: 'Tabs', params: { screen: name } });
+    screen.unmount();
+
+    await expectToLoad(component, { name: 'Tabs', params: { screen: name } });
+
+    expect(openDatabaseAsync).toHaveBeenCalledTimes(1);
+  });
 });

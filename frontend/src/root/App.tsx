@@ -1,7 +1,7 @@
 import '../../global.css';
 
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -13,7 +13,8 @@ import { i18n } from '@/i18n';
 import { type Platform, PlatformContext } from '@/platform/PlatformContext';
 import { FeaturesContext } from '@/registry/useContributions';
 import { restoreSession } from '@/store';
-import { createStore } from '@/store/createStore';
+import type { AppStore } from '@/store/createStore';
+import { setSessionState } from '@/store/sessionSlice';
 import { useBundledFonts } from '@/theme/useBundledFonts';
 
 import { CrashScreen } from './FailureScreens';
@@ -21,12 +22,23 @@ import { FEATURES } from './features';
 import { LaunchScreen } from './LaunchScreen';
 import { SessionRouter } from './SessionRouter';
 
-/** The entry point supplies the platform's capabilities and a safe area provider. */
-export function App(platform: Platform): ReactNode {
-  const [store] = useState(() => createStore(platform.services, FEATURES));
+interface AppProps {
+  platform: Platform;
+  store: AppStore;
+}
+
+/**
+ * Android mounts the app again for each new activity of a process. The entry point creates `store`
+ * once, so that one database connection and one sync serve them all.
+ */
+export function App({ platform, store }: AppProps): ReactNode {
   const areFontsReady = useBundledFonts();
 
-  useEffect(() => void store.dispatch(restoreSession()), [store]);
+  useEffect(() => {
+    void store.dispatch(restoreSession());
+    // The next mount must show no farm before the app lock applies.
+    return () => void store.dispatch(setSessionState({ phase: 'restoring' }));
+  }, [store]);
 
   return (
     <GestureHandlerRootView>
