@@ -97,7 +97,7 @@ export class FakeBleManager implements BleClient {
 
   startDeviceScan(
     _uuids: null,
-    _options: null,
+    _options: unknown,
     listener: BleListener<BleAdvertisement>,
   ): Promise<void> {
     if (this.state !== 'PoweredOn') {

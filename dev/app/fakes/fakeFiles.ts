@@ -4,8 +4,8 @@ import type { Files } from '@/platform/files';
 
 /** Picks with the browser's file chooser, and shares a file by downloading it. */
 export const fakeFiles: Files = {
-  async pickFile(mimeTypes) {
-    const result = await getDocumentAsync({ type: mimeTypes, base64: false });
+  async pickFile() {
+    const result = await getDocumentAsync({ base64: false });
     const file = result.assets?.[0]?.file;
     if (!file) {
       return null;

@@ -2,6 +2,7 @@ export interface PickedFile {
   name: string;
   /** Known before the file is read, so an oversized one can be refused. */
   sizeBytes: number;
+  /** Can be called once. */
   readBytes: () => Promise<Uint8Array>;
 }
 
@@ -12,8 +13,8 @@ export interface SharedFile {
 }
 
 export interface Files {
-  /** Resolves with null when the user cancels. Without `mimeTypes`, any file can be picked. */
-  pickFile: (mimeTypes?: string[]) => Promise<PickedFile | null>;
+  /** Resolves with null when the user cancels. Any file can be picked. */
+  pickFile: () => Promise<PickedFile | null>;
   /** Opens the share sheet. */
   shareFile: (file: SharedFile) => Promise<void>;
 }

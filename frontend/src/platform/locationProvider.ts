@@ -6,7 +6,7 @@ export interface LocationFix extends Coordinates {
   timestampMs: number;
 }
 
-/** `disabled` means that location is switched off for the whole phone. */
+/** `denied` includes approximate access. `disabled` means that the phone's location is off. */
 export type LocationAccess = 'granted' | 'denied' | 'disabled';
 
 export interface LocationProvider {

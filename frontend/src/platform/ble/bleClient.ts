@@ -1,4 +1,4 @@
-import type { State } from 'react-native-ble-plx';
+import type { ScanOptions, State } from 'react-native-ble-plx';
 
 export type AdapterState = `${State}`;
 
@@ -32,7 +32,7 @@ export interface BleClient {
   ) => BleSubscription;
   startDeviceScan: (
     serviceUuids: null,
-    options: null,
+    options: ScanOptions,
     listener: BleListener<BleAdvertisement>,
   ) => Promise<void>;
   stopDeviceScan: () => Promise<void>;

@@ -15,6 +15,8 @@ import type { AdapterState, BleClient } from './bleClient';
 import { BleConnection } from './BleConnection';
 
 const SCAN_DURATION_MS = 20_000;
+/** `ScanMode.LowLatency`. Android's default listens a tenth of the time and misses devices. */
+const SCAN_OPTIONS = { scanMode: 2 };
 
 /** Null marks a transient state, which another one follows. */
 const BLUETOOTH_STATES: Record<AdapterState, BluetoothState | null> = {
@@ -52,7 +54,7 @@ async function scanDevices(
   const failure = new Promise<never>((_resolve, reject) => {
     // There is no service filter, because some scales advertise no service.
     client
-      .startDeviceScan(null, null, (error, device) => {
+      .startDeviceScan(null, SCAN_OPTIONS, (error, device) => {
         if (error) {
           reject(error);
         } else if (device) {

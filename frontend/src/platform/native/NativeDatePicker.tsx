@@ -34,12 +34,14 @@ function AndroidDatePicker(props: DatePickerProps): ReactNode {
       ...getLimits(props),
       onValueChange: (_event, date) => props.onSelect(convertToCalendarDate(date)),
       onDismiss: props.onClose,
+      onError: props.onClose,
     }),
   );
 
   useEffect(() => {
     openDialog();
-    return () => void DateTimePickerAndroid.dismiss('date');
+    // This rejects when the activity has been destroyed, and the dialog with it.
+    return () => void DateTimePickerAndroid.dismiss('date').catch(console.warn);
   }, []);
 
   return null;

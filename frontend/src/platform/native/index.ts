@@ -10,7 +10,7 @@ import { NativeDatePicker } from './NativeDatePicker';
 import { nativeDeviceGateway } from './nativeDeviceGateway';
 import { nativeFiles } from './nativeFiles';
 import { nativeHaptics } from './nativeHaptics';
-import { nativeKeepAwake } from './nativeKeepAwake';
+import { createKeepAwake } from './nativeKeepAwake';
 import { nativeLifecycle } from './nativeLifecycle';
 import { nativeLocationProvider } from './nativeLocationProvider';
 import { nativeNetwork } from './nativeNetwork';
@@ -32,7 +32,7 @@ export function createNativeServices(): PlatformServices {
     deviceGateway: nativeDeviceGateway,
     files: nativeFiles,
     haptics: nativeHaptics,
-    keepAwake: nativeKeepAwake,
+    keepAwake: createKeepAwake(),
     lifecycle: nativeLifecycle,
     locationProvider: nativeLocationProvider,
     network: nativeNetwork,

@@ -12,6 +12,7 @@ import {
 import { Platform } from 'react-native';
 
 import type { Camera } from '../camera';
+import { consumeTemporaryFile } from './consumeTemporaryFile';
 
 const MAX_EDGE_PIXELS = 1600;
 const JPEG_QUALITY = 0.7;
@@ -26,7 +27,9 @@ async function resizeAsset({ uri, width, height }: ImagePickerAsset): Promise<Ui
   const image = await context.renderAsync();
   try {
     const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-    return await new File(result.uri).bytes();
+    // `uri` is the picker's full-size copy in the cache, never the library's photo.
+    new File(uri).delete();
+    return await consumeTemporaryFile(result.uri);
   } finally {
     image.release();
     context.release();

@@ -16,7 +16,7 @@ async function requestPermissions(purpose: AccessPurpose): Promise<boolean> {
     ...(Platform.Version >= ANDROID_12_API_LEVEL
       ? [PERMISSIONS.BLUETOOTH_SCAN, PERMISSIONS.BLUETOOTH_CONNECT]
       : []),
-    // The manifest lacks `neverForLocation`, so a scan finds nothing without precise location.
+    // Without the plugin's `neverForLocation`, the library asks for precise location to scan.
     ...(purpose === 'scan'
       ? [PERMISSIONS.ACCESS_FINE_LOCATION, PERMISSIONS.ACCESS_COARSE_LOCATION]
       : []),

@@ -3,21 +3,22 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { Files } from '../files';
+import { consumeTemporaryFile } from './consumeTemporaryFile';
 
-/** A name may hold user text, such as the tag `897/24`. */
+/** A name may hold user text, such as the tag `897/24`, and Android parses it as part of a URI. */
 function replaceReservedCharacters(fileName: string): string {
-  return fileName.replace(/[/\\:*?"<>|#%]/g, '-');
+  return fileName.replace(/[^\p{L}\d ._()-]/gu, '-');
 }
 
 export const nativeFiles: Files = {
-  async pickFile(mimeTypes) {
-    const result = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });
+  async pickFile() {
+    const result = await getDocumentAsync({ copyToCacheDirectory: true });
     const asset = result.assets?.[0];
     if (!asset) {
       return null;
     }
-    const file = new File(asset.uri);
-    return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+    const { name, uri } = asset;
+    return { name, sizeBytes: new File(uri).size, readBytes: () => consumeTemporaryFile(uri) };
   },
 
   async shareFile({ name, mimeType, bytes }) {

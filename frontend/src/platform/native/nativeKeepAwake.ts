@@ -1,15 +1,30 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { v4 as createId } from 'uuid';
 
 import type { KeepAwake } from '../keepAwake';
 
-export const nativeKeepAwake: KeepAwake = {
-  acquireLock() {
-    const tag = createId();
-    // On Android both calls reject when the activity has been destroyed.
-    const activation = activateKeepAwakeAsync(tag).catch(console.warn);
-    return () => {
-      activation.then(() => deactivateKeepAwake(tag)).catch(console.warn);
-    };
-  },
-};
+const TAG = 'aboio';
+
+export function createKeepAwake(): KeepAwake {
+  let lockCount = 0;
+
+  // Android fails to deactivate once the activity is destroyed, and the tag that it then keeps
+  // makes it skip each later activation. So an activation deactivates first.
+  async function applyLockCount(): Promise<void> {
+    await deactivateKeepAwake(TAG);
+    if (lockCount > 0) {
+      await activateKeepAwakeAsync(TAG);
+    }
+  }
+
+  function changeLockCount(delta: number): void {
+    lockCount += delta;
+    applyLockCount().catch(console.warn);
+  }
+
+  return {
+    acquireLock() {
+      changeLockCount(1);
+      return () => changeLockCount(-1);
+    },
+  };
+}

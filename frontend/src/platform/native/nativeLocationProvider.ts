@@ -3,9 +3,11 @@ import {
   getForegroundPermissionsAsync,
   hasServicesEnabledAsync,
   type LocationOptions,
+  type LocationPermissionResponse,
   requestForegroundPermissionsAsync,
   watchPositionAsync,
 } from 'expo-location';
+import { Platform } from 'react-native';
 
 import type { LocationProvider } from '../locationProvider';
 
@@ -17,6 +19,11 @@ const WATCH_OPTIONS: LocationOptions = {
   mayShowUserSettingsDialog: false,
 };
 
+/** An approximate location is off by kilometers, so it never identifies a paddock. */
+function isPrecise({ granted, android, ios }: LocationPermissionResponse): boolean {
+  return granted && android?.accuracy !== 'coarse' && ios?.accuracy !== 'reduced';
+}
+
 export const nativeLocationProvider: LocationProvider = {
   async requestAccess() {
     // iOS reports the permission as denied while location services are off.
@@ -24,11 +31,10 @@ export const nativeLocationProvider: LocationProvider = {
       return 'disabled';
     }
     // On Android, even a request that is already granted reports the app as in the background.
-    if ((await getForegroundPermissionsAsync()).granted) {
+    if (isPrecise(await getForegroundPermissionsAsync())) {
       return 'granted';
     }
-    const { granted } = await requestForegroundPermissionsAsync();
-    return granted ? 'granted' : 'denied';
+    return isPrecise(await requestForegroundPermissionsAsync()) ? 'granted' : 'denied';
   },
 
   async watchFixes(listener) {
@@ -37,7 +43,8 @@ export const nativeLocationProvider: LocationProvider = {
         latitude: coords.latitude,
         longitude: coords.longitude,
         accuracyM: coords.accuracy ?? Infinity,
-        timestampMs: timestamp,
+        // Android delivers no old fix, but its satellite time can differ from the phone's clock.
+        timestampMs: Platform.OS === 'android' ? Date.now() : timestamp,
       }),
     );
     return () => subscription.remove();

@@ -1,16 +1,29 @@
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { isEqual } from 'es-toolkit';
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  type NetworkState,
+  NetworkStateType,
+} from 'expo-network';
 
 import type { NetworkMonitor } from '../network';
 
-/** An unknown state counts as connected, so that sync is attempted. */
-function hasLink(state: NetworkState): boolean {
-  return state.isConnected !== false;
+/** Android reports a transport that the library does not know, such as USB, as not connected. */
+function hasLink({ isConnected, type }: NetworkState): boolean {
+  return isConnected !== false || type === NetworkStateType.UNKNOWN;
 }
 
 export const nativeNetwork: NetworkMonitor = {
   isConnected: async () => hasLink(await getNetworkStateAsync()),
   subscribe(listener) {
-    const subscription = addNetworkStateListener((state) => listener(hasLink(state)));
+    let previousState: NetworkState | undefined;
+    const subscription = addNetworkStateListener((state) => {
+      // Android repeats the state whenever the signal strength changes.
+      if (!isEqual(state, previousState)) {
+        previousState = state;
+        listener(hasLink(state));
+      }
+    });
     return () => subscription.remove();
   },
 };

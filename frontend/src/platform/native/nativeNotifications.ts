@@ -51,7 +51,7 @@ export const nativeNotifications: Notifications = {
   async schedule({ id, farmId, title, body, deliveryTime }) {
     await scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data: { farmId } },
+      content: { title, body, sound: true, data: { farmId } },
       trigger: {
         type: SchedulableTriggerInputTypes.DATE,
         date: deliveryTime,

@@ -24,19 +24,19 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 
 const RESIZED_IMAGE = Uint8Array.of(1, 2, 3);
-const ASSET = { uri: 'file:///cache/original.heic', width: 4000, height: 3000 };
+const originalFile = new File(Paths.cache, 'original.heic');
+const resizedFile = new File(Paths.cache, 'resized.jpg');
+const ASSET = { uri: originalFile.uri, width: 4000, height: 3000 };
 
 let resize;
 
 beforeEach(() => {
-  const resizedFile = new File(Paths.cache, 'resized.jpg');
-  resizedFile.write(RESIZED_IMAGE);
   resize = jest.fn();
   const image = { saveAsync: async () => ({ uri: resizedFile.uri }), release: jest.fn() };
-  ImageManipulator.manipulate.mockReturnValue({
-    resize,
-    renderAsync: async () => image,
-    release: jest.fn(),
+  ImageManipulator.manipulate.mockImplementation(() => {
+    originalFile.write(Uint8Array.of(9));
+    resizedFile.write(RESIZED_IMAGE);
+    return { resize, renderAsync: async () => image, release: jest.fn() };
   });
   requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
 });
@@ -53,6 +53,14 @@ it.each([
   await nativeCamera.captureImages('camera', 5);
 
   expect(resize.mock.calls.flat()).toEqual(expected);
+});
+
+it('leaves no copy of a photo in the cache', async () => {
+  launchCameraAsync.mockResolvedValue({ assets: [ASSET] });
+
+  await nativeCamera.captureImages('camera', 5);
+
+  expect([originalFile.exists, resizedFile.exists]).toEqual([false, false]);
 });
 
 it('reports a denied camera', async () => {

@@ -47,7 +47,7 @@ it('schedules a notification under its own id for its delivery time', async () =
 
   expect(scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'due',
-    content: { title: 'Title', body: 'Body', data: { farmId: 'farm' } },
+    content: { title: 'Title', body: 'Body', sound: true, data: { farmId: 'farm' } },
     trigger: { type: 'date', date: deliveryTime, channelId: 'reminders' },
   });
 });

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { getNetworkStateAsync } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { setItemAsync } from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { AppState } from 'react-native';
@@ -14,9 +14,13 @@ import { nativeSecureStorage } from '../nativeSecureStorage';
 
 jest.mock('expo-constants', () => ({ expoConfig: null }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-network', () => ({ getNetworkStateAsync: jest.fn() }));
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: jest.fn(),
+  NetworkStateType: { UNKNOWN: 'UNKNOWN' },
+}));
 jest.mock('expo-secure-store', () => ({
-  AFTER_FIRST_UNLOCK: 'afterFirstUnlock',
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
   setItemAsync: jest.fn(),
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -39,25 +43,47 @@ describe('files', () => {
     expect([...(await pickedFile.readBytes())]).toEqual([1, 2, 3]);
   });
 
-  it('shares a file whose name has a slash', async () => {
-    await nativeFiles.shareFile({
-      name: '897/24.csv',
-      mimeType: 'text/csv',
-      bytes: new Uint8Array([7]),
-    });
+  it('deletes the copy of a picked file once it is read', async () => {
+    const file = new File(Paths.cache, 'picked');
+    file.write(new Uint8Array([1]));
+    getDocumentAsync.mockResolvedValue({ assets: [{ name: 'rebanho.csv', uri: file.uri }] });
 
-    expect(shareAsync.mock.lastCall[0]).toMatch(/\/exports\/897-24\.csv$/);
+    await (await nativeFiles.pickFile()).readBytes();
+
+    expect(file.exists).toBe(false);
+  });
+
+  it.each([
+    ['897/24.csv', '897-24.csv'],
+    ['São João [sede].csv', 'São João -sede-.csv'],
+  ])('shares the file %s as %s', async (name, expectedName) => {
+    await nativeFiles.shareFile({ name, mimeType: 'text/csv', bytes: new Uint8Array([7]) });
+
+    expect(decodeURI(shareAsync.mock.lastCall[0]).split('/exports/')[1]).toBe(expectedName);
   });
 });
 
 it.each([
   [{ isConnected: true }, true],
-  [{ isConnected: false }, false],
+  [{ isConnected: false, type: 'NONE' }, false],
+  [{ isConnected: false, type: 'UNKNOWN' }, true],
   [{}, true],
 ])('reads the network state %j as connected: %s', async (state, isConnected) => {
   getNetworkStateAsync.mockResolvedValue(state);
 
   expect(await nativeNetwork.isConnected()).toBe(isConnected);
+});
+
+it('reports a network state that Android repeats only once', () => {
+  const reports = [];
+  nativeNetwork.subscribe((isConnected) => reports.push(isConnected));
+  const [emitState] = addNetworkStateListener.mock.lastCall;
+
+  emitState({ isConnected: true, type: 'CELLULAR' });
+  emitState({ isConnected: true, type: 'CELLULAR' });
+  emitState({ isConnected: false, type: 'NONE' });
+
+  expect(reports).toEqual([true, false]);
 });
 
 it.each([
@@ -75,11 +101,11 @@ it.each([
   expect(states).toEqual(expectedStates);
 });
 
-it('stores secrets so that they stay readable while the screen is locked', async () => {
+it('stores secrets outside backups and readable while the screen is locked', async () => {
   await nativeSecureStorage.setItem('key', 'secret');
 
   expect(setItemAsync).toHaveBeenCalledWith('key', 'secret', {
-    keychainAccessible: 'afterFirstUnlock',
+    keychainAccessible: 'afterFirstUnlockThisDeviceOnly',
   });
 });
 
