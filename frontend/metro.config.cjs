@@ -3,6 +3,12 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
+// Expo's default import transform emits a getter function for each exported constant, which adds
+// thousands of functions to the bytecode. Babel's, the default of React Native, assigns them.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: false, inlineRequires: false },
+});
+
 // @hookform/resolvers uses `require`, which would bundle a second, CommonJS react-hook-form.
 config.resolver.resolveRequest = (context, moduleName, platform) =>
   context.resolveRequest(
