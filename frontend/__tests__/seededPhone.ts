@@ -1,12 +1,13 @@
 import { Buffer } from 'node:buffer';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import axios, { AxiosError } from 'axios';
 import SqliteDatabase from 'better-sqlite3-multiple-ciphers';
 import { mapKeys, mapValues } from 'es-toolkit';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
+import { ConnectionError } from '@/api/errors';
+import { HttpClient } from '@/api/HttpClient';
 import { TokenStore } from '@/api/TokenStore';
 import { getFarm } from '@/database/farms';
 import { openDatabase } from '@/database/openDatabase';
@@ -66,12 +67,12 @@ function mockServer(farm) {
     '/farms': { farms: [farm], subscription: farm.coverage },
     [`/farms/${farm.id}/members`]: { members: [], invites: [] },
   };
-  axios.defaults.adapter = async ({ url }) => {
+  jest.spyOn(HttpClient.prototype, 'request').mockImplementation(async ({ url }, schema) => {
     if (!(url in bodiesByUrl)) {
-      throw new AxiosError('Network Error');
+      throw new ConnectionError(`no mock answers ${url}`);
     }
-    return { data: bodiesByUrl[url] };
-  };
+    return schema.parse(bodiesByUrl[url]);
+  });
 }
 
 export async function signInAsOwner(context) {
