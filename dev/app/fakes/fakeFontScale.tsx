@@ -1,5 +1,13 @@
 import mitt from 'mitt';
-import { type ReactNode, type Ref, useLayoutEffect, useRef, useSyncExternalStore } from 'react';
+import {
+  type ComponentType,
+  forwardRef,
+  type ReactNode,
+  type Ref,
+  useLayoutEffect,
+  useRef,
+  useSyncExternalStore,
+} from 'react';
 import {
   Dimensions,
   StyleSheet,
@@ -54,8 +62,12 @@ function isOverflowing(element: HTMLElement): boolean {
   return isTooWide || element.scrollHeight > element.clientHeight + 1;
 }
 
+interface FittedTextProps extends TextProps {
+  BaseText: ComponentType<TextProps & { ref: Ref<HTMLElement> }>;
+}
+
 /** Implements `adjustsFontSizeToFit`. */
-function FittedText({ render, ...props }: TextProps & { render: RenderText }): ReactNode {
+function FittedText({ BaseText, ...props }: FittedTextProps): ReactNode {
   const elementRef = useRef<HTMLElement>(null);
   const { width } = useWindowDimensions();
   const { fontSize = 0 } = StyleSheet.flatten(props.style);
@@ -70,7 +82,7 @@ function FittedText({ render, ...props }: TextProps & { render: RenderText }): R
     }
   }, [fontSize, width, props.children]);
 
-  return render(props, elementRef);
+  return <BaseText ref={elementRef} {...props} />;
 }
 
 function isForwardRef(component: object): component is { render: RenderText } {
@@ -81,14 +93,14 @@ function addFontScaling(component: object): void {
   if (!isForwardRef(component)) {
     throw new TypeError('component must be a forwardRef component of react-native-web');
   }
-  const { render } = component;
+  const BaseText = forwardRef(component.render);
   component.render = function ScaledText(props, ref) {
     const scale = useSyncExternalStore(subscribeToFontScale, () => fontScale);
     const scaledProps = scaleFont(props, scale);
     if (props.adjustsFontSizeToFit) {
-      return <FittedText render={render} {...scaledProps} />;
+      return <FittedText BaseText={BaseText} {...scaledProps} />;
     }
-    return render(scaledProps, ref);
+    return <BaseText ref={ref} {...scaledProps} />;
   };
 }
 

@@ -1,6 +1,7 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { ConfirmProvider, OverlayHost, OverlayProvider } from '@/components/ui';
 import type { ScreenDefinition } from '@/registry/feature';
@@ -20,6 +21,16 @@ const NAVIGATION_THEME = {
   },
 };
 
+/** The stack leaves a screen touchable while the next slides in, so a double tap would open two. */
+function StackScene({ children }: PropsWithChildren): ReactNode {
+  const isFocused = useIsFocused();
+  return (
+    <View collapsable={false} style={{ flex: 1, pointerEvents: isFocused ? 'auto' : 'none' }}>
+      {children}
+    </View>
+  );
+}
+
 interface StackNavigatorProps {
   initialRouteName: RouteName;
   screens: readonly ScreenDefinition[];
@@ -37,6 +48,7 @@ export function StackNavigator({
       <Stack.Navigator
         initialRouteName={initialRouteName}
         screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+        screenLayout={({ children }) => <StackScene>{children}</StackScene>}
       >
         {screens.map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />

@@ -79,6 +79,25 @@ it.each([
   },
 );
 
+it.each([
+  [0.4, true],
+  [0, false],
+])(
+  'with %d of the sheet still hidden, captures touches: %s',
+  async (fraction, expectedIsCaptured) => {
+    jest
+      .spyOn(jest.requireMock('react-native-reanimated'), 'withTiming')
+      .mockReturnValueOnce(fraction);
+
+    await openLotSheet();
+
+    const { onStartShouldSetResponderCapture } = screen.UNSAFE_getByProps({
+      behavior: 'padding',
+    }).props;
+    expect(onStartShouldSetResponderCapture()).toBe(expectedIsCaptured);
+  },
+);
+
 describe('a confirmation opened from a sheet', () => {
   it.each([
     ['Confirmar', true],
