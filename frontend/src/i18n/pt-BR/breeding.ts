@@ -62,13 +62,19 @@ export const breeding = {
     noCalf: 'O parto será registrado sem cadastrar cria.',
     addCalf: 'Adicionar cria',
     addTwin: 'Adicionar gêmeo',
-    pregnantTitle_one: '1 matriz consta como prenha',
-    pregnantTitle_other: '{{count, number}} matrizes constam como prenhas',
-    pregnantMessage_one:
-      'Com esta cobertura, o brinco {{tags}} passa a Coberta e sai dos partos previstos.',
-    pregnantMessage_other:
-      'Com esta cobertura, os brincos {{tags}} passam a Coberta e saem dos partos previstos.',
-    recordAnyway: 'Registrar assim mesmo',
+  },
+  review: {
+    title_zero: 'Registrar assim mesmo?',
+    title_one: 'Registrar só em 1 matriz?',
+    title_other: 'Registrar só em {{count, number}} matrizes?',
+    pregnant_one: '1 matriz está prenha. Uma nova cobertura a tiraria dos partos previstos.',
+    pregnant_other:
+      '{{count, number}} matrizes estão prenhas. Uma nova cobertura as tiraria dos partos previstos.',
+    nonBreeding_one: '1 animal é bezerra ou macho.',
+    nonBreeding_other: '{{count, number}} animais são bezerras ou machos.',
+    confirm_zero: 'Registrar',
+    confirm_one: 'Registrar na outra',
+    confirm_other: 'Registrar nas outras {{count, number}}',
   },
   check: {
     lotAction: 'Fazer o toque do lote',

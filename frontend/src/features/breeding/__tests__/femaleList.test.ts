@@ -7,6 +7,7 @@ import { createTestFarm } from '@dev/testing/testFarm.ts';
 
 import { countFemalesByStatus, listFemalePage } from '../services/femaleList';
 import { getCheckProgress } from '../services/pregnancyChecks';
+import { reviewSelection } from '../services/reviewSelection';
 
 const date = '2027-03-15';
 const POSITIVE_CHECK = { kind: 'pregnancyCheck', date, isPregnant: true };
@@ -82,4 +83,21 @@ it("counts only the lot's females in the progress of a check", async () => {
     checkedCount: 1,
     pregnantCount: 1,
   });
+});
+
+it.each([
+  ['naturalService', { eligibleCount: 1, nonBreedingCount: 1, pregnantCount: 1 }],
+  ['weaning', { eligibleCount: 2, nonBreedingCount: 1, pregnantCount: 0 }],
+])('reviews a %s of a cow, a pregnant cow and a calf', async (kind, expectedCounts) => {
+  const pregnantId = await insertCow(phone);
+  await insertBreedingEvents(phone, pregnantId, POSITIVE_CHECK);
+  const animalIds = [
+    await insertCow(phone),
+    pregnantId,
+    await insertCow(phone, { category: 'bezerro' }),
+  ];
+
+  const { eligibleIds, ...counts } = await reviewSelection(phone, { animalIds, kind, date });
+
+  expect({ ...counts, eligibleCount: eligibleIds.length }).toEqual(expectedCounts);
 });

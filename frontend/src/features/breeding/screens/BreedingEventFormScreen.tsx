@@ -1,4 +1,4 @@
-import { BREEDING_EVENT_KINDS, isService } from '@aboio/domain/breeding';
+import { BREEDING_EVENT_KINDS } from '@aboio/domain/breeding';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -25,7 +25,7 @@ import {
   type BreedingFormValues,
   findCalvingErrorField,
 } from '../forms/breedingForm';
-import { useServiceConfirmation } from '../hooks/useServiceConfirmation';
+import { useSelectionReview } from '../hooks/useSelectionReview';
 import {
   useDeleteBreedingEventsMutation,
   useRecordBreedingEventsMutation,
@@ -38,7 +38,7 @@ export function BreedingEventFormScreen(): ReactNode {
   const { showToast } = useToast();
   const farmId = useActiveFarmId();
   const today = useToday();
-  const confirmService = useServiceConfirmation();
+  const reviewSelection = useSelectionReview();
   const { animalIds = [] } = useRouteParams('BreedingEventForm');
   const { currentData: hasDairyLot } = useHasDairyLotQuery({ farmId });
   const [recordEvents] = useRecordBreedingEventsMutation();
@@ -65,15 +65,16 @@ export function BreedingEventFormScreen(): ReactNode {
   useEffect(() => clearErrors(), [clearErrors, selectedKind]);
 
   async function saveEvent(values: BreedingFormOutput): Promise<void> {
-    if (isService(values.kind) && !(await confirmService(values))) {
-      return;
-    }
     const message = t(`breeding.saved.${values.kind}`);
     if (values.kind === 'calving') {
       await recordCalving({ farmId, ...values }).unwrap();
       showToast({ message });
     } else {
-      const eventIds = await recordEvents({ farmId, ...values }).unwrap();
+      const femaleIds = await reviewSelection(values);
+      if (femaleIds === null) {
+        return;
+      }
+      const eventIds = await recordEvents({ farmId, ...values, animalIds: femaleIds }).unwrap();
       showToast({ message, onUndo: () => deleteEvents({ farmId, eventIds }).unwrap() });
     }
     navigation.goBack();

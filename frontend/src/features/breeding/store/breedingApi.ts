@@ -3,18 +3,15 @@ import { appApi, defineFarmMutation, defineFarmPagedQuery, defineFarmQuery } fro
 import { findBreedingEvent } from '../repositories/eventRepository';
 import { FEMALE_TABLES, findFemale } from '../repositories/femaleRepository';
 import { deleteBreedingEvents, recordBreedingEvents } from '../services/breedingEvents';
-import {
-  countFemalesByStatus,
-  listFemalePage,
-  listFemalesWithStatus,
-} from '../services/femaleList';
+import { countFemalesByStatus, listFemalePage } from '../services/femaleList';
 import { getCheckProgress, listCheckCandidates, setCheckResult } from '../services/pregnancyChecks';
 import { recordCalving } from '../services/recordCalving';
+import { reviewSelection } from '../services/reviewSelection';
 
 export const {
   useListFemalesInfiniteQuery,
   useCountFemalesByStatusQuery,
-  useLazyListFemalesWithStatusQuery,
+  useLazyReviewBreedingSelectionQuery,
   useFindFemaleQuery,
   useFindBreedingEventQuery,
   useListCheckCandidatesInfiniteQuery,
@@ -27,7 +24,7 @@ export const {
   endpoints: (build) => ({
     listFemales: build.infiniteQuery(defineFarmPagedQuery(listFemalePage, FEMALE_TABLES)),
     countFemalesByStatus: build.query(defineFarmQuery(countFemalesByStatus, FEMALE_TABLES)),
-    listFemalesWithStatus: build.query(defineFarmQuery(listFemalesWithStatus, FEMALE_TABLES)),
+    reviewBreedingSelection: build.query(defineFarmQuery(reviewSelection, [])),
     findFemale: build.query(defineFarmQuery(findFemale, FEMALE_TABLES)),
     findBreedingEvent: build.query(defineFarmQuery(findBreedingEvent, FEMALE_TABLES)),
     listCheckCandidates: build.infiniteQuery(
