@@ -109,7 +109,7 @@ export const readings = {
     headCount_other: '{{count, number}} animais neste piquete',
   },
   gpsFailures: {
-    denied: 'O Aboio está sem acesso à localização.',
+    denied: 'O Aboio está sem acesso à localização exata.',
     disabled: 'A localização do celular está desligada.',
     timeout: 'O sinal de GPS não chegou a tempo.',
     inaccurate: 'O sinal de GPS está fraco aqui.',

@@ -68,6 +68,12 @@ describe('automatic linking', () => {
     });
   });
 
+  it('prefers the paddock of the chosen lot to the GPS fix', async () => {
+    expect(await recordAndRead({ target: { lotId: otherLotId }, fix: FIX })).toMatchObject({
+      paddockName: 'Pasto 9',
+    });
+  });
+
   it('keeps a chosen paddock over the GPS fix', async () => {
     const reading = await recordAndRead({ target: { paddockId: otherPaddockId }, fix: FIX });
 

@@ -54,12 +54,12 @@ async function linkPaddock(
   if (animal?.paddockId) {
     return createLink(animal.paddockId, 'animal');
   }
-  const paddockAtFix = fix && findPaddockAt(await listRows(scope, paddockTable), fix);
-  if (paddockAtFix) {
-    return createLink(paddockAtFix.id, 'gps');
+  const occupancy = choice.lotId && (await findOnlyOccupancy(scope, { lotId: choice.lotId }));
+  if (occupancy) {
+    return createLink(occupancy.paddockId, 'occupancy');
   }
-  const occupancy = choice.lotId ? await findOnlyOccupancy(scope, { lotId: choice.lotId }) : null;
-  return createLink(occupancy?.paddockId, 'occupancy');
+  const paddockAtFix = fix && findPaddockAt(await listRows(scope, paddockTable), fix);
+  return createLink(paddockAtFix?.id, 'gps');
 }
 
 async function linkLot(

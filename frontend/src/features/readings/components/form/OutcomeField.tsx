@@ -1,4 +1,4 @@
-import { READING_STATUSES_BY_TYPE, type ReadingType, TROUGH_SCORES } from '@aboio/domain/readings';
+import type { ReadingType } from '@aboio/domain/readings';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
@@ -8,6 +8,7 @@ import { ChoiceField } from '@/components/ui';
 import { joinDetails } from '@/i18n';
 import { useActiveFarmId } from '@/store';
 
+import { getOutcomeChoices } from '../../outcomeChoices';
 import type { ReadingValues } from '../../readingDraft';
 import type { LinkedTarget } from '../../services/linkReadingTarget';
 import { useListRecentTroughScoresQuery } from '../../store/readingsApi';
@@ -25,25 +26,11 @@ export function OutcomeField({ control, type, target }: OutcomeFieldProps): Reac
   const { currentData: scores = [] } = useListRecentTroughScoresQuery(
     type === 'trough' && subjectId ? { farmId, subjectId } : skipToken,
   );
-  const label = t(`readings.form.questions.${type}`);
 
-  if (type !== 'trough') {
-    const options = READING_STATUSES_BY_TYPE[type].map((value) => ({
-      value,
-      label: t(`readings.statuses.${value}`),
-    }));
-    return <ChoiceField control={control} name="status" label={label} options={options} />;
-  }
   return (
     <ChoiceField
       control={control}
-      name="score"
-      variant="scores"
-      label={label}
-      options={Object.values(TROUGH_SCORES).map((value) => ({
-        value,
-        label: t(`readings.scores.${value}`),
-      }))}
+      {...getOutcomeChoices(type)}
       hint={
         scores.length > 0
           ? t('readings.form.recentScores', {
