@@ -73,7 +73,7 @@ const NAMES_BY_FILE: Record<string, typeof FARM_NAMES> = {
   'second-farm.txt': SECOND_FARM_NAMES,
 };
 
-const NUMERIC_FIELDS = new Set(['weightKg', 'score']);
+const NUMERIC_FIELDS = new Set(['weightKg', 'score', 'ageDays']);
 
 /** Each line of a file is `text | expected action`, optionally followed by `| pending action`. */
 export function loadPhraseSet(setName: 'development' | 'held-out'): LabelledPhrase[] {

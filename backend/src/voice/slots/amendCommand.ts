@@ -82,7 +82,7 @@ function amendRegistration(
   const sex = traits.sex ?? pending.sex;
   const category = traits.category ?? pending.category;
   return {
-    action: 'register',
+    ...pending,
     tag: numbers.tag ?? pending.tag,
     sex,
     category: category && sex && !isCategoryOfSex(category, sex) ? undefined : category,

@@ -1,12 +1,16 @@
 import { isCategoryOfSex } from '@aboio/domain/herd';
 import type { RegisterAction } from '@aboio/domain/voice';
 
-import { hasKind, isKind, type Segment } from '../segments/segment.ts';
+import { convertToTag } from '../segments/numberValues.ts';
+import { hasKind, isKind, listNumbers, type Segment } from '../segments/segment.ts';
 import { assignNumbers, listAnimalNumbers } from './animalNumbers.ts';
 import { findName, hasConflictingValues } from './names.ts';
 
 const CALVING_VERBS = new Set(['pariu', 'deu cria']);
 const PARENT_WORDS = new Set(['mae', 'pai', 'filho', 'filha', 'cria']);
+const SIRE_WORDS = new Set(['pai', 'touro']);
+const OTHER_DATE_PATTERN =
+  /^(anteontem|dias?|semanas?|mes|meses|anos?|segunda|terca|quarta|quinta|sexta|sabado|domingo|janeiro|fevereiro|marco|abril|maio|junho|julho|agosto|setembro|outubro|novembro|dezembro)$/;
 
 export function extractRegistration(phrase: Segment[]): RegisterAction | undefined {
   // What precedes "pariu" describes the dam.
@@ -33,7 +37,28 @@ export function extractRegistration(phrase: Segment[]): RegisterAction | undefin
   const isNewborn =
     calvingIndex >= 0 || segments.some(({ value }) => /^nasc(eu|imento)/.test(value));
   const category = traits.category ?? (isNewborn ? 'bezerro' : undefined);
-  return { action: 'register', ...numbers, ...traits, category };
+  const parents = phrase.filter((segment) => !segments.includes(segment));
+  const birth = category === 'bezerro' && {
+    ageDays: findAgeDays(phrase),
+    damTag: findDamTag(parents),
+  };
+  return { action: 'register', ...numbers, ...traits, category, ...birth };
+}
+
+/** Returns undefined unless `phrase` tells of a birth today or yesterday. */
+function findAgeDays(phrase: Segment[]): RegisterAction['ageDays'] {
+  const isBirth = phrase.some(({ value }) => CALVING_VERBS.has(value) || value.includes('nasc'));
+  const hasOtherDate =
+    listNumbers(phrase, 'quantity').length > 0 ||
+    phrase.some(({ value }) => OTHER_DATE_PATTERN.test(value));
+  if (!isBirth || hasOtherDate) return undefined;
+  return phrase.some(({ value }) => value.endsWith('ontem')) ? 1 : 0;
+}
+
+function findDamTag(parents: Segment[]): string | undefined {
+  const numbers = listNumbers(parents, 'tag', 'likelyTag', 'bare');
+  const namesSire = parents.some(({ value }) => SIRE_WORDS.has(value));
+  return numbers.length === 1 && !namesSire ? convertToTag(numbers[0]) : undefined;
 }
 
 /** A category implies its sex. When the two contradict each other, both are left to be asked. */

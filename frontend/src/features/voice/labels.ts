@@ -1,5 +1,5 @@
 import type { Category, Sex } from '@aboio/domain/herd';
-import type { ReadingAction, VoiceCommand } from '@aboio/domain/voice';
+import type { ReadingAction, RegisterAction, VoiceCommand } from '@aboio/domain/voice';
 import { compact } from 'es-toolkit';
 
 import type { IconName } from '@/components/ui';
@@ -31,6 +31,18 @@ export function formatTraits({
 }): string {
   const noun = category ? formatCategory(category, sex) : sex && t(`herd.sexes.${sex}`);
   return compact([noun, breedName]).join(' ');
+}
+
+/** `nasceu hoje, mãe 12`, or an empty text. */
+export function formatBirth({
+  ageDays,
+  damTag,
+}: Pick<RegisterAction, 'ageDays' | 'damTag'>): string {
+  return joinSpokenParts(
+    ageDays !== undefined &&
+      t('voice.birth', { day: t(`voice.birthDays.${ageDays}`).toLowerCase() }),
+    damTag !== undefined && t('voice.dam', { tag: damTag }),
+  );
 }
 
 export function formatSpokenOutcome({ type, score, status }: ReadingAction): string {

@@ -6,6 +6,7 @@ import { createTextSchema, nameSchema, notesSchema } from '../text/index.ts';
 
 export const MAX_VOICE_TEXT_LENGTH = 500;
 export const MAX_VOICE_NAME_COUNT = 1000;
+export const NEWBORN_AGES_DAYS = [0, 1, 2] as const;
 
 /** The weight as spoken. The weighing rules check its range on saving, as for a typed one. */
 const spokenWeightKgSchema = z.number().positive();
@@ -25,6 +26,9 @@ const registerActionSchema = z.object({
   breedName: nameSchema.optional(),
   lotName: nameSchema.optional(),
   weightKg: spokenWeightKgSchema.optional(),
+  /** Present only for a birth: 0 is today, and 1 is yesterday. */
+  ageDays: z.literal(NEWBORN_AGES_DAYS).optional(),
+  damTag: tagSchema.optional(),
 });
 export type RegisterAction = z.infer<typeof registerActionSchema>;
 

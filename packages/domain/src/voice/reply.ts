@@ -18,6 +18,7 @@ function createPhrasePattern(...alternatives: string[]): RegExp {
 const CONFIRMATION_PATTERN = createPhrasePattern(SAVE_VERBS, AGREEMENTS);
 const CANCELLATION_PATTERN = createPhrasePattern(REFUSALS, CANCEL_VERBS);
 const FILLER_PATTERN = createPhrasePattern(FILLERS);
+const UNDO_PATTERN = /^desfa(?:zer|z|ca)(?: (?:isso|ess[ae]|[oa] ultim[oa]))?[.!]?$/;
 const OPENING_REFUSAL_PATTERN = new RegExp(`^(?:${REFUSALS})\\b(?! tem\\b)`);
 const NEGATED_CANCELLATION_PATTERN = new RegExp(
   `\\bnao (?:${CANCEL_VERBS}|(?:es)?ta errado)|(?:${CANCEL_VERBS}) nao\\b`,
@@ -45,4 +46,9 @@ export function classifyReply(text: string): ReplyKind {
 /** True for "não, é no pasto 4", and false for the observation "não tem água". */
 export function startsWithRefusal(text: string): boolean {
   return OPENING_REFUSAL_PATTERN.test(normalizeText(text));
+}
+
+/** True for "desfazer" and "desfaz o último", with no other word. */
+export function isUndoRequest(text: string): boolean {
+  return UNDO_PATTERN.test(normalizeText(text));
 }

@@ -141,6 +141,18 @@ it('undoes the last save', async () => {
   expect(await listWeighings()).toEqual([]);
 });
 
+it.each([
+  [['desfazer'], 1],
+  [['desfazer', 'confirmar'], 0],
+  [['desfazer', 'cancelar', 'confirmar'], 1],
+  [['desfazer', 'abre a porteira', 'confirmar'], 1],
+  [['não desfaz', 'confirmar'], 1],
+])('answers %j after a save by keeping %i weighings', async (phrases, weighingCount) => {
+  await sayPhrases(WEIGH_PHRASE, 'confirmar', ...phrases);
+
+  expect(await listWeighings()).toHaveLength(weighingCount);
+});
+
 it('switches the microphone off in the background', () => {
   loop.pause('background');
 

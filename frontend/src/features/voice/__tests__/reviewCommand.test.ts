@@ -1,3 +1,4 @@
+import { animalTable } from '@aboio/domain/herd';
 import { readingTable } from '@aboio/domain/readings';
 import { weighingTable } from '@aboio/domain/weight';
 import { beforeEach, expect, it } from 'vitest';
@@ -10,12 +11,13 @@ import {
 } from '@dev/testing/herdFixtures.ts';
 import { createTestFarm } from '@dev/testing/testFarm.ts';
 
-import { listRows } from '@/database/rowReader';
+import { getRow, listRows } from '@/database/rowReader';
 import { findAnimalByTag } from '@/features/herd/repositories/animalRepository';
 
 import { reviewCommand } from '../services/reviewCommand';
 import { createVoiceContext } from './voiceFixtures';
 
+const BIRTH = { action: 'register', tag: '77', category: 'bezerro', sex: 'F', ageDays: 1 };
 const LOT_MOVE = { action: 'move', lotName: 'engorda um', toPaddockName: 'pasto 2' };
 
 let farm, context, lotId, paddockId;
@@ -107,6 +109,28 @@ it('registers an animal in the paddock of its lot', async () => {
   await saveCommand({ action: 'register', tag: '77', category: 'boi', lotName: 'engorda um' });
 
   expect(await findAnimalByTag(context, '77')).toMatchObject({ paddockName: 'Pasto 1' });
+});
+
+it('registers a newborn with its birth date, beside its dam', async () => {
+  const damId = await insertAnimal(context, {
+    tag: '30',
+    sex: 'F',
+    category: 'vaca',
+    lotId,
+    paddockId,
+  });
+
+  await saveCommand({ ...BIRTH, damTag: '30' });
+
+  const calf = await findAnimalByTag(context, '77');
+  expect(calf).toMatchObject({ birthDate: '2027-03-14', lotId, paddockId });
+  expect(await getRow(context, animalTable, calf.id)).toMatchObject({ damId });
+});
+
+it('warns that a spoken dam is no active female', async () => {
+  const { plan } = await reviewCommand(context, { ...BIRTH, damTag: '12' });
+
+  expect(plan.warnings).toEqual(['Não identifiquei a vaca 12. A cria fica sem mãe no cadastro.']);
 });
 
 it('gives the weight of a registration the source voice', async () => {

@@ -1,6 +1,6 @@
 import { CATEGORIES, SEXES } from '@aboio/domain/herd';
-import { READING_STATUSES_BY_TYPE, type ReadingType, TROUGH_SCORES } from '@aboio/domain/readings';
-import type { VoiceCommand } from '@aboio/domain/voice';
+import type { ReadingType } from '@aboio/domain/readings';
+import { NEWBORN_AGES_DAYS, type VoiceCommand } from '@aboio/domain/voice';
 import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
@@ -10,6 +10,7 @@ import { ChoiceField, DecimalField, SelectField, TextField } from '@/components/
 import { useNameOptions } from '@/features/herd/hooks/useNameOptions';
 import { formatCategory } from '@/features/herd/labels';
 import type { NamedTableName } from '@/features/herd/repositories/nameRepository';
+import { getOutcomeChoices } from '@/features/readings/outcomeChoices';
 
 /** The fields of a `VoiceCommand`, where a cleared one is null. */
 export type CommandValues = Record<string, unknown>;
@@ -55,8 +56,37 @@ function TagField({ control }: FieldsProps): ReactNode {
   );
 }
 
+function BirthFields({ control }: FieldsProps): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <ChoiceField
+        control={control}
+        name="ageDays"
+        label={t('voice.edit.birth')}
+        options={NEWBORN_AGES_DAYS.map((value) => ({
+          value,
+          label: t(`voice.birthDays.${value}`),
+        }))}
+        isOptional
+      />
+      <TextField
+        control={control}
+        name="damTag"
+        label={t('voice.edit.damTag')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        isNullable
+        isOptional
+      />
+    </>
+  );
+}
+
 function RegistrationFields({ control }: FieldsProps): ReactNode {
   const { t } = useTranslation();
+  const isCalf = useWatch({ control, name: 'category' }) === 'bezerro';
   return (
     <>
       <ChoiceField
@@ -71,6 +101,7 @@ function RegistrationFields({ control }: FieldsProps): ReactNode {
         label={t('voice.edit.category')}
         options={CATEGORIES.map((value) => ({ value, label: formatCategory(value) }))}
       />
+      {isCalf && <BirthFields control={control} />}
       <NameField control={control} name="breedName" tableName="breeds" />
       <NameField control={control} name="lotName" tableName="lots" />
     </>
@@ -79,28 +110,10 @@ function RegistrationFields({ control }: FieldsProps): ReactNode {
 
 function ReadingFields({ control, type }: FieldsProps & { type: ReadingType }): ReactNode {
   const { t } = useTranslation();
-  const label = t(`readings.form.questions.${type}`);
-  const scores = Object.values(TROUGH_SCORES).map((value) => ({
-    value,
-    label: t(`readings.scores.${value}`),
-  }));
-  const statuses = READING_STATUSES_BY_TYPE[type].map((value) => ({
-    value,
-    label: t(`readings.statuses.${value}`),
-  }));
+
   return (
     <>
-      {type === 'trough' ? (
-        <ChoiceField
-          control={control}
-          name="score"
-          variant="scores"
-          label={label}
-          options={scores}
-        />
-      ) : (
-        <ChoiceField control={control} name="status" label={label} options={statuses} />
-      )}
+      <ChoiceField control={control} {...getOutcomeChoices(type)} />
       <NameField control={control} name="paddockName" tableName="paddocks" />
       <NameField control={control} name="lotName" tableName="lots" />
       <TextField

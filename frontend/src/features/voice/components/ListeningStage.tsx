@@ -58,7 +58,8 @@ export function ListeningStage({
   const { t } = useTranslation();
   const isTallScreen = useIsTallScreen();
   const { phase, transcript, dialogue, errorCode } = snapshot;
-  const status = phase === 'listening' && dialogue.pending?.plan ? 'awaitingConfirmation' : phase;
+  const hasQuestion = Boolean(dialogue.pending?.plan) || dialogue.isUndoPending;
+  const status = phase === 'listening' && hasQuestion ? 'awaitingConfirmation' : phase;
 
   return (
     <ScrollView

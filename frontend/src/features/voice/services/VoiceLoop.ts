@@ -13,6 +13,7 @@ import {
   type Dialogue,
   type DialogueContext,
   EMPTY_DIALOGUE,
+  handleUndoReply,
   handleUtterance,
   selectChoice,
   setCommand,
@@ -122,7 +123,7 @@ export class VoiceLoop {
       return;
     }
     this.stopAudio();
-    const dialogue = { ...this.snapshot.dialogue, feedback: null };
+    const dialogue = { ...this.snapshot.dialogue, feedback: null, isUndoPending: false };
     this.update({ phase: 'processing', transcript, dialogue });
     try {
       this.update({ dialogue: await step(dialogue), phase: 'paused' });
@@ -187,7 +188,8 @@ export class VoiceLoop {
         onPartialTranscript: (transcript) => this.update({ transcript }),
       });
       if (text !== '' && !signal.aborted) {
-        return this.runStep((dialogue) => handleUtterance(this.context, dialogue, text), text);
+        const handleText = this.snapshot.dialogue.isUndoPending ? handleUndoReply : handleUtterance;
+        return this.runStep((dialogue) => handleText(this.context, dialogue, text), text);
       }
     }
   }

@@ -1,5 +1,6 @@
 import {
   classifyReply,
+  isUndoRequest,
   type InterpretRequest,
   parseChoiceIndex,
   type VoiceAction,
@@ -29,6 +30,8 @@ export interface Dialogue {
   /** The outcome of the last user action. */
   feedback: { text: string; tone: 'success' | 'neutral' | 'warning' | 'error' } | null;
   lastSaved: SavedRecord | null;
+  /** True while a spoken request to undo `lastSaved` awaits confirmation. */
+  isUndoPending: boolean;
   savedCount: number;
 }
 
@@ -36,12 +39,13 @@ export const EMPTY_DIALOGUE: Dialogue = {
   pending: null,
   feedback: null,
   lastSaved: null,
+  isUndoPending: false,
   savedCount: 0,
 };
 
 export function addFeedback(
   dialogue: Dialogue,
-  key: 'notUnderstood' | 'cancelled' | 'replaced' | 'undone' | 'muted',
+  key: 'notUnderstood' | 'cancelled' | 'replaced' | 'undone' | 'kept' | 'nothingToUndo' | 'muted',
 ): Dialogue {
   const tone = key === 'replaced' ? 'warning' : 'neutral';
   return { ...dialogue, feedback: { text: t(`voice.feedback.${key}`), tone } };
@@ -85,6 +89,7 @@ export async function confirmCommand(
   try {
     const undo = await plan.save();
     return {
+      ...dialogue,
       pending: null,
       feedback: { text: t(`voice.saved.${command.action}`), tone: 'success' },
       lastSaved: { command, values: plan.values, undo },
@@ -108,6 +113,30 @@ export async function undoLastSave(dialogue: Dialogue): Promise<Dialogue> {
   );
 }
 
+function requestUndo(dialogue: Dialogue): Dialogue {
+  if (!dialogue.lastSaved?.undo) {
+    return addFeedback(dialogue, 'nothingToUndo');
+  }
+  const summary = t('voice.undoSummary', { values: dialogue.lastSaved.values });
+  return {
+    ...dialogue,
+    isUndoPending: true,
+    feedback: { text: t('voice.confirmation', { summary }), tone: 'warning' },
+  };
+}
+
+export async function handleUndoReply(
+  context: DialogueContext,
+  dialogue: Dialogue,
+  text: string,
+): Promise<Dialogue> {
+  const reply = classifyReply(text);
+  if (reply === 'other') {
+    return handleUtterance(context, dialogue, text);
+  }
+  return reply === 'confirm' ? undoLastSave(dialogue) : addFeedback(dialogue, 'kept');
+}
+
 export async function handleUtterance(
   context: DialogueContext,
   dialogue: Dialogue,
@@ -120,6 +149,9 @@ export async function handleUtterance(
   }
   if (reply === 'cancel' && pending) {
     return cancelCommand(dialogue);
+  }
+  if (isUndoRequest(text)) {
+    return pending ? cancelCommand(dialogue) : requestUndo(dialogue);
   }
   const choiceIndex = parseChoiceIndex(text);
   if (choiceIndex !== null) {

@@ -15,9 +15,10 @@ import {
 } from '@/features/herd/services/registerAnimal';
 import { formatKg, joinDetails, t } from '@/i18n';
 
-import { formatTraits, joinSpokenParts } from '../labels';
+import { formatBirth, formatTraits, joinSpokenParts } from '../labels';
 import { listAnimalsBySpokenTag } from '../repositories/spokenTagRepository';
 import type { CommandPlan, PlanContext } from './commandPlan';
+import { resolveBirth } from './resolveBirth';
 import { resolveName } from './resolveReferences';
 
 function getRequiredFields({
@@ -65,11 +66,12 @@ export async function planRegistration(
   const breed = await resolveName(context, 'breeds', command.breedName);
   const lot = await resolveName(context, 'lots', command.lotName);
   const occupancy = lot && (await findOnlyOccupancy(context, { lotId: lot.id }));
+  const birth = await resolveBirth(context, command);
   const registration: AnimalRegistration = {
+    ...birth.fields,
     ...fields,
-    breedId: breed?.id,
-    lotId: lot?.id,
-    paddockId: occupancy?.paddockId,
+    ...(breed && { breedId: breed.id }),
+    ...(lot && { lotId: lot.id, paddockId: occupancy?.paddockId }),
     weightKg,
   };
   // Checks the registration's rules before the read-back. It writes nothing.
@@ -77,16 +79,25 @@ export async function planRegistration(
   const similarAnimals = await listAnimalsBySpokenTag(context, fields.tag);
   const { permissions } = await getFarm(context);
   const weight = weightKg !== undefined && formatKg(weightKg);
+  const birthText = formatBirth({ ageDays: command.ageDays, damTag: birth.dam?.tag });
 
   return {
     values: joinSpokenParts(
       t('voice.tag', { tag: fields.tag }),
       formatTraits({ ...fields, breedName: breed?.name }),
+      birthText,
       lot?.name,
       weight,
     ),
-    detail: joinDetails(lot?.name ?? t('herd.named.lots.none'), weight),
-    warnings: similarAnimals.map(({ tag }) => t('voice.similarTag', { tag })),
+    detail: joinDetails(
+      lot?.name ?? birth.dam?.lotName ?? t('herd.named.lots.none'),
+      weight,
+      birthText,
+    ),
+    warnings: [
+      ...birth.warnings,
+      ...similarAnimals.map(({ tag }) => t('voice.similarTag', { tag })),
+    ],
     async save() {
       const animalIds = [await saveRegistration(context, registration)];
       return canEditHerd(permissions) ? () => deleteAnimals(context, { animalIds }) : null;
