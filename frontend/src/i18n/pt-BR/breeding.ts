@@ -88,6 +88,7 @@ export const breeding = {
   },
   detail: {
     delete: 'Excluir registro',
+    deleted: 'Registro excluído',
     deleteTitle: 'Excluir este registro?',
     deleteMessage: 'A situação da matriz e a previsão de parto serão recalculadas sem ele.',
     deleteCalvingMessage:

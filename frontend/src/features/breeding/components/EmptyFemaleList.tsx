@@ -10,7 +10,7 @@ import {
   type QueryResult,
 } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
-import { useCanEdit } from '@/store';
+import { useCanRecordFieldWork } from '@/store';
 
 interface EmptyFemaleListProps {
   query: QueryResult;
@@ -26,7 +26,7 @@ export function EmptyFemaleList({
 }: EmptyFemaleListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canRegister = useCanEdit('herd');
+  const canRegister = useCanRecordFieldWork();
 
   if (query.error) return <QueryErrorView error={query.error} onRetry={query.refetch} />;
   if (!query.currentData) return <ListSkeleton isPadded={false} />;

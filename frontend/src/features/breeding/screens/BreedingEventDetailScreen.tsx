@@ -11,6 +11,7 @@ import {
   ScreenHeader,
   ScrollBody,
   useConfirm,
+  useToast,
 } from '@/components/ui';
 import { AnimalRow } from '@/features/herd/components/AnimalRow';
 import { formatDate } from '@/i18n';
@@ -24,6 +25,7 @@ export function BreedingEventDetailScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
+  const { showToast } = useToast();
   const farmId = useActiveFarmId();
   const canRecord = useCanRecordFieldWork();
   const { eventId } = useRouteParams('BreedingEventDetail');
@@ -49,6 +51,7 @@ export function BreedingEventDetailScreen(): ReactNode {
     if (isConfirmed) {
       await deleteEvents({ farmId, eventIds: [eventId] }).unwrap();
       navigation.goBack();
+      showToast({ message: t('breeding.detail.deleted') });
     }
   }
 
@@ -63,7 +66,7 @@ export function BreedingEventDetailScreen(): ReactNode {
           details={[
             [t('herd.labels.date'), formatDate(event.date)],
             [t('breeding.labels.sire'), event.sire],
-            [t('breeding.labels.result'), formatPregnancyDays(event.pregnancyDays)],
+            [t('breeding.labels.pregnancyDays'), formatPregnancyDays(event.pregnancyDays)],
             [t('herd.labels.notes'), event.notes],
           ]}
         />

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BottomSheet, Button, IconButton, IconTile, Text } from '@/components/ui';
+import { BottomSheet, Button, IconButton, IconTile, Text, useAnnouncement } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
 
 import { useDevices } from '../hooks/useDevices';
@@ -34,6 +34,7 @@ function ScanPrompt({
     ? t(`devices.pills.rfid.${statuses.rfid}`)
     : t('devices.read.noReader');
 
+  useAnnouncement(isReady ? statusText : waitingTitle);
   useEidScan((eid) => {
     if (!isContinuous) {
       onClose();
@@ -49,7 +50,7 @@ function ScanPrompt({
   return (
     <>
       <KeyboardReaderInput />
-      <View aria-live="polite" className="items-center gap-1 py-4">
+      <View className="items-center gap-1 py-4">
         <IconTile icon={DEVICE_ICONS.rfid} size={88} tone={isReady ? 'success' : 'neutral'} />
         <Text variant="heading" className="mt-3 text-center">
           {isReady ? t('devices.read.ready') : waitingTitle}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Icon, IconButton, Text } from '@/components/ui';
+import { Button, Icon, IconButton, Text, useAnnouncement } from '@/components/ui';
 import { Overlay } from '@/components/ui/overlays/Overlay';
 import { colors } from '@/theme';
 
@@ -56,6 +56,8 @@ export function PhotoViewer({
   const insets = useSafeAreaInsets();
   const photo = photos[index];
   const lastIndex = photos.length - 1;
+  const positionText = t('photos.position', { position: index + 1, photoCount: photos.length });
+  useAnnouncement(positionText);
 
   function moveIndex(indexOffset: number): void {
     onChangeIndex(clamp(index + indexOffset, 0, lastIndex));
@@ -93,8 +95,8 @@ export function PhotoViewer({
             isDisabled={index === 0}
             onPress={() => moveIndex(-1)}
           />
-          <Text variant="bodyStrong" color="inverse" isTabular aria-live="polite">
-            {t('photos.position', { position: index + 1, photoCount: photos.length })}
+          <Text variant="bodyStrong" color="inverse" isTabular>
+            {positionText}
           </Text>
           <IconButton
             icon="chevron-forward"

@@ -25,9 +25,10 @@ export function useReadingFix(initialDraft: ReadingDraft): {
   fixState: FixState;
   retryFix: () => void;
 } {
-  const { locationProvider } = usePlatformServices();
+  const { lifecycle, locationProvider } = usePlatformServices();
   const [fixState, setFixState] = useState(() => getInitialState(initialDraft));
   const isLocating = fixState.status === 'locating';
+  const isBlocked = fixState.status === 'denied' || fixState.status === 'disabled';
 
   useEffect(() => {
     if (isLocating) {
@@ -36,6 +37,15 @@ export function useReadingFix(initialDraft: ReadingDraft): {
       void getFreshFix(locationProvider, setProvisionalFix).then(setFixState);
     }
   }, [isLocating, locationProvider]);
+
+  useEffect(() => {
+    if (isBlocked) {
+      // The user may have allowed or switched on the location in the system settings.
+      return lifecycle.subscribe((state) => {
+        if (state !== 'background') setFixState({ status: 'locating' });
+      });
+    }
+  }, [isBlocked, lifecycle]);
 
   return { fixState, retryFix: () => setFixState({ status: 'locating' }) };
 }

@@ -6,10 +6,8 @@ import { getFarmToday } from '@/database/farms';
 import type { AnimalSummary } from '@/features/herd/repositories/animalRepository';
 import type { MovementDraft } from '@/features/movements/movementDraft';
 import { listMovableAnimalIds } from '@/features/movements/repositories/draftRepository';
-import {
-  assertValidDraft,
-  saveMovementDraft,
-} from '@/features/movements/services/saveMovementDraft';
+import { assertValidDraft } from '@/features/movements/services/assertValidDraft';
+import { saveMovementDraft } from '@/features/movements/services/saveMovementDraft';
 import { undoMovements } from '@/features/movements/services/undoMovements';
 import { joinDetails, t } from '@/i18n';
 import { listContributions } from '@/registry/feature';

@@ -9,14 +9,14 @@ import {
   Icon,
   type LabeledAction,
   ListRow,
-  Notice,
   ProgressBar,
   RowGroup,
+  SectionErrorNotice,
   SkeletonBlock,
   Text,
   Touchable,
 } from '@/components/ui';
-import { formatCount, joinDetails, translateError } from '@/i18n';
+import { formatCount, joinDetails } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId, useCanRecordFieldWork } from '@/store';
 
@@ -130,7 +130,6 @@ function ProgressCard({
 
 /** The top of the Campo tab: the user's open session, or the way to start one. */
 export function SessionCard(): ReactNode {
-  const { t } = useTranslation();
   const farmId = useActiveFarmId();
   const ownQuery = useFindOwnWeighingSessionQuery({ farmId });
   const ownSession = ownQuery.currentData;
@@ -140,13 +139,7 @@ export function SessionCard(): ReactNode {
   const failedQuery = [ownQuery, sessionQuery, progressQuery].find(({ error }) => error);
 
   if (failedQuery) {
-    return (
-      <Notice
-        tone="error"
-        message={translateError(failedQuery.error)}
-        action={{ label: t('common.actions.retry'), onPress: failedQuery.refetch }}
-      />
-    );
+    return <SectionErrorNotice onRetry={failedQuery.refetch} />;
   }
   if (sessionQuery.currentData && progressQuery.currentData) {
     return <ProgressCard session={sessionQuery.currentData} progress={progressQuery.currentData} />;

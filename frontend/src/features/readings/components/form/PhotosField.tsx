@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Field, Notice } from '@/components/ui';
+import { Field, Notice, useConfirm } from '@/components/ui';
 import { AddPhotoTile } from '@/features/photos/components/AddPhotoTile';
 import { PhotoGrid } from '@/features/photos/components/PhotoGrid';
 import { useListPhotosQuery } from '@/features/photos/store/photosApi';
@@ -32,6 +32,7 @@ export function PhotosField({
 }: PhotosFieldProps): ReactNode {
   const { t } = useTranslation();
   const { systemLinks } = usePlatformServices();
+  const confirm = useConfirm();
   const { field } = useController({ control, name: 'photoIds' });
   const { currentData: savedPhotos } = useListPhotosQuery({ farmId: useActiveFarmId(), readingId });
   const photos = field.value.map(
@@ -42,6 +43,18 @@ export function PhotosField({
     label: t('common.actions.openSettings'),
     onPress: systemLinks.openSettings,
   };
+
+  async function confirmAndRemove(photoId: string): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('photos.removeTitle'),
+      message: t('photos.removeMessage'),
+      confirmLabel: t('photos.removeAction'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      field.onChange(without(field.value, photoId));
+    }
+  }
 
   return (
     <>
@@ -58,10 +71,7 @@ export function PhotosField({
           maxCount: MAX_PHOTOS_PER_READING,
         })}
       >
-        <PhotoGrid
-          photos={photos}
-          onRemove={(photoId) => field.onChange(without(field.value, photoId))}
-        >
+        <PhotoGrid photos={photos} onRemove={(photoId) => void confirmAndRemove(photoId)}>
           {photos.length < MAX_PHOTOS_PER_READING && (
             <>
               <AddPhotoTile source="camera" isBusy={isCapturing} onPress={onAdd} />

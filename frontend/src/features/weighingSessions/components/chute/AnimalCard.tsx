@@ -2,12 +2,21 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { canPrintOnEarTag, Card, EarTag, IconButton, IconTile, Text } from '@/components/ui';
+import {
+  canPrintOnEarTag,
+  Card,
+  EarTag,
+  IconButton,
+  IconTile,
+  Text,
+  useAnnouncement,
+} from '@/components/ui';
 import { DEVICE_ICONS } from '@/features/devices/components/deviceIcons';
 import { formatCategory } from '@/features/herd/labels';
 import { useIsTallScreen } from '@/hooks/useIsTallScreen';
 import { formatEid, formatKg, formatRelativeDate, joinDetails, t } from '@/i18n';
 
+import { formatChuteAnimal } from '../../labels';
 import type { ChuteAnimal } from '../../repositories/chuteRepository';
 
 /** Returns the card's title, then its other lines. */
@@ -63,6 +72,7 @@ export function AnimalCard({
 }: AnimalCardProps): ReactNode {
   const isTall = useIsTallScreen();
   const [title, ...lines] = describeAnimal(animal, sessionLotId);
+  useAnnouncement(animal ? formatChuteAnimal(animal) : undefined);
   return (
     <Card
       testID="chute-animal"
@@ -70,7 +80,7 @@ export function AnimalCard({
       className={clsx('flex-row items-center gap-4', !isTall && 'py-2')}
     >
       <AnimalPicture animal={animal} />
-      <View aria-live="polite" className="flex-1">
+      <View className="flex-1">
         <Text variant="heading">{title}</Text>
         {lines.map((line) => (
           <Text key={line} variant="helper" color="secondary">

@@ -2,17 +2,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Text } from '@/components/ui';
+import { Icon, Text, useAnnouncement } from '@/components/ui';
 
 import { formatDraftRange } from '../../labels';
 import type { NamedDraftRange } from '../../repositories/sessionRepository';
 
 export function DraftCard({ range }: { range: NamedDraftRange }): ReactNode {
   const { t } = useTranslation();
+  const lotName = range.lotName ?? t('weighingSessions.draft.sameLot');
+  useAnnouncement(`${t('weighingSessions.draft.destination')} ${lotName}`);
   return (
     <View
       testID="chute-draft"
-      aria-live="polite"
+
       className="flex-row items-center gap-3 rounded-card bg-surface-dark px-4 py-3"
     >
       <Icon name="arrow-forward-circle" size={40} color="inverse" />
@@ -26,7 +28,7 @@ export function DraftCard({ range }: { range: NamedDraftRange }): ReactNode {
           </Text>
         </View>
         <Text variant="title" color="inverse">
-          {range.lotName ?? t('weighingSessions.draft.sameLot')}
+          {lotName}
         </Text>
       </View>
     </View>

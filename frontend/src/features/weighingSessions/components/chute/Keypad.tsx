@@ -3,7 +3,7 @@ import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Text, Touchable } from '@/components/ui';
+import { Icon, Text, Touchable, useAnnouncement } from '@/components/ui';
 import { useIsTallScreen } from '@/hooks/useIsTallScreen';
 import { usePlatformServices } from '@/platform/PlatformContext';
 
@@ -36,6 +36,7 @@ export function Keypad({
   const { t } = useTranslation();
   const { haptics } = usePlatformServices();
   const isTall = useIsTallScreen();
+  useAnnouncement(text && `${text}. ${caption}`);
   const rows = [
     ['1', '2', '3'],
     ['4', '5', '6'],
@@ -56,7 +57,6 @@ export function Keypad({
   return (
     <View className="gap-2">
       <View
-        aria-live="polite"
         className={clsx(
           'items-center rounded-card border-2 border-brand-primary px-3',
           isTall ? 'py-3' : 'py-1',

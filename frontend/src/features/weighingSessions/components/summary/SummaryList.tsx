@@ -16,7 +16,6 @@ import type { AnimalSummary } from '@/features/herd/repositories/animalRepositor
 import { formatKg, joinDetails } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { useContributions } from '@/registry/useContributions';
-import { useCanView } from '@/store';
 
 import { formatGain } from '../../labels';
 import type { SessionSummary } from '../../repositories/sessionSummaryRepository';
@@ -31,9 +30,7 @@ function getAnimalId(item: SummaryItem): string {
 
 function SummaryRow({ item }: { item: SummaryItem }): ReactNode {
   const navigation = useAppNavigation();
-  const onPress = useCanView('herd')
-    ? () => navigation.navigate('AnimalDetail', { animalId: getAnimalId(item) })
-    : undefined;
+  const onPress = (): void => navigation.navigate('AnimalDetail', { animalId: getAnimalId(item) });
   if (!('weighingId' in item)) {
     return <AnimalRow animal={item} onPress={onPress} />;
   }
