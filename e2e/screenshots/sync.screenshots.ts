@@ -1,6 +1,7 @@
 import { addMember } from '@dev/server/testAccounts.ts';
 
 import { expect, test } from '../support/fixtures.ts';
+import { saveQueryStates } from '../support/screenshots.ts';
 import {
   createNotesConflict,
   refuseProtocolVersion,
@@ -22,11 +23,7 @@ test('first download', async ({ launchDevice, owner, farm }) => {
 });
 
 test('sync status', async ({ device, nodePhone }) => {
-  await device.runControl('database.pause');
-  await device.tap('Sincronização');
-  await device.saveScreenshots('sync-loading');
-
-  await device.runControl('database.restore');
+  await saveQueryStates(device, 'sync', () => device.tap('Sincronização'));
   await expect(device.getText('Tudo em dia')).toBeVisible();
   await device.saveScreenshots('sync-synced');
 

@@ -9,6 +9,8 @@ const STEPS = [
   ['voice-warning', 'quinhentos e oitenta', 'a mais que o último peso'],
   ['voice-weighing', 'o 12 deu trezentos e oitenta', 'Pesar brinco 12, 380'],
   ['voice-saved', 'confirmar', 'Pesagem salva'],
+  ['voice-undo', 'desfazer', 'Desfazer brinco 12'],
+  ['voice-birth', 'a vaca 30 pariu uma fêmea brinco 931', 'Cadastrar brinco 931'],
   ['voice-choice', 'o sete deu 300', 'Opção 2'],
   ['voice-reading', 'bebedouro vazando no pasto 3', 'Pasto 3 — confirmar?'],
   ['voice-movement', 'passa o brinco BBG 0834/25 pro pasto 5', 'Pasto 5 — confirmar?'],
@@ -26,6 +28,7 @@ test('voice assistant', async ({ nodePhone, openDevice }) => {
   for (const tag of ['7', '007', 'BBG 0834/25']) {
     await insertAnimal(nodePhone, { tag });
   }
+  await insertAnimal(nodePhone, { tag: '30', sex: 'F', category: 'vaca' });
   await nodePhone.sync();
   const device = await openDevice();
 

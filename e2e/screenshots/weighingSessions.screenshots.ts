@@ -11,6 +11,8 @@ import {
 } from '../support/chute.ts';
 import { pairDevices, saveScreenshotsWithText } from '../support/devices.ts';
 import { test } from '../support/fixtures.ts';
+import { saveQueryStates, saveSubmitStates } from '../support/screenshots.ts';
+import { setSubscriptionState } from '../support/teamScenarios.ts';
 
 const WEIGHTS_KG_BY_TAG = {
   1204: 476,
@@ -24,6 +26,7 @@ const WEIGHTS_KG_BY_TAG = {
 };
 
 test('weighing session with devices', async ({ nodePhone, openDevice }) => {
+  test.slow();
   await insertLot(nodePhone, { name: 'Cabeceira' });
   await insertWeighedLot(nodePhone, WEIGHTS_KG_BY_TAG);
   const device = await openDevice();
@@ -77,6 +80,8 @@ test('weighing session with devices', async ({ nodePhone, openDevice }) => {
   await device.runControl('devices.sendWeight', '433');
   await device.runControl('devices.unload');
   await saveState('chute-missed', 'Um animal saiu sem registro');
+  await device.runControl('devices.leaveRange');
+  await saveState('chute-out-of-range', 'não respondem');
   await device.runControl('bluetooth.turnOff');
   await saveState('chute-bluetooth-off', 'Bluetooth desligado');
   await device.tap('Voltar');
@@ -107,20 +112,25 @@ test('weighing session by keypad', async ({ nodePhone, openDevice }) => {
   const saveState = (name, text) => saveScreenshotsWithText(device, `session-${name}`, text);
   await device.openTab('Campo');
   await saveState('card-start', 'Pesar no curral');
-  await device.runControl('database.failReads');
-  await device.tap('Todas as pesagens');
-  await saveState('list-error', 'Não foi possível carregar');
-  await device.runControl('database.restore');
-  await device.tap('Tentar de novo');
+  await saveQueryStates(device, 'session-list', () => device.tap('Todas as pesagens'));
   await saveState('list-empty', 'Nenhuma pesagem ainda');
   await device.tap('Nova pesagem');
   await submitSessionSetup(device);
   await saveState('chute-no-devices', 'Digitar brinco');
   await device.tap('Digitar brinco');
+  await saveState('keypad-no-tag', 'Sem brinco');
   await typeOnKeypad(device, '1234');
   await saveState('keypad-tag', 'Boi · Nelore · Engorda 1');
   await device.confirm('Continuar');
   await device.page.getByRole('dialog', { name: 'Brinco 1234' }).waitFor();
   await typeOnKeypad(device, '472,5');
   await saveState('keypad-weight', '472,5');
+  await saveSubmitStates(device, 'session-keypad', () => device.confirm('Salvar peso'));
+  await device.confirm('Salvar peso');
+  await saveState('chute-typed', 'Ver o resumo até aqui');
+  await saveQueryStates(device, 'session-summary', () => device.tap('Ver o resumo até aqui'));
+
+  await setSubscriptionState(device, 'expire');
+  await device.page.getByRole('button', { name: 'Continuar pesagem' }).waitFor({ state: 'hidden' });
+  await saveState('summary-read-only', 'Peso médio');
 });
