@@ -1,7 +1,10 @@
 import { sumBy } from 'es-toolkit';
 
 function estimateCharacterWidthEm(character: string): number {
-  if (/[\s.,:/]/.test(character)) {
+  if (character === '/') {
+    return 0.42;
+  }
+  if (/[\s.,:]/.test(character)) {
     return 0.3;
   }
   if (/[MWmw%@—]/.test(character)) {

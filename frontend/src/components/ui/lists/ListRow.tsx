@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { ForegroundColor, Tone } from '@/theme';
 
 import { Touchable } from '../buttons/Touchable';
+import { estimateTextWidthEm } from '../content/estimateTextWidth';
 import { useFontScale } from '../content/fontScale';
 import { Icon, type IconName } from '../content/Icon';
 import { IconTile } from '../content/IconTile';
@@ -12,8 +13,15 @@ import { Checkbox } from '../controls/Checkbox';
 
 const ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 py-3';
 
-/** When `trailing` would leave the text less than this, it moves below the text. */
 const MIN_TEXT_WIDTH = 88;
+/** The title's 16 points, less the margin by which `estimateTextWidthEm` overstates letters. */
+const TITLE_WIDTH_PER_EM = 14.7;
+
+/** When `trailing` would leave the text less than this, it moves below the text. */
+function getMinTextWidth(title: string): number {
+  const wordWidths = title.split(' ').map((word) => estimateTextWidthEm(word) * TITLE_WIDTH_PER_EM);
+  return Math.max(MIN_TEXT_WIDTH, ...wordWidths);
+}
 
 export interface ListRowProps extends PropsWithChildren {
   title: string;
@@ -58,7 +66,7 @@ export function ListRow({
       {isCheckbox && <Checkbox isChecked={isChecked} />}
       {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
-        <View className="shrink grow" style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}>
+        <View className="shrink grow" style={{ flexBasis: getMinTextWidth(title) * fontScale }}>
           <Text variant="bodyStrong" color={titleColor}>
             {title}
           </Text>
