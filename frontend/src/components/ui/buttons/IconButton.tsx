@@ -28,7 +28,10 @@ export function IconButton({
       aria-label={label}
       disabled={isDisabled || isLocked}
       onPress={handlePress}
-      className={clsx('h-touch w-touch items-center justify-center', isDisabled && 'opacity-40')}
+      className={clsx(
+        'min-h-touch w-touch items-center justify-center',
+        isDisabled && 'opacity-40',
+      )}
     >
       <Icon name={icon} size={24} color={color} />
     </Touchable>

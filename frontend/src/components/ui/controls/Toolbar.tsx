@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Touchable } from '../buttons/Touchable';
 import { type LabeledAction, useGuardedPress } from '../buttons/useGuardedPress';
+import { MAX_COMPACT_FONT_SCALE } from '../content/fontScale';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 
@@ -24,7 +25,12 @@ export function ToolbarButton({
       className="min-h-touch shrink flex-row items-center gap-1.5 px-1"
     >
       <Icon name={icon} size={18} color="brand" />
-      <Text variant="label" color="brand" className="shrink">
+      <Text
+        variant="label"
+        color="brand"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        className="shrink"
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,6 +19,10 @@ import { PastureIllustration } from './PastureIllustration';
 const ICON_TILE_SIZE = 72;
 /** In points at the default font size. On a shorter screen the actions need the room. */
 const MIN_ILLUSTRATED_HEIGHT = 540;
+
+function useHasRoomForPicture(): boolean {
+  return useSafeAreaFrame().height / useFontScale() >= MIN_ILLUSTRATED_HEIGHT;
+}
 
 interface MessageProps extends PropsWithChildren {
   title: string;
@@ -59,10 +64,10 @@ export function EmptyView({
   ...messageProps
 }: MessageProps & { icon?: IconName }): ReactNode {
   const isTall = useIsTallScreen();
-  const hasIllustration = useSafeAreaFrame().height / useFontScale() >= MIN_ILLUSTRATED_HEIGHT;
+  const hasPicture = useHasRoomForPicture();
   return (
     <StateView
-      picture={hasIllustration && <PastureIllustration width={isTall ? 260 : 160} icon={icon} />}
+      picture={hasPicture && <PastureIllustration width={isTall ? 260 : 160} icon={icon} />}
       titleVariant={isTall ? 'title' : 'heading'}
       {...messageProps}
     />
@@ -76,10 +81,11 @@ export function NoResultsView({
   children,
 }: Partial<MessageProps> & { onClear?: () => void }): ReactNode {
   const { t } = useTranslation();
+  const hasPicture = useHasRoomForPicture();
   return (
-    <View className="grow pt-8">
+    <View className={clsx('grow', hasPicture && 'pt-8')}>
       <StateView
-        picture={<IconTile icon="search-outline" size={ICON_TILE_SIZE} />}
+        picture={hasPicture && <IconTile icon="search-outline" size={ICON_TILE_SIZE} />}
         title={title ?? t('common.states.noResultsTitle')}
         message={message ?? t('common.states.noResultsMessage')}
       >
