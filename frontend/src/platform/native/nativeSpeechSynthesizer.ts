@@ -1,35 +1,60 @@
-import { withTimeout } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 import { speak, stop } from 'expo-speech';
 
 import type { SpeechSynthesizer } from '../speechSynthesizer';
 
 /** Android's engine emits no event at all once an activity of the app has been destroyed. */
 const START_TIMEOUT_MS = 5000;
-/** iOS emits no event for an utterance that a call interrupts. */
-const SPEECH_TIMEOUT_MS = 60_000;
+/** expo-speech has no event for an utterance that iOS pauses, as during a call. */
+const END_TIMEOUT_MS = 60_000;
 
-function speakUtterance(text: string): Promise<void> {
-  let startTimer: ReturnType<typeof setTimeout>;
-  return new Promise<void>((resolve, reject) => {
-    startTimer = setTimeout(
-      () => reject(new Error(`Speech did not start within ${START_TIMEOUT_MS} ms`)),
-      START_TIMEOUT_MS,
-    );
-    speak(text, {
-      language: 'pt-BR',
-      onStart: () => clearTimeout(startTimer),
-      onDone: () => resolve(),
-      onStopped: () => resolve(),
-      onError: reject,
+class NativeSpeechSynthesizer implements SpeechSynthesizer {
+  private endUtterance: () => void = noop;
+
+  async speak(text: string): Promise<void> {
+    // expo-speech would queue `text` behind the current utterance.
+    await this.stop();
+    await new Promise<void>((resolve, reject) => {
+      let hasEnded = false;
+      let timer = startTimer(START_TIMEOUT_MS);
+
+      function endUtterance(error?: Error): void {
+        hasEnded = true;
+        clearTimeout(timer);
+        return error ? reject(error) : resolve();
+      }
+
+      function startTimer(timeoutMs: number): ReturnType<typeof setTimeout> {
+        const error = new Error(`The speech engine emitted no event for ${timeoutMs} ms`);
+        return setTimeout(() => endUtterance(error), timeoutMs);
+      }
+
+      function handleStart(): void {
+        clearTimeout(timer);
+        if (hasEnded) {
+          // The microphone may be on by now, and would hear the read-back as a confirmation.
+          stop().catch(console.warn);
+        } else {
+          timer = startTimer(END_TIMEOUT_MS);
+        }
+      }
+
+      this.endUtterance = endUtterance;
+      speak(text, {
+        language: 'pt-BR',
+        onStart: handleStart,
+        onDone: () => endUtterance(),
+        onStopped: () => endUtterance(),
+        onError: endUtterance,
+      });
     });
-  }).finally(() => clearTimeout(startTimer));
+  }
+
+  stop(): Promise<void> {
+    // An utterance that has not started may emit no event when it is stopped.
+    this.endUtterance();
+    return stop();
+  }
 }
 
-export const nativeSpeechSynthesizer: SpeechSynthesizer = {
-  async speak(text) {
-    // expo-speech would queue `text` behind the current utterance.
-    await stop();
-    await withTimeout(() => speakUtterance(text), SPEECH_TIMEOUT_MS);
-  },
-  stop,
-};
+export const nativeSpeechSynthesizer: SpeechSynthesizer = new NativeSpeechSynthesizer();

@@ -1,6 +1,6 @@
 import { notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { speak } from 'expo-speech';
+import { speak, stop } from 'expo-speech';
 import { delay } from 'es-toolkit';
 
 import { nativeHaptics } from '../nativeHaptics';
@@ -15,7 +15,7 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(),
   deactivateKeepAwake: jest.fn(),
 }));
-jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: async () => {} }));
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
 
 it('vibrates with the system pattern of a warning', () => {
   nativeHaptics.vibrate('warning');
@@ -103,5 +103,26 @@ describe('speech that emits no end event', () => {
     await jest.runAllTimersAsync();
 
     expect((await failureTimeMs) - startTimeMs).toBe(expectedMs);
+  });
+
+  it('resolves when it is stopped', async () => {
+    speak.mockImplementation(() => {});
+    const speech = nativeSpeechSynthesizer.speak('412 quilos');
+    await jest.advanceTimersByTimeAsync(0);
+
+    await nativeSpeechSynthesizer.stop();
+
+    await expect(speech).resolves.toBeUndefined();
+  });
+
+  it('is stopped if it starts after its timeout', async () => {
+    speak.mockImplementation(() => {});
+    nativeSpeechSynthesizer.speak('Confirmar?').catch(() => {});
+    await jest.runAllTimersAsync();
+    stop.mockClear();
+
+    speak.mock.lastCall[1].onStart();
+
+    expect(stop).toHaveBeenCalledTimes(1);
   });
 });
