@@ -16,6 +16,7 @@ export * from './content/Icon';
 export * from './content/IconTile';
 export * from './content/IntroCard';
 export * from './content/Metrics';
+export * from './content/MetricValue';
 export * from './content/Notice';
 export * from './content/Progress';
 export * from './content/SectionHeader';

@@ -1,73 +1,13 @@
 import { clsx } from 'clsx';
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { Text as NativeText, View, type ViewProps } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
 
-import { UNKNOWN_VALUE } from '@/i18n';
-import { fonts, type ForegroundColor, foregroundColors, typography } from '@/theme';
+import type { ForegroundColor } from '@/theme';
 
 import { Touchable } from '../buttons/Touchable';
 import { Card } from './Card';
-import { estimateTextWidthEm } from './estimateTextWidth';
-import { useFontScale } from './fontScale';
+import { MetricValue, type MetricValueProps } from './MetricValue';
 import { Text } from './Text';
-
-const UNIT_FONT_RATIO = 0.58;
-/** Below this size the unit would be unreadable, so it wraps to a second line instead. */
-const MIN_ONE_LINE_FONT_SIZE = 17;
-
-interface MetricValueProps {
-  value: string;
-  unit?: string;
-  variant?: 'metric' | 'display';
-  color?: ForegroundColor;
-}
-
-/** A figure that shrinks to its container's width, so no digit is ever cut off. */
-export function MetricValue({
-  value,
-  unit,
-  variant = 'metric',
-  color,
-}: MetricValueProps): ReactNode {
-  const [availableWidth, setAvailableWidth] = useState(Infinity);
-  const fontScale = useFontScale(variant);
-  const suffix = unit && value !== UNKNOWN_VALUE ? ` ${unit}` : '';
-  const valueWidthEm = estimateTextWidthEm(value);
-  const oneLineFontSize =
-    availableWidth / (valueWidthEm + estimateTextWidthEm(suffix) * UNIT_FONT_RATIO);
-  const fontSize = Math.min(
-    typography[variant].fontSize * fontScale,
-    Math.max(oneLineFontSize, MIN_ONE_LINE_FONT_SIZE),
-    availableWidth / valueWidthEm,
-  );
-
-  return (
-    <View
-      className="self-stretch"
-      onLayout={(event) => setAvailableWidth(event.nativeEvent.layout.width || Infinity)}
-    >
-      <Text
-        variant={variant}
-        color={color}
-        allowFontScaling={false}
-        style={{ fontSize, lineHeight: typography[variant].lineHeight * fontScale }}
-      >
-        {value}
-        <NativeText
-          allowFontScaling={false}
-          style={{
-            fontFamily: fonts.medium,
-            fontSize: Math.max(fontSize, MIN_ONE_LINE_FONT_SIZE) * UNIT_FONT_RATIO,
-            letterSpacing: 0,
-            color: foregroundColors[color === 'inverse' ? 'inverseMuted' : 'secondary'],
-          }}
-        >
-          {suffix}
-        </NativeText>
-      </Text>
-    </View>
-  );
-}
 
 interface MetricProps extends Omit<MetricValueProps, 'variant'> {
   label: string;
@@ -81,6 +21,21 @@ function getGroupProps(label: string, { value, unit = '' }: MetricValueProps): V
     'aria-label': label,
     accessibilityValue: { text: `${value} ${unit}` },
   };
+}
+
+/** A single word shrinks to fit, because it could only wrap between letters. */
+function MetricLabel({ label, color }: { label: string; color: ForegroundColor }): ReactNode {
+  const isOneWord = !label.includes(' ');
+  return (
+    <Text
+      variant="caption"
+      color={color}
+      adjustsFontSizeToFit={isOneWord}
+      numberOfLines={isOneWord ? 1 : undefined}
+    >
+      {label}
+    </Text>
+  );
 }
 
 interface MetricTileProps extends MetricProps {
@@ -101,9 +56,7 @@ export function MetricTile({
   );
   const content = (
     <>
-      <Text variant="caption" color="muted">
-        {label}
-      </Text>
+      <MetricLabel label={label} color="muted" />
       <MetricValue {...valueProps} />
     </>
   );
@@ -131,9 +84,7 @@ export function MetricRow({ children }: PropsWithChildren): ReactNode {
 export function HeaderMetric({ label, ...valueProps }: MetricProps & MetricValueProps): ReactNode {
   return (
     <View {...getGroupProps(label, valueProps)} className="flex-1 justify-between">
-      <Text variant="caption" color="inverseMuted">
-        {label}
-      </Text>
+      <MetricLabel label={label} color="inverseMuted" />
       <MetricValue color="inverse" {...valueProps} />
     </View>
   );
