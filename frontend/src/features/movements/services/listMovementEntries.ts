@@ -13,7 +13,8 @@ export async function listMovementEntries(
   scope: FarmScope,
   { animalId }: { animalId: string },
 ): Promise<TimelineEntry[]> {
-  return (await listAnimalPlacements(scope, animalId)).map((placement) => ({
+  const placements = await listAnimalPlacements(scope, animalId);
+  return placements.filter(hasEffect).map((placement) => ({
     id: placement.movementId,
     date: placement.startDate,
     recordedAt: placement.recordedAt,
@@ -21,6 +22,12 @@ export async function listMovementEntries(
     ...REASON_STYLES[placement.reason],
     ...describePlacement(placement),
   }));
+}
+
+/** The second registration of a merged animal is derived as a transfer that may change nothing. */
+function hasEffect(placement: NamedPlacement): boolean {
+  const { reason, lotName, fromLotName, paddockName, fromPaddockName } = placement;
+  return reason !== 'transfer' || lotName !== fromLotName || paddockName !== fromPaddockName;
 }
 
 function describePlacement(placement: NamedPlacement): Pick<TimelineEntry, 'title' | 'detail'> {

@@ -10,8 +10,6 @@ import { buildAnimalBatch } from '@/features/herd/services/registerAnimalBatch';
 import type { MovementDraft } from '../movementDraft';
 import { assertValidDraft } from './assertValidDraft';
 
-export { assertValidDraft };
-
 /** `changes` holds the movements, and any animals and weighings that they bring. */
 export async function buildMovementDraft(
   scope: FarmScope,
