@@ -22,7 +22,12 @@ export function SignInHero({ tagline }: { tagline: string }): ReactNode {
           {t('common.appName')}
         </Text>
       </View>
-      <Text variant="heading" weight="regular" color="inverseMuted" className="px-6 pt-1">
+      <Text
+        variant={isTall ? 'heading' : 'body'}
+        weight="regular"
+        color="inverseMuted"
+        className="px-6 pt-1"
+      >
         {tagline}
       </Text>
       <View aria-hidden className="-mb-px">

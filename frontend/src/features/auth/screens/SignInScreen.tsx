@@ -10,6 +10,7 @@ import {
   FormErrorNotice,
   Notice,
   PasswordField,
+  Text,
   useGuardedPress,
 } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
@@ -50,9 +51,14 @@ export function SignInScreen(): ReactNode {
         control={form.control}
         name="password"
         label={t('auth.password')}
-        hint={t('auth.firstAccessNote')}
         enterKeyHint="done"
         onSubmitEditing={submit}
+      />
+      <Button
+        variant="ghost"
+        label={t('auth.reset.action')}
+        onPress={() => navigation.navigate('ResetCodeRequest', { email: form.getValues('email') })}
+        className="-my-3 -mr-3 self-end"
       />
       <FormErrorNotice control={form.control} />
       <Button label={t('auth.signIn')} isBusy={isPending} onPress={submit} />
@@ -61,12 +67,9 @@ export function SignInScreen(): ReactNode {
         label={t('members.join.title')}
         onPress={() => navigation.navigate('InviteCode')}
       />
-      <Button
-        variant="ghost"
-        label={t('auth.reset.action')}
-        onPress={() => navigation.navigate('ResetCodeRequest', { email: form.getValues('email') })}
-        className="-mt-2"
-      />
+      <Text variant="helper" color="secondary" className="text-center">
+        {t('auth.firstAccessNote')}
+      </Text>
     </SignInLayout>
   );
 }
