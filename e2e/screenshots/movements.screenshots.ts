@@ -53,12 +53,23 @@ test('movement forms', async ({ nodePhone, openDevice }) => {
   await device.choose('Pasto 2');
   await device.getText('Acima da capacidade').waitFor();
   await device.saveScreenshots('movement-form-transfer');
-  await saveSubmitStates(device, 'movement-form', () => device.tap('Confirmar transferência'));
   await device.tap('Confirmar transferência');
   await device.getText('Continuar assim').waitFor();
   await device.saveScreenshots('movement-capacity-warning');
+  await saveSubmitStates(device, 'movement-form', () => device.confirm('Continuar assim'));
+  await device.tap('Confirmar transferência');
   await device.confirm('Continuar assim');
   await device.page.getByTestId('movement-row').click();
   await device.getText('Piquete de origem').waitFor();
   await device.saveScreenshots('movement-saved');
+
+  await device.tap('Voltar');
+  await device.tap('Nova movimentação');
+  await device.tap('Registrar venda');
+  await device.openTab('Lote todo');
+  await device.select('Lote', 'Cria');
+  await device.pickDate('Data', '2025-03-05');
+  await device.tap('Salvar sem preço');
+  await device.getText('Há registros depois').waitFor();
+  await device.saveScreenshots('movement-backdating-warning');
 });

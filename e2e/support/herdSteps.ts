@@ -33,7 +33,7 @@ export async function searchHerd({ page }: Device, text: string) {
 }
 
 export async function openAnimal(device: Device, tag: string) {
-  await device.tap(`Brinco ${tag} ·`);
+  await device.tap(`Brinco ${tag} `);
 }
 
 /** Fills the required fields of the open animal form. */

@@ -19,7 +19,7 @@ export const paddocks = {
   levels: {
     occupied: 'Ocupado',
     nearCapacity: 'No limite',
-    overCapacity: 'Acima da capacidade',
+    overCapacity: 'Lotado',
     resting: 'Em descanso',
   },
   state: {
@@ -32,7 +32,7 @@ export const paddocks = {
     resting_other: 'Em descanso há {{count, number}} dias',
   },
   metrics: {
-    headPerHa: 'Cabeças/ha',
+    headPerHa: 'Cab/ha',
     animalUnitsPerHa: 'UA/ha',
     unmeasured_one: '1 animal em piquete sem área fica fora da lotação.',
     unmeasured_other: '{{count, number}} animais em piquetes sem área ficam fora da lotação.',

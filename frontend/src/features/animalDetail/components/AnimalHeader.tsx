@@ -19,6 +19,10 @@ import { useAppNavigation } from '@/navigation/routes';
 import { useContributions } from '@/registry/useContributions';
 import { useCanEdit, useToday } from '@/store';
 
+function preventBreakBeforeNumber(name: string): string {
+  return name.replace(/ (?=\d+$)/, '\u00a0');
+}
+
 function AnimalActions({ animal }: AnimalProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -53,8 +57,8 @@ export function AnimalHeader({ animal }: AnimalProps): ReactNode {
   const details = joinDetails(
     animal.name && description,
     formatAge(animal, today),
-    formatLotName(animal.lotName),
-    formatPaddockName(animal.paddockName),
+    preventBreakBeforeNumber(formatLotName(animal.lotName)),
+    preventBreakBeforeNumber(formatPaddockName(animal.paddockName)),
   );
 
   return (

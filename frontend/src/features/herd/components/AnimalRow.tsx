@@ -10,17 +10,11 @@ import {
   StatusPill,
   Text,
 } from '@/components/ui';
-import { formatAdg, formatKg, formatNumber, joinDetails, UNKNOWN_VALUE } from '@/i18n';
+import { formatAdg, formatNumber, joinDetails, UNKNOWN_VALUE } from '@/i18n';
 import { useToday } from '@/store';
 
 import type { AnimalProps } from '../contributions';
-import {
-  formatAge,
-  formatAnimalLabel,
-  formatCategory,
-  formatLotName,
-  formatPaddockName,
-} from '../labels';
+import { formatAge, formatCategory, formatLotName, formatPaddockName } from '../labels';
 
 function AnimalFigures({ animal }: AnimalProps): ReactNode {
   const { t } = useTranslation();
@@ -60,13 +54,6 @@ export function AnimalRow({ animal, ...rowProps }: AnimalProps & Partial<ListRow
   return (
     <ListRow
       testID="animal-row"
-      accessibilityLabel={joinDetails(
-        formatAnimalLabel(animal),
-        description,
-        details,
-        animal.lastWeightKg !== null && formatKg(animal.lastWeightKg),
-        animal.status !== 'active' && t(`herd.statuses.${animal.sex}.${animal.status}`),
-      )}
       leading={
         <EarTag tag={animal.tag} size={rowProps.isChecked === undefined ? 'medium' : 'small'} />
       }

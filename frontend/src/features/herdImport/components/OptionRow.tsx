@@ -2,7 +2,15 @@ import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Icon, type Option, OptionSheet, type OptionValue, Text, Touchable } from '@/components/ui';
+import {
+  Icon,
+  MAX_COMPACT_FONT_SCALE,
+  OptionSheet,
+  Text,
+  Touchable,
+  type Option,
+  type OptionValue,
+} from '@/components/ui';
 
 interface OptionRowProps<Value extends OptionValue> {
   label: string;
@@ -32,6 +40,7 @@ export function ValueRow({
   return (
     <Touchable
       aria-label={`${label}: ${valueText}`}
+      accessibilityHint={description}
       onPress={onPress}
       className="min-h-14 flex-row items-center gap-3 py-2.5"
     >
@@ -40,21 +49,22 @@ export function ValueRow({
           {label}
         </Text>
         {description !== undefined && (
-          <Text variant="helper" color="secondary" numberOfLines={1}>
+          <Text aria-hidden variant="helper" color="secondary" numberOfLines={1}>
             {description}
           </Text>
         )}
       </View>
       <View
         className={clsx(
-          'max-w-[55%] flex-row items-center gap-1 rounded-full border py-1.5 pl-3 pr-2',
+          'max-w-[62%] flex-row items-center gap-1 rounded-full border py-1.5 pl-3 pr-2',
           isSet ? 'border-brand-primary bg-brand-subtle' : 'border-surface-outline bg-surface-card',
         )}
       >
         <Text
           variant="label"
           color={isSet ? 'success' : 'muted'}
-          numberOfLines={2}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           className="shrink"
         >
           {valueText}

@@ -42,6 +42,7 @@ export function NamedList<Item extends { id: string; name: string }>({
   const [searchText, setSearchText] = useState('');
   const searchKey = normalizeText(searchText);
 
+  const matches = filteredItems.filter(({ name }) => normalizeText(name).includes(searchKey));
   const header = (
     <>
       {items.length >= MIN_SEARCHABLE_ITEM_COUNT && (
@@ -58,7 +59,7 @@ export function NamedList<Item extends { id: string; name: string }>({
   return (
     <>
       <CardList
-        items={filteredItems.filter(({ name }) => normalizeText(name).includes(searchKey))}
+        items={matches}
         getKey={(item) => item.id}
         header={header}
         empty={<NoResultsView onClear={() => setSearchText('')} />}
@@ -66,7 +67,7 @@ export function NamedList<Item extends { id: string; name: string }>({
         hasFloatingAction={canEdit}
         {...listProps}
       />
-      {canEdit && <FloatingAction {...createAction} />}
+      {canEdit && matches.length > 0 && <FloatingAction {...createAction} />}
     </>
   );
 }

@@ -40,7 +40,9 @@ export function PolygonCard({ paddock, canEdit }: PolygonCardProps): ReactNode {
           onPress={() => navigation.navigate('PaddockMap', { paddockId: paddock.id })}
           className="h-36"
         >
-          <StaticMap {...layers} />
+          <View aria-hidden className="flex-1">
+            <StaticMap {...layers} />
+          </View>
         </Touchable>
       ) : (
         <Text variant="helper" color="secondary">

@@ -17,13 +17,16 @@ export function NoAnimalsView({ filter, onChangeFilter }: NoAnimalsViewProps): R
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canRegister = useCanRecordFieldWork();
-  const { searchText = '' } = filter;
+  const { searchText = '', ...chipFilter } = filter;
+  const hasChipFilter = Object.values(chipFilter).some(Boolean);
+  // A chip that is scrolled out of view may hide the animal searched for, so the text is kept.
+  const clearedFilter = hasChipFilter ? { searchText } : {};
 
   return (
     <NoResultsView
       title={t('herd.list.noResults')}
-      message={searchText === '' ? t('herd.list.noMatches') : undefined}
-      onClear={Object.values(filter).some(Boolean) ? () => onChangeFilter({}) : undefined}
+      message={hasChipFilter ? t('herd.list.noMatches') : undefined}
+      onClear={hasChipFilter || searchText !== '' ? () => onChangeFilter(clearedFilter) : undefined}
     >
       {canRegister && isValidEid(searchText) && (
         <Button
