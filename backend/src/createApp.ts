@@ -47,7 +47,6 @@ export async function createApp(
   const app = await NestFactory.create<NestExpressApplication>(rootModule, {
     abortOnError: false,
     bodyParser: false,
-    rawBody: true,
     logger: ['fatal', 'error', 'warn'],
   });
   await app.get(EpochService).startEpochIfRestored();

@@ -1,11 +1,10 @@
 import { isUtf8 } from 'node:buffer';
-import type { IncomingMessage } from 'node:http';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 
 import { ApiError } from '@aboio/domain/errors';
 import { MAX_PUSH_BODY_BYTES } from '@aboio/domain/sync';
-import type { RawBodyRequest } from '@nestjs/common';
 import type { NestExpressApplication } from '@nestjs/platform-express';
-import type { NextFunction, Request, Response } from 'express';
+import express, { type NextFunction, type Request, type Response } from 'express';
 
 const PUSH_PATH = '/sync/push';
 const MEDIA_PATH = '/media';
@@ -14,22 +13,26 @@ const MAX_BODY_BYTES = 100 * 1024;
 /** Validation recurses into a body and reports each invalid element, so both need a bound. */
 const MAX_JSON_DEPTH = 16;
 const MAX_JSON_ELEMENT_COUNT = 10_000;
+/** Checked before parsing, since a value takes many times the memory of its text. */
+const MAX_JSON_VALUE_COUNT = 500_000;
 
 /** By the `type` of body-parser's error. */
 const PARSER_ERRORS: Record<string, { status: number; code: string } | undefined> = {
   'entity.parse.failed': { status: 400, code: 'json_malformed' },
   'entity.too.large': { status: 413, code: 'body_too_large' },
+  'utf8.invalid': { status: 400, code: 'utf8_invalid' },
+  'values.too.many': { status: 400, code: 'json_too_many_elements' },
   'charset.unsupported': { status: 415, code: 'charset_unsupported' },
   'encoding.unsupported': { status: 415, code: 'content_encoding_unsupported' },
 };
 /** A body that was cut short or that fails to decompress. */
 const UNREADABLE_BODY_ERROR = { status: 400, code: 'body_unreadable' };
 
-/** `app` must have the `rawBody` option. The byte limits apply after decompression. */
+/** The byte limits apply after decompression. */
 export function registerJsonParser(app: NestExpressApplication): void {
   app.use(checkContentType);
-  app.useBodyParser('json', { type: isPushRequest, limit: MAX_PUSH_BODY_BYTES });
-  app.useBodyParser('json', { limit: MAX_BODY_BYTES });
+  app.use(express.json({ type: isPushRequest, limit: MAX_PUSH_BODY_BYTES, verify: checkRawBody }));
+  app.use(express.json({ limit: MAX_BODY_BYTES, verify: checkRawBody }));
   app.use(convertParserError, checkParsedBody);
 }
 
@@ -49,15 +52,26 @@ function checkContentType(request: Request, _response: Response, next: NextFunct
   next();
 }
 
-function checkParsedBody(
-  request: RawBodyRequest<Request>,
-  _response: Response,
-  next: NextFunction,
-): void {
+/** body-parser overwrites the `body` of an error from `verify`, so it cannot be an `ApiError`. */
+function createParserError(type: string, message: string): Error {
+  return Object.assign(new Error(message), { type });
+}
+
+function checkRawBody(_request: IncomingMessage, _response: ServerResponse, body: Buffer): void {
   // The parser replaces each invalid byte with U+FFFD, which would corrupt the user's text.
-  if (request.rawBody && !isUtf8(request.rawBody)) {
-    throw new ApiError(400, { code: 'utf8_invalid', message: 'The body must be valid UTF-8' });
+  if (!isUtf8(body)) {
+    throw createParserError('utf8.invalid', 'The body must be valid UTF-8');
   }
+  const segments = body.toString('latin1').split(/[[{,]/, MAX_JSON_VALUE_COUNT + 1);
+  if (segments.length > MAX_JSON_VALUE_COUNT) {
+    throw createParserError(
+      'values.too.many',
+      `The body must have fewer than ${MAX_JSON_VALUE_COUNT} commas and opening brackets`,
+    );
+  }
+}
+
+function checkParsedBody(request: Request, _response: Response, next: NextFunction): void {
   assertWithinJsonLimits(request.body, 1);
   next();
 }

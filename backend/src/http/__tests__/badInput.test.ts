@@ -57,6 +57,15 @@ describe.each(['/auth/login', '/auth/refresh', '/auth/logout', '/farms', '/sync/
   },
 );
 
+it('refuses a push of too many arrays before parsing it', async () => {
+  const response = await owner.api.send('/sync/push', {
+    method: 'POST',
+    body: '['.repeat(500_000),
+  });
+
+  expect(response).toMatchObject({ status: 400, body: { code: 'json_too_many_elements' } });
+});
+
 it.each([
   'farmId=12',
   'epoch=%00',

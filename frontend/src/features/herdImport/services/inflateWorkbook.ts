@@ -1,6 +1,8 @@
 import { RuleError } from '@aboio/domain/errors';
 import { sum } from 'es-toolkit';
-import { Unzip, UnzipInflate, unzipSync, zipSync } from 'fflate';
+import { strFromU8, Unzip, UnzipInflate, unzipSync, zipSync } from 'fflate';
+
+import { assertCellCountWithinLimit } from './cellLimit';
 
 const MAX_INFLATED_MEGABYTES = 64;
 
@@ -9,6 +11,7 @@ const CHUNK_BYTES = 16 * 1024;
 
 /** Pictures and other attachments are left out. */
 const DATA_ENTRY_PATTERN = /\.(xml|rels|bin|vml)$/i;
+const SHEET_ENTRY_PATTERN = /(sheet[^/]*|content)\.xml$/i;
 
 function listDeclaredSizes(bytes: Uint8Array): Map<string, number> {
   const sizesByName = new Map<string, number>();
@@ -62,5 +65,10 @@ export function inflateWorkbook(bytes: Uint8Array): Uint8Array {
   if (entries.size !== sizesByName.size) {
     throw new RangeError(`${entries.size} of ${sizesByName.size} entries have their declared size`);
   }
+  assertCellCountWithinLimit(
+    [...entries]
+      .filter(([name]) => SHEET_ENTRY_PATTERN.test(name))
+      .map(([, xml]) => strFromU8(xml)),
+  );
   return zipSync(Object.fromEntries(entries), { level: 0 });
 }

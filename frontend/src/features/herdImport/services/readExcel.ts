@@ -11,6 +11,7 @@ import {
 import { memoize } from 'es-toolkit';
 import { type CellObject, type ParsingOptions, type Range, read, SSF, type WorkSheet } from 'xlsx';
 
+import { assertCellCountWithinLimit } from './cellLimit';
 import { inflateWorkbook } from './inflateWorkbook';
 
 /** Raw values only: formatted text has `9.82E+14` for an EID and month/day dates. */
@@ -138,6 +139,9 @@ function convertReadError(error: unknown): RuleError {
 
 /** Reads XLS, and the HTML or XML text that some systems save as `.xls`. */
 export function readExcel(source: Uint8Array | string): Sheet[] {
+  if (typeof source === 'string') {
+    assertCellCountWithinLimit([source]);
+  }
   try {
     return parseSheetsWithinLimit(source);
   } catch (error) {
