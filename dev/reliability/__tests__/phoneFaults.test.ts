@@ -23,7 +23,7 @@ import { syncFarm } from '@/sync/syncFarm';
 
 import { forkProcess } from '../processes/forkProcess.ts';
 
-const REGISTER = ['brinco;categoria', ...range(600).map((tag) => `${tag + 1};Boi`)].join('\n');
+const REGISTER = ['brinco;categoria', ...range(1600).map((tag) => `${tag + 1};Boi`)].join('\n');
 
 async function createFilePath() {
   const directory = await mkdtemp(join(tmpdir(), 'aboio-phone-'));
