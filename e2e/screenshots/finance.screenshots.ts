@@ -47,9 +47,9 @@ test('demo farm', async ({ openDemoDevice }) => {
     await device.confirm('Estornar');
     await device.tap('Voltar');
     await device.select('Situação', 'Quitadas');
-    await captureScreen(device, /^Paga em/, 'entries-paid');
+    await captureScreen(device, /^Paga \d/, 'entries-paid');
     await device.page.getByRole('radio', { name: /^A receber/ }).click();
-    await captureScreen(device, /^Recebida em/, 'entries-received');
+    await captureScreen(device, /^Recebida \d/, 'entries-received');
   });
 
   await test.step('cash', async () => {

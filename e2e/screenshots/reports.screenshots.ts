@@ -33,10 +33,6 @@ test('reports of the demo farm', async ({ openDemoDevice }) => {
     await device.saveScreenshots(`report-${kebabCase(id)}-table`);
     await device.tap('Voltar');
   }
-
-  await openReport(device, 'Rentabilidade por lote');
-  await saveQueryStates(device, 'reports-sources', () => device.tap('Ver os'));
-  await saveScreenshotsWithText(device, 'reports-sources', 'Receitas e despesas');
 });
 
 test('report states and sheets', async ({ nodePhone, openDevice }) => {
@@ -67,6 +63,9 @@ test('report states and sheets', async ({ nodePhone, openDevice }) => {
   await device.confirm('Fechar');
   await scrollToTable(device);
   await device.saveScreenshots('reports-large-amount-table');
+  await saveQueryStates(device, 'reports-sources', () => device.tap('Ver o lançamento'));
+  await saveScreenshotsWithText(device, 'reports-sources', 'Receitas e despesas');
+  await device.tap('Voltar');
   await device.tap('Voltar');
 
   await openReport(device, 'Inventário do rebanho');

@@ -8,10 +8,7 @@ test('help', async ({ nodePhone, openDevice }) => {
   await insertLot(nodePhone);
   await nodePhone.sync();
   const device = await openDevice();
-  await device.openTab('Mais');
-  await device.saveScreenshots('more');
-
-  await device.tap('Suporte');
+  await openMoreItem(device, 'Suporte');
   await expect(device.getText('1 de 7')).toBeVisible();
   await device.saveScreenshots('support');
 

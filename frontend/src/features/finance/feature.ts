@@ -42,7 +42,7 @@ declare module '@/navigation/routes' {
     CostCentreLedger: CostCentreTarget;
     /** Edits `costCentreId`, or else creates a centre, with `newId` if it is given. */
     CostCentreForm: { costCentreId?: string; newId?: string };
-    LinkedLedger: { link: LinkTarget; name: string };
+    LinkedLedger: { link: LinkTarget; name?: string };
   }
 }
 

@@ -31,6 +31,7 @@ export const finance = {
     trade: 'Compra ou venda de gado',
     income: 'Receitas',
     expense: 'Despesas',
+    result: 'Resultado',
   },
   kinds: { payable: 'Conta a pagar', receivable: 'Conta a receber' },
   counterparties: { payable: 'Fornecedor', receivable: 'Cliente' },
@@ -54,7 +55,7 @@ export const finance = {
   status: {
     overdue: 'Venceu {{when}}',
     due: 'Vence {{when}}',
-    paid: { payable: 'Paga em {{date}}', receivable: 'Recebida em {{date}}' },
+    paid: { payable: 'Paga {{date}}', receivable: 'Recebida {{date}}' },
     overpaid: { payable: 'Paga a mais', receivable: 'Recebida a mais' },
     cancelled: 'Cancelada',
     partial: 'Restante de {{amount}}',
@@ -80,6 +81,7 @@ export const finance = {
     total_other: '{{count, number}} lançamentos · {{amount}}',
     emptyTitle: 'Nenhum lançamento ainda',
     emptyMessage: 'Lance as contas a pagar e a receber para não perder nenhum vencimento.',
+    addAccount: 'Cadastrar banco e saldo',
     emptyReadOnlyMessage: 'As contas a pagar e a receber da fazenda aparecem aqui.',
     noneOpen: { payable: 'Nada a pagar', receivable: 'Nada a receber' },
     noneOpenMessage: 'Não há conta em aberto.',
@@ -204,7 +206,7 @@ export const finance = {
   linked: {
     title: 'Financeiro',
     showItems: 'Ver lançamentos',
-    empty: 'Nenhuma receita ou despesa vinculada.',
+    empty: 'Sem receita nem custo até hoje',
     noOwnItems: 'Nenhuma receita ou despesa foi vinculada diretamente.',
     emptyTitle: 'Nenhum lançamento',
     notes: {

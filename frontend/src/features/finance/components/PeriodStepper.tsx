@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Text, Touchable } from '@/components/ui';
+import { Icon, Text, Touchable, useAnnouncement } from '@/components/ui';
 import { formatMonthTitle } from '@/i18n';
 
 const MONTH_COUNTS = { month: 1, cropYear: 12 };
@@ -22,6 +22,8 @@ export function PeriodStepper({ date, unit = 'month', onChange }: PeriodStepperP
   const { t } = useTranslation();
   const { startDate, endDate } = getCropYearPeriod(date);
   const years = { startYear: startDate.slice(2, 4), endYear: endDate.slice(2, 4) };
+  const title = unit === 'month' ? formatMonthTitle(date) : t('finance.period.cropYear', years);
+  useAnnouncement(title);
 
   return (
     <View className="grow flex-row items-center rounded-control border border-surface-border bg-surface-card">
@@ -32,8 +34,8 @@ export function PeriodStepper({ date, unit = 'month', onChange }: PeriodStepperP
       >
         <Icon name="chevron-back" size={22} color="brand" />
       </Touchable>
-      <Text variant="label" aria-live="polite" className="grow text-center">
-        {unit === 'month' ? formatMonthTitle(date) : t('finance.period.cropYear', years)}
+      <Text variant="label" className="grow text-center">
+        {title}
       </Text>
       <Touchable
         aria-label={t('finance.period.next')}

@@ -2,7 +2,6 @@ import { RuleError } from '@aboio/domain/errors';
 import {
   type CashTransaction,
   cashTransactionTable,
-  type Entry,
   type TransferInput,
 } from '@aboio/domain/finance';
 
@@ -11,12 +10,13 @@ import { listRows } from '@/database/rowReader';
 import type { SqlParameters } from '@/platform/database';
 
 import { buildLabelColumns, type ClassificationLabels } from './classificationRepository';
+import { ENTRY_REFERENCE_COLUMNS, type EntryReference } from './entryRepository';
 
 /** A settlement has the description, counterparty, series and classification of its entry. */
 export interface CashItem
   extends
     ClassificationLabels,
-    Pick<Entry, 'counterparty' | 'seriesKind' | 'seriesNumber' | 'seriesLength'>,
+    EntryReference,
     Pick<
       CashTransaction,
       | 'id'
@@ -53,9 +53,7 @@ export function selectCashItems(
     `WITH classified AS (
        SELECT cash.id, cash.accountId, cash.amountCents, cash.interestCents, cash.discountCents,
          cash.date, cash.entryId, cash.transferId, cash.createdAt,
-         entries.counterparty, entries.seriesKind,
-         COALESCE(entries.seriesNumber, 1) AS seriesNumber,
-         COALESCE(entries.seriesLength, 1) AS seriesLength,
+         ${ENTRY_REFERENCE_COLUMNS},
          COALESCE(entries.description, cash.description) AS description,
          COALESCE(entries.costCentreId, cash.costCentreId) AS costCentreId,
          COALESCE(entries.linkId, cash.linkId) AS linkId,

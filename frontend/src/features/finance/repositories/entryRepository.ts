@@ -31,6 +31,17 @@ export interface EntryArgs {
   entryId: string;
 }
 
+/** What a row that may belong to an entry shows of it. */
+export type EntryReference = Pick<
+  Entry,
+  'counterparty' | 'seriesKind' | 'seriesNumber' | 'seriesLength'
+>;
+
+/** The SQL columns of `EntryReference`, for a left join of `entries`. */
+export const ENTRY_REFERENCE_COLUMNS = `entries.counterparty, entries.seriesKind,
+  COALESCE(entries.seriesNumber, 1) AS seriesNumber,
+  COALESCE(entries.seriesLength, 1) AS seriesLength`;
+
 /** `clauses` follow `FROM entryStates`. Labels are looked up only for the rows that they keep. */
 export function selectEntries(
   { database, farmId }: FarmScope,

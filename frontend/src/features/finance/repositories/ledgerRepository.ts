@@ -6,6 +6,7 @@ import { createOffsetPage, type Page } from '@/database/paging';
 import type { SqlParameters } from '@/platform/database';
 
 import { getCostCentreParameter } from './costCentreRepository';
+import { ENTRY_REFERENCE_COLUMNS, type EntryReference } from './entryRepository';
 import { ANIMAL_LINK_CONDITION, buildLotCondition } from './placementSql';
 import { getLotParameters, listAnimalTradeIds } from './tradeShareRepository';
 
@@ -24,7 +25,7 @@ export interface CostCentreTarget {
 
 export type LedgerTarget = LinkTarget | CostCentreTarget;
 
-export interface LedgerItem {
+export interface LedgerItem extends EntryReference {
   id: string;
   source: 'entry' | 'cash';
   date: CalendarDate;
@@ -75,6 +76,21 @@ async function selectByCostCentre(
   };
 }
 
+/** Adds the columns of their entries to the rows of `ledgerItems` that `sql` selects, latest first. */
+export function selectLedgerItems<OtherColumns>(
+  { database }: FarmScope,
+  sql: string,
+  parameters: SqlParameters,
+): Promise<(LedgerItem & OtherColumns)[]> {
+  return database.getAll(
+    `SELECT item.*, ${ENTRY_REFERENCE_COLUMNS}
+     FROM (${sql}) AS item
+     LEFT JOIN entries ON entries.id = item.id
+     ORDER BY item.date DESC, item.id`,
+    parameters,
+  );
+}
+
 /** Lists the latest item first. A lot or an animal also gets the entries of its trades. */
 export async function listLedgerItems(
   scope: FarmScope,
@@ -86,7 +102,8 @@ export async function listLedgerItems(
       ? await selectByLink(scope, target)
       : await selectByCostCentre(scope, target);
   const offset = cursor ?? 0;
-  const items = await scope.database.getAll<LedgerItem>(
+  const items = await selectLedgerItems(
+    scope,
     `${sql} ORDER BY date DESC, id LIMIT ${PAGE_SIZE} OFFSET :offset`,
     { ...parameters, offset },
   );

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { HeaderMetric, MetricRow, Screen, SegmentedControl } from '@/components/ui';
+import { HeaderMetric, MetricRow, QueryErrorView, Screen, SegmentedControl } from '@/components/ui';
 import { useIsTallScreen } from '@/hooks/useIsTallScreen';
 import { formatCents } from '@/i18n';
 import { TabHeader } from '@/navigation/TabHeader';
@@ -13,6 +13,7 @@ import { AccountsSection } from '../components/cash/AccountsSection';
 import { CashSection } from '../components/cash/CashSection';
 import { CostCentresSection } from '../components/costCentres/CostCentresSection';
 import { EntriesSection } from '../components/entries/EntriesSection';
+import type { AccountBalance } from '../repositories/accountRepository';
 import { useListAccountBalancesQuery } from '../store/accountsApi';
 
 const SECTION_NAMES = ['entries', 'cash', 'accounts', 'costCentres'] as const;
@@ -24,11 +25,10 @@ const SECTIONS = {
 };
 
 /** An archived account counts for as long as it holds money. */
-function TotalBalance(): ReactNode {
+function TotalBalance({ balances }: { balances?: AccountBalance[] }): ReactNode {
   const { t } = useTranslation();
   const isTall = useIsTallScreen();
-  const { currentData } = useListAccountBalancesQuery({ farmId: useActiveFarmId() });
-  const accounts = currentData?.filter(
+  const accounts = balances?.filter(
     ({ isArchived, balanceCents }) => !isArchived || balanceCents !== 0,
   );
   return (
@@ -45,20 +45,23 @@ function TotalBalance(): ReactNode {
 export function FinanceScreen(): ReactNode {
   const { t } = useTranslation();
   const [sectionName, setSectionName] = useState<keyof typeof SECTIONS>('entries');
+  const { currentData, error, refetch } = useListAccountBalancesQuery({
+    farmId: useActiveFarmId(),
+  });
   // Leaves room for the results of a search.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const Section = SECTIONS[sectionName];
   return (
     <Screen>
       <TabHeader title={t('common.tabs.Finance')}>
-        {!isKeyboardVisible && <TotalBalance />}
+        {!isKeyboardVisible && <TotalBalance balances={currentData} />}
         <SegmentedControl
           options={SECTION_NAMES.map((value) => ({ value, label: t(`finance.sections.${value}`) }))}
           value={sectionName}
           onChange={setSectionName}
         />
       </TabHeader>
-      <Section />
+      {error ? <QueryErrorView error={error} onRetry={refetch} /> : <Section />}
     </Screen>
   );
 }

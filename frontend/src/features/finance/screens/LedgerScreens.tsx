@@ -1,21 +1,35 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HeaderAction, Screen, ScreenHeader } from '@/components/ui';
-import { formatDate } from '@/i18n';
+import {
+  ActionBar,
+  HeaderAction,
+  HeaderMetric,
+  MetricRow,
+  Screen,
+  ScreenHeader,
+} from '@/components/ui';
+import { formatCents, formatDate } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId, useCanEdit } from '@/store';
 
+import { AddRecordAction } from '../components/AddRecordAction';
 import { LedgerList } from '../components/linked/LedgerList';
-import { useListCostCentreNodesQuery } from '../store/costCentresApi';
+import { useGetCostCentreSummaryQuery } from '../store/costCentresApi';
 
 export function LinkedLedgerScreen(): ReactNode {
   const { t } = useTranslation();
   const { link, name } = useRouteParams('LinkedLedger');
+  const canEdit = useCanEdit('finance');
   return (
     <Screen>
       <ScreenHeader title={t('finance.sections.entries')} subtitle={name} />
       <LedgerList target={link} />
+      {canEdit && (
+        <ActionBar>
+          <AddRecordAction link={link} />
+        </ActionBar>
+      )}
     </Screen>
   );
 }
@@ -25,9 +39,13 @@ export function CostCentreLedgerScreen(): ReactNode {
   const navigation = useAppNavigation();
   const target = useRouteParams('CostCentreLedger');
   const canEdit = useCanEdit('finance');
-  const { currentData: centres } = useListCostCentreNodesQuery({ farmId: useActiveFarmId() });
   const { costCentreId, period } = target;
-  const centre = centres?.find(({ id }) => id === costCentreId);
+  const { currentData: summary } = useGetCostCentreSummaryQuery({
+    farmId: useActiveFarmId(),
+    period,
+  });
+  const centre = summary?.centres.find(({ id }) => id === costCentreId);
+  const totals = costCentreId ? centre : summary?.unassigned;
 
   return (
     <Screen>
@@ -50,7 +68,18 @@ export function CostCentreLedgerScreen(): ReactNode {
             />
           )
         }
-      />
+      >
+        <MetricRow>
+          <HeaderMetric
+            label={t('finance.labels.expense')}
+            value={formatCents(totals?.expenseCents)}
+          />
+          <HeaderMetric
+            label={t('finance.labels.income')}
+            value={formatCents(totals?.incomeCents)}
+          />
+        </MetricRow>
+      </ScreenHeader>
       <LedgerList target={target} />
     </Screen>
   );

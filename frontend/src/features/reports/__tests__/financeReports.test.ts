@@ -186,3 +186,15 @@ describe('cost per arroba', () => {
     ]);
   });
 });
+
+it.each([
+  [
+    'lotProfitability',
+    'Ficam de fora R$\u00a0200,00 de despesas e R$\u00a0500,00 de receitas sem lote.',
+  ],
+  ['animalResult', '1 animal vendido não tem custo de compra, o que aumenta o resultado.'],
+])('says what the result of %s leaves out', async (reportId, expectedNotice) => {
+  const { notice } = await readReport(phone, reportId);
+
+  expect(notice).toBe(expectedNotice);
+});

@@ -5,6 +5,7 @@ import { ActionBar, ActionSheet, Button, type IconName, useConfirm } from '@/com
 import { useActiveFarmId } from '@/store';
 
 import { EXPORT_FORMATS, type ExportFormat, MAX_PDF_ROW_COUNT } from '../exports/buildReportFile';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import type { ReportFilters } from '../model';
 import { useShareReportMutation } from '../store/reportsApi';
 
@@ -23,6 +24,7 @@ interface ExportBarProps {
 export function ExportBar({ reportId, filters, rowCount }: ExportBarProps): ReactNode {
   const { t } = useTranslation();
   const farmId = useActiveFarmId();
+  const isNarrow = useIsNarrowScreen();
   const confirm = useConfirm();
   const [shareReport, { isLoading }] = useShareReportMutation();
   const [isOpen, setIsOpen] = useState(false);
@@ -46,7 +48,7 @@ export function ExportBar({ reportId, filters, rowCount }: ExportBarProps): Reac
     <ActionBar>
       <Button
         icon="share-outline"
-        label={t('reports.export.action')}
+        label={t(isNarrow ? 'reports.export.title' : 'reports.export.action')}
         isBusy={isLoading}
         onPress={() => setIsOpen(true)}
       />

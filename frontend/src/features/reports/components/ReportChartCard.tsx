@@ -19,12 +19,12 @@ function RankingCard({ chart }: { chart: RankingChart }): ReactNode {
   }
   return (
     <Card title={chart.title}>
-      <RankedBars items={items} formatValue={(value) => formatValue(value, chart.format)} />
       {note !== null && (
-        <Text variant="caption" color="muted" className="mt-3">
+        <Text variant="caption" color="muted" className="-mt-3 mb-3">
           {note}
         </Text>
       )}
+      <RankedBars items={items} formatValue={(value) => formatValue(value, chart.format)} />
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { HeroMetric, ListRow, MetricRow, MetricTile, Notice, RowGroup } from '@/components/ui';
 import type { ForegroundColor } from '@/theme';
 
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { usePushLink } from '../hooks/usePushLink';
 import { formatBareValue, getValueUnit, isNegative, type Kpi, type Report } from '../model';
 import { ReportChartCard } from './ReportChartCard';
@@ -27,8 +28,9 @@ function getMetricProps({ label, value, format }: Kpi): MetricProps {
 export function ReportSummary({ report }: { report: Report }): ReactNode {
   const { hero, kpis, notice, chart, links = [] } = report;
   const pushLink = usePushLink();
+  const isNarrow = useIsNarrowScreen();
   const hasMoney = kpis.some((kpi) => kpi.format.type === 'currency');
-  const tileRows = chunk(kpis, hasMoney || kpis.length === 4 ? 2 : 3);
+  const tileRows = chunk(kpis, isNarrow || hasMoney || kpis.length === 4 ? 2 : 3);
 
   return (
     <>

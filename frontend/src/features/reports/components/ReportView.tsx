@@ -41,6 +41,7 @@ export function ReportView({ definition, initialSelection }: ReportViewProps): R
     ...createDefaultSelection(definition),
     ...initialSelection,
   });
+  const [isUntouched, setIsUntouched] = useState(true);
   const filters = resolveFilters(definition, selection, today);
   const { currentData, error, refetch } = useGetReportQuery({
     farmId: useActiveFarmId(),
@@ -53,6 +54,17 @@ export function ReportView({ definition, initialSelection }: ReportViewProps): R
 
   function changeSelection(change: Partial<FilterSelection>): void {
     setSelection({ ...selection, ...change });
+    setIsUntouched(false);
+  }
+
+  // A farm with no animal of the default category gets the report for all of its animals.
+  if (
+    isUntouched &&
+    report &&
+    rowCount === 0 &&
+    selection.category === definition.defaultCategory
+  ) {
+    changeSelection({ category: null });
   }
 
   function renderFallback(): ReactElement {
@@ -70,7 +82,7 @@ export function ReportView({ definition, initialSelection }: ReportViewProps): R
       return (
         <NoResultsView
           title={t('reports.noResultsTitle')}
-          message={definition.defaultCategory ? texts.empty : t('reports.noResultsMessage')}
+          message={t('reports.noResultsMessage')}
           onClear={() => changeSelection(CLEARED_FILTERS)}
         />
       );

@@ -13,7 +13,10 @@ import {
   listCostCentreNodes,
 } from '@/features/finance/repositories/costCentreRepository';
 import { OPEN_ENTRY_CONDITION } from '@/features/finance/repositories/entryListRepository';
-import type { LedgerItem } from '@/features/finance/repositories/ledgerRepository';
+import {
+  type LedgerItem,
+  selectLedgerItems,
+} from '@/features/finance/repositories/ledgerRepository';
 import { buildLinkedLotSql, buildLotCondition } from '@/features/finance/repositories/placementSql';
 import { getLotParameters } from '@/features/finance/repositories/tradeShareRepository';
 import type { SqlParameters } from '@/platform/database';
@@ -80,17 +83,19 @@ async function getLedgerParameters(
   };
 }
 
-export async function countLotSourceItems(
+/** Counts the items that belong to lots, and totals the others. */
+export async function summarizeLotSources(
   scope: FarmScope,
   filters: LedgerFilters,
-): Promise<number> {
-  const { itemCount } = await scope.database.getOne<{ itemCount: number }>(
-    `SELECT COUNT(*) AS itemCount
+): Promise<{ sourceCount: number; unlinkedIncomeCents: number; unlinkedExpenseCents: number }> {
+  return scope.database.getOne(
+    `SELECT COUNT(*) FILTER (WHERE ${LOT_SOURCE_CONDITION}) AS sourceCount,
+       TOTAL(incomeCents) FILTER (WHERE NOT ${LOT_SOURCE_CONDITION}) AS unlinkedIncomeCents,
+       TOTAL(expenseCents) FILTER (WHERE NOT ${LOT_SOURCE_CONDITION}) AS unlinkedExpenseCents
      FROM ledgerItems
-     WHERE ${LEDGER_CONDITION} AND ${LOT_SOURCE_CONDITION}`,
+     WHERE ${LEDGER_CONDITION}`,
     await getLedgerParameters(scope, filters),
   );
-  return itemCount;
 }
 
 /** Returns the latest first. */
@@ -101,12 +106,12 @@ export async function listSourceItems(
   const sourceCondition = filters.activities
     ? 'activity IN (SELECT value FROM json_each(:activities))'
     : LOT_SOURCE_CONDITION;
-  return scope.database.getAll(
+  return selectLedgerItems<ClassificationLabels>(
+    scope,
     `SELECT id, source, date, description, incomeCents - expenseCents AS amountCents, activity,
        ${buildLabelColumns('ledgerItems')}
      FROM ledgerItems
-     WHERE ${LEDGER_CONDITION} AND ${sourceCondition}
-     ORDER BY date DESC, id`,
+     WHERE ${LEDGER_CONDITION} AND ${sourceCondition}`,
     {
       ...(await getLedgerParameters(scope, filters)),
       activities: JSON.stringify(filters.activities ?? []),

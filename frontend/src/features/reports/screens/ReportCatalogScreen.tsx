@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { uniq } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,6 +20,8 @@ import { TabHeader } from '@/navigation/TabHeader';
 import { useContributions } from '@/registry/useContributions';
 import { useActiveFarm, useSyncNow, useToday } from '@/store';
 
+import { GroupChips } from '../components/GroupChips';
+import type { ReportGroup } from '../model';
 import { listCatalog } from '../services/catalog';
 import { useGetFarmOverviewQuery } from '../store/reportsApi';
 
@@ -28,10 +31,14 @@ export function ReportCatalogScreen(): ReactNode {
   const syncNow = useSyncNow();
   const { id: farmId, permissions } = useActiveFarm();
   const [searchText, setSearchText] = useState('');
+  const [selectedGroup, setSelectedGroup] = useState<ReportGroup | null>(null);
   const { currentData: hasDairyLot } = useHasDairyLotQuery({ farmId });
   const definitions = listCatalog(useContributions('reports'), permissions, searchText).filter(
     ({ group }) => group !== 'milk' || hasDairyLot,
   );
+  // A search covers every group.
+  const groups = searchText === '' ? uniq(definitions.map(({ group }) => group)) : [];
+  const activeGroup = groups.find((group) => group === selectedGroup) ?? null;
   // A tab stays mounted, and this query would otherwise run after each weighing at the chute.
   const isFocused = useIsFocused();
   const {
@@ -62,7 +69,7 @@ export function ReportCatalogScreen(): ReactNode {
         </MetricRow>
       </TabHeader>
       <CardList
-        items={definitions}
+        items={definitions.filter(({ group }) => activeGroup === null || group === activeGroup)}
         getKey={({ id }) => id}
         getSection={({ group }) => ({ title: t(`reports.groups.${group}`) })}
         renderItem={({ id, icon, texts }) => (
@@ -87,6 +94,9 @@ export function ReportCatalogScreen(): ReactNode {
               onChangeText={setSearchText}
               placeholder={t('reports.catalog.search')}
             />
+            {groups.length > 0 && (
+              <GroupChips groups={groups} value={activeGroup} onChange={setSelectedGroup} />
+            )}
           </>
         }
         empty={<NoResultsView />}

@@ -1,4 +1,5 @@
 import type { FarmScope } from '@/database/context';
+import { formatEntryTitle } from '@/features/finance/labels';
 import { t } from '@/i18n';
 
 import { LABELS } from '../definitions/labels';
@@ -18,7 +19,7 @@ export async function buildSourceTable(
         : { name: 'CashTransactionDetail', params: { transactionId: id } },
     columns: [
       defineColumn('tag', LABELS.tag, (row) => row.animalTag),
-      defineColumn('title', LABELS.description, (row) => row.description),
+      defineColumn('title', LABELS.description, formatEntryTitle),
       defineColumn('subtitle', LABELS.lot, (row) => row.lotName),
       defineColumn('subtitle', LABELS.costCentre, (row) => row.costCentreName),
       defineColumn('value', LABELS.amount, (row) => row.amountCents, FORMATS.cents),

@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useCallback, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import {
   Button,
@@ -14,6 +14,7 @@ import {
 } from '@/components/ui';
 import { SignInLayout } from '@/features/auth/components/SignInLayout';
 import { useSignOut } from '@/features/auth/hooks/useSignOut';
+import { useBackHandler } from '@/hooks/useBackHandler';
 import { translateError } from '@/i18n';
 import { useAccount, useAppDispatch } from '@/store';
 
@@ -21,14 +22,8 @@ import { unlockWithBiometrics, unlockWithPassword } from '../store/securityThunk
 
 /** Keeps the keyboard and Android's back button from reaching the covered screen. */
 function useExclusiveInput(): void {
-  useEffect(() => {
-    Keyboard.dismiss();
-    if (Platform.OS !== 'android') {
-      return;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => Keyboard.dismiss(), []);
+  useBackHandler(() => true);
 }
 
 export function UnlockScreen(): ReactNode {

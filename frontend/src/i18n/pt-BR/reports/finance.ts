@@ -1,5 +1,5 @@
 const LEDGER =
-  'Os lançamentos contam pelo vencimento, com ou sem baixa, e os cancelados ficam de fora. Do caixa entra só o que não é baixa nem transferência, para nada contar duas vezes. Juros e descontos das baixas entram só no fluxo de caixa.';
+  'Os lançamentos contam pelo vencimento, com ou sem baixa, e os cancelados ficam de fora. Do caixa entra só o que não é baixa nem transferência, para nada contar duas vezes. Juros e descontos das baixas entram só no fluxo de caixa e no extrato.';
 const AGING_LOT =
   'O filtro de lote traz o que está vinculado a ele ou aos seus animais. Compras e vendas aparecem pelo valor inteiro.';
 
@@ -80,6 +80,11 @@ export const finance = {
       purchaseCents: 'Compra de gado',
     },
     chart: 'Resultado por lote',
+    unlinked: {
+      income: 'Ficam de fora {{income}} de receitas sem lote.',
+      expense: 'Ficam de fora {{expense}} de despesas sem lote.',
+      both: 'Ficam de fora {{expense}} de despesas e {{income}} de receitas sem lote.',
+    },
     sourceLink_one: 'Ver o lançamento',
     sourceLink_other: 'Ver os {{count, number}} lançamentos',
     sourceHint: 'De onde vem cada número',
@@ -120,6 +125,9 @@ export const finance = {
     unpriced_one: '1 animal vendido sem preço fica fora do resultado. Informe o preço em Finanças.',
     unpriced_other:
       '{{count, number}} animais vendidos sem preço ficam fora do resultado. Informe o preço em Finanças.',
+    noPurchase_one: '1 animal vendido não tem custo de compra, o que aumenta o resultado.',
+    noPurchase_other:
+      '{{count, number}} animais vendidos não têm custo de compra, o que aumenta o resultado.',
     unallocated: '{{amount}} de custos ficaram sem rateio, porque o lote estava vazio no mês.',
   },
   activityResult: {

@@ -4,32 +4,39 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
+  Card,
   CardList,
   Chip,
+  Divider,
   EmptyView,
   FloatingAction,
   ListSkeleton,
-  MetricRow,
-  MetricTile,
   Notice,
   QueryErrorView,
   RowGroup,
 } from '@/components/ui';
-import { formatCents, joinDetails } from '@/i18n';
+import { joinDetails } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId, useCanEdit, useSyncNow, useToday } from '@/store';
 
 import { useGetCostCentreSummaryQuery } from '../../store/costCentresApi';
+import { AmountLine } from '../AmountLine';
 import { PeriodStepper } from '../PeriodStepper';
 import { CostCentreRow } from './CostCentreRow';
 
-function FlowTiles({ incomeCents, expenseCents }: FlowTotals): ReactNode {
+function ResultCard({ incomeCents, expenseCents }: FlowTotals): ReactNode {
   const { t } = useTranslation();
   return (
-    <MetricRow>
-      <MetricTile label={t('finance.labels.expense')} value={formatCents(expenseCents)} />
-      <MetricTile label={t('finance.labels.income')} value={formatCents(incomeCents)} />
-    </MetricRow>
+    <Card className="gap-2">
+      <AmountLine variant="flow" label={t('finance.labels.income')} amountCents={incomeCents} />
+      <AmountLine variant="flow" label={t('finance.labels.expense')} amountCents={-expenseCents} />
+      <Divider />
+      <AmountLine
+        variant="total"
+        label={t('finance.labels.result')}
+        amountCents={incomeCents - expenseCents}
+      />
+    </Card>
   );
 }
 
@@ -98,7 +105,7 @@ export function CostCentresSection(): ReactNode {
                 onPress={() => setIsCropYear(!isCropYear)}
               />
             </View>
-            <FlowTiles {...total} />
+            <ResultCard {...total} />
           </>
         }
         footer={

@@ -3,17 +3,28 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyView, IconTile, StateView } from '@/components/ui';
+import { useAppNavigation } from '@/navigation/routes';
 import { useCanEdit } from '@/store';
 
 export function NoEntriesView(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const canEdit = useCanEdit('finance');
   return (
     <EmptyView
       icon="wallet-outline"
       title={t('finance.list.emptyTitle')}
       message={t(canEdit ? 'finance.list.emptyMessage' : 'finance.list.emptyReadOnlyMessage')}
-    />
+    >
+      {canEdit && (
+        <Button
+          variant="outline"
+          icon="business-outline"
+          label={t('finance.list.addAccount')}
+          onPress={() => navigation.navigate('FinancialAccountForm', {})}
+        />
+      )}
+    </EmptyView>
   );
 }
 

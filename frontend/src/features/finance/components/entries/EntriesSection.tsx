@@ -2,13 +2,20 @@ import { sumBy } from 'es-toolkit';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardList, ListSkeleton, NoResultsView, QueryErrorView, Text } from '@/components/ui';
+import {
+  CardList,
+  ListSkeleton,
+  NoResultsView,
+  QueryErrorView,
+  Text,
+  useAnnouncement,
+} from '@/components/ui';
 import { usePagedItems } from '@/hooks/usePagedItems';
 import { formatCents } from '@/i18n';
 import { useContributions } from '@/registry/useContributions';
 import { useActiveFarmId, useSyncNow, useToday } from '@/store';
 
-import type { EntryFilter } from '../../repositories/entryListRepository';
+import type { DueDateTotal, EntryFilter } from '../../repositories/entryListRepository';
 import {
   useGetEntryOverviewQuery,
   useListDueDateTotalsQuery,
@@ -32,8 +39,21 @@ function isFiltered({
   return status !== 'open' || [search, dueMonth, costCentreId, lotId, accountId].some(Boolean);
 }
 
-export function EntriesSection(): ReactNode {
+function FilteredTotal({ totals }: { totals: DueDateTotal[] }): ReactNode {
   const { t } = useTranslation();
+  const text = t('finance.list.total', {
+    count: sumBy(totals, (total) => total.entryCount),
+    amount: formatCents(sumBy(totals, (total) => total.totalCents)),
+  });
+  useAnnouncement(text);
+  return (
+    <Text variant="label" color="secondary">
+      {text}
+    </Text>
+  );
+}
+
+export function EntriesSection(): ReactNode {
   const farmId = useActiveFarmId();
   const today = useToday();
   const syncNow = useSyncNow();
@@ -85,14 +105,7 @@ export function EntriesSection(): ReactNode {
         <FinanceNotice key={index} />
       ))}
       {overview.hasEntries && <EntryFilterBar filter={filter} onChange={changeFilter} />}
-      {isFiltered(filter) && totals.length > 0 && (
-        <Text variant="label" color="secondary" aria-live="polite">
-          {t('finance.list.total', {
-            count: sumBy(totals, (total) => total.entryCount),
-            amount: formatCents(sumBy(totals, (total) => total.totalCents)),
-          })}
-        </Text>
-      )}
+      {isFiltered(filter) && totals.length > 0 && <FilteredTotal totals={totals} />}
     </>
   );
 

@@ -35,7 +35,7 @@ export function EntryStatusPill({ entry, isCompact }: EntryStatusPillProps): Rea
     return (
       <StatusPill
         tone="success"
-        icon="checkmark"
+
         label={t(`finance.status.paid.${kind}`, { date: formatDayMonth(paidAt) })}
       />
     );

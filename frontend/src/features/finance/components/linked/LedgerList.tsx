@@ -10,10 +10,11 @@ import {
   QueryErrorView,
 } from '@/components/ui';
 import { usePagedItems } from '@/hooks/usePagedItems';
-import { formatDate, formatMonthTitle } from '@/i18n';
+import { formatDayMonth, formatMonthTitle, joinDetails } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
+import { formatEntryTitle } from '../../labels';
 import type { LedgerItem, LedgerTarget } from '../../repositories/ledgerRepository';
 import { useListLedgerItemsInfiniteQuery } from '../../store/resultsApi';
 import { SignedAmount } from '../Amount';
@@ -45,8 +46,8 @@ export function LedgerList({ target }: { target: LedgerTarget }): ReactNode {
       getSection={(item) => ({ title: formatMonthTitle(item.date) })}
       renderItem={(item) => (
         <ListRow
-          title={item.description}
-          subtitle={formatDate(item.date)}
+          title={formatEntryTitle(item)}
+          subtitle={joinDetails(formatDayMonth(item.date), item.counterparty)}
           trailing={<SignedAmount amountCents={item.amountCents} />}
           onPress={() => openItem(item)}
         />

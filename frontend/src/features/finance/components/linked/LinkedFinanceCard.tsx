@@ -6,9 +6,11 @@ import {
   Button,
   Card,
   Divider,
+  ListRow,
   ListSkeleton,
   MetricValue,
   type QueryResult,
+  RowGroup,
   SectionErrorNotice,
   Text,
 } from '@/components/ui';
@@ -53,27 +55,33 @@ export function LinkedFinanceCard<Data>({
   }
   const summary = summarize(currentData);
 
+  function openLedger(): void {
+    navigation.navigate('LinkedLedger', { link, name: summary?.name });
+  }
+
+  if (!summary?.lines.some(([, amountCents]) => amountCents !== 0)) {
+    return (
+      <RowGroup>
+        <ListRow
+          icon="wallet-outline"
+          title={t('finance.linked.title')}
+          subtitle={t('finance.linked.empty')}
+          onPress={openLedger}
+        />
+      </RowGroup>
+    );
+  }
   return (
     <Card title={t('finance.linked.title')}>
-      <View className="gap-3">
-        {summary ? (
-          <SummaryFigures summary={summary} />
-        ) : (
-          <Text variant="helper" color="secondary">
-            {t('finance.linked.empty')}
-          </Text>
-        )}
-        <View className="flex-row flex-wrap gap-2">
-          {summary && (
-            <Button
-              variant="outline"
-              label={t('finance.linked.showItems')}
-              className="grow"
-              onPress={() => navigation.navigate('LinkedLedger', { link, name: summary.name })}
-            />
-          )}
-          <AddRecordAction link={link} />
-        </View>
+      <SummaryFigures summary={summary} />
+      <View className="mt-3 flex-row flex-wrap gap-2">
+        <Button
+          variant="outline"
+          label={t('finance.linked.showItems')}
+          className="grow"
+          onPress={openLedger}
+        />
+        <AddRecordAction link={link} />
       </View>
     </Card>
   );

@@ -70,7 +70,7 @@ export const troughScoresReport: ReportDefinition = {
           defineColumn('detail', TEXTS.readingCount, (row) => row.readingCount, FORMATS.count),
           defineColumn('detail', TEXTS.emptyCount, (row) => row.emptyCount, FORMATS.count),
           defineColumn('detail', TEXTS.fullCount, (row) => row.fullCount, FORMATS.count),
-          defineColumn('value', TEXTS.meanScore, (row) => row.meanScore, FORMATS.decimal),
+          defineColumn('namedValue', TEXTS.meanScore, (row) => row.meanScore, FORMATS.decimal),
         ],
       }),
     };

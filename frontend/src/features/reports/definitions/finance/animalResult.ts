@@ -57,6 +57,9 @@ export const animalResultReport: ReportDefinition = {
       .filter(({ animal }) => category === null || animal.category === category);
     const [pending, exited] = partition(listedResults, (result) => result.resultCents === null);
     const [active, unpriced] = partition(pending, ({ animal }) => animal.status === 'active');
+    const noPurchaseCount = exited.filter(
+      ({ animal, purchaseCents }) => animal.status === 'sold' && purchaseCents === 0,
+    ).length;
     const resultCents = exited.length > 0 ? sumBy(exited, getShownCents) : null;
 
     return {
@@ -77,6 +80,8 @@ export const animalResultReport: ReportDefinition = {
       notice: joinNotices(
         unpriced.length > 0 &&
           t('reports.finance.animalResult.unpriced', { count: unpriced.length }),
+        noPurchaseCount > 0 &&
+          t('reports.finance.animalResult.noPurchase', { count: noPurchaseCount }),
         unallocatedCents > 0 &&
           t('reports.finance.animalResult.unallocated', { amount: formatCents(unallocatedCents) }),
       ),

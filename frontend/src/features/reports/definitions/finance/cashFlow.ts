@@ -162,7 +162,7 @@ export const cashFlowReport: ReportDefinition = {
                 FORMATS.cents,
               ),
             ),
-            defineColumn('value', TEXTS.balance, (row) => row.balanceCents, FORMATS.cents),
+            defineColumn('namedValue', TEXTS.balance, (row) => row.balanceCents, FORMATS.cents),
           ],
         },
       ),

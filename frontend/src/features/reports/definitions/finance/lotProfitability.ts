@@ -4,7 +4,7 @@ import {
   listLotProfitability,
   type LotProfitability,
 } from '@/features/finance/repositories/lotProfitabilityRepository';
-import { t } from '@/i18n';
+import { formatCents, t } from '@/i18n';
 
 import {
   buildRanking,
@@ -14,7 +14,7 @@ import {
   getLotLink,
   type ReportDefinition,
 } from '../../model';
-import { countLotSourceItems, LEDGER_TABLES } from '../../repositories/ledgerRepository';
+import { LEDGER_TABLES, summarizeLotSources } from '../../repositories/ledgerRepository';
 import { LABELS } from '../labels';
 import { animalResultReport } from './animalResult';
 import { summarizeResult } from './resultSummary';
@@ -35,6 +35,19 @@ function getLotName({ lotName }: LotProfitability): string {
   return lotName ?? t('herd.named.lots.none');
 }
 
+function describeUnlinkedAmounts(incomeCents: number, expenseCents: number): string | null {
+  const amounts = { income: formatCents(incomeCents), expense: formatCents(expenseCents) };
+  if (incomeCents === 0) {
+    return expenseCents === 0
+      ? null
+      : t('reports.finance.lotProfitability.unlinked.expense', amounts);
+  }
+  return t(
+    `reports.finance.lotProfitability.unlinked.${expenseCents === 0 ? 'income' : 'both'}`,
+    amounts,
+  );
+}
+
 export const lotProfitabilityReport: ReportDefinition = {
   id: 'lotProfitability',
   group: 'finance',
@@ -46,10 +59,14 @@ export const lotProfitabilityReport: ReportDefinition = {
   async build(scope, filters) {
     const { period, lotId, costCentreId } = filters;
     const lots = await listLotProfitability(scope, filters);
-    const sourceCount = await countLotSourceItems(scope, filters);
+    const { sourceCount, unlinkedIncomeCents, unlinkedExpenseCents } = await summarizeLotSources(
+      scope,
+      filters,
+    );
 
     return {
       ...summarizeResult(sumFlowTotals(lots)),
+      notice: describeUnlinkedAmounts(unlinkedIncomeCents, unlinkedExpenseCents),
       chart: buildRanking(lots, {
         title: TEXTS.chart,
         format: FORMATS.cents,

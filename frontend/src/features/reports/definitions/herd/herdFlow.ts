@@ -105,7 +105,7 @@ export const herdFlowReport: ReportDefinition = {
                 FORMATS.count,
               ),
             ),
-            defineColumn('value', TEXTS.closing, (row) => row.closingCount, FORMATS.head),
+            defineColumn('namedValue', TEXTS.closing, (row) => row.closingCount, FORMATS.head),
           ],
         },
       ),
