@@ -37,6 +37,28 @@ export const financeHelp = {
       ],
       tip: 'Transferência entre contas não é receita nem despesa.',
     },
+    closing: {
+      title: 'Fechar o mês e mandar ao contador',
+      icon: 'book-outline',
+      keywords: 'livro-caixa conciliar conciliação imposto de renda',
+      steps: [
+        'Em *Caixa*, escolha o mês e a *Conta*, e compare o *Saldo final* com o do banco.',
+        'Faltou uma tarifa ou um rendimento? Toque em *Lançar*.',
+        'Toque em *Exportar extrato* e em *Exportar PDF, XLSX ou CSV*.',
+      ],
+      tip: 'Para o imposto de renda, troque o período do extrato para o ano passado.',
+    },
+    search: {
+      title: 'Achar uma conta antiga',
+      icon: 'search-outline',
+      keywords: 'procurar fornecedor cliente repetir duplicar',
+      steps: [
+        'Em *Lançamentos*, toque em *Buscar* e digite o fornecedor ou a descrição.',
+        'Toque no total a receber para buscar entre as receitas.',
+        'Para repetir a conta, abra-a e toque em *Mais opções* e em *Lançar outra igual*.',
+      ],
+      tip: 'A busca traz as contas abertas e as quitadas, com a soma de todas.',
+    },
     trade: {
       title: 'Pôr preço em compra ou venda de gado',
       icon: 'cash-outline',

@@ -7,7 +7,7 @@ export const reportsHelp = {
     report: {
       title: 'Tirar e enviar um relatório',
       icon: 'bar-chart-outline',
-      keywords: 'exportar pdf excel imprimir inventário rentabilidade lucro contador',
+      keywords: 'exportar pdf excel imprimir inventário rentabilidade lucro',
       steps: [
         'Na aba *Relatórios*, escolha a pergunta que quer responder.',
         'Ajuste o período e os filtros.',
