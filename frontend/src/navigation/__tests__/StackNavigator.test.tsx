@@ -6,14 +6,17 @@ import { advanceTime } from '@/components/ui/__tests__/tap';
 
 import { StackNavigator } from '../StackNavigator';
 
+function ListScreen({ navigation }) {
+  return <ListRow title="Mãe" onPress={() => navigation.push('Animal')} />;
+}
+
+function AnimalScreen() {
+  return <Text>Animal</Text>;
+}
+
 const SCREENS = [
-  {
-    name: 'List',
-    component: ({ navigation }) => (
-      <ListRow title="Mãe" onPress={() => navigation.push('Animal')} />
-    ),
-  },
-  { name: 'Animal', component: () => <Text>Animal</Text> },
+  { name: 'List', component: ListScreen },
+  { name: 'Animal', component: AnimalScreen },
 ];
 
 it('opens one screen for a double tap', async () => {
