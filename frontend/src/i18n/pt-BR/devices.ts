@@ -6,6 +6,7 @@ export const devices = {
   pills: {
     keyboard: 'Bastão por teclado',
     rfid: {
+      short: 'Bastão',
       unpaired: 'Parear bastão',
       connecting: 'Conectando bastão',
       connected: 'Bastão conectado',
@@ -14,6 +15,7 @@ export const devices = {
       incompatible: 'Bastão incompatível',
     },
     scale: {
+      short: 'Balança',
       unpaired: 'Parear balança',
       connecting: 'Conectando balança',
       connected: 'Balança conectada',
@@ -61,7 +63,7 @@ export const devices = {
   },
   keyboard: {
     label: 'Bastão em modo teclado',
-    hint: 'Para o bastão pareado nos ajustes do celular, que digita o número do chip',
+    hint: 'Pareado nos ajustes do celular, ele digita o chip',
   },
   protocols: {
     eid_text: { name: 'Leitor de chip', description: 'Envia o número do chip' },

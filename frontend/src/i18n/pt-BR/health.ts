@@ -73,7 +73,7 @@ export const health = {
     deleted: 'Aplicação excluída',
   },
   session: {
-    scope: 'Todos os animais desta pesagem',
+    scope: 'Todos os desta pesagem',
     everyAnimal: 'Todos os da pesagem',
     addAnother: 'Aplicar outro produto',
     explanation:
@@ -146,7 +146,7 @@ export const health = {
       empty: 'Quem receber um produto com carência aparece aqui até ser liberado.',
       hero: 'Em carência hoje',
       firstRelease: 'Próxima liberação',
-      lastRelease: 'Todos liberados em',
+      lastRelease: 'Última liberação',
       chart: 'Em carência por lote',
     },
   },

@@ -33,6 +33,7 @@ export const milk = {
     progress: '{{measuredCount, number}} de {{cowCount, number}}',
     discard: 'Descartar leite',
     hint: 'Deixe em branco se não mediu esta vaca.',
+    moveCows: 'Mover vacas',
     saveAndNext: 'Salvar e próxima',
     emptyTitle: 'Nenhuma vaca em lactação',
     emptyMessage: 'Mova as vacas para um lote de leite. A vaca seca volta a esta lista no parto.',

@@ -7,7 +7,7 @@ import { Icon, type PressHandler, Text, Touchable, useGuardedPress } from '@/com
 import { formatAnimalLabel } from '@/features/herd/labels';
 import { useToday } from '@/store';
 
-import { formatCheckResult, formatKeyDate, formatPregnancyDays } from '../labels';
+import { formatCheckResult, formatKeyDate } from '../labels';
 import type { CheckCandidate } from '../services/pregnancyChecks';
 import { FemaleRow } from './FemaleRow';
 
@@ -64,7 +64,7 @@ export function CheckRow({ female, onChange, onPressDays }: CheckRowProps): Reac
           />
         ))}
         <Touchable
-          aria-label={formatPregnancyDays(female.pregnancyDays) ?? t('breeding.check.daysQuestion')}
+          aria-label={female.pregnancyDays === null ? t('breeding.check.daysQuestion') : undefined}
           onPress={onPressDays}
           className="min-h-14 w-14 items-center justify-center rounded-control bg-brand-subtle"
         >

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  ActionBar,
-  Button,
   DetailGroup,
+  HeaderAction,
   RecordFallbackScreen,
   RowGroup,
   Screen,
@@ -57,7 +56,19 @@ export function BreedingEventDetailScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title={formatEventTitle(event)} />
+      <ScreenHeader
+        title={formatEventTitle(event)}
+        subtitle={t('breeding.title')}
+        actions={
+          canRecord && (
+            <HeaderAction
+              icon="trash-outline"
+              label={t('breeding.detail.delete')}
+              onPress={confirmAndDelete}
+            />
+          )
+        }
+      />
       <ScrollBody>
         <RowGroup>
           <AnimalRow animal={animal} trailing={null} />
@@ -71,16 +82,6 @@ export function BreedingEventDetailScreen(): ReactNode {
           ]}
         />
       </ScrollBody>
-      {canRecord && (
-        <ActionBar>
-          <Button
-            variant="dangerOutline"
-            icon="trash-outline"
-            label={t('breeding.detail.delete')}
-            onPress={confirmAndDelete}
-          />
-        </ActionBar>
-      )}
     </Screen>
   );
 }

@@ -58,7 +58,7 @@ function StatusRow({ female }: { female: Female }): ReactNode {
     <FemaleRow
       female={female}
       subtitle={status ? formatKeyDate(female, today) : t('breeding.list.noEvents')}
-      statusText={status && t(`breeding.statuses.${status}`)}
+
       trailing={status && <BreedingStatusPill status={status} />}
       onPress={() => navigation.navigate('AnimalDetail', { animalId: female.id })}
     />
@@ -135,7 +135,7 @@ export function BreedingScreen(): ReactNode {
         items={females ?? []}
         getKey={({ id }) => id}
         renderItem={(female) => <StatusRow female={female} />}
-        header={!hasNoFemales && controls}
+        header={females && !hasNoFemales && controls}
         empty={<EmptyFemaleList query={query} hasFilter={hasFilter} onClearFilter={clearFilter} />}
         {...pagingProps}
       />

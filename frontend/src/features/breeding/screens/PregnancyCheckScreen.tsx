@@ -111,9 +111,11 @@ export function PregnancyCheckScreen(): ReactNode {
           />
         )}
         header={
-          <FemaleListControls search={search} onChange={setSearch}>
-            <DateChip date={date} onChange={setDate} />
-          </FemaleListControls>
+          query.data && (
+            <FemaleListControls search={search} onChange={setSearch}>
+              <DateChip date={date} onChange={setDate} />
+            </FemaleListControls>
+          )
         }
         empty={
           <EmptyFemaleList

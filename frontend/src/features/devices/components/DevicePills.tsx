@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { HeaderPill } from '@/components/ui';
+import { HeaderPill, MAX_COMPACT_FONT_SCALE, useFontScale } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
 
 import { useDeviceConnection, useDevices } from '../hooks/useDevices';
@@ -12,8 +12,15 @@ function DevicePill({ type }: { type: DeviceType }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { devices, statuses, hasKeyboardReader } = useDevices();
+  const hasLargeText = useFontScale() > MAX_COMPACT_FONT_SCALE;
   const openDevices = (): void => navigation.navigate('Devices');
 
+  // A second row of pills would push the weight off a small screen.
+  if (hasLargeText && statuses[type] === 'connected') {
+    return (
+      <HeaderPill icon="checkmark" label={t(`devices.pills.${type}.short`)} onPress={openDevices} />
+    );
+  }
   if (devices.some((device) => device.type === type)) {
     const status = statuses[type];
     return (
@@ -35,7 +42,11 @@ function DevicePill({ type }: { type: DeviceType }): ReactNode {
     );
   }
   return (
-    <HeaderPill icon="add" label={t(`devices.pills.${type}.unpaired`)} onPress={openDevices} />
+    <HeaderPill
+      icon="add"
+      label={t(`devices.pills.${type}.unpaired`)}
+      onPress={() => navigation.navigate('DevicePairing', { type })}
+    />
   );
 }
 

@@ -38,7 +38,7 @@ function LogRow({ entry }: { entry: FrameLogEntry }): ReactNode {
             {entry.text}
           </Text>
           <Text variant="caption" weight="regular" color="secondary" isTabular>
-            {entry.hex}
+            {entry.hex.match(/../g)?.join(' ')}
           </Text>
         </>
       )}

@@ -91,6 +91,7 @@ function NearbyDevices({
   type: DeviceType;
   onSelect: (device: DiscoveredDevice) => unknown;
 }): ReactNode {
+  const navigation = useAppNavigation();
   const { phase, devices, restartScan } = useDeviceScan();
   if (phase === 'off' || phase === 'denied' || phase === 'unsupported') {
     return <UnavailableView state={phase} onRetry={restartScan} />;
@@ -123,6 +124,14 @@ function NearbyDevices({
               message={t('devices.scan.missingMessage')}
             />
             <Button icon="refresh" label={t('devices.scan.again')} onPress={restartScan} />
+            {type === 'rfid' && (
+              <Button
+                variant="outline"
+                icon="keyboard-outline"
+                label={t('devices.keyboard.label')}
+                onPress={() => navigation.popTo('Devices')}
+              />
+            )}
           </>
         )
       }

@@ -17,10 +17,12 @@ import {
   ChoiceField,
   FormSheet,
   IntegerField,
+  MAX_COMPACT_FONT_SCALE,
   pickChangedFields,
   Text,
   TextField,
   useConfirm,
+  useFontScale,
 } from '@/components/ui';
 import { useActiveFarmId } from '@/store';
 
@@ -60,6 +62,8 @@ export function ProductSheet({ product, onCreate, onClose }: ProductSheetProps):
         },
   });
   const { control } = form;
+  const hasLargeText = useFontScale() > MAX_COMPACT_FONT_SCALE;
+  const withdrawalClassName = hasLargeText ? undefined : 'flex-1';
 
   async function saveProduct(fields: ProductFields): Promise<void> {
     if (product) {
@@ -111,20 +115,20 @@ export function ProductSheet({ product, onCreate, onClose }: ProductSheetProps):
           label: t(`health.doseUnits.${value}`, { count: 1 }),
         }))}
       />
-      <View className="flex-row gap-3">
+      <View className={hasLargeText ? 'gap-3' : 'flex-row gap-3'}>
         <IntegerField
           control={control}
           name="meatWithdrawalDays"
           label={t('health.labels.meatWithdrawal')}
           unit={t('health.days')}
-          className="flex-1"
+          className={withdrawalClassName}
         />
         <IntegerField
           control={control}
           name="milkWithdrawalDays"
           label={t('health.labels.milkWithdrawal')}
           unit={t('health.days')}
-          className="flex-1"
+          className={withdrawalClassName}
         />
       </View>
       <Text variant="helper" color="secondary">

@@ -11,13 +11,16 @@ import type { TreatmentSummary } from '../repositories/treatmentRepository';
 export function TreatmentRow({ treatment }: { treatment: TreatmentSummary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { headCount, tag } = treatment;
   return (
     <ListRow
       icon="needle"
       title={formatTreatmentTitle(treatment)}
       subtitle={joinDetails(
         formatDate(treatment.date),
-        t('herd.animalCount', { count: treatment.headCount }),
+        headCount === 1 && tag !== null
+          ? t('herd.tagTitle', { tag })
+          : t('herd.animalCount', { count: headCount }),
       )}
       onPress={() => navigation.navigate('TreatmentDetail', { treatmentId: treatment.id })}
     />

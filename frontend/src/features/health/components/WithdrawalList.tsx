@@ -9,7 +9,9 @@ import {
   ListRow,
   ListSkeleton,
   QueryErrorView,
+  Text,
 } from '@/components/ui';
+import { formatCategory } from '@/features/herd/labels';
 import { usePagedItems } from '@/hooks/usePagedItems';
 import { joinDetails } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
@@ -37,15 +39,18 @@ export function WithdrawalList(): ReactNode {
       items={withdrawals}
       getKey={({ animalId }) => animalId}
       getSection={() => section}
-      renderItem={({ animalId, tag, productNames, ...endDates }) => (
+      renderItem={({ animalId, tag, category, sex, lotName, productNames, ...endDates }) => (
         <ListRow
           leading={<EarTag tag={tag} />}
-          title={joinDetails(!canPrintOnEarTag(tag) && tag, productNames)}
-          subtitle={formatWithdrawalEnds(endDates)}
-          subtitleColor="warning"
+          title={joinDetails(!canPrintOnEarTag(tag) && tag, formatCategory(category, sex), lotName)}
+          subtitle={productNames ?? undefined}
           trailing={null}
           onPress={() => navigation.navigate('AnimalDetail', { animalId })}
-        />
+        >
+          <Text variant="label" color="warning">
+            {formatWithdrawalEnds(endDates)}
+          </Text>
+        </ListRow>
       )}
       {...pagingProps}
       empty={

@@ -29,6 +29,8 @@ export interface TreatmentFacts extends Pick<
 
 export interface TreatmentSummary extends TreatmentFacts {
   headCount: number;
+  /** The tag of one of its animals. */
+  tag: string | null;
 }
 
 export const TREATMENT_COLUMNS = `treatments.id, treatments.createdAt, dose, treatments.doseUnit,
@@ -37,7 +39,14 @@ export const TREATMENT_COLUMNS = `treatments.id, treatments.createdAt, dose, tre
 
 const SELECT_SUMMARIES = `
   SELECT ${TREATMENT_COLUMNS}, treatments.date,
-    (SELECT count(*) FROM treatmentAnimals WHERE treatmentId = treatments.id) AS headCount
+    (SELECT count(*) FROM treatmentAnimals WHERE treatmentId = treatments.id) AS headCount,
+    (
+      SELECT survivor.tag
+      FROM treatmentAnimals
+      CROSS JOIN animals AS member ON member.id = animalId
+      CROSS JOIN animals AS survivor ON survivor.id = member.survivorId
+      WHERE treatmentId = treatments.id
+    ) AS tag
   FROM treatments
   LEFT JOIN healthProducts AS products ON products.id = treatments.productId
   WHERE treatments.farmId = :farmId AND treatments.deletedAt IS NULL

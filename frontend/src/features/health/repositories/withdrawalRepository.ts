@@ -13,6 +13,7 @@ export interface Withdrawal {
   category: Category;
   sex: Sex;
   lotId: string | null;
+  lotName: string | null;
   productNames: string | null;
   meatEndDate: CalendarDate | null;
   milkEndDate: CalendarDate | null;
@@ -45,6 +46,7 @@ function buildWithdrawalSql(fromClause: string, animalCondition: string): string
   // The first in-force condition reads no animal, so it skips expired doses in the index.
   return `
     SELECT animals.id AS animalId, animals.tag, animals.category, animals.sex, animals.lotId,
+      (SELECT name FROM lots WHERE id = animals.lotId) AS lotName,
       ltrim(group_concat(DISTINCT ' ' || products.name)) AS productNames,
       ${buildEndDateSql(MEAT_DAYS)} AS meatEndDate,
       ${buildEndDateSql(MILK_DAYS)} AS milkEndDate

@@ -4,11 +4,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CardList, Chip, ChipRow, EmptyView, NoResultsView, StatusPill } from '@/components/ui';
+import {
+  Button,
+  CardList,
+  Chip,
+  ChipRow,
+  EmptyView,
+  NoResultsView,
+  StatusPill,
+} from '@/components/ui';
 import { DateChip } from '@/features/breeding/components/DateChip';
 import { FemaleRow } from '@/features/breeding/components/FemaleRow';
 import { AnimalSearchField } from '@/features/herd/components/AnimalSearchField';
-import { joinDetails } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
 import { useCanRecordFieldWork } from '@/store';
 
 import { useCowSearch } from '../hooks/useCowSearch';
@@ -32,10 +40,7 @@ function CowRow({ cow, volumeLitres, onPress }: CowRowProps): ReactNode {
     <FemaleRow
       female={cow}
       subtitle={formatDaysInMilk(cow.daysInMilk)}
-      statusText={joinDetails(
-        isInWithdrawal && t('milk.entry.discard'),
-        formatLitres(volumeLitres),
-      )}
+
       trailing={<VolumeBox volumeLitres={volumeLitres} />}
       onPress={onPress}
     >
@@ -64,6 +69,7 @@ interface MilkingListProps {
 
 export function MilkingList({ cows, day, selection, onSelect }: MilkingListProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const canRecord = useCanRecordFieldWork();
   const { date, shift, cowId } = selection;
   const { litresByCowId } = day.shifts[shift];
@@ -118,7 +124,15 @@ export function MilkingList({ cows, day, selection, onSelect }: MilkingListProps
               icon="cow"
               title={t('milk.entry.emptyTitle')}
               message={t('milk.entry.emptyMessage')}
-            />
+            >
+              {canRecord && (
+                <Button
+                  icon="swap-horizontal"
+                  label={t('milk.entry.moveCows')}
+                  onPress={() => navigation.navigate('MovementForm')}
+                />
+              )}
+            </EmptyView>
           )
         }
       />

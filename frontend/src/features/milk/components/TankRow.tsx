@@ -6,10 +6,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet, ListRow, RowGroup } from '@/components/ui';
-import { formatDate, joinDetails } from '@/i18n';
+import { formatDate } from '@/i18n';
 import { useActiveFarmId, useCanRecordFieldWork } from '@/store';
 
-import { formatLitres } from '../labels';
 import { useRecordTankTotalMutation } from '../store/milkApi';
 import { VolumeBox } from './VolumeBox';
 import { VolumeField, type VolumeValues } from './VolumeField';
@@ -55,7 +54,7 @@ export function TankRow({ date, volumeLitres }: TankProps): ReactNode {
           icon="storage-tank-outline"
           title={t('milk.labels.tankTotal')}
           subtitle={formatDate(date)}
-          accessibilityLabel={joinDetails(t('milk.labels.tankTotal'), formatLitres(volumeLitres))}
+
           trailing={<VolumeBox volumeLitres={volumeLitres} />}
           onPress={canRecord ? () => setIsOpen(true) : undefined}
         />

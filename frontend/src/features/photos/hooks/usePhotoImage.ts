@@ -5,7 +5,7 @@ import { useActiveFarmId, useSyncStatus } from '@/store';
 import type { PhotoSummary } from '../repositories/photoRepository';
 import { useLoadPhotoUriQuery } from '../store/photosApi';
 
-type PhotoImage =
+export type PhotoImage =
   | { status: 'loaded'; uri: string }
   | { status: 'loading' }
   | { status: 'notUploaded' }

@@ -24,7 +24,7 @@ import {
 } from '@/i18n';
 import { useActiveFarm, useSyncNow } from '@/store';
 
-import { formatOutcome, getReadingTone, READING_ICONS } from '../labels';
+import { formatOutcome, formatTarget, getReadingTone, READING_ICONS } from '../labels';
 import type { ReadingSummary } from '../repositories/readingRepository';
 import type { ReadingDetail } from '../services/readingDetail';
 import { ReadingLocation } from './ReadingLocation';
@@ -46,6 +46,7 @@ function OutcomeCard({ reading }: { reading: ReadingSummary }): ReactNode {
           </Text>
           <Text variant="helper" color="secondary">
             {joinDetails(
+              formatTarget(reading),
               score !== null && t('readings.detail.score', { score }),
               formatRelativeTime(takenAt, now),
             )}

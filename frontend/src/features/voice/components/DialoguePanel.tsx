@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, IconTile, Notice, Text } from '@/components/ui';
+import { Button, ListRow, Notice } from '@/components/ui';
 
 import type { SavedRecord } from '../services/dialogue';
 import type { VoiceLoop, VoiceSnapshot } from '../services/VoiceLoop';
@@ -20,25 +20,23 @@ interface SavedRecordRowProps {
 function SavedRecordRow({ record, isDisabled, onUndo }: SavedRecordRowProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-3 py-1">
-      <IconTile icon="checkmark" />
-      <View className="flex-1">
-        <Text variant="bodyStrong">{t(`voice.saved.${record.command.action}`)}</Text>
-        <Text variant="helper" color="secondary">
-          {upperFirst(record.values)}
-        </Text>
-      </View>
-      {record.undo && (
-        <Button
-          variant="ghost"
-          icon="arrow-undo-outline"
-          label={t('common.actions.undo')}
-          isDisabled={isDisabled}
-          onPress={onUndo}
-          className="-mx-3"
-        />
-      )}
-    </View>
+    <ListRow
+      icon="checkmark"
+      title={t(`voice.saved.${record.command.action}`)}
+      subtitle={upperFirst(record.values)}
+      trailing={
+        record.undo && (
+          <Button
+            variant="ghost"
+            icon="arrow-undo-outline"
+            label={t('common.actions.undo')}
+            isDisabled={isDisabled}
+            onPress={onUndo}
+            className="-mx-3"
+          />
+        )
+      }
+    />
   );
 }
 
@@ -91,7 +89,7 @@ export function DialoguePanel({ loop, snapshot, onEdit }: DialoguePanelProps): R
             label={t('common.actions.cancel')}
             isDisabled={isProcessing}
             onPress={() => loop.cancel()}
-            className="flex-1"
+            className="grow"
           />
           <Button
             size="large"
@@ -99,7 +97,7 @@ export function DialoguePanel({ loop, snapshot, onEdit }: DialoguePanelProps): R
             label={t('common.actions.confirm')}
             isDisabled={isProcessing || !pending.plan}
             onPress={() => loop.confirm()}
-            className="flex-1"
+            className="grow"
           />
         </View>
       )}

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button, Text } from '@/components/ui';
 import { useIsTallScreen } from '@/hooks/useIsTallScreen';
@@ -60,6 +60,32 @@ export function ListeningStage({
   const { phase, transcript, dialogue, errorCode } = snapshot;
   const hasQuestion = Boolean(dialogue.pending?.plan) || dialogue.isUndoPending;
   const status = phase === 'listening' && hasQuestion ? 'awaitingConfirmation' : phase;
+  const microphone = (
+    <MicrophoneButton
+      phase={phase}
+      diameter={isTallScreen ? 164 : 96}
+      onPress={() => (phase === 'paused' ? void loop.start() : loop.pause('user'))}
+    />
+  );
+
+  // The pending command takes most of a small screen.
+  if (!isTallScreen && dialogue.pending && errorCode === null) {
+    return (
+      <View className="flex-1 flex-row items-center gap-3 px-4">
+        {microphone}
+        <View className="flex-1 gap-1">
+          <Text variant="caption" color="inverseMuted">
+            {t(`voice.status.${status}`)}
+          </Text>
+          {transcript !== '' && (
+            <Text variant="label" color="inverse" numberOfLines={2}>
+              {t('voice.quotation', { text: transcript })}
+            </Text>
+          )}
+        </View>
+      </View>
+    );
+  }
 
   return (
     <ScrollView
@@ -70,13 +96,7 @@ export function ListeningStage({
         errorCode !== null && 'justify-center',
       )}
     >
-      {(errorCode === null || !dialogue.pending) && (
-        <MicrophoneButton
-          phase={phase}
-          diameter={isTallScreen ? 164 : 96}
-          onPress={() => (phase === 'paused' ? void loop.start() : loop.pause('user'))}
-        />
-      )}
+      {(errorCode === null || !dialogue.pending) && microphone}
       {errorCode === null ? (
         <>
           <Text variant="helper" color="inverseMuted" className="mt-2 text-center">

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FloatingAction, Icon, Text, Touchable } from '@/components/ui';
+import { FloatingAction, Icon, MAX_COMPACT_FONT_SCALE, Text, Touchable } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
 import { useCanRecordFieldWork, useSyncStatus } from '@/store';
 import { shadows } from '@/theme';
@@ -14,11 +14,16 @@ function OfflinePill({ onPress }: { onPress: () => void }): ReactNode {
   return (
     <Touchable
       onPress={onPress}
-      className="absolute right-4 min-h-touch max-w-40 flex-row items-center gap-2 rounded-full border border-surface-outline bg-surface-card px-3 py-1"
+      className="absolute right-4 min-h-touch max-w-44 flex-row items-center gap-2 rounded-full border border-surface-outline bg-surface-card px-3 py-1"
       style={{ bottom: insets.bottom + 16, boxShadow: shadows.floating }}
     >
       <Icon name="mic-off" size={20} color="secondary" />
-      <Text variant="caption" color="secondary" className="shrink">
+      <Text
+        variant="caption"
+        color="secondary"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        className="shrink"
+      >
         {t('voice.failureTitles.voice_offline')}
       </Text>
     </Touchable>

@@ -17,7 +17,7 @@ export function AnimalLinkRow({ animal, onSelect }: AnimalLinkRowProps): ReactNo
   return (
     <>
       {animal ? (
-        <AnimalRow animal={animal} onPress={() => setIsOpen(true)} />
+        <AnimalRow animal={animal} trailing={undefined} onPress={() => setIsOpen(true)} />
       ) : (
         <ListRow
           icon="search-outline"

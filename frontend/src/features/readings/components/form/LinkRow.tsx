@@ -1,9 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, OptionSheet } from '@/components/ui';
+import { Button, ListRow, OptionSheet } from '@/components/ui';
+import { NewNameSheet } from '@/features/herd/components/pickers/NewNameSheet';
 import { useNameOptions } from '@/features/herd/hooks/useNameOptions';
 import { joinDetails } from '@/i18n';
+import { useCanEdit } from '@/store';
 
 interface LinkRowProps {
   tableName: 'lots' | 'paddocks';
@@ -16,7 +18,8 @@ interface LinkRowProps {
 export function LinkRow({ tableName, rowId, subtitle, onSelect }: LinkRowProps): ReactNode {
   const { t } = useTranslation();
   const options = useNameOptions(tableName, rowId);
-  const [isOpen, setIsOpen] = useState(false);
+  const canCreate = useCanEdit('herd');
+  const [openSheet, setOpenSheet] = useState<'options' | 'creation' | null>(null);
   const label = t(`herd.named.${tableName}.label`);
   const name = options.find((option) => option.value === rowId)?.label;
   const title = name ?? t(`readings.target.pick.${tableName}`);
@@ -28,16 +31,33 @@ export function LinkRow({ tableName, rowId, subtitle, onSelect }: LinkRowProps):
         titleColor={name ? 'primary' : 'brand'}
         subtitle={subtitle}
         accessibilityLabel={`${label}: ${joinDetails(title, subtitle)}`}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setOpenSheet('options')}
       />
       <OptionSheet
-        isOpen={isOpen}
+        isOpen={openSheet === 'options'}
         title={label}
         options={[...options, { value: null, label: t(`herd.named.${tableName}.none`) }]}
         value={rowId}
         onSelect={onSelect}
-        onClose={() => setIsOpen(false)}
+        onClose={() => setOpenSheet(null)}
+        footer={
+          canCreate && (
+            <Button
+              variant="outline"
+              icon="add"
+              label={t(`herd.named.${tableName}.create`)}
+              onPress={() => setOpenSheet('creation')}
+            />
+          )
+        }
       />
+      {openSheet === 'creation' && (
+        <NewNameSheet
+          tableName={tableName}
+          onCreate={onSelect}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
     </>
   );
 }

@@ -118,13 +118,15 @@ export function ReadingForm({ initialDraft }: { initialDraft: ReadingDraft }): R
           target={linkedTarget.data}
           fixState={fixState}
         />
-        <GpsNotice fixState={fixState} onRetry={retryFix} />
+
         <OutcomeField
           key={values.type}
           control={control}
           type={values.type}
           target={linkedTarget.data}
         />
+        {/* Below the outcome, so that a late GPS failure does not move it under the finger. */}
+        <GpsNotice fixState={fixState} onRetry={retryFix} />
         <PhotosField
           control={control}
           readingId={readingId}

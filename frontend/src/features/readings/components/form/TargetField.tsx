@@ -3,7 +3,7 @@ import type { ReadingType } from '@aboio/domain/readings';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
-import { Notice, RowGroup } from '@/components/ui';
+import { Field, RowGroup } from '@/components/ui';
 import { useEidScan } from '@/features/devices/hooks/useEidScan';
 import type { AnimalSummary } from '@/features/herd/repositories/animalRepository';
 import { useLazyFindAnimalByEidQuery } from '@/features/herd/store/animalsApi';
@@ -69,7 +69,12 @@ export function TargetField({
   });
 
   return (
-    <>
+    <Field
+      ref={field.ref}
+      label={t(type === 'animal' ? 'readings.target.animalQuestion' : 'readings.target.question')}
+      error={fieldState.error}
+    >
+      {' '}
       <RowGroup>
         {type === 'animal' && <AnimalLinkRow animal={animal} onSelect={selectAnimal} />}
         <LinkRow
@@ -87,9 +92,6 @@ export function TargetField({
           onSelect={(lotId) => field.onChange({ ...field.value, lotId })}
         />
       </RowGroup>
-      {fieldState.error?.message !== undefined && (
-        <Notice tone="error" message={fieldState.error.message} />
-      )}
-    </>
+    </Field>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui';
+import { Button, MAX_COMPACT_FONT_SCALE, useFontScale } from '@/components/ui';
 import { useDevices } from '@/features/devices/hooks/useDevices';
 import { useWeightConfirmation } from '@/features/weighing/hooks/useWeightConfirmation';
 
@@ -21,6 +21,7 @@ export function ChuteActions({ visit, controller, onOpenSheet }: ChuteActionsPro
   const { t } = useTranslation();
   const saveWithConfirmation = useWeightConfirmation();
   const hasScale = useDevices().statuses.scale === 'connected';
+  const hasLargeText = useFontScale() > MAX_COMPACT_FONT_SCALE;
   const { id: visitId, animal, conflictingAnimal, weightKg } = visit;
 
   if (animal && conflictingAnimal) {
@@ -43,7 +44,7 @@ export function ChuteActions({ visit, controller, onOpenSheet }: ChuteActionsPro
         <Button
           size="large"
           variant="outline"
-          icon="link"
+          icon={hasLargeText ? undefined : 'link'}
           label={t('weighingSessions.attach.action')}
           onPress={() => onOpenSheet({ kind: 'attach', eid: animal.id })}
         />
@@ -68,7 +69,7 @@ export function ChuteActions({ visit, controller, onOpenSheet }: ChuteActionsPro
       <Button
         size="large"
         variant={isTypingOnly ? 'primary' : 'outline'}
-        icon="keypad-outline"
+        icon={hasLargeText ? undefined : 'keypad-outline'}
         className={isTypingOnly ? 'flex-1' : undefined}
         label={isTypingOnly ? typingLabel : t('weighingSessions.chute.type')}
         onPress={() =>

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Button, Notice } from '@/components/ui';
 import { useWeightConfirmation } from '@/features/weighing/hooks/useWeightConfirmation';
-import { formatKg, translateErrorCode } from '@/i18n';
+import { formatKg, translateError, translateErrorCode } from '@/i18n';
+import { logUnexpectedError } from '@/i18n/errors';
 
 import { formatChuteAnimal, formatChuteGain } from '../../labels';
 import type { ChuteAnimal } from '../../repositories/chuteRepository';
@@ -30,20 +31,30 @@ export function WeightKeypadSheet({
   const { t } = useTranslation();
   const saveWithConfirmation = useWeightConfirmation();
   const [text, setText] = useState('');
+  const [failureText, setFailureText] = useState<string | null>(null);
   const weightKg = parseDecimal(text) ?? 0;
   const isValid = weightKgSchema.safeParse(weightKg).success;
+  const caption = isValid
+    ? formatChuteGain(animal, weightKg)
+    : translateErrorCode('weight_out_of_range');
 
-  function saveWeight(): Promise<unknown> {
-    return saveWithConfirmation(async (isChangeConfirmed) => {
-      await controller.saveWeighing({
-        visitId,
-        animal,
-        weightKg,
-        source: 'manual',
-        isChangeConfirmed,
+  /** A toast would cover the keys, so a failure replaces the caption. */
+  async function saveWeight(): Promise<void> {
+    try {
+      await saveWithConfirmation(async (isChangeConfirmed) => {
+        await controller.saveWeighing({
+          visitId,
+          animal,
+          weightKg,
+          source: 'manual',
+          isChangeConfirmed,
+        });
+        onClose();
       });
-      onClose();
-    });
+    } catch (error) {
+      logUnexpectedError(error);
+      setFailureText(translateError(error));
+    }
   }
 
   return (
@@ -71,15 +82,16 @@ export function WeightKeypadSheet({
       )}
       <Keypad
         text={text}
-        onChangeText={setText}
+        onChangeText={(updateText) => {
+          setFailureText(null);
+          setText(updateText);
+        }}
         separator=","
         pattern={WEIGHT_PATTERN}
         placeholder="0"
         unit={t('common.units.kg')}
-        caption={
-          isValid ? formatChuteGain(animal, weightKg) : translateErrorCode('weight_out_of_range')
-        }
-        isInvalid={weightKg > MAX_WEIGHT_KG}
+        caption={failureText ?? caption}
+        isInvalid={failureText !== null || weightKg > MAX_WEIGHT_KG}
       />
     </BottomSheet>
   );
