@@ -59,6 +59,13 @@ test('empty and denied states', async ({ device }) => {
   await device.choose('Cerca quebrada');
   await device.tap('Salvar leitura');
   await saveScreenshotsWithText(device, 'reading-form-invalid', 'Escolha o piquete ou o lote');
+  await device.tap('Piquete:');
+  await device.confirm('Novo piquete');
+  await device.fill('Nome', 'Pasto da Sede');
+  await device.confirm('Salvar');
+  await device.runControl('location.grant');
+  await device.runControl('lifecycle.foreground');
+  await saveScreenshotsWithText(device, 'reading-form-new-paddock', 'GPS com precisão');
 });
 
 test('draft and failed upload', async ({ nodePhone, openDevice }) => {

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowGroup } from '@/components/ui';
+import { ListRow, RowGroup, SectionErrorNotice } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId, useToday } from '@/store';
 
@@ -14,18 +14,23 @@ export function TroughRoundLink(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   // A covered screen stays mounted, and this query would otherwise run after each weighing.
-  const { data: round, error } = useGetTroughRoundQuery(
+  const {
+    data: round,
+    error,
+    refetch,
+  } = useGetTroughRoundQuery(
     { farmId: useActiveFarmId(), today: useToday() },
     { skip: !useIsFocused() },
   );
 
-  if (!error && !round?.pending.length && !round?.completed.length) return null;
+  if (error) return <SectionErrorNotice onRetry={refetch} />;
+  if (!round || round.pending.length + round.completed.length === 0) return null;
   return (
     <RowGroup>
       <ListRow
-        icon={round?.pending.length === 0 ? 'checkmark-done' : 'footsteps-outline'}
+        icon={round.pending.length === 0 ? 'checkmark-done' : 'footsteps-outline'}
         title={t('readings.round.title')}
-        subtitle={round && !error ? formatRoundProgress(round) : t('common.states.errorTitle')}
+        subtitle={formatRoundProgress(round)}
         onPress={() => navigation.navigate('TroughRound')}
       />
     </RowGroup>
