@@ -74,7 +74,6 @@ export function TargetField({
       label={t(type === 'animal' ? 'readings.target.animalQuestion' : 'readings.target.question')}
       error={fieldState.error}
     >
-      {' '}
       <RowGroup>
         {type === 'animal' && <AnimalLinkRow animal={animal} onSelect={selectAnimal} />}
         <LinkRow
