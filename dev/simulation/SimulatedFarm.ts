@@ -120,6 +120,9 @@ export class SimulatedFarm {
         this.backup = await createFarmBackup(server.pool, farm.id);
         return;
       case 'restoreBackup':
+        for (const index of step.lostPhoneIndexes) {
+          await getItem(phones, index).reinstallApp();
+        }
         return this.restoreBackup();
     }
   }

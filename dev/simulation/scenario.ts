@@ -35,7 +35,8 @@ export type Step =
   | { kind: 'setPermissions'; memberIndex: number; permissions: Permissions }
   | { kind: 'revokeMember'; memberIndex: number }
   | { kind: 'retryFailures' | 'discardFailures' | 'reinstallApp'; phoneIndex: number }
-  | { kind: 'createBackup' | 'restoreBackup' };
+  | { kind: 'createBackup' }
+  | { kind: 'restoreBackup'; lostPhoneIndexes: number[] };
 
 const phoneIndex = fc.nat(PHONE_COUNT - 1);
 const memberIndex = fc.nat(MEMBER_COUNT - 1);
@@ -123,7 +124,14 @@ const WEIGHTED_STEPS: [weight: number, arbitrary: fc.Arbitrary<Step>][] = [
   [3, fc.record({ kind: fc.constantFrom('retryFailures', 'discardFailures'), phoneIndex })],
   [1, fc.record({ kind: fc.constant('revokeMember'), memberIndex })],
   [1, fc.record({ kind: fc.constant('reinstallApp'), phoneIndex })],
-  [3, fc.record({ kind: fc.constantFrom('createBackup', 'restoreBackup') })],
+  [1, fc.record({ kind: fc.constant('createBackup') })],
+  [
+    2,
+    fc.record({
+      kind: fc.constant('restoreBackup'),
+      lostPhoneIndexes: fc.uniqueArray(phoneIndex, { maxLength: PHONE_COUNT - 1 }),
+    }),
+  ],
 ];
 
 export const scenarioArbitrary: fc.Arbitrary<Step[]> = fc.array(
