@@ -2,6 +2,8 @@ import { roundToDecimals } from '@aboio/domain/numbers';
 import { range } from 'es-toolkit';
 
 const TARGET_SECTION_COUNT = 4;
+/** Keeps neighboring ticks distinct when their labels have three significant digits. */
+const MIN_RELATIVE_SPAN = 0.04;
 
 export interface Axis {
   minimum: number;
@@ -13,7 +15,8 @@ export interface Axis {
 export function createAxis(values: readonly number[]): Axis {
   const lowest = values.length > 0 ? Math.min(...values) : 0;
   const highest = Math.max(lowest, ...values);
-  const span = highest - lowest || Math.abs(highest) || 1;
+  const valueSpan = highest - lowest || Math.abs(highest) || 1;
+  const span = Math.max(valueSpan, MIN_RELATIVE_SPAN * Math.abs(highest));
   const roughStep = Math.max(span / TARGET_SECTION_COUNT, values.every(Number.isInteger) ? 1 : 0);
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));
   const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= roughStep) ?? 10);
