@@ -58,7 +58,7 @@ export function SignInScreen(): ReactNode {
         variant="ghost"
         label={t('auth.reset.action')}
         onPress={() => navigation.navigate('ResetCodeRequest', { email: form.getValues('email') })}
-        className="-my-3 -mr-3 self-end"
+        className="-my-2 -mr-3 self-end"
       />
       <FormErrorNotice control={form.control} />
       <Button label={t('auth.signIn')} isBusy={isPending} onPress={submit} />

@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { compact } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -39,8 +40,7 @@ export function ValueRow({
 }: ValueRowProps): ReactNode {
   return (
     <Touchable
-      aria-label={`${label}: ${valueText}`}
-      accessibilityHint={description}
+      aria-label={`${label}: ${compact([description, valueText]).join(', ')}`}
       onPress={onPress}
       className="min-h-14 flex-row items-center gap-3 py-2.5"
     >
@@ -49,7 +49,7 @@ export function ValueRow({
           {label}
         </Text>
         {description !== undefined && (
-          <Text aria-hidden variant="helper" color="secondary" numberOfLines={1}>
+          <Text variant="helper" color="secondary" numberOfLines={1}>
             {description}
           </Text>
         )}

@@ -35,15 +35,14 @@ export function PolygonCard({ paddock, canEdit }: PolygonCardProps): ReactNode {
   return (
     <Card title={t('herd.labels.polygon')}>
       {measures ? (
-        <Touchable
-          aria-label={t('paddocks.polygon.openMap')}
-          onPress={() => navigation.navigate('PaddockMap', { paddockId: paddock.id })}
-          className="h-36"
-        >
-          <View aria-hidden className="flex-1">
-            <StaticMap {...layers} />
-          </View>
-        </Touchable>
+        <View className="h-36">
+          <StaticMap {...layers} />
+          <Touchable
+            aria-label={t('paddocks.polygon.openMap')}
+            onPress={() => navigation.navigate('PaddockMap', { paddockId: paddock.id })}
+            className="absolute inset-0 active:bg-surface-card"
+          />
+        </View>
       ) : (
         <Text variant="helper" color="secondary">
           {t('paddocks.polygon.missing')}
