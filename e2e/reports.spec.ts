@@ -78,7 +78,7 @@ test('a ranking over chosen dates opens the animal of a row', async ({ nodePhone
   await device.pickDate('Até', '2020-03-31');
   await device.confirm('Aplicar');
   await expect(device.page.getByRole('group', { name: 'Melhor GMD' })).toContainText('1,000');
-  await device.tap('007');
+  await device.tap('Brinco 007');
 
   await expect(device.page.getByRole('button', { name: 'Pesar' })).toBeVisible();
 });
