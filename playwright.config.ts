@@ -15,6 +15,12 @@ const GRACEFUL_SHUTDOWN = { signal: 'SIGTERM', timeout: 10_000 } as const;
 /** Covers an export with an empty Metro cache, on a machine that is running the other tests. */
 const SERVER_START_TIMEOUT_MS = 1_200_000;
 
+/** The production export runs faster, and only development mode logs React's warnings. */
+const PREVIEW_COMMAND =
+  process.env.PREVIEW_MODE === 'development'
+    ? 'npm start --workspace dev/app'
+    : 'npm run export --workspace dev/app && npm run serve --workspace dev/app';
+
 function findChromium(): string {
   // The headless shell opens a context in half the time that the full browser takes.
   const command =
@@ -71,7 +77,9 @@ export default defineConfig({
       gracefulShutdown: GRACEFUL_SHUTDOWN,
     },
     {
-      command: `npm run export --workspace dev/app && npm run serve --workspace dev/app -- --port ${PREVIEW_PORT}`,
+      command: `${PREVIEW_COMMAND} -- --port ${PREVIEW_PORT}`,
+      // Stops Expo from downloading the desktop debugger.
+      env: { EXPO_UNSTABLE_HEADLESS: '1' },
       url: PREVIEW_URL,
       timeout: SERVER_START_TIMEOUT_MS,
       reuseExistingServer: !process.env.CI,
