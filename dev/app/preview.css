@@ -28,3 +28,8 @@ main div[style*='display: none'] {
   display: flex !important;
   visibility: hidden;
 }
+
+/* On a phone, text that may shrink becomes narrower than its longest word. */
+:where(main [dir='auto']) {
+  min-width: 0;
+}

@@ -4,8 +4,9 @@ import { ActivityIndicator } from 'react-native';
 
 import { type ForegroundColor, foregroundColors } from '@/theme';
 
+import { FittedLabel } from '../content/FittedLabel';
+import { MAX_COMPACT_FONT_SCALE } from '../content/fontScale';
 import { Icon, type IconName } from '../content/Icon';
-import { Text } from '../content/Text';
 import { Touchable } from './Touchable';
 import { type LabeledAction, useGuardedPress } from './useGuardedPress';
 
@@ -62,13 +63,13 @@ export function Button({
     >
       {hasSpinner && <ActivityIndicator aria-hidden color={foregroundColors[color]} />}
       {icon && !hasSpinner && <Icon name={icon} size={isLarge ? 26 : 22} color={color} />}
-      <Text
+      <FittedLabel
+        label={label}
         variant={isLarge ? 'heading' : 'bodyStrong'}
         color={color}
+        maxFontSizeMultiplier={isLarge ? MAX_COMPACT_FONT_SCALE : undefined}
         className="shrink text-center"
-      >
-        {label}
-      </Text>
+      />
     </Touchable>
   );
 }

@@ -6,6 +6,7 @@ import type { ForegroundColor } from '@/theme';
 
 import { Touchable } from '../buttons/Touchable';
 import { Card } from './Card';
+import { FittedLabel } from './FittedLabel';
 import { MetricValue, type MetricValueProps } from './MetricValue';
 import { Text } from './Text';
 
@@ -21,21 +22,6 @@ function getGroupProps(label: string, { value, unit = '' }: MetricValueProps): V
     'aria-label': label,
     accessibilityValue: { text: `${value} ${unit}` },
   };
-}
-
-/** A single word shrinks to fit, because it could only wrap between letters. */
-function MetricLabel({ label, color }: { label: string; color: ForegroundColor }): ReactNode {
-  const isOneWord = !label.includes(' ');
-  return (
-    <Text
-      variant="caption"
-      color={color}
-      adjustsFontSizeToFit={isOneWord}
-      numberOfLines={isOneWord ? 1 : undefined}
-    >
-      {label}
-    </Text>
-  );
 }
 
 interface MetricTileProps extends MetricProps {
@@ -56,7 +42,7 @@ export function MetricTile({
   );
   const content = (
     <>
-      <MetricLabel label={label} color="muted" />
+      <FittedLabel label={label} color="muted" />
       <MetricValue {...valueProps} />
     </>
   );
@@ -84,7 +70,7 @@ export function MetricRow({ children }: PropsWithChildren): ReactNode {
 export function HeaderMetric({ label, ...valueProps }: MetricProps & MetricValueProps): ReactNode {
   return (
     <View {...getGroupProps(label, valueProps)} className="flex-1 justify-between">
-      <MetricLabel label={label} color="inverseMuted" />
+      <FittedLabel label={label} color="inverseMuted" />
       <MetricValue color="inverse" {...valueProps} />
     </View>
   );

@@ -42,12 +42,13 @@ export function Text({
   color = 'primary',
   weight = DEFAULT_WEIGHTS[variant],
   isTabular = false,
+  maxFontSizeMultiplier = getMaxFontScale(variant),
   style,
   ...textProps
 }: TextProps): ReactNode {
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         { ...typography[variant], fontFamily: fonts[weight], color: foregroundColors[color] },
         variant === 'overline' && { textTransform: 'uppercase' },
