@@ -42,7 +42,7 @@ export function MetricTile({
   );
   const content = (
     <>
-      <FittedLabel label={label} color="muted" />
+      <FittedLabel label={label} variant="caption" color="muted" />
       <MetricValue {...valueProps} />
     </>
   );
@@ -70,7 +70,7 @@ export function MetricRow({ children }: PropsWithChildren): ReactNode {
 export function HeaderMetric({ label, ...valueProps }: MetricProps & MetricValueProps): ReactNode {
   return (
     <View {...getGroupProps(label, valueProps)} className="flex-1 justify-between">
-      <FittedLabel label={label} color="inverseMuted" />
+      <FittedLabel label={label} variant="caption" color="inverseMuted" />
       <MetricValue color="inverse" {...valueProps} />
     </View>
   );
