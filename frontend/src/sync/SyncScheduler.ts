@@ -108,6 +108,7 @@ export class SyncScheduler {
     clearTimeout(this.timer);
     this.updateStatus({ isSyncing: true });
     const errorCodes: Record<string, string> = {};
+    let hasReadFailed = false;
     try {
       this.pendingFingerprint = await getPendingFingerprint(this.options.database);
       for (const { id: farmId } of await listFarms(this.options.database)) {
@@ -120,16 +121,18 @@ export class SyncScheduler {
           });
       }
     } catch (error) {
+      hasReadFailed = true;
       this.options.onUnexpectedError(error);
     }
     const codes = Object.values(errorCodes);
     this.updateStatus({
       isSyncing: false,
-      isOnline: !codes.includes('no_connection'),
+      // A run that sent no request says nothing about the connection.
+      isOnline: hasReadFailed ? this.status.isOnline : !codes.includes('no_connection'),
       pull: null,
       errorCodes,
     });
-    this.scheduleNextRun(codes.length > 0);
+    this.scheduleNextRun(hasReadFailed || codes.length > 0);
   }
 
   private classifyFailure(error: unknown): string {

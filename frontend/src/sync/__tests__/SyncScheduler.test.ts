@@ -7,6 +7,8 @@ import { ConnectionError } from '@/api/errors';
 import { getOutboxCounts } from '../outbox';
 import { SyncScheduler } from '../SyncScheduler';
 
+const READ_ERROR = new Error('disk I/O error');
+
 async function startScheduler() {
   const { phone } = await createTestFarm();
   const state = { isServerReachable: true, runCount: 0, status: null, notifyNetworkChange: null };
@@ -25,7 +27,7 @@ async function startScheduler() {
         : Promise.reject(new ConnectionError('timeout'));
     },
     onStatusChange: (status) => (state.status = status),
-    onUnexpectedError: expect.unreachable,
+    onUnexpectedError: (error) => expect(error).toBe(READ_ERROR),
   });
   scheduler.start();
   await vi.advanceTimersByTimeAsync(0);
@@ -78,6 +80,15 @@ describe('SyncScheduler', () => {
 
   it('reports offline when the server is unreachable', async () => {
     const { state } = await startWithFailedRun();
+
+    expect(state.status.isOnline).toBe(false);
+  });
+
+  it('stays offline when a run cannot read the database', async () => {
+    const { phone, scheduler, state } = await startWithFailedRun();
+    vi.spyOn(phone.database, 'getOne').mockRejectedValueOnce(READ_ERROR);
+
+    await scheduler.syncNow();
 
     expect(state.status.isOnline).toBe(false);
   });
