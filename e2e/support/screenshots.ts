@@ -74,7 +74,7 @@ export async function saveSubmitStates(
   await saveScreenshots(device, `${name}-saving`);
 
   await device.runControl('database.failWrites');
-  await expect(device.getText('Algo deu errado').first()).toBeVisible();
+  await expect(device.getText(/Não foi possível concluir|Algo deu errado/).first()).toBeVisible();
   await saveScreenshots(device, `${name}-save-failed`);
 
   await device.runControl('database.restore');

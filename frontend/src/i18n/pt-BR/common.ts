@@ -37,6 +37,7 @@ export const common = {
     noOptions: 'Nada cadastrado ainda.',
     showPassword: 'Mostrar senha',
     hidePassword: 'Ocultar senha',
+    submitFailed: 'Não foi possível concluir. O que você preencheu continua aqui. Tente de novo.',
     discardTitle: 'Descartar alterações?',
     discardMessage: 'O que você preencheu ainda não foi salvo.',
     discard: 'Descartar',

@@ -79,3 +79,12 @@ it('announces the error of a field with its label', async () => {
     { queue: true },
   );
 });
+
+it('says that the input is kept when a save fails unexpectedly', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  await openEditedForm({ onSubmit: () => Promise.reject(new Error('write failed')) });
+
+  await tap('Salvar');
+
+  expect(screen.getByText(/O que você preencheu continua aqui/)).toBeOnTheScreen();
+});

@@ -8,7 +8,7 @@ import {
 } from 'react-hook-form';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { getErrorCode, logUnexpectedError, translateError, translateErrorCode } from '@/i18n';
+import { getErrorCode, logUnexpectedError, t, translateError, translateErrorCode } from '@/i18n';
 
 import { Notice } from '../content/Notice';
 import { TRANSLATED_ERROR_TYPE } from './Field';
@@ -30,8 +30,10 @@ export function createSubmitHandler<Values extends FieldValues, Output>(
       await form.handleSubmit((values) => onSubmit(values))();
     } catch (error) {
       logUnexpectedError(error);
-      const fieldError = { type: TRANSLATED_ERROR_TYPE, message: translateError(error) };
-      form.setError(errorFields[getErrorCode(error)] ?? 'root', fieldError, { shouldFocus: true });
+      const code = getErrorCode(error);
+      const message = code === 'unexpected' ? t('common.form.submitFailed') : translateError(error);
+      const fieldError = { type: TRANSLATED_ERROR_TYPE, message };
+      form.setError(errorFields[code] ?? 'root', fieldError, { shouldFocus: true });
     }
   };
 }
