@@ -1,6 +1,5 @@
 import { Readable } from 'node:stream';
 
-import { v7 as createId } from 'uuid';
 import { expect, it } from 'vitest';
 
 import { startReplica } from '@dev/reliability/replica.ts';
