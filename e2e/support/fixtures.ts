@@ -109,7 +109,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     });
   },
 
-  launchDevice: async ({ pagePool }, use) => {
+  launchDevice: async ({ pagePool }, use, testInfo) => {
     const pages: Page[] = [];
 
     await use(async (account, farmId) => {
@@ -125,7 +125,8 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     });
 
     for (const page of pages.reverse()) {
-      await pagePool.releasePage(page);
+      // Playwright adds a page's content to the failure report when its context closes.
+      await (testInfo.errors.length > 0 ? page.context().close() : pagePool.releasePage(page));
     }
     expect(pagePool.takeErrors(), 'browser console errors').toEqual([]);
   },
