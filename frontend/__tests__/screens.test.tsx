@@ -47,6 +47,13 @@ function countMounted(component) {
   return screen.UNSAFE_queryAllByType(component).length;
 }
 
+/** A phone refuses a string outside `Text`, and the test renderer accepts it. */
+function listStringsOutsideText() {
+  return screen
+    .UNSAFE_queryAllByType('View')
+    .flatMap(({ children }) => children.filter((child) => typeof child === 'string'));
+}
+
 async function expectToLoad(component, route) {
   const logError = jest.spyOn(console, 'error').mockClear();
 
@@ -56,6 +63,7 @@ async function expectToLoad(component, route) {
   }
 
   expect(logError.mock.calls).toEqual([]);
+  expect(listStringsOutsideText()).toEqual([]);
   expect(countMounted(component)).toBe(1);
   expect(countMounted(Skeleton)).toBe(0);
   expect(countMounted(QueryErrorView)).toBe(0);
