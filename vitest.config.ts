@@ -36,6 +36,8 @@ export default defineConfig({
     exclude: ['**/node_modules/**', 'frontend/src/platform/native/**'],
     // No test mocks a module, so files share one import of NestJS and the app.
     isolate: false,
+    // The default is one worker on two cores, which then idles while it waits for PostgreSQL.
+    maxWorkers: '100%',
     unstubEnvs: true,
     testTimeout: 120_000,
     hookTimeout: 120_000,
