@@ -125,6 +125,6 @@ it('reports the animals in withdrawal today', async () => {
   expect(await readReportFigures(phone, withdrawalsReport)).toEqual({
     'Em carência hoje': 2,
     'Próxima liberação': '2027-03-30',
-    'Todos liberados em': '2027-04-08',
+    'Última liberação': '2027-04-08',
   });
 });
