@@ -50,10 +50,20 @@ test('password reset', async ({ launchDevice, owner, pool }) => {
   await device.saveScreenshots('farm-picker-menu');
 });
 
-test('subscription', async ({ device }) => {
+test('subscription', async ({ device, owner, pool }) => {
   await openMoreItem(device, 'Assinatura');
   await device.saveScreenshots('subscription-active');
 
+  await pool.query(
+    `UPDATE users SET subscription_expires_at = now() + interval '3 days' WHERE id = $1`,
+    [owner.id],
+  );
+  await device.tap('Verificar assinatura');
+  await device.tap('Voltar');
+  await expect(device.getText('A assinatura vence em 3 dias').last()).toBeVisible();
+  await device.saveScreenshots('subscription-expiring');
+
+  await device.tap('A assinatura vence');
   await setSubscriptionState(device, 'expire');
   await expect(device.getText('Venceu em')).toBeVisible();
   await device.saveScreenshots('subscription-read-only');

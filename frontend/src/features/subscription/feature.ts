@@ -1,7 +1,7 @@
 import { t } from '@/i18n';
 import type { Feature } from '@/registry/feature';
 
-import { ReadOnlyBanner } from './components/ReadOnlyBanner';
+import { SubscriptionBanner } from './components/SubscriptionBanner';
 import { SubscriptionScreen } from './screens/SubscriptionScreen';
 
 declare module '@/navigation/routes' {
@@ -14,7 +14,7 @@ declare module '@/navigation/routes' {
 
 export const subscriptionFeature: Feature = {
   screens: [{ name: 'Subscription', component: SubscriptionScreen }],
-  tabBanners: [ReadOnlyBanner],
+  tabBanners: [SubscriptionBanner],
   moreItems: [
     {
       section: 'farm',

@@ -2,6 +2,8 @@ export const subscription = {
   title: 'Assinatura',
   description: 'Situação e validade',
   expired: 'Assinatura vencida',
+  expiring: 'A assinatura vence {{when}}',
+  expiringAdvice: 'Renove no site para a equipe não parar',
   status: 'Situação',
   levels: { full: 'Ativa', readOnly: 'Somente leitura', locked: 'Bloqueada' },
   validUntil: 'Válida até {{date}}',

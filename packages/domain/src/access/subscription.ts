@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { instantSchema } from '../calendar/index.ts';
 
 export const READ_ONLY_DAY_COUNT = 7;
+const EXPIRY_WARNING_DAY_COUNT = 7;
 
 /** `expiresAt` is null for an account that has no subscription. */
 export const subscriptionSchema = z.object({
@@ -25,4 +26,11 @@ export function getSubscriptionAccess(subscription: Subscription, now: Date): Su
   }
   const remainingDayCount = Math.ceil(READ_ONLY_DAY_COUNT - Math.max(daysSinceExpiry, 0));
   return remainingDayCount > 0 ? { level: 'readOnly', remainingDayCount } : { level: 'locked' };
+}
+
+export function isExpiryNear({ expiresAt }: Subscription, now: Date): boolean {
+  return (
+    expiresAt !== null &&
+    Date.parse(expiresAt) - now.getTime() <= EXPIRY_WARNING_DAY_COUNT * millisecondsInDay
+  );
 }

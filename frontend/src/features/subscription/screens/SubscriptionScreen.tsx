@@ -1,5 +1,4 @@
 import { READ_ONLY_DAY_COUNT } from '@aboio/domain/access';
-import { getDateInTimeZone } from '@aboio/domain/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,6 +18,7 @@ import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarm } from '@/store';
 
 import { CheckSubscriptionBar } from '../components/CheckSubscriptionBar';
+import { getExpiryDate } from '../getExpiryDate';
 
 const RULES = [
   { name: 'team', icon: 'people-outline' },
@@ -29,10 +29,9 @@ const RULES = [
 export function SubscriptionScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { name: farmName, access, coverage, permissions, role, timeZone } = useActiveFarm();
-  const date = formatDate(
-    coverage.expiresAt && getDateInTimeZone(new Date(coverage.expiresAt), timeZone),
-  );
+  const farm = useActiveFarm();
+  const { name: farmName, access, permissions, role } = farm;
+  const date = formatDate(getExpiryDate(farm));
   const exportAction = {
     label: t('support.export.title'),
     onPress: () => navigation.navigate('FarmExport'),

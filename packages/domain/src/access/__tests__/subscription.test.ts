@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { getSubscriptionAccess } from '../index.ts';
+import { getSubscriptionAccess, isExpiryNear } from '../index.ts';
 
 describe('getSubscriptionAccess', () => {
   it.each([
@@ -19,4 +19,13 @@ describe('getSubscriptionAccess', () => {
       level: 'locked',
     });
   });
+});
+
+it.each([
+  ['2027-02-21T23:59:59Z', false],
+  ['2027-02-22T00:00:00Z', true],
+])('at %s finds an expiry on 1 March near: %s', (now, expected) => {
+  const subscription = { active: true, expiresAt: '2027-03-01T00:00:00.000Z' };
+
+  expect(isExpiryNear(subscription, new Date(now))).toBe(expected);
 });
