@@ -51,6 +51,13 @@ test('team', async ({ device, createMember, pool }) => {
   await openMoreItem(device, 'Membros');
   await expect(device.getText('Você está sem internet')).toBeVisible();
   await device.saveScreenshots('team-offline');
+
+  await device.goOnline();
+  await device.page.route('**/members', () => {});
+  await device.launch();
+  await openMoreItem(device, 'Membros');
+  await expect(device.page.getByRole('progressbar', { name: 'Carregando' })).toBeVisible();
+  await device.saveScreenshots('team-loading');
 });
 
 test('joining', async ({ launchDevice, owner, farm }) => {

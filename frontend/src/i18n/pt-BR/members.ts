@@ -40,7 +40,7 @@ export const members = {
     lastSync: 'Última sincronização: {{time}}, em {{dateTime}}.',
     noSync: 'Essa pessoa nunca sincronizou.',
     removeMessage:
-      '{{lastSync}}\n\nOs dados desta fazenda serão apagados do celular dela, inclusive o que ainda não foi enviado. O que já foi enviado continua na fazenda.',
+      '{{lastSync}}\n\nOs dados desta fazenda serão apagados do celular dessa pessoa, inclusive o que ainda não foi enviado. O que já foi enviado continua na fazenda.',
     confirmRemove: 'Remover',
     removed: '{{name}} saiu da equipe',
   },

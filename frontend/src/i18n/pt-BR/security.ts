@@ -10,7 +10,7 @@ export const security = {
     enable: 'Ativar biometria',
     enableTitle: 'Confirme sua senha',
     enableMessage:
-      'Se a biometria falhar, ela abre o Aboio mesmo sem sinal. Só esta confirmação precisa de internet.',
+      'Se a biometria falhar, a senha abre o Aboio mesmo sem sinal. Só esta confirmação precisa de internet.',
     enabled: 'Biometria ativada',
     disabled: 'Biometria desativada',
   },

@@ -11,6 +11,7 @@ export const support = {
     greeting: 'Olá! Preciso de ajuda com o Aboio {{version}}.',
     subject: 'Ajuda com o Aboio {{version}}',
     failure: 'Não foi possível abrir o aplicativo. Escreva para {{address}}.',
+    title: 'Dúvidas, implantação e treinamento',
     moreHelp: 'Ainda com dúvida?',
   },
   firstSteps: {

@@ -1,6 +1,6 @@
 export const trades = {
   title: 'Compras e vendas de gado',
-  description: 'Preços, parcelas e o que falta precificar',
+  description: 'Preços e parcelas',
   titles: {
     purchase_one: 'Compra de 1 animal',
     purchase_other: 'Compra de {{count, number}} animais',

@@ -5,7 +5,14 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { ActionSheet, ListRow, type SheetAction, useConfirm, useToast } from '@/components/ui';
+import {
+  ActionSheet,
+  ListRow,
+  type SheetAction,
+  Text,
+  useConfirm,
+  useToast,
+} from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { formatRelativeDate, joinDetails } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
@@ -28,6 +35,10 @@ export function InviteRow({ invite }: { invite: Invite }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const inviteArgs = { farmId: farm.id, inviteId: invite.id };
   const expiryDate = getDateInTimeZone(new Date(invite.expiresAt), farm.timeZone);
+  const expiry = isExpired
+    ? t('members.invite.expired')
+    : t('members.invite.expiry', { date: formatRelativeDate(expiryDate, today) });
+  const roleLabel = t(`common.roles.${invite.role}`);
 
   const resendAction: SheetAction = {
     icon: 'paper-plane-outline',
@@ -61,25 +72,24 @@ export function InviteRow({ invite }: { invite: Invite }): ReactNode {
       <ListRow
         icon="mail-outline"
         iconTone={isExpired ? 'error' : 'warning'}
-        title={invite.email}
-        subtitle={joinDetails(
-          t(`common.roles.${invite.role}`),
-          isExpired
-            ? t('members.invite.expired')
-            : t('members.invite.expiry', { date: formatRelativeDate(expiryDate, today) }),
-        )}
-        subtitleColor={isExpired ? 'danger' : 'secondary'}
+        title={roleLabel}
+        subtitle={invite.email}
+        accessibilityLabel={joinDetails(invite.email, roleLabel, expiry)}
         trailing={isResending ? <ActivityIndicator color={colors.brand.primary} /> : undefined}
         onPress={
           canEdit(farm.permissions, 'members') && !isResending
             ? () => setIsSheetOpen(true)
             : undefined
         }
-      />
+      >
+        <Text variant="caption" color={isExpired ? 'danger' : 'warning'}>
+          {expiry}
+        </Text>
+      </ListRow>
       <ActionSheet
         isOpen={isSheetOpen}
         title={invite.email}
-        subtitle={t(`common.roles.${invite.role}`)}
+        subtitle={roleLabel}
         actions={canResend ? [resendAction, cancelAction] : [cancelAction]}
         onClose={() => setIsSheetOpen(false)}
       />

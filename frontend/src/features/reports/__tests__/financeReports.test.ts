@@ -24,6 +24,17 @@ describe('cash flow', () => {
     ]);
   });
 
+  it('shows the next 90 days by day', async () => {
+    const report = await readReport(phone, 'cashFlow', {
+      period: { startDate: '2027-03-15', endDate: '2027-06-12' },
+    });
+
+    expect(report.listCells('Período', 'Saldo')).toEqual([
+      ['15/03/2027', 12_500_00],
+      ['10/04/2027', 13_500_00],
+    ]);
+  });
+
   it('closes with the account balances', async () => {
     const { figures } = await readReport(phone, 'cashFlow', { period });
 

@@ -83,7 +83,7 @@ it('charts the previous balance on a day with no transaction', async () => {
 
 it('opens from a cash flow row for the dates of that row', async () => {
   const { table } = await readReport(phone, 'cashFlow', {
-    period: { startDate: '2027-01-20', endDate: '2027-03-15' },
+    period: { startDate: '2027-01-20', endDate: '2027-06-30' },
   });
 
   expect(table.rows[0].link.params).toEqual({

@@ -5,7 +5,7 @@ import { range } from 'es-toolkit';
 
 import { formatDate, formatDayMonth, formatMonthTitle, formatMonthYear } from '@/i18n';
 
-const MAX_DAILY_BUCKET_COUNT = 31;
+const DEFAULT_MAX_DAY_COUNT = 31;
 
 export interface TimeBucket {
   /** The prefix that the bucket's dates share: `YYYY-MM-DD` or `YYYY-MM`. */
@@ -44,10 +44,10 @@ function createMonthBucket(key: string, axisPeriod: Period): TimeBucket {
   };
 }
 
-/** Splits a period of up to a month into days, and a longer one into months. */
-export function createTimeAxis(period: Period): TimeAxis {
+/** Splits a period of up to `maxDayCount` days into days, and a longer one into months. */
+export function createTimeAxis(period: Period, maxDayCount = DEFAULT_MAX_DAY_COUNT): TimeAxis {
   const dayCount = countPeriodDays(period);
-  const isDaily = dayCount <= MAX_DAILY_BUCKET_COUNT;
+  const isDaily = dayCount <= maxDayCount;
   const keyLength = (isDaily ? 'YYYY-MM-DD' : 'YYYY-MM').length;
   const buckets = isDaily
     ? range(dayCount).map((index) => createDayBucket(addCalendarDays(period.startDate, index)))

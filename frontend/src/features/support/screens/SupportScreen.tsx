@@ -39,7 +39,7 @@ export function SupportScreen(): ReactNode {
   const shortcuts = (
     <>
       {farm && <FirstStepsLink />}
-      <ContactRow />
+      <ContactRow title={t('support.contact.title')} />
     </>
   );
 

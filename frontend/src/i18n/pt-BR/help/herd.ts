@@ -49,6 +49,17 @@ export const herdHelp = {
       ],
       tip: 'Um lote só pode ser excluído depois de vazio, e o nome dele continua no histórico.',
     },
+    sort: {
+      title: 'Apartar, mudar de categoria ou vender',
+      icon: 'funnel-outline',
+      keywords: 'apartação separar selecionar idade',
+      steps: [
+        'Na aba *Rebanho*, filtre por *Peso* ou *Idade* e toque em *Selecionar*.',
+        'Marque os animais e toque em *Mover*.',
+        'Em *Mais opções* ficam *Mudar a categoria* e *Registrar venda*.',
+      ],
+      tip: 'Para vender um lote inteiro, abra o lote e use o menu no alto da tela.',
+    },
     paddocks: {
       title: 'Cadastrar piquetes e o mapa',
       icon: 'fence',

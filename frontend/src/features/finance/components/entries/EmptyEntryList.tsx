@@ -3,12 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyView, IconTile, StateView } from '@/components/ui';
+import { useIsTallScreen } from '@/hooks/useIsTallScreen';
 import { useAppNavigation } from '@/navigation/routes';
 import { useCanEdit } from '@/store';
 
 export function NoEntriesView(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  // On a short screen the floating action would cover the button.
+  const isTall = useIsTallScreen();
   const canEdit = useCanEdit('finance');
   return (
     <EmptyView
@@ -16,7 +19,7 @@ export function NoEntriesView(): ReactNode {
       title={t('finance.list.emptyTitle')}
       message={t(canEdit ? 'finance.list.emptyMessage' : 'finance.list.emptyReadOnlyMessage')}
     >
-      {canEdit && (
+      {canEdit && isTall && (
         <Button
           variant="outline"
           icon="business-outline"

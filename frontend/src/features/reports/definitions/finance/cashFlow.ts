@@ -30,6 +30,9 @@ const TERMS = [
   { key: 'payableCents', label: TEXTS.payable },
 ] as const;
 
+/** Up to a quarter is shown by day, since month ends would hide a shortfall between them. */
+const MAX_DAILY_PERIOD_DAYS = 92;
+
 interface CashFlowRow extends TimeBucket {
   days: DailyCashFlow[];
   balanceCents: number;
@@ -103,7 +106,7 @@ export const cashFlowReport: ReportDefinition = {
     );
     const openingCents = statement.openingCents + sumNetCents(daysBefore);
     const hasProjection = period.endDate >= scope.today;
-    const { buckets, getKey } = createTimeAxis(period);
+    const { buckets, getKey } = createTimeAxis(period, MAX_DAILY_PERIOD_DAYS);
     const daysByKey = groupBy(days, (day) => getKey(day.date));
 
     const rows: CashFlowRow[] = [];
