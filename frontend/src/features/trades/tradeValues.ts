@@ -5,10 +5,12 @@ import {
   type TradePrice,
   tradeTermsSchema,
 } from '@aboio/domain/finance';
+import { roundToDecimals } from '@aboio/domain/numbers';
 import { idSchema, nameSchema } from '@aboio/domain/text';
 import { z } from 'zod';
 
 import { optionalCentsSchema } from '@/features/finance/forms/optionalCentsSchema';
+import type { DraftSummary } from '@/features/movements/repositories/draftRepository';
 
 const weightSchema = tradeTermsSchema.shape.totalWeightKg.unwrap();
 const yieldSchema = tradeTermsSchema.shape.yieldPercent.unwrap();
@@ -45,3 +47,12 @@ export const tradeValuesSchema = z.discriminatedUnion('priceUnit', [
 ]);
 
 export type TradeValues = z.output<typeof sharedSchema> & Omit<TradePrice, 'headCount'>;
+
+/** Counts each animal that has no weight at the average of the others. */
+export function estimateTotalWeightKg({
+  headCount,
+  weighedCount,
+  totalWeightKg,
+}: DraftSummary): number | null {
+  return weighedCount === 0 ? null : roundToDecimals((totalWeightKg / weighedCount) * headCount, 1);
+}

@@ -35,7 +35,10 @@ export const trades = {
     estimatedWeight_one: '1 animal não tem pesagem. O peso sugerido usa a média dos outros.',
     estimatedWeight_other:
       '{{count, number}} animais não têm pesagem. O peso sugerido usa a média dos outros.',
-    deductionsHint: 'Funrural, frete, comissão e o que mais for abatido do valor.',
+    deductionsHints: {
+      sale: 'Funrural, frete, comissão e o que mais for abatido do valor.',
+      purchase: 'Só o que o vendedor abateu. Lance frete e comissão como despesa do lote.',
+    },
     settled:
       'Já há parcela com baixa. Para mudar o preço ou as parcelas, estorne a baixa antes. O nome, a GTA e a conta podem mudar.',
     payment: 'Pagamento',

@@ -1,6 +1,5 @@
 import type { CalendarDate } from '@aboio/domain/calendar';
 import { calculateTradeValue, PRICE_UNITS, type TradeKind } from '@aboio/domain/finance';
-import { roundToDecimals } from '@aboio/domain/numbers';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -27,7 +26,7 @@ import type { DraftSummary } from '@/features/movements/repositories/draftReposi
 import { formatCents, formatDate, formatKg, formatNumber, joinDetails } from '@/i18n';
 import { useActiveFarm } from '@/store';
 
-import { type TradeValues, tradeValuesSchema } from '../tradeValues';
+import { estimateTotalWeightKg, type TradeValues, tradeValuesSchema } from '../tradeValues';
 
 const ERROR_FIELDS = {
   trade_weight_required: 'totalWeightKg',
@@ -40,21 +39,12 @@ const ERROR_FIELDS = {
 } as const;
 
 interface TradeFormProps {
-  subject: DraftSummary & { kind: TradeKind; date: CalendarDate };
+  subject: DraftSummary & { kind: TradeKind; date: CalendarDate; counterparty?: string | null };
   /** The values of the trade that is being edited. */
   storedValues?: TradeValues;
   /** An installment has a settlement, so the terms cannot change. */
   hasSettlement?: boolean;
   onSave: (values: TradeValues) => Promise<void>;
-}
-
-/** Counts each animal that has no weight at the average of the others. */
-function estimateTotalWeightKg({
-  headCount,
-  weighedCount,
-  totalWeightKg,
-}: DraftSummary): number | null {
-  return weighedCount === 0 ? null : roundToDecimals((totalWeightKg / weighedCount) * headCount, 1);
 }
 
 export function TradeForm({
@@ -75,7 +65,7 @@ export function TradeForm({
       firstDueDate: date,
       installmentCount: 1,
       accountId: null,
-      counterparty: null,
+      counterparty: subject.counterparty ?? null,
       gtaNumber: null,
       ...storedValues,
       totalWeightKg: storedValues?.totalWeightKg ?? estimateTotalWeightKg(subject),
@@ -161,7 +151,7 @@ export function TradeForm({
         control={control}
         name="deductionCents"
         label={t('trades.labels.deductions')}
-        hint={t('trades.form.deductionsHint')}
+        hint={t(`trades.form.deductionsHints.${kind}`)}
         isOptional
       />
       <CounterpartyField

@@ -28,7 +28,10 @@ export function MovementPricingScreen(): ReactNode {
   return (
     <QueryScreen title={t(`trades.priceTitles.${kind}`)} query={query}>
       {(summary) => (
-        <TradeForm subject={{ ...summary, kind, date: draft.date }} onSave={saveMovement} />
+        <TradeForm
+          subject={{ ...summary, kind, date: draft.date, counterparty: draft.newAnimals?.origin }}
+          onSave={saveMovement}
+        />
       )}
     </QueryScreen>
   );

@@ -58,9 +58,9 @@ export async function priceMovements(
 /** The entries stay, and count as cancelled, so that a settlement made offline keeps its entry. */
 async function buildTradeDeletion(
   scope: FarmScope,
-  { trade, movementIds, entries }: TradeDetails,
+  { trade, movementIds, hasSettlement }: TradeDetails,
 ): Promise<Change[]> {
-  if (entries.some(({ settledCents }) => settledCents > 0)) {
+  if (hasSettlement) {
     throw new RuleError('trade_has_settlement', { tradeId: trade.id });
   }
   const pricings = (await listPricings(scope, movementIds)).filter(
