@@ -1,5 +1,7 @@
+import { DEFAULT_PERMISSIONS } from '@aboio/domain/access';
 import { lotTable } from '@aboio/domain/herd';
 import { createId } from '@aboio/domain/ids';
+import { tankTotalTable } from '@aboio/domain/milk';
 import { FakeClock } from '@dev/testing/FakeClock.ts';
 import { insertLot } from '@dev/testing/herdFixtures.ts';
 import { createTestFarm, syncPhones, TEST_START_TIME } from '@dev/testing/testFarm.ts';
@@ -78,6 +80,24 @@ it.each([
   await pushRestore(await addPhone({ role }), 'lots', LOT_FIELDS, lotId, { name: TEST_START_TIME });
 
   expect(server.listRows(phone.farmId, lotTable.name)).toMatchObject([{ name: expectedName }]);
+});
+
+it('lists no conflict for a restore of a stored row by a member who may only read it', async () => {
+  const { phone, server, addPhone } = await createTestFarm();
+  await recordTankTotal(phone, { date: '2027-03-14', volumeLitres: 400 });
+  await phone.sync();
+  const [row] = server.listRows(phone.farmId, tankTotalTable.name);
+  const payload = { ...tankTotalTable.fields.strip().parse(row), date: '2027-03-13' };
+  const permissions = { ...DEFAULT_PERMISSIONS.field, field: 'view' };
+
+  await pushRestore(
+    await addPhone({ role: 'field', permissions }),
+    tankTotalTable.name,
+    payload,
+    row.id,
+  );
+
+  expect(server.listRows(phone.farmId, 'conflicts')).toEqual([]);
 });
 
 it('clamps an edit time that is in the future', async () => {

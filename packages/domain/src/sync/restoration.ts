@@ -17,7 +17,7 @@ import { isUpdatableField } from './validation.ts';
 
 // A `restore` op writes no value that its author could not write with an ordinary op.
 
-/** Returns true when `permissions` allow returning a row that the server lacks. */
+/** Returns true when `permissions` allow a `restore` op with `payload`. */
 export function canRestoreRow(
   table: TableDefinition,
   permissions: Permissions,
@@ -36,7 +36,7 @@ export function authorizeRestoration(
   storedRow: Fields | undefined,
 ): SyncOperation | null {
   const { payload } = operation;
-  if (!storedRow && !canRestoreRow(table, permissions, payload)) {
+  if (!canRestoreRow(table, permissions, payload)) {
     return null;
   }
   if (table.name === conflictTable.name) {
