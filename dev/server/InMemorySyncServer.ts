@@ -193,6 +193,9 @@ export class InMemorySyncServer {
       return undefined;
     }
     const { status, role, permissions } = member;
+    if (status === 'revoked') {
+      return { status, revokedAt: this.getNow().toISOString() };
+    }
     return { status, farm: { ...stored.farm, role, permissions, coverage: stored.coverage } };
   }
 

@@ -65,7 +65,8 @@ export async function addMember(
     `INSERT INTO memberships (farm_id, user_id, role, permissions)
      VALUES ($1, $2, $3, $4)
      ON CONFLICT (farm_id, user_id) DO UPDATE
-     SET role = excluded.role, permissions = excluded.permissions, status = 'active'`,
+     SET role = excluded.role, permissions = excluded.permissions, status = 'active',
+         updated_at = clock_timestamp()`,
     [farmId, userId, role, permissions],
   );
   await insertAuthorRow(pool, farmId, userId);
@@ -74,7 +75,7 @@ export async function addMember(
 export async function revokeMember(pool: pg.Pool, farmId: string, userId: string): Promise<void> {
   await pool.query(
     `UPDATE memberships
-     SET status = 'revoked'
+     SET status = 'revoked', updated_at = clock_timestamp()
      WHERE farm_id = $1 AND user_id = $2`,
     [farmId, userId],
   );

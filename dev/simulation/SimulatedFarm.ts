@@ -51,6 +51,8 @@ export class SimulatedFarm {
   private readonly phones: SimulatedPhone[];
   private backup: FarmBackup = {};
   private readonly idsAppliedBeforeRestore: string[] = [];
+  /** The members that the restored backup shows as revoked, until they join again. */
+  private readonly membersToReinvite = new Set<ApiSession>();
   private serial = 0;
 
   constructor(
@@ -130,6 +132,10 @@ export class SimulatedFarm {
   /** Syncs with no faults, lets the recovery timeout pass, and discards what is listed as failed. */
   async reachQuiescence(): Promise<void> {
     await this.repeatUntilUnchanged((phone) => phone.sync());
+    for (const member of this.membersToReinvite) {
+      await this.setPermissions(member, DEFAULT_PERMISSIONS.owner);
+      await this.repeatUntilUnchanged((phone) => phone.sync());
+    }
     await this.repeatUntilUnchanged(async (phone) => {
       phone.clockOffsetMs = MAX_CLOCK_OFFSET_MS + (RECOVERY_TIMEOUT_DAYS + 1) * millisecondsInDay;
       await phone.sync();
@@ -161,6 +167,11 @@ export class SimulatedFarm {
     }
     this.idsAppliedBeforeRestore.push(...appliedIds);
     await restoreFarmBackup(pool, this.farm.id, this.backup);
+    for (const member of this.environment.members) {
+      if (!(await findPermissions(pool, this.farm.id, member.user.id))) {
+        this.membersToReinvite.add(member);
+      }
+    }
   }
 
   private async repeatUntilUnchanged(
@@ -192,12 +203,17 @@ export class SimulatedFarm {
     if (await findPermissions(server.pool, this.farm.id, user.id)) {
       const url = `/farms/${this.farm.id}/members/${user.id}`;
       await owner.client.request({ method: 'DELETE', url }, z.unknown());
+      for (const phone of this.phones.filter(({ userId }) => userId === user.id)) {
+        phone.isWipeExpected = true;
+      }
     }
   }
 
   /** A revoked member joins again. */
-  private async setPermissions({ user }: ApiSession, permissions: Permissions): Promise<void> {
+  private async setPermissions(member: ApiSession, permissions: Permissions): Promise<void> {
     const { server, owner } = this.environment;
+    const { user } = member;
+    this.membersToReinvite.delete(member);
     if (!(await findPermissions(server.pool, this.farm.id, user.id))) {
       return server.addMember(this.farm.id, user.id, 'manager', permissions);
     }

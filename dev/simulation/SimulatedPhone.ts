@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import { ApiError, RuleError } from '@aboio/domain/errors';
 import { farmListResponseSchema } from '@aboio/domain/farms';
 import { type PushRequest, SYNCED_TABLES, type SyncTransport } from '@aboio/domain/sync';
@@ -29,6 +31,8 @@ class CrashError extends Error {}
 export class SimulatedPhone implements FarmContext {
   clockOffsetMs = 0;
   saveLog = new SaveLog();
+  /** Set by a revocation and cleared by the next complete sync. Any other wipe loses records. */
+  isWipeExpected = false;
   readonly clock = { now: (): Date => new Date(Date.now() + this.clockOffsetMs) };
   readonly userId: string;
   farmId = '';
@@ -106,10 +110,20 @@ export class SimulatedPhone implements FarmContext {
         return;
       }
     }
-    await syncFarm(this, transport);
+    try {
+      await syncFarm(this, transport);
+    } catch (error) {
+      // A restore undid the user's rejoin, so the phone waits for a new invite.
+      if (error instanceof ApiError && error.body.code === 'membership_revoked') {
+        return;
+      }
+      throw error;
+    }
     if (!(await findFarm(this))) {
+      assert.ok(this.isWipeExpected, 'The phone was wiped with no revocation since its last sync');
       this.saveLog.recordWipe();
     }
+    this.isWipeExpected = false;
   }
 
   /** Rejects on any failure that `run.fault` does not explain, such as a 500. */

@@ -1,11 +1,13 @@
 import { canEdit, canView, getSubscriptionAccess } from '@aboio/domain/access';
+import type { Instant } from '@aboio/domain/calendar';
 import { ApiError } from '@aboio/domain/errors';
 import type { MemberFarm } from '@aboio/domain/farms';
 
 import type { FarmRequirements } from './accessRule.ts';
 
 /** A revoked membership may outlive its farm. */
-export type Membership = { status: 'active'; farm: MemberFarm } | { status: 'revoked' };
+export type Membership =
+  { status: 'active'; farm: MemberFarm } | { status: 'revoked'; revokedAt: Instant };
 
 export interface MemberKey {
   farmId: string;
@@ -50,6 +52,7 @@ export function requireActiveMembership(
       code: 'membership_revoked',
       message: `The user's membership of farm ${farmId} was revoked`,
       farmId,
+      revokedAt: membership.revokedAt,
     });
   }
   return membership.farm;

@@ -15,8 +15,9 @@ interface MembershipGrant {
   permissions: Permissions;
 }
 
-interface MembershipRow extends Omit<MemberFarm, 'createdAt' | 'coverage'> {
+interface MembershipRow extends Omit<MemberFarm, 'createdAt' | 'grantedAt' | 'coverage'> {
   status: Membership['status'];
+  updatedAt: Date;
   createdAt: Date;
   coverageExpiresAt: Date | null;
 }
@@ -26,6 +27,7 @@ const SELECT_MEMBERSHIPS = `
          farms.time_zone AS "timeZone", farms.carcass_yield_percent AS "carcassYieldPercent",
          farms.owner_id AS "ownerId", farms.created_at AS "createdAt",
          memberships.role, memberships.permissions, memberships.status,
+         memberships.updated_at AS "updatedAt",
          owners.subscription_expires_at AS "coverageExpiresAt"
   FROM memberships
   LEFT JOIN farms ON farms.id = memberships.farm_id
@@ -33,15 +35,17 @@ const SELECT_MEMBERSHIPS = `
 
 function mapMembershipRow({
   status,
+  updatedAt,
   createdAt,
   coverageExpiresAt,
   ...farm
 }: MembershipRow): Membership {
   if (status === 'revoked') {
-    return { status };
+    return { status, revokedAt: updatedAt.toISOString() };
   }
   const coverage = describeSubscription(coverageExpiresAt);
-  return { status, farm: { ...farm, createdAt: createdAt.toISOString(), coverage } };
+  const grantedAt = updatedAt.toISOString();
+  return { status, farm: { ...farm, createdAt: createdAt.toISOString(), grantedAt, coverage } };
 }
 
 @Injectable()
@@ -75,7 +79,8 @@ export class MembershipsRepository {
       `INSERT INTO memberships (farm_id, user_id, role, permissions)
        VALUES ($1, $2, $3, $4)
        ON CONFLICT (farm_id, user_id) DO UPDATE
-       SET role = excluded.role, permissions = excluded.permissions, status = 'active'`,
+       SET role = excluded.role, permissions = excluded.permissions, status = 'active',
+           updated_at = clock_timestamp()`,
       [grant.farmId, grant.userId, grant.role, grant.permissions],
     );
   }

@@ -25,7 +25,7 @@ export class AccountDeletionRepository {
   async revokeMemberships(transaction: SqlExecutor, userId: string): Promise<void> {
     await transaction.query(
       `UPDATE memberships
-       SET status = 'revoked', last_synced_at = NULL
+       SET status = 'revoked', updated_at = clock_timestamp(), last_synced_at = NULL
        WHERE user_id = $1 OR farm_id IN (SELECT id FROM farms WHERE owner_id = $1)`,
       [userId],
     );

@@ -23,7 +23,7 @@ export class MembersRepository {
   async revokeMember(transaction: SqlExecutor, farmId: string, userId: string): Promise<void> {
     await transaction.query(
       `UPDATE memberships
-       SET status = 'revoked'
+       SET status = 'revoked', updated_at = clock_timestamp()
        WHERE farm_id = $1 AND user_id = $2`,
       [farmId, userId],
     );

@@ -1,3 +1,4 @@
+import type { Instant } from '@aboio/domain/calendar';
 import type { MemberFarm } from '@aboio/domain/farms';
 import { animalTable } from '@aboio/domain/herd';
 import { listReadableTableNames } from '@aboio/domain/sync';
@@ -60,6 +61,15 @@ export function lockFarm(context: FarmContext): Promise<void> {
       });
     }
   });
+}
+
+/** Only a restored backup reports a revocation that is older than the user's last grant. */
+export async function hasRejoinedSince(
+  context: FarmContext,
+  revokedAt: Instant | undefined,
+): Promise<boolean> {
+  const grantedAt = (await findFarm(context))?.grantedAt;
+  return grantedAt !== undefined && revokedAt !== undefined && grantedAt > revokedAt;
 }
 
 /** Deletes the farm's rows from every table that has a `farmId` column, unsent ops included. */

@@ -4,7 +4,7 @@ import type { SyncTransport } from '@aboio/domain/sync';
 import type { FarmContext } from '@/database/context';
 
 import { prepareForLostMembership, prepareForNewEpoch } from './epochChange';
-import { lockFarm, wipeFarm } from './farmAccess';
+import { hasRejoinedSince, lockFarm, wipeFarm } from './farmAccess';
 import { queueLostRows } from './lostRows';
 import { type ProgressListener, pullChanges } from './pull';
 import { pushOperations } from './push';
@@ -20,6 +20,10 @@ export async function syncFarm(
     await exchangeChanges(context, transport, onProgress);
   } catch (error) {
     if (isRefusal(error, 403, 'membership_revoked') && error.body.farmId === context.farmId) {
+      if (await hasRejoinedSince(context, error.body.revokedAt)) {
+        await prepareForLostMembership(context);
+        throw error;
+      }
       await wipeFarm(context);
     } else if (isRefusal(error, 402, 'subscription_locked')) {
       await lockFarm(context);

@@ -39,6 +39,7 @@ export const farms = {
   },
   errors: {
     area_out_of_range: 'Informe uma área maior que zero, de até 5 milhões de hectares.',
+    membership_revoked: 'Você está sem acesso a esta fazenda. Peça um novo convite.',
     farm_not_found: 'Esta fazenda não foi encontrada. Fale com o suporte.',
     subscription_required: 'Só quem tem assinatura ativa pode criar fazendas.',
     subscription_locked: 'A assinatura desta fazenda venceu. Renove no site.',

@@ -5,6 +5,7 @@ export const apiErrorSchema = z.object({
   code: z.string(),
   message: z.string(),
   farmId: z.string().optional(),
+  revokedAt: z.string().optional(),
 });
 export type ApiErrorBody = z.infer<typeof apiErrorSchema>;
 

@@ -38,6 +38,8 @@ export const memberFarmSchema = farmSchema.extend({
   role: z.enum(ROLES).catch('field'),
   permissions: reportedPermissionsSchema,
   coverage: subscriptionSchema,
+  /** When the member last joined or got new permissions. The first release did not store it. */
+  grantedAt: instantSchema.optional(),
 });
 export type MemberFarm = z.infer<typeof memberFarmSchema>;
 
