@@ -1,6 +1,7 @@
 import {
   insertAnimal,
   insertDuplicateAnimal,
+  insertPaddock,
   insertSoldAnimal,
 } from '@dev/testing/herdFixtures.ts';
 
@@ -51,6 +52,31 @@ test('registration', async ({ nodePhone, device }) => {
   await device.select('Situação', 'Todas as situações');
   await expect(device.getText('BBG 0834/25 (2025)')).toBeVisible();
   await device.saveScreenshots('herd-reused-tag');
+});
+
+test('untagged cattle', async ({ nodePhone, openDevice }) => {
+  await insertPaddock(nodePhone, { capacityHead: 40 });
+  await nodePhone.sync();
+  const device = await openDevice();
+  await device.tap('Cadastrar vários');
+  await device.tap('Vários de uma vez');
+  await device.choose('Sem brinco');
+  await device.fill('Quantidade', '60');
+  await device.choose('Garrote');
+  await device.select('Piquete', 'Pasto 1');
+  await device.getText('A capacidade é de 40').scrollIntoViewIfNeeded();
+  await device.saveScreenshots('herd-batch-over-capacity');
+  await device.tap('Cadastrar animais');
+
+  await device.tap('Selecionar');
+  await device.tap('Selecionar todos');
+  await device.tap('Mais opções');
+  await device.tap('Numerar os sem brinco');
+  await device.fill('Primeiro brinco', '501');
+  await device.saveScreenshots('herd-tagging');
+  await device.confirm('Salvar');
+  await expect(device.getText('60 animais receberam brinco')).toBeVisible();
+  await device.saveScreenshots('herd-tagging-saved');
 });
 
 test('herd list', async ({ nodePhone, openDevice }) => {

@@ -4,6 +4,7 @@ import type { Category, Sex } from '@aboio/domain/herd';
 import { joinDetails, t } from '@/i18n';
 
 import type { AnimalSummary } from './repositories/animalRepository';
+import type { ProjectedOccupancy } from './repositories/arrivalRepository';
 
 const MIN_MONTH_COUNT_SHOWN_IN_YEARS = 48;
 
@@ -48,4 +49,13 @@ export function formatLotName(name: string | null): string {
 
 export function formatPaddockName(name: string | null): string {
   return qualifyNumericName(t('herd.labels.paddock'), name);
+}
+
+export function formatProjectedOccupancy(occupancy: ProjectedOccupancy): string {
+  const { headCount, capacityHead } = occupancy;
+  const name = formatPaddockName(occupancy.name);
+  const animals = t('herd.animalCount', { count: headCount });
+  return capacityHead === null
+    ? t('movements.capacity.unlimited', { name, animals })
+    : t('movements.capacity.limited', { name, animals, capacityHead });
 }

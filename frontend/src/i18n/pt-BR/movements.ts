@@ -78,7 +78,7 @@ export const movements = {
   },
   history: {
     title: 'Movimentações',
-    description: 'Transferências, entradas e saídas',
+    description: 'Entradas, saídas e rodízio',
     noResults: 'Nenhuma movimentação com estes filtros.',
     emptyTitle: 'Nenhuma movimentação',
     emptyMessage: 'Transferências, compras, vendas, nascimentos e mortes aparecem aqui.',

@@ -42,7 +42,6 @@ function AnimalFigures({ animal }: AnimalProps): ReactNode {
 
 /** Any prop of `ListRow`, such as `trailing` or `subtitle`, replaces the default. */
 export function AnimalRow({ animal, ...rowProps }: AnimalProps & Partial<ListRowProps>): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   const description = joinDetails(formatCategory(animal.category, animal.sex), animal.breedName);
   const identity = joinDetails(!canPrintOnEarTag(animal.tag) && animal.tag, animal.name);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyView, ScrollBody } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
 import { useCanEdit, useSyncNow } from '@/store';
+
 import { RegistrationSheet } from './RegistrationSheet';
 
 export function EmptyHerd(): ReactNode {

@@ -49,6 +49,7 @@ export const ANIMAL_ERROR_FIELDS = {
   eid_in_use: 'eid',
   category_sex_mismatch: 'category',
   date_in_future: 'birthDate',
+  birth_after_weighing: 'birthDate',
   dam_is_same_animal: 'damId',
 } as const;
 

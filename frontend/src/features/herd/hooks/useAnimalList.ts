@@ -1,5 +1,4 @@
 import { usePagedItems } from '@/hooks/usePagedItems';
-
 import { useActiveFarmId } from '@/store';
 
 import type { AnimalListArgs, AnimalTotals } from '../repositories/animalListRepository';

@@ -93,6 +93,18 @@ export async function hasAnimals({ database, farmId }: FarmScope): Promise<boole
   return row !== null;
 }
 
+export async function hasWeighingBefore(
+  { database }: FarmScope,
+  animalId: string,
+  date: CalendarDate,
+): Promise<boolean> {
+  const row = await database.getFirst(
+    'SELECT 1 FROM dailyWeights WHERE animalId = :animalId AND date < :date LIMIT 1',
+    { animalId, date },
+  );
+  return row !== null;
+}
+
 /** Returns more than one animal only for duplicates made offline. */
 export function listAnimalsByTag(scope: FarmScope, tag: string): Promise<AnimalSummary[]> {
   return listAnimalsWhere(scope, 'tagKey = :tagKey', { tagKey: createTagKey(tag) });

@@ -1,7 +1,7 @@
 import { idSchema } from '@aboio/domain/text';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
@@ -35,6 +35,7 @@ export function AnimalBatchFormScreen(): ReactNode {
     resolver: zodResolver(formSchema),
     defaultValues: { ...BATCH_FORM_DEFAULTS, lotId: null, paddockId: null },
   });
+  const headCount = useWatch({ control: form.control, name: 'headCount' });
 
   async function saveBatch(values: z.output<typeof formSchema>): Promise<void> {
     const animalIds = await registerAnimalBatch({
@@ -60,7 +61,7 @@ export function AnimalBatchFormScreen(): ReactNode {
     >
       <BatchFields form={form} />
       <FormProvider {...form}>
-        <PlacementFields />
+        <PlacementFields newHeadCount={headCount || 0} />
       </FormProvider>
     </FormScreen>
   );

@@ -6,9 +6,10 @@ import type { FieldsInput } from '@aboio/domain/tables';
 import { buildUpdate, type Change } from '@/database/changes';
 import type { FarmContext, FarmScope } from '@/database/context';
 import { getFarmToday } from '@/database/farms';
+import { getRow } from '@/database/rowReader';
 import { saveChanges } from '@/database/saveChanges';
 
-import { type AnimalSummary, getAnimal } from '../repositories/animalRepository';
+import { getAnimal, hasWeighingBefore, type AnimalSummary } from '../repositories/animalRepository';
 import { findOwnBirthMovement } from '../repositories/movementRepository';
 import { assertUniqueIdentification } from './assertUniqueIdentification';
 import { assertValidTraits } from './assertValidTraits';
@@ -24,6 +25,24 @@ interface Destination {
 export interface AnimalEdit extends Partial<FieldsInput<typeof animalTable>>, Destination {
   /** Takes `tag` from the sold or dead animal that holds it. */
   reusesTag?: boolean;
+}
+
+async function assertValidEdit(
+  scope: FarmScope,
+  animalId: string,
+  fields: Partial<FieldsInput<typeof animalTable>>,
+): Promise<void> {
+  const editedAnimal = { ...(await getRow(scope, animalTable, animalId)), ...fields };
+  if (fields.damId === animalId) {
+    throw new RuleError('dam_is_same_animal', { field: 'damId' });
+  }
+  if (fields.sex || fields.category || fields.birthDate) {
+    await assertValidTraits(scope, editedAnimal);
+  }
+  const exactBirthDate = !editedAnimal.isBirthDateEstimated && fields.birthDate;
+  if (exactBirthDate && (await hasWeighingBefore(scope, animalId, exactBirthDate))) {
+    throw new RuleError('birth_after_weighing', { birthDate: exactBirthDate });
+  }
 }
 
 async function buildTransfer(
@@ -66,12 +85,7 @@ export async function updateAnimal(
   const { lotId, paddockId, reusesTag, ...fields } = edit;
   await saveChanges(context, async (scope) => {
     const animal = await getAnimal(scope, animalId);
-    if (fields.damId === animal.id) {
-      throw new RuleError('dam_is_same_animal', { field: 'damId' });
-    }
-    if (fields.sex || fields.category || fields.birthDate) {
-      await assertValidTraits(scope, { ...animal, ...fields });
-    }
+    await assertValidEdit(scope, animal.id, fields);
     await assertUniqueIdentification(scope, { ...fields, animalId: animal.id, reusesTag });
     return [
       buildUpdate(animalTable, animal.id, fields),

@@ -21,6 +21,7 @@ import { deleteAnimals } from '../services/deleteAnimals';
 import { reclassifyAnimals } from '../services/reclassifyAnimals';
 import { registerAnimal } from '../services/registerAnimal';
 import { listBatchTags, registerAnimalBatch } from '../services/registerAnimalBatch';
+import { replaceProvisionalTags } from '../services/replaceProvisionalTags';
 import { updateAnimal } from '../services/updateAnimal';
 
 export const {
@@ -40,6 +41,7 @@ export const {
   useRegisterAnimalBatchMutation,
   useAttachEidMutation,
   useUpdateAnimalMutation,
+  useReplaceProvisionalTagsMutation,
   useReclassifyAnimalsMutation,
   useDeleteAnimalsMutation,
 } = appApi.injectEndpoints({
@@ -77,6 +79,7 @@ export const {
     registerAnimalBatch: build.mutation(defineFarmMutation(registerAnimalBatch)),
     attachEid: build.mutation(defineFarmMutation(attachEid)),
     updateAnimal: build.mutation(defineFarmMutation(updateAnimal)),
+    replaceProvisionalTags: build.mutation(defineFarmMutation(replaceProvisionalTags)),
     reclassifyAnimals: build.mutation(defineFarmMutation(reclassifyAnimals)),
     deleteAnimals: build.mutation(defineFarmMutation(deleteAnimals)),
   }),

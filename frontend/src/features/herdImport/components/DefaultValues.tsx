@@ -7,8 +7,8 @@ import { useNameOptions } from '@/features/herd/hooks/useNameOptions';
 import { formatDate } from '@/i18n';
 import { usePlatformComponents } from '@/platform/PlatformContext';
 import { useToday } from '@/store';
-import { CATEGORY_OPTIONS, describeDefaultCategory } from '../labels';
 
+import { CATEGORY_OPTIONS, describeDefaultCategory } from '../labels';
 import { OptionRow, ValueRow } from './OptionRow';
 
 const NAME_DEFAULTS = [

@@ -5,8 +5,8 @@ import { formatLotName } from '@/features/herd/labels';
 import { HeadCount, WeightLine } from '@/features/paddocks/components/HerdFigures';
 import { joinDetails, t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
-import { formatLotPaddocks } from '../formatLotPaddocks';
 
+import { formatLotPaddocks } from '../formatLotPaddocks';
 import type { LotSummary } from '../repositories/lotRepository';
 
 export function LotRow({ lot }: { lot: LotSummary }): ReactNode {

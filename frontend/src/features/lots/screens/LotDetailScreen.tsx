@@ -22,8 +22,8 @@ import {
   useCanView,
   useSyncNow,
 } from '@/store';
-import { LotActionBar } from '../components/LotActionBar';
 
+import { LotActionBar } from '../components/LotActionBar';
 import { LotHeaderActions } from '../components/LotHeaderActions';
 import { LotPaddocks } from '../components/LotPaddocks';
 import { LotWeightCard } from '../components/LotWeightCard';

@@ -1,8 +1,11 @@
 import type { CalendarDate } from '@aboio/domain/calendar';
-import type { Occupancy } from '@aboio/domain/stocking';
 
 import type { FarmScope } from '@/database/context';
 import { listMatchingAnimalIds } from '@/features/herd/repositories/animalListRepository';
+import {
+  IS_SELECTED_ANIMAL_SQL,
+  LATER_TRANSFERS_SQL,
+} from '@/features/herd/repositories/animalSql';
 import type { SqlParameters } from '@/platform/database';
 
 import { countNewAnimals, type MovementDraft } from '../movementDraft';
@@ -16,24 +19,6 @@ export interface DraftSummary {
   totalWeightKg: number;
 }
 
-export interface Arrival {
-  date: CalendarDate;
-  toPaddockId: string;
-  animalIds: string[];
-  newHeadCount: number;
-}
-
-export interface ProjectedOccupancy extends Occupancy {
-  name: string;
-}
-
-const IS_SELECTED = 'animals.id IN (SELECT value FROM json_each(:animalIds))';
-/** The transfers of `animals.id` that are dated after `:date`. */
-const LATER_TRANSFERS = `
-  SELECT 1 FROM placements
-  CROSS JOIN movements ON movements.id = placements.movementId
-  WHERE placements.animalId = animals.id AND position > 0 AND movements.date > :date`;
-
 /** Leaves out the animals of `selection` that are sold, dead or deleted. */
 export async function listMovableAnimalIds(
   scope: FarmScope,
@@ -43,7 +28,7 @@ export async function listMovableAnimalIds(
     return listMatchingAnimalIds(scope, { filter: selection });
   }
   const rows = await scope.database.getAll<{ id: string }>(
-    `SELECT id FROM animals WHERE ${IS_SELECTED} AND +farmId = :farmId AND status = 'active'`,
+    `SELECT id FROM animals WHERE ${IS_SELECTED_ANIMAL_SQL} AND +farmId = :farmId AND status = 'active'`,
     { farmId: scope.farmId, animalIds: JSON.stringify(selection.animalIds) },
   );
   return rows.map(({ id }) => id);
@@ -66,34 +51,8 @@ export async function summarizeMovementDraft(
     `SELECT COUNT(*) AS headCount, COUNT(lastWeightKg) AS weighedCount,
        TOTAL(lastWeightKg) AS totalWeightKg
      FROM animals
-     WHERE ${IS_SELECTED}`,
+     WHERE ${IS_SELECTED_ANIMAL_SQL}`,
     { animalIds: JSON.stringify(draft.animalIds) },
-  );
-}
-
-/**
- * Returns the paddock's occupancy today, given `arrival`. Animals that are already in it count once,
- * and those that a later transfer takes to another paddock do not count.
- */
-export function getProjectedOccupancy(
-  { database, farmId }: FarmScope,
-  { date, toPaddockId, animalIds, newHeadCount }: Arrival,
-): Promise<ProjectedOccupancy> {
-  return database.getOne<ProjectedOccupancy>(
-    `SELECT name, capacityHead,
-       :newHeadCount
-       + (
-         SELECT COUNT(*) FROM animals
-         WHERE ${IS_SELECTED} AND paddockId IS NOT :toPaddockId
-           AND NOT EXISTS (${LATER_TRANSFERS} AND movements.toPaddockId IS NOT NULL)
-       )
-       + (
-         SELECT COUNT(*) FROM placements
-         WHERE paddockId = :toPaddockId AND status = 'active' AND endDate IS NULL
-       ) AS headCount
-     FROM paddocks
-     WHERE id = :toPaddockId AND farmId = :farmId`,
-    { farmId, date, toPaddockId, newHeadCount, animalIds: JSON.stringify(animalIds) },
   );
 }
 
@@ -107,7 +66,7 @@ export function findEnteredAnimal(
     `SELECT tag
      FROM animals
      CROSS JOIN placements ON placements.animalId = animals.id AND position = 0
-     WHERE ${IS_SELECTED} AND entryDate > :afterDate AND reason <> 'registration'
+     WHERE ${IS_SELECTED_ANIMAL_SQL} AND entryDate > :afterDate AND reason <> 'registration'
      LIMIT 1`,
     { afterDate, animalIds: JSON.stringify(animalIds) },
   );
@@ -118,7 +77,7 @@ export function countAnimalsMovedAfter(
   scope: FarmScope,
   { animalIds, date }: MovementDraft,
 ): Promise<number> {
-  return countAnimalsWhere(scope, animalIds, `EXISTS (${LATER_TRANSFERS})`, { date });
+  return countAnimalsWhere(scope, animalIds, `EXISTS (${LATER_TRANSFERS_SQL})`, { date });
 }
 
 /** Counts those of `animalIds` that have a transfer or a weighing dated after `date`. */
@@ -126,7 +85,7 @@ export function countAnimalsHandledAfter(
   scope: FarmScope,
   { animalIds, date }: MovementDraft,
 ): Promise<number> {
-  const condition = `lastWeighedAt > :date OR EXISTS (${LATER_TRANSFERS})`;
+  const condition = `lastWeighedAt > :date OR EXISTS (${LATER_TRANSFERS_SQL})`;
   return countAnimalsWhere(scope, animalIds, condition, { date });
 }
 
@@ -147,7 +106,7 @@ async function countAnimalsWhere(
   parameters: SqlParameters,
 ): Promise<number> {
   const { headCount } = await database.getOne<{ headCount: number }>(
-    `SELECT COUNT(*) AS headCount FROM animals WHERE ${IS_SELECTED} AND (${condition})`,
+    `SELECT COUNT(*) AS headCount FROM animals WHERE ${IS_SELECTED_ANIMAL_SQL} AND (${condition})`,
     { ...parameters, animalIds: JSON.stringify(animalIds) },
   );
   return headCount;

@@ -8,8 +8,8 @@ import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useFarmScreens } from '@/navigation/useFarmScreens';
 import { useContributions } from '@/registry/useContributions';
 import { useActiveFarm } from '@/store';
-import { CorrectDateAction } from '../components/CorrectDateAction';
 
+import { CorrectDateAction } from '../components/CorrectDateAction';
 import { MovementFacts } from '../components/MovementFacts';
 import { UndoMovementAction } from '../components/UndoMovementAction';
 import { canCorrectMovementDate, canUndoMovement } from '../movementPolicy';

@@ -1,21 +1,12 @@
 import { getOccupancyLevel } from '@aboio/domain/stocking';
 
 import type { FarmScope } from '@/database/context';
-import { formatPaddockName } from '@/features/herd/labels';
+import { formatProjectedOccupancy } from '@/features/herd/labels';
+import { getProjectedOccupancy } from '@/features/herd/repositories/arrivalRepository';
 import { t } from '@/i18n';
 
 import type { MovementWarning } from '../contributions';
 import { countNewAnimals, type MovementDraft } from '../movementDraft';
-import { getProjectedOccupancy, type ProjectedOccupancy } from '../repositories/draftRepository';
-
-export function formatProjectedOccupancy(occupancy: ProjectedOccupancy): string {
-  const { headCount, capacityHead } = occupancy;
-  const name = formatPaddockName(occupancy.name);
-  const animals = t('herd.animalCount', { count: headCount });
-  return capacityHead === null
-    ? t('movements.capacity.unlimited', { name, animals })
-    : t('movements.capacity.limited', { name, animals, capacityHead });
-}
 
 export async function findCapacityWarning(
   scope: FarmScope,

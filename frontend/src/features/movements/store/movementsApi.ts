@@ -12,11 +12,7 @@ import {
 import type { MovementWarning } from '../contributions';
 import type { MovementDraft } from '../movementDraft';
 import { findMovementDetail } from '../repositories/detailRepository';
-import {
-  getProjectedOccupancy,
-  listMovableAnimalIds,
-  summarizeMovementDraft,
-} from '../repositories/draftRepository';
+import { listMovableAnimalIds, summarizeMovementDraft } from '../repositories/draftRepository';
 import { listMovements } from '../repositories/historyRepository';
 import { assertValidDraft } from '../services/assertValidDraft';
 import { correctMovementDate } from '../services/correctMovementDate';
@@ -41,7 +37,6 @@ export const {
   useListMovableAnimalIdsQuery,
   useLazyListMovableAnimalIdsQuery,
   useSummarizeMovementDraftQuery,
-  useGetProjectedOccupancyQuery,
   useReviewMovementDraftMutation,
   useSaveMovementDraftMutation,
   useCorrectMovementDateMutation,
@@ -54,7 +49,6 @@ export const {
     ),
     listMovableAnimalIds: build.query(defineFarmQuery(listMovableAnimalIds, ['animals'])),
     summarizeMovementDraft: build.query(defineFarmQuery(summarizeMovementDraft, ['animals'])),
-    getProjectedOccupancy: build.query(defineFarmQuery(getProjectedOccupancy, MOVEMENT_TABLES)),
     reviewMovementDraft: build.mutation(defineFarmMutation(reviewMovementDraft)),
     saveMovementDraft: build.mutation(defineFarmMutation(saveMovementDraft)),
     correctMovementDate: build.mutation(defineFarmMutation(correctMovementDate)),

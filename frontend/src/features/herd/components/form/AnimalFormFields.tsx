@@ -117,7 +117,7 @@ export function AnimalFormFields({ form, animal }: AnimalFormFieldsProps): React
           isOptional
         />
       )}
-      {!animal?.exitDate && <PlacementFields storedPlacement={animal} />}
+      {!animal?.exitDate && <PlacementFields animal={animal} newHeadCount={animal ? 0 : 1} />}
       <OtherFields form={form} />
     </FormProvider>
   );

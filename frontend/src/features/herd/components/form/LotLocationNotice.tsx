@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui';
 import { useActiveFarmId } from '@/store';
 
 import { formatPaddockName } from '../../labels';
-import { useFindLotLocationQuery } from '../../store/namesApi';
+import { useFindLotLocationQuery } from '../../store/placementApi';
 
 interface LotLocationNoticeProps {
   lotId: string;

@@ -3,19 +3,29 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SectionLabel } from '@/components/ui';
+import { useToday } from '@/store';
 
 import type { AnimalSummary } from '../../repositories/animalRepository';
 import { NameSelectField } from '../pickers/NameSelectField';
 import { LotLocationNotice } from './LotLocationNotice';
+import { OccupancyNotice } from './OccupancyNotice';
 
 type Placement = Pick<AnimalSummary, 'lotId' | 'paddockId'>;
 
+interface PlacementFieldsProps {
+  /** The animal being edited. */
+  animal?: AnimalSummary;
+  /** The number of animals being registered. */
+  newHeadCount: number;
+}
+
 /**
  * Goes inside the `FormProvider` of a form with `lotId` and `paddockId`. A movement cannot take an
- * animal out of every lot or paddock, so a field that `storedPlacement` fills is required.
+ * animal out of every lot or paddock, so a field that `animal` fills is required.
  */
-export function PlacementFields({ storedPlacement }: { storedPlacement?: Placement }): ReactNode {
+export function PlacementFields({ animal, newHeadCount }: PlacementFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const { control, setValue } = useFormContext<Placement>();
   const [lotId, paddockId] = useWatch({ control, name: ['lotId', 'paddockId'] });
   return (
@@ -25,9 +35,9 @@ export function PlacementFields({ storedPlacement }: { storedPlacement?: Placeme
         control={control}
         name="lotId"
         tableName="lots"
-        isOptional={!storedPlacement?.lotId}
+        isOptional={!animal?.lotId}
       />
-      {lotId !== null && lotId !== storedPlacement?.lotId && (
+      {lotId !== null && lotId !== animal?.lotId && (
         <LotLocationNotice
           lotId={lotId}
           paddockId={paddockId}
@@ -38,9 +48,17 @@ export function PlacementFields({ storedPlacement }: { storedPlacement?: Placeme
         control={control}
         name="paddockId"
         tableName="paddocks"
-        hint={storedPlacement && t('herd.form.placementHint')}
-        isOptional={!storedPlacement?.paddockId}
+        hint={animal && t('herd.form.placementHint')}
+        isOptional={!animal?.paddockId}
       />
+      {paddockId !== null && paddockId !== animal?.paddockId && (
+        <OccupancyNotice
+          date={today}
+          toPaddockId={paddockId}
+          animalIds={animal ? [animal.id] : []}
+          newHeadCount={newHeadCount}
+        />
+      )}
     </>
   );
 }

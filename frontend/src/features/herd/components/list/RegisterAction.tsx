@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FloatingAction } from '@/components/ui';
+
 import { RegistrationSheet } from '../RegistrationSheet';
 
 export function RegisterAction(): ReactNode {

@@ -11,10 +11,12 @@ import { useAnimalDeletion } from '../../hooks/useAnimalDeletion';
 import { useHerdActions } from '../../hooks/useHerdActions';
 import { useNextSave } from '../../hooks/useNextSave';
 import { type ClassificationField, ReclassificationSheets } from './ReclassificationSheets';
+import { TaggingSheet } from './TaggingSheet';
 
-const EDITABLE_FIELDS = [
-  { field: 'category', icon: 'cow' },
-  { field: 'breed', icon: 'ribbon-outline' },
+const BULK_EDITS = [
+  { field: 'category', icon: 'cow', labelKey: 'herd.reclassification.category' },
+  { field: 'breed', icon: 'ribbon-outline', labelKey: 'herd.reclassification.breed' },
+  { field: 'tag', icon: 'pricetags-outline', labelKey: 'herd.tagging.action' },
 ] as const;
 
 interface SelectionBarProps {
@@ -26,12 +28,13 @@ export function SelectionBar({ animalIds, onClose }: SelectionBarProps): ReactNo
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [editedField, setEditedField] = useState<ClassificationField | null>(null);
-  const editActions = (useCanEdit('herd') ? EDITABLE_FIELDS : []).map(({ field, icon }) => ({
+  const [editedField, setEditedField] = useState<ClassificationField | 'tag' | null>(null);
+  const editActions = (useCanEdit('herd') ? BULK_EDITS : []).map(({ field, icon, labelKey }) => ({
     icon,
-    label: t(`herd.reclassification.${field}`),
+    label: t(labelKey),
     onPress: () => setEditedField(field),
   }));
+  const editProps = { animalIds, onClose: () => setEditedField(null), onSaved: onClose };
   const deletionActions = useAnimalDeletion(animalIds, onClose);
   const contributedActions = useHerdActions(useContributions('selectionActions'), animalIds).map(
     (action) => ({ ...action, onPress: () => openForm(action.onPress) }),
@@ -80,12 +83,11 @@ export function SelectionBar({ animalIds, onClose }: SelectionBarProps): ReactNo
         actions={[...contributedActions, ...editActions, ...deletionActions]}
         onClose={() => setIsMenuOpen(false)}
       />
-      <ReclassificationSheets
-        animalIds={animalIds}
-        field={editedField}
-        onClose={() => setEditedField(null)}
-        onSaved={onClose}
-      />
+      {editedField === 'tag' ? (
+        <TaggingSheet {...editProps} />
+      ) : (
+        <ReclassificationSheets field={editedField} {...editProps} />
+      )}
     </ActionBar>
   );
 }

@@ -52,6 +52,14 @@ describe('updateAnimal', () => {
     expect((await getAnimal(phone, animalId)).entryDate).toBe('2027-02-27');
   });
 
+  it('refuses an exact birth date after a weighing', async () => {
+    const animalId = await insertAnimal(phone, { entryDate: '2027-03-02', weightKg: 30 });
+
+    await expect(
+      updateAnimal(phone, { animalId, edit: { birthDate: '2027-03-03' } }),
+    ).rejects.toMatchObject({ code: 'birth_after_weighing' });
+  });
+
   it('refuses to move a sold animal', async () => {
     const animalId = await insertSoldAnimal(phone);
     const edit = { lotId: await insertLot(phone) };

@@ -1,35 +1,15 @@
-import { getOccupancyLevel } from '@aboio/domain/stocking';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Notice, SectionLabel } from '@/components/ui';
+import { SectionLabel } from '@/components/ui';
 import { LotLocationNotice } from '@/features/herd/components/form/LotLocationNotice';
+import { OccupancyNotice } from '@/features/herd/components/form/OccupancyNotice';
 import { NameSelectField } from '@/features/herd/components/pickers/NameSelectField';
-import { useActiveFarmId } from '@/store';
+import type { Arrival } from '@/features/herd/repositories/arrivalRepository';
 
 import type { MovementFieldValues } from '../../forms/movementFields';
 import { useLotDescriptions, usePaddockDescriptions } from '../../hooks/useOptionDescriptions';
-import type { Arrival } from '../../repositories/draftRepository';
-import { formatProjectedOccupancy } from '../../services/findCapacityWarning';
-import { useGetProjectedOccupancyQuery } from '../../store/movementsApi';
-
-function OccupancyNotice(arrival: Arrival): ReactNode {
-  const { t } = useTranslation();
-  const { data: occupancy } = useGetProjectedOccupancyQuery({
-    farmId: useActiveFarmId(),
-    ...arrival,
-  });
-  if (!occupancy) {
-    return null;
-  }
-  const message = formatProjectedOccupancy(occupancy);
-  return getOccupancyLevel(occupancy) === 'overCapacity' ? (
-    <Notice tone="warning" title={t('movements.capacity.exceeded')} message={message} />
-  ) : (
-    <Notice tone="success" icon="fence" message={message} />
-  );
-}
 
 export function DestinationFields({
   animalIds,
