@@ -46,7 +46,7 @@ test('milk states', async ({ nodePhone, openDevice }) => {
   await searchHerd(device, '999');
   await saveScreenshotsWithText(device, 'milk-no-results', 'Nada encontrado');
   await searchHerd(device, '');
-  await device.tap('Brinco BBG');
+  await device.tap('BBG 0834/25');
   await device.fill('Litros', '125');
   await device.confirm('Salvar');
   await saveScreenshotsWithText(device, 'milk-entry-invalid', 'de 0 a 60 litros');

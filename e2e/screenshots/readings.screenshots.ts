@@ -63,6 +63,7 @@ test('empty and denied states', async ({ device }) => {
   await device.confirm('Novo piquete');
   await device.fill('Nome', 'Pasto da Sede');
   await device.confirm('Salvar');
+  await device.getText('Pasto da Sede').waitFor();
   await device.runControl('location.grant');
   await device.runControl('lifecycle.foreground');
   await saveScreenshotsWithText(device, 'reading-form-new-paddock', 'GPS com precisão');

@@ -20,7 +20,7 @@ import { useAppNavigation } from '@/navigation/routes';
 import { useCanRecordFieldWork } from '@/store';
 
 import { useCowSearch } from '../hooks/useCowSearch';
-import { formatDaysInMilk, formatLitres } from '../labels';
+import { formatDaysInMilk } from '../labels';
 import type { MilkDay } from '../services/getMilkDay';
 import type { MilkingCow } from '../services/listMilkingCows';
 import { MilkingSheet } from './MilkingSheet';

@@ -42,7 +42,7 @@ export function useReadingFix(initialDraft: ReadingDraft): {
     if (isBlocked) {
       // The user may have allowed or switched on the location in the system settings.
       return lifecycle.subscribe((state) => {
-        if (state !== 'background') setFixState({ status: 'locating' });
+        if (state === 'foreground') setFixState({ status: 'locating' });
       });
     }
   }, [isBlocked, lifecycle]);

@@ -52,12 +52,15 @@ export function TargetField({
 }: TargetFieldProps): ReactNode {
   const farmId = useActiveFarmId();
   const [findAnimalByEid] = useLazyFindAnimalByEidQuery();
-  const { field, fieldState } = useController({ control, name: 'target' });
+  const {
+    field: { ref, value: choice, onChange },
+    fieldState,
+  } = useController({ control, name: 'target' });
   const { animal, paddock, lot, headCount } = target;
 
   /** Replaces the whole choice, so that the animal gives the lot and the paddock. */
   function selectAnimal({ id: animalId }: AnimalSummary): void {
-    field.onChange({ animalId });
+    onChange({ animalId });
   }
 
   useEidScan(async (eid) => {
@@ -70,7 +73,7 @@ export function TargetField({
 
   return (
     <Field
-      ref={field.ref}
+      ref={ref}
       label={t(type === 'animal' ? 'readings.target.animalQuestion' : 'readings.target.question')}
       error={fieldState.error}
     >
@@ -80,7 +83,7 @@ export function TargetField({
           tableName="paddocks"
           rowId={paddock?.id ?? null}
           subtitle={describePaddockLink(target, fixState)}
-          onSelect={(paddockId) => field.onChange({ ...field.value, paddockId })}
+          onSelect={(paddockId) => onChange({ ...choice, paddockId })}
         />
         <LinkRow
           tableName="lots"
@@ -88,7 +91,7 @@ export function TargetField({
           subtitle={
             lot && paddock ? t('readings.target.headCount', { count: headCount }) : undefined
           }
-          onSelect={(lotId) => field.onChange({ ...field.value, lotId })}
+          onSelect={(lotId) => onChange({ ...choice, lotId })}
         />
       </RowGroup>
     </Field>
