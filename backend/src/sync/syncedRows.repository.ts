@@ -45,7 +45,7 @@ export class SyncedRowsRepository {
          (id uuid, "tableName" text, "accessTableName" text, version bigint, "row" json, stamps json,
           "isRestored" boolean, "duplicateDeviceIds" uuid[])
        ON CONFLICT (farm_id, id) DO UPDATE
-       SET table_name = excluded.table_name, access_table_name = excluded.access_table_name,
+       SET access_table_name = excluded.access_table_name,
            version = excluded.version, data = excluded.data, stamps = excluded.stamps,
            is_restored = excluded.is_restored, duplicate_device_ids = excluded.duplicate_device_ids`,
       [farmId, JSON.stringify(values)],

@@ -1,7 +1,7 @@
 import { pick, union } from 'es-toolkit';
 
 import type { Permissions } from '../access/index.ts';
-import { describeConflict, type NewConflict } from './conflict.ts';
+import { describeConflict, isConflictId, type NewConflict } from './conflict.ts';
 import { isSuccessorCreation, isDuplicateRow, mergeRepeatedCreate } from './existingRow.ts';
 import {
   createRecord,
@@ -14,6 +14,7 @@ import { getWriteKind, listReferences, type SyncOperation } from './operation.ts
 import type { OperationResult } from './protocol.ts';
 import { findTable } from './registry.ts';
 import { authorizeRestoration, mergeRestoredEdits } from './restoration.ts';
+import { conflictTable } from './serverTables.ts';
 import { parsePayload } from './validation.ts';
 
 export interface PushAuthor {
@@ -128,7 +129,8 @@ function checkOperation(
   const kind = getWriteKind(operation);
   const parsed = parsePayload(table, kind, operation.payload);
   const stored = findRecord(operation.rowId);
-  if (!parsed.isValid || (stored && stored.tableName !== table.name)) {
+  const idTableName = isConflictId(operation.rowId) ? conflictTable.name : stored?.tableName;
+  if (!parsed.isValid || (idTableName && idTableName !== table.name)) {
     return 'payload_invalid';
   }
   const parsedOperation = { ...operation, payload: parsed.payload };
