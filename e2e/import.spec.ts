@@ -62,7 +62,8 @@ test('the user maps an unknown column and chooses a default category', async ({ 
   await device.tap('Conferir');
   await expect(device.getText('Falta a coluna do brinco')).toBeVisible();
 
-  await device.select('ferro', 'Brinco');
+  await device.tap('ferro');
+  await device.choose('Brinco');
   await device.tap('Conferir');
   await device.tap('Escolher categoria padrão');
   await device.choose('Vaca');

@@ -76,7 +76,7 @@ test('import of a workbook', async ({ device }) => {
   await expect(device.getText('Lote/Origem')).toBeVisible();
   await device.saveScreenshots('import-columns');
 
-  await device.tap('Categoria:');
+  await device.tap('Categoria Touro');
   await device.saveScreenshots('import-column-fields');
 
   await device.choose('Categoria');

@@ -1,5 +1,4 @@
 import { clsx } from 'clsx';
-import { compact } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -39,11 +38,7 @@ export function ValueRow({
   onPress,
 }: ValueRowProps): ReactNode {
   return (
-    <Touchable
-      aria-label={`${label}: ${compact([description, valueText]).join(', ')}`}
-      onPress={onPress}
-      className="min-h-14 flex-row items-center gap-3 py-2.5"
-    >
+    <Touchable onPress={onPress} className="min-h-14 flex-row items-center gap-3 py-2.5">
       <View className="flex-1">
         <Text variant="bodyStrong" numberOfLines={2}>
           {label}
