@@ -12,7 +12,7 @@ const VERBS = [
     conjugateVerbs('cadastrar, cadastar'),
     combinePhrases('dar, da, dei', 'entrada'),
     combinePhrases('abre, abrir, faz, fazer', 'ficha, a ficha, uma ficha'),
-    combinePhrases('nasceu, nascido, nascida', 'ontem'),
+    combinePhrases('nasceu, nascido, nascida, pariu, deu cria', 'ontem'),
   ),
   definePhrases(
     'addVerb',

@@ -6,15 +6,15 @@ import { hasKind, isKind, listNumbers, type Segment } from '../segments/segment.
 import { assignNumbers, listAnimalNumbers } from './animalNumbers.ts';
 import { findName, hasConflictingValues } from './names.ts';
 
-const CALVING_VERBS = new Set(['pariu', 'deu cria']);
+const CALVING_VERB_PATTERN = /^(pariu|deu cria)( ontem)?$/;
+const BIRTH_VERB_PATTERN = /^(nasc|pariu|deu cria)/;
 const PARENT_WORDS = new Set(['mae', 'pai', 'filho', 'filha', 'cria']);
 const SIRE_WORDS = new Set(['pai', 'touro']);
-const OTHER_DATE_PATTERN =
-  /^(anteontem|dias?|semanas?|mes|meses|anos?|segunda|terca|quarta|quinta|sexta|sabado|domingo|janeiro|fevereiro|marco|abril|maio|junho|julho|agosto|setembro|outubro|novembro|dezembro)$/;
+const TODAY_WORDS = new Set(['hoje', 'agora', 'recem', 'madrugada', 'manha', 'tarde', 'noite']);
 
 export function extractRegistration(phrase: Segment[]): RegisterAction | undefined {
   // What precedes "pariu" describes the dam.
-  const calvingIndex = phrase.findIndex(({ value }) => CALVING_VERBS.has(value));
+  const calvingIndex = phrase.findIndex(({ value }) => CALVING_VERB_PATTERN.test(value));
   const segments = removeParents(phrase.slice(Math.max(calvingIndex, 0)));
   const numbers = assignNumbers(listAnimalNumbers(segments));
   if (
@@ -47,15 +47,23 @@ export function extractRegistration(phrase: Segment[]): RegisterAction | undefin
 
 /** Returns undefined unless `phrase` tells of a birth today or yesterday. */
 function findAgeDays(phrase: Segment[]): RegisterAction['ageDays'] {
-  const isBirth = phrase.some(({ value }) => CALVING_VERBS.has(value) || value.includes('nasc'));
-  const hasOtherDate =
-    listNumbers(phrase, 'quantity').length > 0 ||
-    phrase.some(({ value }) => OTHER_DATE_PATTERN.test(value));
-  if (!isBirth || hasOtherDate) return undefined;
-  return phrase.some(({ value }) => value.endsWith('ontem')) ? 1 : 0;
+  const verb = phrase.find(
+    ({ kind, value }) => kind === 'registerVerb' && BIRTH_VERB_PATTERN.test(value),
+  );
+  // An unknown word may name another date, as in "nasceu no Natal".
+  const hasUnknownWord = phrase.some(
+    ({ kind, value }) => kind === 'word' && !TODAY_WORDS.has(value) && !PARENT_WORDS.has(value),
+  );
+  if (!verb || hasUnknownWord || listNumbers(phrase, 'quantity').length > 0) return undefined;
+  if (verb.value.endsWith('ontem')) return 1;
+
+  // "Nascido aqui" gives an origin and no date.
+  const isOrigin =
+    verb.value.startsWith('nascid') && !phrase.some(({ value }) => TODAY_WORDS.has(value));
+  return isOrigin ? undefined : 0;
 }
 
-function findDamTag(parents: Segment[]): string | undefined {
+export function findDamTag(parents: Segment[]): string | undefined {
   const numbers = listNumbers(parents, 'tag', 'likelyTag', 'bare');
   const namesSire = parents.some(({ value }) => SIRE_WORDS.has(value));
   return numbers.length === 1 && !namesSire ? convertToTag(numbers[0]) : undefined;

@@ -18,7 +18,8 @@ function createPhrasePattern(...alternatives: string[]): RegExp {
 const CONFIRMATION_PATTERN = createPhrasePattern(SAVE_VERBS, AGREEMENTS);
 const CANCELLATION_PATTERN = createPhrasePattern(REFUSALS, CANCEL_VERBS);
 const FILLER_PATTERN = createPhrasePattern(FILLERS);
-const UNDO_PATTERN = /^desfa(?:zer|z|ca)(?: (?:isso|ess[ae]|[oa] ultim[oa]))?[.!]?$/;
+const UNDO_PATTERN =
+  /^(?:sim,? )?(?:pode )?desfa(?:zer|z|ca)(?: (?:ai|isso|ess[ae]|[oa] ultim[oa]))?[.!]?$/;
 const OPENING_REFUSAL_PATTERN = new RegExp(`^(?:${REFUSALS})\\b(?! tem\\b)`);
 const NEGATED_CANCELLATION_PATTERN = new RegExp(
   `\\bnao (?:${CANCEL_VERBS}|(?:es)?ta errado)|(?:${CANCEL_VERBS}) nao\\b`,
@@ -48,7 +49,7 @@ export function startsWithRefusal(text: string): boolean {
   return OPENING_REFUSAL_PATTERN.test(normalizeText(text));
 }
 
-/** True for "desfazer" and "desfaz o último", with no other word. */
+/** True for "desfazer", "sim, pode desfazer" and "desfaz o último", with no other word. */
 export function isUndoRequest(text: string): boolean {
   return UNDO_PATTERN.test(normalizeText(text));
 }

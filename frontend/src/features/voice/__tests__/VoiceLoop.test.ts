@@ -144,6 +144,7 @@ it('undoes the last save', async () => {
 it.each([
   [['desfazer'], 1],
   [['desfazer', 'confirmar'], 0],
+  [['desfazer', 'Sim, pode desfazer.'], 0],
   [['desfazer', 'cancelar', 'confirmar'], 1],
   [['desfazer', 'abre a porteira', 'confirmar'], 1],
   [['não desfaz', 'confirmar'], 1],

@@ -127,6 +127,12 @@ it('registers a newborn with its birth date, beside its dam', async () => {
   expect(await getRow(context, animalTable, calf.id)).toMatchObject({ damId });
 });
 
+it('saves no birth date once the category is corrected to an adult one', async () => {
+  await saveCommand({ ...BIRTH, sex: 'M', category: 'boi' });
+
+  expect(await findAnimalByTag(context, '77')).toMatchObject({ birthDate: null });
+});
+
 it('warns that a spoken dam is no active female', async () => {
   const { plan } = await reviewCommand(context, { ...BIRTH, damTag: '12' });
 

@@ -130,7 +130,7 @@ export async function handleUndoReply(
   dialogue: Dialogue,
   text: string,
 ): Promise<Dialogue> {
-  const reply = classifyReply(text);
+  const reply = isUndoRequest(text) ? 'confirm' : classifyReply(text);
   if (reply === 'other') {
     return handleUtterance(context, dialogue, text);
   }

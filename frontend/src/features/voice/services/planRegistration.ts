@@ -15,7 +15,7 @@ import {
 } from '@/features/herd/services/registerAnimal';
 import { formatKg, joinDetails, t } from '@/i18n';
 
-import { formatBirth, formatTraits, joinSpokenParts } from '../labels';
+import { formatTraits, joinSpokenParts } from '../labels';
 import { listAnimalsBySpokenTag } from '../repositories/spokenTagRepository';
 import type { CommandPlan, PlanContext } from './commandPlan';
 import { resolveBirth } from './resolveBirth';
@@ -79,20 +79,19 @@ export async function planRegistration(
   const similarAnimals = await listAnimalsBySpokenTag(context, fields.tag);
   const { permissions } = await getFarm(context);
   const weight = weightKg !== undefined && formatKg(weightKg);
-  const birthText = formatBirth({ ageDays: command.ageDays, damTag: birth.dam?.tag });
 
   return {
     values: joinSpokenParts(
       t('voice.tag', { tag: fields.tag }),
       formatTraits({ ...fields, breedName: breed?.name }),
-      birthText,
+      birth.text,
       lot?.name,
       weight,
     ),
     detail: joinDetails(
       lot?.name ?? birth.dam?.lotName ?? t('herd.named.lots.none'),
       weight,
-      birthText,
+      birth.text,
     ),
     warnings: [
       ...birth.warnings,

@@ -7,12 +7,15 @@ import type { AnimalSummary } from '@/features/herd/repositories/animalRepositor
 import type { AnimalRegistration } from '@/features/herd/services/registerAnimal';
 import { t } from '@/i18n';
 
+import { formatBirth } from '../labels';
 import { listAnimalsBySpokenTag } from '../repositories/spokenTagRepository';
 
 interface Birth {
   /** The calf has its dam's breed, lot and paddock. */
   fields: Partial<AnimalRegistration>;
   dam: AnimalSummary | undefined;
+  /** The date and the dam, as they are read back. */
+  text: string;
   warnings: string[];
 }
 
@@ -22,11 +25,15 @@ async function findDam(scope: FarmScope, damTag: string): Promise<AnimalSummary 
   return females.length === 1 ? females[0] : undefined;
 }
 
-/** `fields` is empty for a registration that names no birth and no dam. */
+/** `fields` is empty unless the registration is a calf's, and names its birth or its dam. */
 export async function resolveBirth(
   scope: FarmScope,
-  { ageDays, damTag }: RegisterAction,
+  { category, ageDays, damTag }: RegisterAction,
 ): Promise<Birth> {
+  // A command keeps `ageDays` and `damTag` after its category is corrected.
+  if (category !== 'bezerro') {
+    return { fields: {}, dam: undefined, text: '', warnings: [] };
+  }
   const dam = damTag === undefined ? undefined : await findDam(scope, damTag);
   const birthDate =
     ageDays === undefined ? undefined : addCalendarDays(await getFarmToday(scope), -ageDays);
@@ -41,6 +48,7 @@ export async function resolveBirth(
       }),
     },
     dam,
+    text: formatBirth({ ageDays, damTag: dam?.tag }),
     warnings: damTag !== undefined && !dam ? [t('voice.unknownDam', { tag: damTag })] : [],
   };
 }
