@@ -58,7 +58,6 @@ function StatusRow({ female }: { female: Female }): ReactNode {
     <FemaleRow
       female={female}
       subtitle={status ? formatKeyDate(female, today) : t('breeding.list.noEvents')}
-
       trailing={status && <BreedingStatusPill status={status} />}
       onPress={() => navigation.navigate('AnimalDetail', { animalId: female.id })}
     />
@@ -107,7 +106,8 @@ export function BreedingScreen(): ReactNode {
     query.error ? undefined : query.data,
   );
   const hasFilter = Boolean(appliedSearch.searchText || appliedSearch.lotId || status);
-  const hasNoFemales = !hasFilter && females?.length === 0;
+  // Until `currentData` arrives, `females` is the result of the previous filter.
+  const hasNoFemales = !hasFilter && query.currentData !== undefined && females?.length === 0;
 
   function clearFilter(): void {
     setSearch(CLEARED_SEARCH);

@@ -40,7 +40,6 @@ function CowRow({ cow, volumeLitres, onPress }: CowRowProps): ReactNode {
     <FemaleRow
       female={cow}
       subtitle={formatDaysInMilk(cow.daysInMilk)}
-
       trailing={<VolumeBox volumeLitres={volumeLitres} />}
       onPress={onPress}
     >

@@ -54,7 +54,6 @@ export function TankRow({ date, volumeLitres }: TankProps): ReactNode {
           icon="storage-tank-outline"
           title={t('milk.labels.tankTotal')}
           subtitle={formatDate(date)}
-
           trailing={<VolumeBox volumeLitres={volumeLitres} />}
           onPress={canRecord ? () => setIsOpen(true) : undefined}
         />

@@ -14,7 +14,6 @@ export function DraftCard({ range }: { range: NamedDraftRange }): ReactNode {
   return (
     <View
       testID="chute-draft"
-
       className="flex-row items-center gap-3 rounded-card bg-surface-dark px-4 py-3"
     >
       <Icon name="arrow-forward-circle" size={40} color="inverse" />
