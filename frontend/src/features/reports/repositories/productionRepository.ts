@@ -59,7 +59,8 @@ const SELECT_STOCK_FLOWS = `
       END AS startKg,
       ${buildLastWeightSql('date <= lastDate')} AS endKg,
       (SELECT weightKg FROM dailyWeights WHERE animalId = stays.animalId ORDER BY date) AS firstKg,
-      IIF(exitReason IS NULL, closingPaddocks.paddockId, fromPaddockId) AS paddockId
+      IIF(:isByPaddock AND exitReason IS NOT NULL, fromPaddockId, closingPaddocks.paddockId)
+        AS paddockId
     FROM stays
     LEFT JOIN closingPaddocks USING (animalId)
     WHERE :lotId IS NULL OR lotId = :lotId
