@@ -1,8 +1,8 @@
-import { memoize } from 'es-toolkit';
+import { compact, memoize } from 'es-toolkit';
 
 import { createId } from '../ids/index.ts';
 import type { NamedRow } from './plan.ts';
-import { normalizeCell } from './sheet.ts';
+import { createKeyword, normalizeCell } from './sheet.ts';
 
 /** Ignores case, accents, a final period and leading zeros: `Lote 04` is `lote 4`. */
 export function createNameKey(name: string): string {
@@ -14,8 +14,13 @@ export function createLotKey(name: string): string {
   return createNameKey(name).replace(/^lote (?=\d)/, '');
 }
 
-export function createPaddockKey(name: string): string {
-  return createNameKey(name).replace(/^piquete (?=\d)/, '');
+const PADDOCK_NOUN_PATTERN = /\b(pasto|curral|invernada|potrei?ro|corral|baia|manga)\b/;
+
+/** Under the header `Pasto`, `3` and `Pasto 3` are one paddock, and `Piquete 3` is another. */
+export function getPaddockAlias(name: string, header: string | undefined): string {
+  const noun = PADDOCK_NOUN_PATTERN.exec(createKeyword(header))?.[0] ?? 'piquete';
+  const key = createNameKey(name);
+  return key.startsWith(`${noun} `) ? key.slice(noun.length + 1) : `${noun} ${key}`;
 }
 
 /** Finds lots, paddocks or breeds by name, and collects those that must be created. */
@@ -29,22 +34,19 @@ export class NameCatalog {
     storedRows.forEach((row) => this.addRow(row));
   }
 
-  /**
-   * Of rows with equivalent names, `currentId` is preferred, and then the exact spelling. A name
-   * that no row has is also looked up after `prefix`.
-   */
+  /** Of the rows that match `name` or `alias`, prefers `currentId`, and then the exact spelling. */
   resolveName(
     name: string | undefined,
     currentId?: string | null,
-    prefix = '',
+    alias?: string,
   ): NamedRow | undefined {
     if (name === undefined) {
       return undefined;
     }
-    const rows =
-      this.rowsByKey.get(this.createKey(name)) ??
-      this.rowsByKey.get(this.createKey(`${prefix} ${name}`));
-    if (rows) {
+    const rows = compact([name, alias]).flatMap(
+      (spelling) => this.rowsByKey.get(this.createKey(spelling)) ?? [],
+    );
+    if (rows.length > 0) {
       return (
         rows.find((row) => row.id === currentId) ?? rows.find((row) => row.name === name) ?? rows[0]
       );

@@ -12,7 +12,16 @@ export interface NamedRow {
 
 export type ImportedFields = Pick<
   Animal,
-  'eid' | 'name' | 'sex' | 'category' | 'birthDate' | 'breedId' | 'origin' | 'sisbov' | 'notes'
+  | 'eid'
+  | 'name'
+  | 'sex'
+  | 'category'
+  | 'birthDate'
+  | 'isBirthDateEstimated'
+  | 'breedId'
+  | 'origin'
+  | 'sisbov'
+  | 'notes'
 >;
 
 export interface HerdAnimal extends ImportedFields, Pick<Animal, 'id' | 'tag' | 'damId'> {
@@ -57,7 +66,7 @@ export interface AcceptedRow {
   lotName?: string;
   paddockName?: string;
   /** Only the fields that change. */
-  fields: Partial<ImportedFields & Pick<Animal, 'isBirthDateEstimated'>>;
+  fields: Partial<ImportedFields>;
   /** Set when the dam changes. */
   damId?: string;
   movements: PlannedMovement[];

@@ -2,10 +2,10 @@ import type { CalendarDate } from '../calendar/index.ts';
 import { createTagKey } from '../herd/index.ts';
 import { createBreedFinder, createBreedKey } from './breedNames.ts';
 import { HerdIndex } from './HerdIndex.ts';
-import { createLotKey, createPaddockKey, NameCatalog } from './NameCatalog.ts';
+import { createLotKey, NameCatalog } from './NameCatalog.ts';
 import type { ParsedRow } from './parseSheet.ts';
 import type { AcceptedRow, HerdSnapshot, ImportPlan, PlannedRow } from './plan.ts';
-import { type PlanContext, planRegisterRow } from './planRegisterRow.ts';
+import { assertWeighedAfterBirth, type PlanContext, planRegisterRow } from './planRegisterRow.ts';
 import { catchRowError, type RejectedRow, RowError } from './RowError.ts';
 import type { ImportSettings } from './settings.ts';
 import { WeightHistory } from './WeightHistory.ts';
@@ -17,6 +17,7 @@ function planHistoryRow(context: PlanContext, herd: HerdIndex, row: ParsedRow): 
   if (!animal) {
     throw new RowError('animal_unknown');
   }
+  assertWeighedAfterBirth(row.weights, animal);
   const weighings = context.weightHistory.addWeights(animal.id, row.weights, animal.exitDate);
   return {
     outcome: weighings.length > 0 ? 'created' : 'unchanged',
@@ -108,7 +109,7 @@ export function planImport(
     today,
     breeds: new NameCatalog(snapshot.breeds, createBreedKey),
     lots: new NameCatalog(snapshot.lots, createLotKey),
-    paddocks: new NameCatalog(snapshot.paddocks, createPaddockKey),
+    paddocks: new NameCatalog(snapshot.paddocks),
     weightHistory: new WeightHistory(snapshot.weighings, today),
     findBreedName: createBreedFinder(snapshot.breeds),
   };

@@ -4,7 +4,7 @@ import { addCalendarMonths, type CalendarDate } from '../calendar/index.ts';
 import type { Category } from '../herd/index.ts';
 import { createId } from '../ids/index.ts';
 import { classifyAnimal } from './classifyAnimal.ts';
-import type { NameCatalog } from './NameCatalog.ts';
+import { getPaddockAlias, type NameCatalog } from './NameCatalog.ts';
 import type { ParsedRow } from './parseSheet.ts';
 import type { AcceptedRow, HerdAnimal, ImportedFields, PlannedMovement } from './plan.ts';
 import { RowError } from './RowError.ts';
@@ -43,7 +43,10 @@ function assertNotReusedTag(
   }
 }
 
-function assertWeighedAfterBirth({ birthDate, isBirthDateEstimated, weights }: ParsedRow): void {
+export function assertWeighedAfterBirth(
+  weights: ParsedRow['weights'],
+  { birthDate, isBirthDateEstimated }: Partial<ImportedFields>,
+): void {
   if (birthDate && !isBirthDateEstimated && weights.some(({ date }) => date && date < birthDate)) {
     throw new RowError('weighing_before_birth', { value: formatCell({ date: birthDate }) });
   }
@@ -106,7 +109,8 @@ export function planRegisterRow(
   const id = stored?.id ?? createId();
   const { sex, category } = classifyAnimal(row, stored, defaults.defaultCategory, today);
   assertNotReusedTag(row, category, stored);
-  assertWeighedAfterBirth(row);
+  const birthFields = planBirthDate(row, stored, today);
+  assertWeighedAfterBirth(row.weights, { ...stored, ...birthFields });
   const exit = planExit(row, stored, today);
   const exitDate = exit?.date ?? stored?.exitDate ?? null;
   const weighings = context.weightHistory.addWeights(id, row.weights, exitDate);
@@ -117,8 +121,9 @@ export function planRegisterRow(
   const isInHerd = !stored || stored.status === 'active';
   const { lotName = defaults.defaultLotName, paddockName = defaults.defaultPaddockName } = row;
   const lot = isInHerd ? context.lots.resolveName(lotName, stored?.lotId) : undefined;
+  const paddockAlias = paddockName && getPaddockAlias(paddockName, row.paddockHeader);
   const paddock = isInHerd
-    ? context.paddocks.resolveName(paddockName, stored?.paddockId, row.paddockHeader)
+    ? context.paddocks.resolveName(paddockName, stored?.paddockId, paddockAlias)
     : undefined;
 
   const destination = { date: exitDate ?? today, toLotId: lot?.id, toPaddockId: paddock?.id };
@@ -127,10 +132,7 @@ export function planRegisterRow(
   );
   const { eid, name, origin, sisbov, notes } = row;
   const rowFields = { eid, name, sex, category, breedId: breed?.id, origin, sisbov, notes };
-  const fields = {
-    ...omitUnchangedFields(rowFields, stored),
-    ...planBirthDate(row, stored, today),
-  };
+  const fields = { ...omitUnchangedFields(rowFields, stored), ...birthFields };
   const changeCount = Object.keys(fields).length + movements.length + weighings.length;
   const storedOutcome = changeCount > 0 ? 'updated' : 'unchanged';
 

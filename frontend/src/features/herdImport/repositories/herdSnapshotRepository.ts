@@ -9,14 +9,18 @@ interface Identifiers {
   eids: string[];
 }
 
-function listAnimals(
+interface AnimalRow extends Omit<HerdAnimal, 'isBirthDateEstimated'> {
+  isBirthDateEstimated: number;
+}
+
+async function listAnimals(
   { database, farmId }: FarmScope,
   { tags, eids }: Identifiers,
 ): Promise<HerdAnimal[]> {
   // The unary plus stops the planner from choosing an index on farmId, which matches most rows.
-  return database.getAll<HerdAnimal>(
+  const rows = await database.getAll<AnimalRow>(
     `SELECT id, tag, eid, name, sex, category, birthDate, breedId, origin, damId, sisbov, notes,
-       status, lotId, paddockId, exitDate
+       isBirthDateEstimated, status, lotId, paddockId, exitDate
      FROM animals
      WHERE (tagKey IN (SELECT value FROM json_each(:tagKeys))
          OR (tagKey GLOB '0*' AND ltrim(tagKey, '0') IN (SELECT value FROM json_each(:tagKeys)))
@@ -24,6 +28,7 @@ function listAnimals(
        AND +farmId = :farmId AND status <> 'deleted'`,
     { farmId, tagKeys: JSON.stringify(tags.map(createTagKey)), eids: JSON.stringify(eids) },
   );
+  return rows.map((row) => ({ ...row, isBirthDateEstimated: row.isBirthDateEstimated === 1 }));
 }
 
 function listWeighings({ database }: FarmScope, animalIds: string[]): Promise<HerdWeighing[]> {

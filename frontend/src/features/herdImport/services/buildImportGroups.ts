@@ -1,5 +1,12 @@
 import type { Instant } from '@aboio/domain/calendar';
-import { animalTable, breedTable, lotTable, movementTable, paddockTable } from '@aboio/domain/herd';
+import {
+  animalTable,
+  breedTable,
+  lotTable,
+  movementTable,
+  paddockTable,
+  suggestLotPurpose,
+} from '@aboio/domain/herd';
 import type { AcceptedRow, ImportPlan } from '@aboio/domain/herdImport';
 import { weighingTable } from '@aboio/domain/weight';
 import { chunk, groupBy, partition } from 'es-toolkit';
@@ -59,7 +66,9 @@ export function buildImportGroups(plan: ImportPlan, recordedAt: Instant): Change
   const [newRows, storedRows] = partition(rows, (row) => row.registration !== undefined);
   const groups = [
     ...plan.newBreeds.map(({ id, name }) => [buildCreate(breedTable, { name }, id)]),
-    ...plan.newLots.map(({ id, name }) => [buildCreate(lotTable, { name, purpose: 'outro' }, id)]),
+    ...plan.newLots.map(({ id, name }) => [
+      buildCreate(lotTable, { name, purpose: suggestLotPurpose(name) }, id),
+    ]),
     ...plan.newPaddocks.map(({ id, name }) => [buildCreate(paddockTable, { name }, id)]),
     ...groupByRegistration(newRows).map((group) => buildRegistrationGroup(group, recordedAt)),
     ...storedRows.map((row) => buildStoredAnimalGroup(row, recordedAt)),

@@ -1,6 +1,8 @@
+import { lotTable } from '@aboio/domain/herd';
 import { addCategoryAlias } from '@aboio/domain/herdImport';
 import { beforeEach, expect, it } from 'vitest';
 
+import { listRows } from '@/database/rowReader';
 import { insertAnimal, insertLot, insertPaddock } from '@dev/testing/herdFixtures.ts';
 import { createTestFarm } from '@dev/testing/testFarm.ts';
 
@@ -39,12 +41,30 @@ it.each([
 });
 
 it.each([
-  ['Pasto', 'Pasto 3'],
-  ['Curral', '3'],
-])('reads 3 under the header %s as the paddock %s', async (header, paddockName) => {
-  await insertPaddock(phone, { name: 'Pasto 3' });
+  ['Engorda 1', 'engorda'],
+  ['Vacas de CRIA', 'cria'],
+  ['Recria2', 'recria'],
+  ['Recria e engorda', 'outro'],
+  ['Dente de leite', 'outro'],
+  ['Retiro 1', 'outro'],
+])('creates the lot %s with the purpose %s', async (name, purpose) => {
+  await importContent(phone, `brinco;categoria;lote\n1;Boi;${name}`);
 
-  const { rows } = await importContent(phone, `brinco;categoria;${header}\n1;Boi;3`);
+  expect(await listRows(phone, lotTable)).toMatchObject([{ purpose }]);
+});
+
+it.each([
+  ['3', 'Pasto', 'Pasto 3'],
+  ['03', 'Pasto atual', 'Pasto 3'],
+  ['3', 'Piquete', 'Piquete 3'],
+  ['3', 'Curral', '3'],
+  ['Curral 4', 'Curral', '4'],
+])('reads %s under the header %s as the paddock %s', async (cell, header, paddockName) => {
+  for (const name of ['Piquete 3', 'Pasto 3', '4']) {
+    await insertPaddock(phone, { name });
+  }
+
+  const { rows } = await importContent(phone, `brinco;categoria;${header}\n1;Boi;${cell}`);
 
   expect(rows).toMatchObject([{ paddockName }]);
 });
