@@ -5,10 +5,14 @@ import { parseArgs } from 'node:util';
 import { getDateInTimeZone } from '@aboio/domain/calendar';
 import { RuleError } from '@aboio/domain/errors';
 import { CATEGORY_TERMS, IMPORT_KINDS } from '@aboio/domain/herdImport';
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
 import { joinDetails, t, translateError } from '@/i18n';
 
 import { previewFile } from './previewFile.ts';
+
+// The app's decoder. Node's own reads the dashes and quotes of Windows-1252 as control characters.
+Object.assign(globalThis, { TextDecoder });
 
 const USAGE =
   'Usage: npm run import:preview -- FILE [--sheet NAME] [--kind animals|weighings] ' +
