@@ -9,6 +9,7 @@ import type { SqlParameters } from '@/platform/database';
 
 import { type AnimalSort, UNASSIGNED } from '../animalQuery';
 import { type AnimalSummary, SELECT_ANIMAL_SUMMARIES } from './animalRepository';
+import { IS_OF_BREEDING_AGE_SQL } from './breedingAgeSql';
 
 /** An absent or null field does not filter. An id field also takes `UNASSIGNED`. */
 export interface AnimalFilter {
@@ -20,6 +21,8 @@ export interface AnimalFilter {
   breedId?: string | null;
   category?: Category | null;
   sex?: Sex | null;
+  /** Leaves out the animals that are still calves on this date. */
+  breedingAgeDate?: CalendarDate;
   /** This and the following bounds are inclusive. An animal without the value matches none. */
   minWeightKg?: number | null;
   maxWeightKg?: number | null;
@@ -103,6 +106,10 @@ function buildCondition(
       conditions.push(condition);
       parameters[field] = bound;
     }
+  }
+  if (filter.breedingAgeDate) {
+    conditions.push(IS_OF_BREEDING_AGE_SQL);
+    parameters.date = filter.breedingAgeDate;
   }
   if (searchKey !== '') {
     const matchesText =

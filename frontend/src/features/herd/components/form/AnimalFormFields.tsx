@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DecimalField, SectionLabel, TextField } from '@/components/ui';
 import { EidScanButton } from '@/features/devices/components/EidScanButton';
 import { useEidScan } from '@/features/devices/hooks/useEidScan';
+import { useToday } from '@/store';
 
 import type { AnimalForm } from '../../forms/animalForm';
 import type { AnimalSummary } from '../../repositories/animalRepository';
@@ -56,6 +57,7 @@ function IdentificationFields({ form, animal }: AnimalFormFieldsProps): ReactNod
 
 function OtherFields({ form: { control } }: AnimalFormFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   return (
     <>
       <SectionLabel title={t('herd.form.other')} />
@@ -71,7 +73,7 @@ function OtherFields({ form: { control } }: AnimalFormFieldsProps): ReactNode {
         control={control}
         name="damId"
         label={t('herd.labels.dam')}
-        filter={{ sex: 'F', status: 'any' }}
+        filter={{ sex: 'F', status: 'any', breedingAgeDate: today }}
         isOptional
       />
       <TextField

@@ -164,3 +164,14 @@ describe('with more animals than one page holds', () => {
     expect(await listMatchingAnimalIds(phone, { filter: {} })).toHaveLength(52);
   });
 });
+
+it.each([
+  ['novilha', null, ['12']],
+  ['bezerro', '2026-03-15', ['12']],
+  ['bezerro', '2026-03-16', []],
+  ['bezerro', null, []],
+])('lists a %s born on %s as of breeding age: %j', async (category, birthDate, expectedTags) => {
+  await insertAnimal(phone, { tag: '12', sex: 'F', category, birthDate });
+
+  expect(await listTags({ breedingAgeDate: '2027-03-15' })).toEqual(expectedTags);
+});

@@ -23,10 +23,11 @@ import { RecordFields } from './RecordFields';
 
 export function BirthForm({ prefill }: { prefill: MovementPrefill }): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const form = useForm<z.input<typeof birthSchema>, unknown, z.output<typeof birthSchema>>({
     resolver: zodResolver(birthSchema),
     defaultValues: {
-      ...createMovementDefaults(prefill, useToday()),
+      ...createMovementDefaults(prefill, today),
       damId: prefill.damId ?? null,
       breedId: prefill.breedId ?? null,
       sex: undefined,
@@ -54,7 +55,7 @@ export function BirthForm({ prefill }: { prefill: MovementPrefill }): ReactNode 
         name="damId"
         label={t('herd.labels.dam')}
         hint={t('movements.form.damHint')}
-        filter={{ sex: 'F' }}
+        filter={{ sex: 'F', breedingAgeDate: today }}
         onSelect={inheritFromDam}
         isOptional
       />
