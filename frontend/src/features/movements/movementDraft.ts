@@ -19,6 +19,8 @@ export interface MovementDraft {
   toPaddockId: string | null;
   deathCause: DeathCause | null;
   notes: string;
+  /** Set when the draft is a saved movement with a corrected date. */
+  movementId?: string;
 }
 
 export function countNewAnimals({ newAnimals }: Pick<MovementDraft, 'newAnimals'>): number {

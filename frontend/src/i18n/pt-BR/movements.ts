@@ -138,6 +138,7 @@ export const movements = {
     movement_without_animals: 'Não há nenhum animal do rebanho no que você escolheu.',
     movement_animal_inactive: 'Um dos animais já saiu do rebanho. Confira a seleção.',
     movement_before_entry: 'O brinco {{tag}} nasceu ou foi comprado depois desta data.',
+    movement_after_exit: 'Nessa data o gado já tinha saído do rebanho. Escolha um dia antes.',
     movement_before_birth: 'A compra não pode ser antes do nascimento dos animais.',
     movement_entry_repeated: 'O brinco {{tag}} já tem uma compra ou um nascimento registrado.',
     movement_is_registration: 'Um cadastro não pode ser desfeito. Exclua o animal.',

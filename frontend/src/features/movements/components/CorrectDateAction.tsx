@@ -8,7 +8,11 @@ import { formatDate } from '@/i18n';
 import { usePlatformComponents } from '@/platform/PlatformContext';
 import { useActiveFarmId, useToday } from '@/store';
 
-import { useCorrectMovementDateMutation } from '../store/movementsApi';
+import { useConfirmWarnings } from '../hooks/useConfirmWarnings';
+import {
+  useCorrectMovementDateMutation,
+  useReviewDateCorrectionMutation,
+} from '../store/movementsApi';
 
 export function CorrectDateAction({ movement }: { movement: Movement }): ReactNode {
   const { t } = useTranslation();
@@ -16,19 +20,23 @@ export function CorrectDateAction({ movement }: { movement: Movement }): ReactNo
   const farmId = useActiveFarmId();
   const today = useToday();
   const confirm = useConfirm();
+  const confirmWarnings = useConfirmWarnings();
   const { showToast, showError } = useToast();
+  const [reviewDateCorrection] = useReviewDateCorrectionMutation();
   const [correctMovementDate] = useCorrectMovementDateMutation();
   const [isOpen, setIsOpen] = useState(false);
   const label = t('movements.dateCorrection.action');
 
   async function confirmAndSave(date: CalendarDate): Promise<void> {
+    const correction = { farmId, movementId: movement.id, date };
+    const warnings = await reviewDateCorrection(correction).unwrap();
     const isConfirmed = await confirm({
       title: t('movements.dateCorrection.title', { date: formatDate(date) }),
       message: t('movements.dateCorrection.message', { date: formatDate(movement.date) }),
       confirmLabel: label,
     });
-    if (isConfirmed) {
-      await correctMovementDate({ farmId, movementId: movement.id, date }).unwrap();
+    if (isConfirmed && (await confirmWarnings(warnings))) {
+      await correctMovementDate(correction).unwrap();
       showToast({ message: t('movements.dateCorrection.done') });
     }
   }

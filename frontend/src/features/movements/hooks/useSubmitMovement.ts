@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm, useToast } from '@/components/ui';
+import { useToast } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId, useCanEdit } from '@/store';
 
@@ -10,6 +10,7 @@ import {
   useSaveMovementDraftMutation,
   useUndoMovementsMutation,
 } from '../store/movementsApi';
+import { useConfirmWarnings } from './useConfirmWarnings';
 
 /** Each function first asks the user to confirm the draft's warnings. */
 interface MovementSubmission {
@@ -20,7 +21,7 @@ interface MovementSubmission {
 export function useSubmitMovement(): MovementSubmission {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
+  const confirmWarnings = useConfirmWarnings();
   const { showToast } = useToast();
   const farmId = useActiveFarmId();
   const canDeleteAnimals = useCanEdit('herd');
@@ -28,17 +29,12 @@ export function useSubmitMovement(): MovementSubmission {
   const [saveMovementDraft] = useSaveMovementDraftMutation();
   const [undoMovements] = useUndoMovementsMutation();
 
-  async function confirmWarnings(draft: MovementDraft): Promise<boolean> {
-    for (const warning of await reviewMovementDraft({ farmId, ...draft }).unwrap()) {
-      if (!(await confirm({ ...warning, confirmLabel: t('movements.form.ignoreWarning') }))) {
-        return false;
-      }
-    }
-    return true;
+  async function confirmDraft(draft: MovementDraft): Promise<boolean> {
+    return confirmWarnings(await reviewMovementDraft({ farmId, ...draft }).unwrap());
   }
 
   async function saveDraft(draft: MovementDraft): Promise<void> {
-    if (!(await confirmWarnings(draft))) {
+    if (!(await confirmDraft(draft))) {
       return;
     }
     const movementIds = await saveMovementDraft({ farmId, ...draft }).unwrap();
@@ -55,7 +51,7 @@ export function useSubmitMovement(): MovementSubmission {
   }
 
   async function priceDraft(draft: MovementDraft): Promise<void> {
-    if (await confirmWarnings(draft)) {
+    if (await confirmDraft(draft)) {
       navigation.navigate('MovementPricing', { draft });
     }
   }

@@ -19,6 +19,8 @@ export interface DraftSummary {
   totalWeightKg: number;
 }
 
+const IS_MOVED_LATER = `EXISTS (${LATER_TRANSFERS_SQL} AND movements.id IS NOT :movementId)`;
+
 /** Leaves out the animals of `selection` that are sold, dead or deleted. */
 export async function listMovableAnimalIds(
   scope: FarmScope,
@@ -72,21 +74,33 @@ export function findEnteredAnimal(
   );
 }
 
-/** Counts those of `animalIds` that have a transfer dated after `date`. */
-export function countAnimalsMovedAfter(
+/** Counts those of `animalIds` that had not left the herd by the end of `date`. */
+export function countAnimalsRemainingAfter(
   scope: FarmScope,
-  { animalIds, date }: MovementDraft,
+  animalIds: string[],
+  date: CalendarDate,
 ): Promise<number> {
-  return countAnimalsWhere(scope, animalIds, `EXISTS (${LATER_TRANSFERS_SQL})`, { date });
+  return countAnimalsWhere(scope, animalIds, 'exitDate IS NULL OR exitDate > :date', { date });
 }
 
-/** Counts those of `animalIds` that have a transfer or a weighing dated after `date`. */
+/** Counts those of `animalIds` that have another movement dated after `date`. */
+export function countAnimalsMovedAfter(
+  scope: FarmScope,
+  { animalIds, date, movementId }: MovementDraft,
+): Promise<number> {
+  return countAnimalsWhere(scope, animalIds, IS_MOVED_LATER, {
+    date,
+    movementId: movementId ?? null,
+  });
+}
+
+/** Counts those of `animalIds` that have another movement or a weighing dated after `date`. */
 export function countAnimalsHandledAfter(
   scope: FarmScope,
-  { animalIds, date }: MovementDraft,
+  { animalIds, date, movementId }: MovementDraft,
 ): Promise<number> {
-  const condition = `lastWeighedAt > :date OR EXISTS (${LATER_TRANSFERS_SQL})`;
-  return countAnimalsWhere(scope, animalIds, condition, { date });
+  const condition = `lastWeighedAt > :date OR ${IS_MOVED_LATER}`;
+  return countAnimalsWhere(scope, animalIds, condition, { date, movementId: movementId ?? null });
 }
 
 /** Counts those of `animalIds` that are in another lot or paddock than the destination. */

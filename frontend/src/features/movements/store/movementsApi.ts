@@ -15,11 +15,23 @@ import { findMovementDetail } from '../repositories/detailRepository';
 import { listMovableAnimalIds, summarizeMovementDraft } from '../repositories/draftRepository';
 import { listMovements } from '../repositories/historyRepository';
 import { assertValidDraft } from '../services/assertValidDraft';
-import { correctMovementDate } from '../services/correctMovementDate';
+import {
+  buildCorrectionDraft,
+  correctMovementDate,
+  type DateCorrection,
+} from '../services/correctMovementDate';
 import { saveMovementDraft } from '../services/saveMovementDraft';
 import { undoMovements } from '../services/undoMovements';
 
 export const MOVEMENT_TABLES = ['movements', 'placements', 'animals', 'lots', 'paddocks'];
+
+async function listWarnings(
+  context: FarmEndpointContext,
+  draft: MovementDraft,
+): Promise<MovementWarning[]> {
+  const finders = listContributions(context.features, 'movementWarnings');
+  return compact(await Promise.all(finders.map((findWarning) => findWarning(context, draft))));
+}
 
 /** Rejects a draft that cannot be saved, and otherwise returns its warnings. */
 async function reviewMovementDraft(
@@ -27,8 +39,14 @@ async function reviewMovementDraft(
   draft: MovementDraft,
 ): Promise<MovementWarning[]> {
   await assertValidDraft(context, draft);
-  const finders = listContributions(context.features, 'movementWarnings');
-  return compact(await Promise.all(finders.map((findWarning) => findWarning(context, draft))));
+  return listWarnings(context, draft);
+}
+
+async function reviewDateCorrection(
+  context: FarmEndpointContext,
+  correction: DateCorrection,
+): Promise<MovementWarning[]> {
+  return listWarnings(context, await buildCorrectionDraft(context, correction));
 }
 
 export const {
@@ -39,6 +57,7 @@ export const {
   useSummarizeMovementDraftQuery,
   useReviewMovementDraftMutation,
   useSaveMovementDraftMutation,
+  useReviewDateCorrectionMutation,
   useCorrectMovementDateMutation,
   useUndoMovementsMutation,
 } = appApi.injectEndpoints({
@@ -51,6 +70,7 @@ export const {
     summarizeMovementDraft: build.query(defineFarmQuery(summarizeMovementDraft, ['animals'])),
     reviewMovementDraft: build.mutation(defineFarmMutation(reviewMovementDraft)),
     saveMovementDraft: build.mutation(defineFarmMutation(saveMovementDraft)),
+    reviewDateCorrection: build.mutation(defineFarmMutation(reviewDateCorrection)),
     correctMovementDate: build.mutation(defineFarmMutation(correctMovementDate)),
     undoMovements: build.mutation(defineFarmMutation(undoMovements)),
   }),

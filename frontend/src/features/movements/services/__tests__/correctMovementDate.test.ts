@@ -1,11 +1,12 @@
 import { beforeEach, expect, it } from 'vitest';
 
 import { getAnimal } from '@/features/herd/repositories/animalRepository';
-import { insertAnimal, insertPaddock } from '@dev/testing/herdFixtures.ts';
+import { insertAnimal, insertPaddock, insertWeighing } from '@dev/testing/herdFixtures.ts';
 import { insertMovements } from '@dev/testing/movementFixtures.ts';
 import { createTestFarm } from '@dev/testing/testFarm.ts';
 
-import { correctMovementDate } from '../correctMovementDate';
+import { buildCorrectionDraft, correctMovementDate } from '../correctMovementDate';
+import { findBackdatingWarning } from '../findBackdatingWarning';
 
 let phone;
 let addPhone;
@@ -51,4 +52,25 @@ it.each([
   const [movementId] = await insertMovements(phone, { animalIds: [animalId], reason: 'sale' });
 
   await expect(correctMovementDate(phone, { movementId, date })).rejects.toMatchObject({ code });
+});
+
+it('refuses to date a transfer after the exit of all its animals', async () => {
+  const movementId = await insertTransfer('Pasto 2', '2027-02-10');
+  await insertMovements(phone, { animalIds: [animalId], reason: 'sale', date: '2027-03-01' });
+
+  await expect(
+    correctMovementDate(phone, { movementId, date: '2027-03-02' }),
+  ).rejects.toMatchObject({ code: 'movement_after_exit' });
+});
+
+it.each([
+  ['2027-02-19', 'Há registros depois de 19/02/2027'],
+  ['2027-02-20', undefined],
+])('for a sale corrected to %s, after a weighing on 20/02, warns %s', async (date, title) => {
+  await insertWeighing(phone, animalId, '2027-02-20', 400);
+  const [movementId] = await insertMovements(phone, { animalIds: [animalId], reason: 'sale' });
+
+  const draft = await buildCorrectionDraft(phone, { movementId, date });
+
+  expect((await findBackdatingWarning(phone, draft))?.title).toBe(title);
 });
