@@ -29,7 +29,7 @@ test('team', async ({ device, createMember, pool }) => {
   await device.tap('Concluir');
   await device.saveScreenshots('team');
 
-  await device.tap('vaqueiro@aboio.test');
+  await device.tap('Vaqueiro vaqueiro@aboio.test');
   await device.saveScreenshots('team-invite-actions');
 
   await device.tap('Reenviar convite');

@@ -8,6 +8,9 @@ import { tap } from '@/components/ui/__tests__/tap';
 import { CreatableSelectField } from '../components/fields/CreatableSelectField';
 import { SuggestionField } from '../components/fields/SuggestionField';
 
+// The real `createId` needs the `crypto` polyfill of the app's entry point.
+jest.mock('@aboio/domain/ids', () => ({ createId: () => 'new-id' }));
+
 beforeEach(() => {
   jest.useFakeTimers();
 });

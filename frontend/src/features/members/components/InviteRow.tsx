@@ -14,7 +14,7 @@ import {
   useToast,
 } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
-import { formatRelativeDate, joinDetails } from '@/i18n';
+import { formatRelativeDate } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarm, useCanEdit, useToday } from '@/store';
 import { colors } from '@/theme';
@@ -74,7 +74,7 @@ export function InviteRow({ invite }: { invite: Invite }): ReactNode {
         iconTone={isExpired ? 'error' : 'warning'}
         title={roleLabel}
         subtitle={invite.email}
-        accessibilityLabel={joinDetails(invite.email, roleLabel, expiry)}
+
         trailing={isResending ? <ActivityIndicator color={colors.brand.primary} /> : undefined}
         onPress={
           canEdit(farm.permissions, 'members') && !isResending
