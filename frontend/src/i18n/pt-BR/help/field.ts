@@ -38,7 +38,7 @@ export const fieldHelp = {
         'Marque a nota ou a situação, junte até 5 fotos e toque em *Salvar leitura*.',
         'Consertou o problema? Abra a leitura e toque em *Marcar como resolvido*.',
       ],
-      tip: 'Sem GPS ou sem câmera, a leitura é salva do mesmo jeito.',
+      tip: 'A Ronda dos cochos mostra os lotes que faltam ler hoje. Sem GPS ou sem câmera, a leitura é salva do mesmo jeito.',
     },
     voice: {
       title: 'Registrar por voz',
