@@ -64,6 +64,7 @@ test('empty and denied states', async ({ device }) => {
   await device.fill('Nome', 'Pasto da Sede');
   await device.confirm('Salvar');
   await device.getText('Pasto da Sede').waitFor();
+  await device.page.getByRole('button', { name: 'Abrir ajustes' }).first().click();
   await device.runControl('location.grant');
   await device.runControl('lifecycle.foreground');
   await saveScreenshotsWithText(device, 'reading-form-new-paddock', 'GPS com precisão');

@@ -24,11 +24,15 @@ function getInitialState({ fix, isNew, takenAt }: ReadingDraft): FixState {
 export function useReadingFix(initialDraft: ReadingDraft): {
   fixState: FixState;
   retryFix: () => void;
+  /** The fix is retried when the user returns. */
+  openSettings: () => Promise<void>;
 } {
-  const { lifecycle, locationProvider } = usePlatformServices();
+  const { lifecycle, locationProvider, systemLinks } = usePlatformServices();
   const [fixState, setFixState] = useState(() => getInitialState(initialDraft));
+  const [isInSettings, setIsInSettings] = useState(false);
   const isLocating = fixState.status === 'locating';
-  const isBlocked = fixState.status === 'denied' || fixState.status === 'disabled';
+  // After a denial, a retry on each return from Android's camera would repeat the permission prompt.
+  const retriesOnForeground = isInSettings || fixState.status === 'disabled';
 
   useEffect(() => {
     if (isLocating) {
@@ -39,13 +43,20 @@ export function useReadingFix(initialDraft: ReadingDraft): {
   }, [isLocating, locationProvider]);
 
   useEffect(() => {
-    if (isBlocked) {
-      // The user may have allowed or switched on the location in the system settings.
+    if (retriesOnForeground) {
       return lifecycle.subscribe((state) => {
-        if (state === 'foreground') setFixState({ status: 'locating' });
+        if (state === 'foreground') {
+          setIsInSettings(false);
+          setFixState({ status: 'locating' });
+        }
       });
     }
-  }, [isBlocked, lifecycle]);
+  }, [retriesOnForeground, lifecycle]);
 
-  return { fixState, retryFix: () => setFixState({ status: 'locating' }) };
+  function openSettings(): Promise<void> {
+    setIsInSettings(true);
+    return systemLinks.openSettings();
+  }
+
+  return { fixState, retryFix: () => setFixState({ status: 'locating' }), openSettings };
 }

@@ -2,26 +2,24 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
-import { usePlatformServices } from '@/platform/PlatformContext';
 
 import type { FixState } from '../../hooks/useReadingFix';
 
-export function GpsNotice({
-  fixState,
-  onRetry,
-}: {
+interface GpsNoticeProps {
   fixState: FixState;
   onRetry: () => void;
-}): ReactNode {
+  onOpenSettings: () => Promise<void>;
+}
+
+export function GpsNotice({ fixState, onRetry, onOpenSettings }: GpsNoticeProps): ReactNode {
   const { t } = useTranslation();
-  const { systemLinks } = usePlatformServices();
   const { status } = fixState;
   if (status === 'located' || status === 'locating' || status === 'skipped') {
     return null;
   }
   const action =
     status === 'denied'
-      ? { label: t('common.actions.openSettings'), onPress: systemLinks.openSettings }
+      ? { label: t('common.actions.openSettings'), onPress: onOpenSettings }
       : { label: t('readings.form.retryGps'), onPress: onRetry };
   return (
     <Notice

@@ -56,7 +56,7 @@ export function ReadingForm({ initialDraft }: { initialDraft: ReadingDraft }): R
   const { control } = form;
   const { isSubmitting } = useFormState({ control });
   const values = useWatch({ control, compute: (formValues: ReadingValues) => formValues });
-  const { fixState, retryFix } = useReadingFix(initialDraft);
+  const { fixState, retryFix, openSettings } = useReadingFix(initialDraft);
   const fix = fixState.status === 'located' ? fixState.fix : null;
   const linkedTarget = useLinkReadingTargetQuery({ farmId, choice: values.target, fix });
   const draft = { ...initialDraft, values, fix };
@@ -118,7 +118,6 @@ export function ReadingForm({ initialDraft }: { initialDraft: ReadingDraft }): R
           target={linkedTarget.data}
           fixState={fixState}
         />
-
         <OutcomeField
           key={values.type}
           control={control}
@@ -126,7 +125,7 @@ export function ReadingForm({ initialDraft }: { initialDraft: ReadingDraft }): R
           target={linkedTarget.data}
         />
         {/* Below the outcome, so that a late GPS failure does not move it under the finger. */}
-        <GpsNotice fixState={fixState} onRetry={retryFix} />
+        <GpsNotice fixState={fixState} onRetry={retryFix} onOpenSettings={openSettings} />
         <PhotosField
           control={control}
           readingId={readingId}
