@@ -1,6 +1,5 @@
-import type { CalendarDate } from '@aboio/domain/calendar';
 import { RuleError } from '@aboio/domain/errors';
-import { animalTable, movementTable } from '@aboio/domain/herd';
+import { type Animal, animalTable, movementTable } from '@aboio/domain/herd';
 import type { FieldsInput } from '@aboio/domain/tables';
 
 import { buildUpdate, type Change } from '@/database/changes';
@@ -27,24 +26,6 @@ export interface AnimalEdit extends Partial<FieldsInput<typeof animalTable>>, De
   reusesTag?: boolean;
 }
 
-async function assertValidEdit(
-  scope: FarmScope,
-  animalId: string,
-  fields: Partial<FieldsInput<typeof animalTable>>,
-): Promise<void> {
-  const editedAnimal = { ...(await getRow(scope, animalTable, animalId)), ...fields };
-  if (fields.damId === animalId) {
-    throw new RuleError('dam_is_same_animal', { field: 'damId' });
-  }
-  if (fields.sex || fields.category || fields.birthDate) {
-    await assertValidTraits(scope, editedAnimal);
-  }
-  const exactBirthDate = !editedAnimal.isBirthDateEstimated && fields.birthDate;
-  if (exactBirthDate && (await hasWeighingBefore(scope, animalId, exactBirthDate))) {
-    throw new RuleError('birth_after_weighing', { birthDate: exactBirthDate });
-  }
-}
-
 async function buildTransfer(
   scope: FarmScope,
   animal: AnimalSummary,
@@ -67,13 +48,18 @@ async function buildTransfer(
   });
 }
 
-/** Keeps the animal's birth movement on its birth date, since reports count births by movement. */
+/** Keeps the birth movement on an exact birth date, since reports count births by movement. */
 async function buildBirthCorrection(
   scope: FarmScope,
-  animalId: string,
-  birthDate: CalendarDate,
+  { id, birthDate, isBirthDateEstimated }: Animal,
 ): Promise<Change[]> {
-  const birth = await findOwnBirthMovement(scope, animalId);
+  if (birthDate === null || isBirthDateEstimated) {
+    return [];
+  }
+  if (await hasWeighingBefore(scope, id, birthDate)) {
+    throw new RuleError('birth_after_weighing', { birthDate });
+  }
+  const birth = await findOwnBirthMovement(scope, id);
   return birth ? [buildUpdate(movementTable, birth.id, { date: birthDate })] : [];
 }
 
@@ -85,12 +71,18 @@ export async function updateAnimal(
   const { lotId, paddockId, reusesTag, ...fields } = edit;
   await saveChanges(context, async (scope) => {
     const animal = await getAnimal(scope, animalId);
-    await assertValidEdit(scope, animal.id, fields);
+    const editedAnimal = { ...(await getRow(scope, animalTable, animal.id)), ...fields };
+    if (fields.damId === animal.id) {
+      throw new RuleError('dam_is_same_animal', { field: 'damId' });
+    }
+    if (fields.sex || fields.category || fields.birthDate) {
+      await assertValidTraits(scope, editedAnimal);
+    }
     await assertUniqueIdentification(scope, { ...fields, animalId: animal.id, reusesTag });
     return [
       buildUpdate(animalTable, animal.id, fields),
       ...(reusesTag && fields.tag ? await buildTagRelease(scope, animal.id, fields.tag) : []),
-      ...(fields.birthDate ? await buildBirthCorrection(scope, animal.id, fields.birthDate) : []),
+      ...(fields.birthDate ? await buildBirthCorrection(scope, editedAnimal) : []),
       ...(await buildTransfer(scope, animal, { lotId, paddockId })),
     ];
   });

@@ -52,6 +52,16 @@ describe('updateAnimal', () => {
     expect((await getAnimal(phone, animalId)).entryDate).toBe('2027-02-27');
   });
 
+  it('keeps the birth of a calf on its date when an age is estimated', async () => {
+    const birth = { entryReason: 'birth', entryDate: '2027-01-02', birthDate: '2027-01-02' };
+    const animalId = await insertAnimal(phone, birth);
+    const edit = { birthDate: '2027-02-15', isBirthDateEstimated: true };
+
+    await updateAnimal(phone, { animalId, edit });
+
+    expect((await getAnimal(phone, animalId)).entryDate).toBe('2027-01-02');
+  });
+
   it('refuses an exact birth date after a weighing', async () => {
     const animalId = await insertAnimal(phone, { entryDate: '2027-03-02', weightKg: 30 });
 
