@@ -39,7 +39,7 @@ export function formatAnimalLabel({ tag, name }: Pick<AnimalSummary, 'tag' | 'na
 }
 
 /** A name such as `4` or `4-TN` means nothing without its noun. */
-function qualifyNumericName(noun: string, name: string | null): string {
+export function qualifyNumericName(noun: string, name: string | null): string {
   return name !== null && /^\d\S*$/.test(name) ? `${noun} ${name}` : (name ?? '');
 }
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FilterChip } from '@/components/ui';
 
 import { useNameOptions } from '../hooks/useNameOptions';
+import { qualifyNumericName } from '../labels';
 import type { NamedTableName } from '../repositories/nameRepository';
 import { UNASSIGNED } from '../animalQuery';
 
@@ -20,10 +21,14 @@ export function NameFilterChip({
   onChange,
 }: NameFilterChipProps): ReactNode {
   const { t } = useTranslation();
-  const options = useNameOptions(tableName, value);
+  const label = t(`herd.named.${tableName}.label`);
+  const options = useNameOptions(tableName, value).map((option) => ({
+    ...option,
+    label: qualifyNumericName(label, option.label),
+  }));
   return (
     <FilterChip
-      label={t(`herd.named.${tableName}.label`)}
+      label={label}
       allLabel={t(`herd.named.${tableName}.all`)}
       options={[...options, { value: UNASSIGNED, label: t(`herd.named.${tableName}.none`) }]}
       value={value}
