@@ -4,7 +4,12 @@ import { read, utils } from 'xlsx';
 
 import { fakePdfPrinter } from '@dev/app/fakes/fakePdfPrinter.ts';
 import { createLotLink, insertEntry } from '@dev/testing/financeFixtures.ts';
-import { insertAnimal, insertLot, insertWeighing } from '@dev/testing/herdFixtures.ts';
+import {
+  insertAnimal,
+  insertLot,
+  insertPaddock,
+  insertWeighing,
+} from '@dev/testing/herdFixtures.ts';
 import { createTestFarm } from '@dev/testing/testFarm.ts';
 
 import { REPORT_DEFINITIONS } from '../definitions';
@@ -56,6 +61,19 @@ it('names the file of a period after its filters and dates', async () => {
   const { name } = await exportReport('mortality', 'csv', { category: 'vaca' });
 
   expect(name).toBe('Mortalidade por causa - Fazenda Teste - Vaca - 2027-01-01 a 2027-03-15.csv');
+});
+
+it('keeps the file name within 255 bytes when the filters have the longest names', async () => {
+  const { phone: scope } = await createTestFarm();
+  const name = 'ã'.repeat(80);
+  const filters = {
+    lotId: await insertLot(scope, { name }),
+    paddockId: await insertPaddock(scope, { name }),
+  };
+
+  const file = await exportReport('movements', 'xlsx', filters, scope);
+
+  expect(Buffer.byteLength(file.name)).toBeLessThanOrEqual(255);
 });
 
 describe('XLSX', () => {

@@ -12,6 +12,9 @@ import {
 } from '../model';
 import { loadNameLookup } from '../repositories/nameLookup';
 
+/** With the dates and the extension, this many two-byte characters fit a 255-byte file name. */
+const MAX_NAME_PREFIX_LENGTH = 110;
+
 /** A report with everything that a file says about it. */
 export interface ReportDocument {
   title: string;
@@ -61,11 +64,10 @@ export async function buildReportDocument(
   const sortableDates = definition.filterNames.includes('period')
     ? t('reports.periods.range', { ...filters.period })
     : today;
+  const namePrefix = [title, farm.name, ...activeFilters.map(({ value }) => value)].join(' - ');
   return {
     title,
-    baseName: [title, farm.name, ...activeFilters.map(({ value }) => value), sortableDates].join(
-      ' - ',
-    ),
+    baseName: `${namePrefix.slice(0, MAX_NAME_PREFIX_LENGTH)} - ${sortableDates}`,
     farmLine: joinDetails(farm.name, `${farm.city}/${farm.state}`),
     filterLine: joinDetails(
       formatReportDates(definition, filters, today),
