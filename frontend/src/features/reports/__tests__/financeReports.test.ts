@@ -81,6 +81,12 @@ describe('profitability by lot', () => {
     ]);
   });
 
+  it('links one lot to the result of every animal, also those that moved on', async () => {
+    const { links } = await readReport(phone, 'lotProfitability', { lotId: recria.lotId });
+
+    expect(links.at(-1).link.params).toEqual({ reportId: 'animalResult' });
+  });
+
   it("lists the items behind a lot's result", async () => {
     const items = await listSourceItems(phone, { ...DEFAULT_FILTERS, lotId: recria.lotId });
 

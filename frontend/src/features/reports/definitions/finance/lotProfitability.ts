@@ -84,10 +84,8 @@ export const lotProfitabilityReport: ReportDefinition = {
           title: animalResultReport.texts.title,
           subtitle: TEXTS.animalHint,
           icon: animalResultReport.icon,
-          link: {
-            name: 'Report',
-            params: { reportId: animalResultReport.id, selection: { lotId } },
-          },
+          // That report filters by final lot, so `lotId` would hide the animals that moved on.
+          link: { name: 'Report', params: { reportId: animalResultReport.id } },
         },
       ],
       table: buildTable(lots, {
