@@ -163,3 +163,14 @@ it('stops when it is cancelled after its first page', async () => {
 
   await expect(file).rejects.toMatchObject({ code: 'export_cancelled' });
 });
+
+it('gives no file when it is cancelled after its last page', async () => {
+  const controller = new AbortController();
+
+  const file = exportFarm(phone, DESCRIBERS, {
+    signal: controller.signal,
+    onProgress: (progress) => progress === 1 && controller.abort(),
+  });
+
+  await expect(file).rejects.toMatchObject({ code: 'export_cancelled' });
+});

@@ -1,5 +1,5 @@
 import { RuleError } from '@aboio/domain/errors';
-import { sumBy } from 'es-toolkit';
+import { delay, sumBy } from 'es-toolkit';
 
 import type { FarmScope } from '@/database/context';
 import { getFarm, getFarmToday } from '@/database/farms';
@@ -23,7 +23,7 @@ interface ExportTable {
 export interface ExportOptions {
   /** `progress` goes from 0 to 1. */
   onProgress?: (progress: number) => void;
-  /** Aborting it rejects with `export_cancelled` after the current page. */
+  /** Aborting it rejects with `export_cancelled` after the current page or workbook. */
   signal?: AbortSignal;
   maxRowCount?: number;
 }
@@ -45,6 +45,12 @@ export async function listExportTables(
   return tables.filter(({ recordCount }) => recordCount > 0);
 }
 
+function assertNotCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) {
+    throw new RuleError('export_cancelled');
+  }
+}
+
 export async function exportFarm(
   scope: FarmScope,
   describers: readonly TableDescriber[],
@@ -64,15 +70,17 @@ export async function exportFarm(
       maxRowCount,
       onSheet: (sheet) => builder.addSheet(sheet),
       onRecordsRead(recordCount) {
-        if (signal?.aborted) {
-          throw new RuleError('export_cancelled');
-        }
+        assertNotCancelled(signal);
         readCount += recordCount;
         onProgress?.(readCount / totalCount);
       },
     });
   }
-  return builder.buildFile(
+  const file = await builder.buildFile(
     t('support.export.fileName', { farmName, date: await getFarmToday(scope) }),
   );
+  // Writing a workbook blocks the thread, so a tap made meanwhile is still in the event queue.
+  await delay(0);
+  assertNotCancelled(signal);
+  return file;
 }
