@@ -1,4 +1,4 @@
-/** In an animal filter, the value of an id field that matches the animals without one. */
+/** In an animal filter, the value of a field that matches the animals in which it is null. */
 export const UNASSIGNED = 'unassigned';
 
 export const ANIMAL_SORTS = [

@@ -5,6 +5,7 @@ import type { Feature } from '@/registry/feature';
 
 import { AnimalsSection } from './components/AnimalsSection';
 import { HERD_DESCRIBERS } from './describers';
+import type { AnimalFilter } from './repositories/animalListRepository';
 import { AnimalBatchFormScreen } from './screens/AnimalBatchFormScreen';
 import { AnimalDuplicatesScreen } from './screens/AnimalDuplicatesScreen';
 import { AnimalFormScreen } from './screens/AnimalFormScreen';
@@ -32,8 +33,8 @@ declare module '@/navigation/routes' {
     AnimalForm:
       | { animalId?: string; prefill?: Partial<Pick<AnimalRegistration, PrefilledField>> }
       | undefined;
-    /** The animals of one lot or paddock, under its name as `title`. */
-    AnimalList: { title: string; lotId?: string; paddockId?: string };
+    /** The animals that match the filter, which `title` names. */
+    AnimalList: { title: string } & AnimalFilter;
     AnimalBatchForm: undefined;
     AnimalDuplicates: undefined;
     BreedList: undefined;

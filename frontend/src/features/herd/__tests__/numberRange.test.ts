@@ -3,6 +3,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { insertAnimal } from '@dev/testing/herdFixtures.ts';
 import { createTestFarm } from '@dev/testing/testFarm.ts';
 
+import { UNASSIGNED } from '../animalQuery';
 import { convertToBirthDateRange } from '../numberRange';
 import { listAnimals } from '../repositories/animalListRepository';
 
@@ -34,4 +35,10 @@ it('matches the ages from 7 completed months to the day before 9', async () => {
     '2026-06-16',
     '2026-08-15',
   ]);
+});
+
+it('matches the animals that have no birth date', async () => {
+  await insertAnimal(phone, { tag: 'dated', birthDate: '2026-06-15' });
+
+  expect(await listTags({ birthDate: UNASSIGNED })).toEqual(['blank']);
 });

@@ -23,6 +23,10 @@ export function AnimalFilterChips({
   fixedFilter = {},
 }: AnimalFilterChipsProps): ReactNode {
   const { t } = useTranslation();
+  const isWeightFixed = Boolean(fixedFilter.minWeightKg ?? fixedFilter.maxWeightKg);
+  const isAgeFixed = Boolean(
+    fixedFilter.birthDate ?? fixedFilter.minBirthDate ?? fixedFilter.maxBirthDate,
+  );
   return (
     <>
       {!fixedFilter.lotId && (
@@ -48,14 +52,16 @@ export function AnimalFilterChips({
           onChange={(category) => onChange({ ...filter, category })}
         />
       )}
-      <RangeFilterChip
-        label={t('herd.range.weight')}
-        hint={t('herd.range.weightHint')}
-        unit={t('common.units.kg')}
-        range={{ min: filter.minWeightKg ?? null, max: filter.maxWeightKg ?? null }}
-        onChange={({ min, max }) => onChange({ ...filter, minWeightKg: min, maxWeightKg: max })}
-      />
-      <AgeFilterChip filter={filter} onChange={onChange} />
+      {!isWeightFixed && (
+        <RangeFilterChip
+          label={t('herd.range.weight')}
+          hint={t('herd.range.weightHint')}
+          unit={t('common.units.kg')}
+          range={{ min: filter.minWeightKg ?? null, max: filter.maxWeightKg ?? null }}
+          onChange={({ min, max }) => onChange({ ...filter, minWeightKg: min, maxWeightKg: max })}
+        />
+      )}
+      {!isAgeFixed && <AgeFilterChip filter={filter} onChange={onChange} />}
       {!fixedFilter.breedId && (
         <NameFilterChip
           tableName="breeds"

@@ -21,6 +21,7 @@ export interface AnimalFilter {
   breedId?: string | null;
   category?: Category | null;
   sex?: Sex | null;
+  birthDate?: typeof UNASSIGNED;
   /** Leaves out the animals that are still calves on this date. */
   breedingAgeDate?: CalendarDate;
   /** This and the following bounds are inclusive. An animal without the value matches none. */
@@ -56,7 +57,7 @@ export interface AnimalTotals {
 const PAGE_SIZE = 50;
 /** Fewer digits occur somewhere in nearly every EID. */
 const MIN_EID_SEARCH_LENGTH = 4;
-const EQUALITY_COLUMNS = ['lotId', 'paddockId', 'breedId', 'category', 'sex'] as const;
+const EQUALITY_COLUMNS = ['lotId', 'paddockId', 'breedId', 'category', 'sex', 'birthDate'] as const;
 const BOUND_CONDITIONS = [
   ['minWeightKg', 'lastWeightKg >= :minWeightKg'],
   ['maxWeightKg', 'lastWeightKg <= :maxWeightKg'],
