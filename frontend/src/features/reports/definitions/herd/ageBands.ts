@@ -3,9 +3,17 @@ import type { Sex } from '@aboio/domain/herd';
 import { AGE_BANDS, type AgeBand, getAgeBand } from '@aboio/domain/reports';
 import { groupBy, sumBy } from 'es-toolkit';
 
+import { UNASSIGNED } from '@/features/herd/animalQuery';
 import { t } from '@/i18n';
+import type { RouteLink } from '@/navigation/routes';
 
-import { buildTable, defineColumn, FORMATS, type ReportDefinition } from '../../model';
+import {
+  buildTable,
+  defineColumn,
+  FORMATS,
+  getAnimalListLink,
+  type ReportDefinition,
+} from '../../model';
 import { listActiveAnimalGroups } from '../../repositories/inventoryRepository';
 import { LABELS } from '../labels';
 
@@ -25,6 +33,19 @@ export const ageBandsReport: ReportDefinition = {
     );
     function countHead(band: AgeBand, sex: Sex): number {
       return sumBy(groupsByBand[band] ?? [], (group) => (group.sex === sex ? group.headCount : 0));
+    }
+    function getBandLink({ band }: { band: AgeBand }): RouteLink | null {
+      const birthDates = (groupsByBand[band] ?? []).map((group) => group.birthDate);
+      if (birthDates.length === 0) {
+        return null;
+      }
+      return getAnimalListLink(
+        TEXTS.bands[band],
+        filters,
+        band === 'unknown'
+          ? { birthDate: UNASSIGNED }
+          : { minBirthDate: birthDates[0], maxBirthDate: birthDates.at(-1) },
+      );
     }
     const unknownCount = countHead('unknown', 'M') + countHead('unknown', 'F');
     const rows = AGE_BANDS.filter((band) => band !== 'unknown' || unknownCount > 0).map((band) => ({
@@ -55,6 +76,7 @@ export const ageBandsReport: ReportDefinition = {
       },
       table: buildTable(groups.length > 0 ? rows : [], {
         title: TEXTS.table,
+        getLink: getBandLink,
         columns: [
           defineColumn('title', TEXTS.band, (row) => TEXTS.bands[row.band]),
           defineColumn('detail', LABELS.males, (row) => row.maleCount, FORMATS.count),

@@ -1,20 +1,21 @@
 import { CATEGORIES } from '@aboio/domain/herd';
 import { compact, orderBy, sumBy, uniq } from 'es-toolkit';
 
-import { t } from '@/i18n';
+import { UNASSIGNED } from '@/features/herd/animalQuery';
+import { joinDetails, t } from '@/i18n';
 
 import {
   buildTable,
   buildTotalsRanking,
   defineColumn,
   FORMATS,
+  getAnimalListLink,
   type ReportDefinition,
 } from '../../model';
 import { listActiveAnimalGroups } from '../../repositories/inventoryRepository';
 import { loadNameLookup } from '../../repositories/nameLookup';
 import { getCategoryLabel } from '../columns';
 import { LABELS } from '../labels';
-import { inventoryReport } from './inventory';
 
 const TEXTS = t('reports.herd.composition', { returnObjects: true });
 
@@ -50,10 +51,12 @@ export const compositionReport: ReportDefinition = {
       chart,
       table: buildTable(groups, {
         title: TEXTS.table,
-        getLink: ({ category }) => ({
-          name: 'Report',
-          params: { reportId: inventoryReport.id, selection: { ...filters, category } },
-        }),
+        getLink: ({ category, sex, breedId }) =>
+          getAnimalListLink(
+            joinDetails(getCategoryLabel({ category, sex }), getBreedName(breedId)),
+            filters,
+            { category, sex, breedId: breedId ?? UNASSIGNED },
+          ),
         columns: [
           defineColumn('section', LABELS.category, getCategoryLabel),
           defineColumn('title', LABELS.breed, (row) => getBreedName(row.breedId)),

@@ -87,8 +87,9 @@ export const herdFlowReport: ReportDefinition = {
         rows.filter((row) => row.openingCount > 0 || row.changes.length > 0),
         {
           title: TEXTS.table,
+          // That report lists no registrations.
           getLink: ({ period, changes }) =>
-            changes.length > 0
+            changes.some(({ reason }) => reason !== 'registration')
               ? {
                   name: 'Report',
                   params: { reportId: movementsReport.id, selection: { ...filters, period } },

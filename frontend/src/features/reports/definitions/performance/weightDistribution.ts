@@ -3,7 +3,13 @@ import { inRange } from 'es-toolkit';
 
 import { formatCount, t } from '@/i18n';
 
-import { buildTable, defineColumn, FORMATS, type ReportDefinition } from '../../model';
+import {
+  buildTable,
+  defineColumn,
+  FORMATS,
+  getAnimalListLink,
+  type ReportDefinition,
+} from '../../model';
 import { listActiveAnimalGroups } from '../../repositories/inventoryRepository';
 import { describeUnweighedAnimals, LABELS } from '../labels';
 import { mergeWeighedGroups } from './meanWeight';
@@ -27,12 +33,15 @@ export const weightDistributionReport: ReportDefinition = {
     const lightestKg = weighedGroups[0]?.meanWeightKg ?? null;
     const heaviestKg = weighedGroups.at(-1)?.meanWeightKg ?? null;
     const bands = lightestKg && heaviestKg ? createWeightBands(lightestKg, heaviestKg) : [];
-    const rows = bands.map(({ minKg, maxKg }) => ({
-      title: t('reports.performance.distribution.bandTitle', { minKg, maxKg }),
-      ...mergeWeighedGroups(
-        weighedGroups.filter((group) => inRange(group.meanWeightKg, minKg, maxKg)),
-      ),
-    }));
+    const rows = bands.map(({ minKg, maxKg }) => {
+      const bandGroups = weighedGroups.filter((group) => inRange(group.meanWeightKg, minKg, maxKg));
+      return {
+        title: t('reports.performance.distribution.bandTitle', { minKg, maxKg }),
+        minWeightKg: bandGroups[0]?.meanWeightKg,
+        maxWeightKg: bandGroups.at(-1)?.meanWeightKg,
+        ...mergeWeighedGroups(bandGroups),
+      };
+    });
 
     return {
       hero: { label: LABELS.meanWeight, value: total.meanWeightKg, format: FORMATS.kg },
@@ -51,6 +60,8 @@ export const weightDistributionReport: ReportDefinition = {
       },
       table: buildTable(rows, {
         title: TEXTS.table,
+        getLink: ({ title, headCount, minWeightKg, maxWeightKg }) =>
+          headCount > 0 ? getAnimalListLink(title, filters, { minWeightKg, maxWeightKg }) : null,
         columns: [
           defineColumn('title', TEXTS.band, (row) => row.title),
           defineColumn('value', LABELS.headCount, (row) => row.headCount, FORMATS.head),
