@@ -99,7 +99,9 @@ export const support = {
       currentLot: 'Lote atual',
       currentPaddock: 'Piquete atual',
       lastWeight: 'Último peso',
+      settled: 'Valor baixado',
     },
+    entryStates: { open: 'Em aberto', paid: 'Quitada', cancelled: 'Cancelada' },
   },
   deletion: {
     title: 'Excluir conta',

@@ -19,10 +19,11 @@ import { SERIES_KINDS, seriesLengthSchema } from './series.ts';
 export const ENTRY_KINDS = ['payable', 'receivable'] as const;
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 
-type EntryStatus = 'open' | 'overdue' | 'paid' | 'cancelled';
-
 /** The part of the status that does not depend on the date. */
-export type EntryState = Exclude<EntryStatus, 'overdue'>;
+export const ENTRY_STATES = ['open', 'paid', 'cancelled'] as const;
+export type EntryState = (typeof ENTRY_STATES)[number];
+
+type EntryStatus = EntryState | 'overdue';
 
 type Urgency = 'overdue' | 'withinWeek' | 'withinMonth' | 'later';
 

@@ -1,6 +1,6 @@
 import { entryTable } from '@aboio/domain/finance';
 import { lotTable } from '@aboio/domain/herd';
-import { range } from 'es-toolkit';
+import { range, sortBy } from 'es-toolkit';
 import { unzipSync } from 'fflate';
 import { beforeEach, expect, it } from 'vitest';
 import { read, utils } from 'xlsx';
@@ -20,6 +20,7 @@ import { createTestFarm } from '@dev/testing/testFarm.ts';
 import { FINANCE_DESCRIBERS } from '@/features/finance/describers';
 import { HERD_DESCRIBERS } from '@/features/herd/describers';
 import { recordMovement } from '@/features/herd/services/recordMovement';
+import { priceMovements, updateTrade } from '@/features/trades/services/trades';
 import { WEIGHING_DESCRIBERS } from '@/features/weighing/describers';
 
 import { countRows } from '../repositories/exportRepository';
@@ -55,6 +56,23 @@ it("adds an animal's current lot, status and weight", async () => {
 
   expect(await exportSheet('Animal')).toMatchObject([
     { 'Lote atual': 'Recria', Situação: 'Ativo', 'Último peso (kg)': 412.5 },
+  ]);
+});
+
+it('marks the installment of a replaced price as cancelled', async () => {
+  const animalIds = [await insertAnimal(phone)];
+  const movementIds = await recordMovement(phone, {
+    animalIds,
+    reason: 'sale',
+    date: '2027-03-10',
+  });
+  const price = { priceUnit: 'head', unitPriceCents: 400_000, firstDueDate: '2027-03-10' };
+  const tradeId = await priceMovements(phone, { movementIds, price });
+  await updateTrade(phone, { tradeId, fields: { unitPriceCents: 450_000 } });
+
+  expect(sortBy(await exportSheet('Lançamento'), ['Valor'])).toMatchObject([
+    { Valor: 4000, Situação: 'Cancelada' },
+    { Valor: 4500, Situação: 'Em aberto' },
   ]);
 });
 

@@ -8,7 +8,7 @@ import type { SharedFile } from '@/platform/files';
 import type { TableDescriber } from '@/registry/tableDescriber';
 
 import { countRows } from '../repositories/exportRepository';
-import { addAnimalState } from './addAnimalState';
+import { addDerivedColumns } from './addDerivedColumns';
 import { buildTableSheets } from './buildTableSheets';
 import { ExportFileBuilder } from './ExportFileBuilder';
 import { loadRowLabels } from './loadRowLabels';
@@ -64,7 +64,7 @@ export async function exportFarm(
   let readCount = 0;
 
   for (const { describer } of tables) {
-    await buildTableSheets(scope, addAnimalState(describer), {
+    await buildTableSheets(scope, addDerivedColumns(describer), {
       timeZone,
       rowLabels,
       maxRowCount,
