@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { getAnimalTotals } from '@/features/herd/repositories/animalListRepository';
 import { insertAnimal } from '@dev/testing/herdFixtures.ts';
 
+import { buildSourceTable } from '../services/buildSourceTable';
 import { readReport } from './reportReader';
 import { createSampleFarm } from './sampleFarm';
 
@@ -33,4 +34,18 @@ it('gives no link to a month of herd flow that has only registrations', async ()
   const { table } = await readReport(phone, 'herdFlow', { period });
 
   expect(table.rows.map(({ link }) => link?.params.reportId)).toEqual([undefined, 'movements']);
+});
+
+it('links a projected day of cash flow to what remains of its entries', async () => {
+  const period = { startDate: '2027-03-15', endDate: '2027-04-30' };
+  const { table } = await readReport(phone, 'cashFlow', { period });
+
+  const sources = await buildSourceTable(phone, table.rows[0].link.params);
+
+  expect(sources.rows.map(({ values }) => values.slice(-2))).toEqual([
+    [-50_00, '2027-01-20'],
+    [5000_00, '2027-02-05'],
+    [-400_00, '2027-02-10'],
+    [-200_00, '2027-03-10'],
+  ]);
 });

@@ -39,10 +39,15 @@ export const LEDGER_TABLES = [
 
 type LedgerFilters = Pick<ReportFilters, 'period' | 'lotId' | 'costCentreId'>;
 
-/** With `activities` it selects their items, and otherwise those of lots, animals and trades. */
+/** By default it selects the items of lots, animals and trades. */
 export interface SourceFilters extends LedgerFilters {
+  /** Selects the items of these activities instead. */
   activities?: string[];
+  /** Selects the open entries that cash flow expects in the period instead. */
+  isProjection?: boolean;
 }
+
+type SourceItem = LedgerItem & ClassificationLabels;
 
 export interface OpenEntry extends EntryTitleFields {
   entryId: string;
@@ -70,6 +75,9 @@ const LEDGER_CONDITION = `farmId = :farmId AND date BETWEEN :startDate AND :endD
   AND ${COST_CENTRE_CONDITION} AND ${buildLotCondition('date')}`;
 
 const LOT_SOURCE_CONDITION = '(linkId IS NOT NULL OR tradeId IS NOT NULL)';
+
+/** For a row of `entryStates`. An overdue entry is expected today. */
+const EXPECTED_DATE = 'MAX(dueDate, :today)';
 
 async function getLedgerParameters(
   scope: FarmScope,
@@ -102,7 +110,7 @@ export async function summarizeLotSources(
 export async function listSourceItems(
   scope: FarmScope,
   filters: SourceFilters,
-): Promise<(LedgerItem & ClassificationLabels)[]> {
+): Promise<SourceItem[]> {
   const sourceCondition = filters.activities
     ? 'activity IN (SELECT value FROM json_each(:activities))'
     : LOT_SOURCE_CONDITION;
@@ -117,6 +125,24 @@ export async function listSourceItems(
       activities: JSON.stringify(filters.activities ?? []),
     },
   );
+}
+
+/** Returns the earliest due date first, each entry with its remaining amount. */
+export async function listExpectedEntries(
+  scope: ReportScope,
+  { period }: LedgerFilters,
+): Promise<SourceItem[]> {
+  const entries = await selectLedgerItems<ClassificationLabels>(
+    scope,
+    `SELECT id, 'entry' AS source, dueDate AS date, description, activity,
+       IIF(kind = 'receivable', remainingCents, -remainingCents) AS amountCents,
+       ${buildLabelColumns('entryStates')}
+     FROM entryStates
+     WHERE farmId = :farmId AND ${OPEN_ENTRY_CONDITION}
+       AND ${EXPECTED_DATE} BETWEEN :startDate AND :endDate`,
+    { farmId: scope.farmId, today: scope.today, ...period },
+  );
+  return entries.reverse();
 }
 
 export async function listActivityTotals(
@@ -177,7 +203,7 @@ export async function listOpenEntries(
 
 /**
  * Returns, in date order, the period's cash and every open entry that is expected by its end, also
- * before its start. An overdue entry is expected today.
+ * before its start.
  */
 export function listDailyCashFlows(
   { database, farmId, today }: ReportScope,
@@ -192,7 +218,7 @@ export function listDailyCashFlows(
        FROM cashTransactions
        WHERE farmId = :farmId AND date >= :startDate AND deletedAt IS NULL AND transferId IS NULL
        UNION ALL
-       SELECT MAX(dueDate, :today), 0, 0,
+       SELECT ${EXPECTED_DATE}, 0, 0,
          IIF(kind = 'receivable', remainingCents, 0), IIF(kind = 'payable', remainingCents, 0)
        FROM entryStates
        WHERE farmId = :farmId AND ${OPEN_ENTRY_CONDITION}

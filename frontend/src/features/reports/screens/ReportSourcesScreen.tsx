@@ -39,7 +39,10 @@ export function ReportSourcesScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader
-        title={filters.activities?.[0] ?? t('reports.finance.sources.title')}
+        title={
+          filters.activities?.[0] ??
+          t(`reports.finance.sources.${filters.isProjection ? 'projectionTitle' : 'title'}`)
+        }
         subtitle={formatPeriod(filters.period)}
       />
       <ReportList

@@ -4,14 +4,22 @@ import { t } from '@/i18n';
 
 import { LABELS } from '../definitions/labels';
 import { buildTable, defineColumn, FORMATS, type ReportTable } from '../model';
-import { listSourceItems, type SourceFilters } from '../repositories/ledgerRepository';
+import {
+  listExpectedEntries,
+  listSourceItems,
+  type SourceFilters,
+} from '../repositories/ledgerRepository';
+import { createReportScope } from './runReport';
 
 /** Lists the entries and cash transactions behind a finance report's figures. */
 export async function buildSourceTable(
   scope: FarmScope,
   filters: SourceFilters,
 ): Promise<ReportTable> {
-  return buildTable(await listSourceItems(scope, filters), {
+  const items = filters.isProjection
+    ? await listExpectedEntries(await createReportScope(scope), filters)
+    : await listSourceItems(scope, filters);
+  return buildTable(items, {
     title: t('reports.finance.sources.table'),
     getLink: ({ id, source }) =>
       source === 'entry'

@@ -92,6 +92,7 @@ export const finance = {
   },
   sources: {
     title: 'Lançamentos do relatório',
+    projectionTitle: 'Falta pagar e receber',
     table: 'Receitas e despesas',
     notice:
       'Compras e vendas de gado aparecem pelo valor inteiro. No relatório, cada lote leva só a parte dos seus animais.',

@@ -4,6 +4,7 @@ import { groupBy, partition, sumBy } from 'es-toolkit';
 
 import { getStatementSummary } from '@/features/finance/repositories/statementRepository';
 import { formatCents, formatDate, t } from '@/i18n';
+import type { RouteLink } from '@/navigation/routes';
 
 import {
   type AxisChart,
@@ -46,8 +47,14 @@ function sumNetCents(days: DailyCashFlow[]): number {
   );
 }
 
-function hasTransactions({ days }: CashFlowRow): boolean {
-  return days.some((day) => day.incomeCents + day.expenseCents > 0);
+/** Opens the row's open entries, or its statement when it has none. */
+function getRowLink({ days, period }: CashFlowRow): RouteLink {
+  return days.some((day) => day.receivableCents + day.payableCents > 0)
+    ? {
+        name: 'ReportSources',
+        params: { period, lotId: null, costCentreId: null, isProjection: true },
+      }
+    : { name: 'Report', params: { reportId: statementReport.id, selection: { period } } };
 }
 
 /** Looks at the end of each day from `fromDate` on. */
@@ -145,13 +152,7 @@ export const cashFlowReport: ReportDefinition = {
         rows.filter((row) => row.days.length > 0),
         {
           title: TEXTS.table,
-          getLink: (row) =>
-            hasTransactions(row)
-              ? {
-                  name: 'Report',
-                  params: { reportId: statementReport.id, selection: { period: row.period } },
-                }
-              : null,
+          getLink: getRowLink,
           columns: [
             defineColumn('title', LABELS.period, (row) => row.title),
             defineColumn('section', LABELS.status, (row) =>
