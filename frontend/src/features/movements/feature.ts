@@ -11,6 +11,7 @@ import { MovementFormScreen } from './screens/MovementFormScreen';
 import { MovementHistoryScreen } from './screens/MovementHistoryScreen';
 import { findBackdatingWarning } from './services/findBackdatingWarning';
 import { findCapacityWarning } from './services/findCapacityWarning';
+import { findReorderingWarning } from './services/findReorderingWarning';
 import { listMovementEntries } from './services/listMovementEntries';
 import { MOVEMENT_TABLES } from './store/movementsApi';
 
@@ -35,7 +36,7 @@ export const movementsFeature: Feature = {
     { name: 'MovementDetail', component: MovementDetailScreen },
     { name: 'MovementHistory', component: MovementHistoryScreen },
   ],
-  movementWarnings: [findBackdatingWarning, findCapacityWarning],
+  movementWarnings: [findBackdatingWarning, findReorderingWarning, findCapacityWarning],
   fieldSections: [{ order: 50, component: MovementShortcuts }],
   animalActions: ANIMAL_ACTIONS,
   selectionActions: SELECTION_ACTIONS,

@@ -57,6 +57,13 @@ export const movements = {
     exit_other:
       '{{count, number}} animais foram pesados ou movidos depois dessa data, quando já teriam saído do rebanho. Confira a data e os animais.',
   },
+  reordering: {
+    title: 'A ordem das movimentações muda',
+    message_one:
+      '1 animal tem outra movimentação entre as duas datas. Esta passa a vir depois, o que pode mudar o lote e o piquete dele.',
+    message_other:
+      '{{count, number}} animais têm outra movimentação entre as duas datas. Esta passa a vir depois, o que pode mudar o lote e o piquete deles.',
+  },
   capacity: {
     used: '{{headCount, number}}\u00a0de\u00a0{{capacityHead, number}}\u00a0cab',
     unused: 'cabem\u00a0{{capacityHead, number}}',

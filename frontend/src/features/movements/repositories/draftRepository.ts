@@ -103,6 +103,22 @@ export function countAnimalsHandledAfter(
   return countAnimalsWhere(scope, animalIds, condition, { date, movementId: movementId ?? null });
 }
 
+/** Counts those of `animalIds` whose next movement after `movementId` is dated up to `date`. */
+export function countAnimalsReordered(
+  scope: FarmScope,
+  { animalIds, date, movementId }: MovementDraft,
+): Promise<number> {
+  const condition = `EXISTS (
+    SELECT 1
+    FROM placements AS corrected
+    CROSS JOIN placements AS later
+      ON later.animalId = corrected.animalId AND later.position > corrected.position
+    WHERE corrected.animalId = animals.id AND +corrected.movementId = :movementId
+      AND later.startDate <= :date
+  )`;
+  return countAnimalsWhere(scope, animalIds, condition, { date, movementId: movementId ?? null });
+}
+
 /** Counts those of `animalIds` that are in another lot or paddock than the destination. */
 export function countAnimalsOutsideDestination(
   scope: FarmScope,

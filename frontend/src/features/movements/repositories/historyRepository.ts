@@ -31,7 +31,7 @@ interface HistoryFilter {
 
 const FIRST_CURSOR: HistoryCursor = { date: '9999-12-31', recordedAt: '', id: '' };
 
-/** Newest first. Registrations are left out, because an import writes one for each row. */
+/** Newest first. Registrations are left out, because they move no animal. */
 export async function listMovements(
   { database, farmId }: FarmScope,
   { reason = null, lotId = null }: HistoryFilter,

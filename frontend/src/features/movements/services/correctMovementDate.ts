@@ -7,6 +7,7 @@ import { buildUpdate } from '@/database/changes';
 import type { FarmContext, FarmScope } from '@/database/context';
 import { getRow } from '@/database/rowReader';
 import { saveChanges } from '@/database/saveChanges';
+import { listAnimalsByIds } from '@/features/herd/repositories/animalListRepository';
 import { getNextMovementTime } from '@/features/herd/services/recordMovement';
 
 import { DRAFT_REASONS, hasDestination, type MovementDraft } from '../movementDraft';
@@ -15,6 +16,13 @@ import { countAnimalsRemainingAfter, findEnteredAnimal } from '../repositories/d
 export interface DateCorrection {
   movementId: string;
   date: CalendarDate;
+}
+
+/** In `animalIds`, a merged duplicate becomes its survivor, and a deleted animal is left out. */
+async function getMovement(scope: FarmScope, movementId: string): Promise<Movement> {
+  const movement = await getRow(scope, movementTable, movementId);
+  const animals = await listAnimalsByIds(scope, movement);
+  return { ...movement, animalIds: animals.map(({ id }) => id) };
 }
 
 async function assertValidDate(
@@ -39,7 +47,7 @@ export async function buildCorrectionDraft(
   scope: FarmScope,
   { movementId, date }: DateCorrection,
 ): Promise<MovementDraft> {
-  const movement = await getRow(scope, movementTable, movementId);
+  const movement = await getMovement(scope, movementId);
   await assertValidDate(scope, movement, date);
   const reason = z.enum(DRAFT_REASONS).parse(movement.reason);
   return { ...movement, movementId, reason, date, toLotId: null, toPaddockId: null };
@@ -51,7 +59,7 @@ export async function correctMovementDate(
   { movementId, date }: DateCorrection,
 ): Promise<void> {
   await saveChanges(context, async (scope) => {
-    await assertValidDate(scope, await getRow(scope, movementTable, movementId), date);
+    await assertValidDate(scope, await getMovement(scope, movementId), date);
     const recordedAt = await getNextMovementTime(scope, date);
     return [buildUpdate(movementTable, movementId, { date, recordedAt })];
   });

@@ -1,12 +1,14 @@
 import { beforeEach, expect, it } from 'vitest';
 
 import { getAnimal } from '@/features/herd/repositories/animalRepository';
+import { mergeAnimals } from '@/features/herd/services/mergeAnimals';
 import { insertAnimal, insertPaddock, insertWeighing } from '@dev/testing/herdFixtures.ts';
 import { insertMovements } from '@dev/testing/movementFixtures.ts';
 import { createTestFarm } from '@dev/testing/testFarm.ts';
 
 import { buildCorrectionDraft, correctMovementDate } from '../correctMovementDate';
 import { findBackdatingWarning } from '../findBackdatingWarning';
+import { findReorderingWarning } from '../findReorderingWarning';
 
 let phone;
 let addPhone;
@@ -73,4 +75,26 @@ it.each([
   const draft = await buildCorrectionDraft(phone, { movementId, date });
 
   expect((await findBackdatingWarning(phone, draft))?.title).toBe(title);
+});
+
+it.each([
+  ['2027-03-09', undefined],
+  ['2027-03-10', 'A ordem das movimentações muda'],
+])('for a transfer corrected to %s, followed by one on 10/03, warns %s', async (date, title) => {
+  const movementId = await insertTransfer('Pasto 2', '2027-03-05');
+  await insertTransfer('Pasto 3', '2027-03-10');
+
+  const draft = await buildCorrectionDraft(phone, { movementId, date });
+
+  expect((await findReorderingWarning(phone, draft))?.title).toBe(title);
+});
+
+it('refuses to date the sale of a merged duplicate before the purchase of its survivor', async () => {
+  const duplicateId = await insertAnimal(phone);
+  const [movementId] = await insertMovements(phone, { animalIds: [duplicateId], reason: 'sale' });
+  await mergeAnimals(phone, { idPairs: [[animalId, duplicateId]] });
+
+  await expect(
+    correctMovementDate(phone, { movementId, date: '2026-12-31' }),
+  ).rejects.toMatchObject({ code: 'movement_before_entry' });
 });
