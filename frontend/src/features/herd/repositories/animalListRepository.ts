@@ -102,8 +102,8 @@ function buildCondition(
     }
   }
   for (const [field, condition] of BOUND_CONDITIONS) {
-    const bound = filter[field];
-    if (bound) {
+    const bound = filter[field] ?? null;
+    if (bound !== null) {
       conditions.push(condition);
       parameters[field] = bound;
     }
