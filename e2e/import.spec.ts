@@ -50,7 +50,7 @@ test('a feedlot register and its weighings, imported offline, reach another phon
   expect(await findAnimalByTag(nodePhone, '411/23')).toMatchObject({
     status: 'active',
     breedName: 'Bonsmara',
-    paddockName: '1',
+    paddockName: 'Curral 1',
     lastGainKg: 45,
     lastGainDayCount: 30,
   });

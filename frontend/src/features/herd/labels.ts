@@ -1,5 +1,5 @@
 import { type CalendarDate, countCompletedMonths, countDaysBetween } from '@aboio/domain/calendar';
-import type { Category, Sex } from '@aboio/domain/herd';
+import { type Category, LOT_PURPOSES, qualifyNumericName, type Sex } from '@aboio/domain/herd';
 
 import { joinDetails, t } from '@/i18n';
 
@@ -7,6 +7,11 @@ import type { AnimalSummary } from './repositories/animalRepository';
 import type { ProjectedOccupancy } from './repositories/arrivalRepository';
 
 const MIN_MONTH_COUNT_SHOWN_IN_YEARS = 48;
+
+export const LOT_PURPOSE_OPTIONS = LOT_PURPOSES.map((value) => ({
+  value,
+  label: t(`herd.lotPurposes.${value}`),
+}));
 
 /** A female `bezerro` is "Bezerra". */
 export function formatCategory(category: Category, sex?: Sex | null): string {
@@ -36,11 +41,6 @@ export function formatAge(
 /** `Brinco 1234` or `Brinco 1234 · Mimosa` */
 export function formatAnimalLabel({ tag, name }: Pick<AnimalSummary, 'tag' | 'name'>): string {
   return joinDetails(t('herd.tagTitle', { tag }), name);
-}
-
-/** A name such as `4` or `4-TN` means nothing without its noun. */
-export function qualifyNumericName(noun: string, name: string | null): string {
-  return name !== null && /^\d\S*$/.test(name) ? `${noun} ${name}` : (name ?? '');
 }
 
 export function formatLotName(name: string | null): string {

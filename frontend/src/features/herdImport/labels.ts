@@ -1,13 +1,17 @@
+import { LOT_PURPOSES, type LotPurpose } from '@aboio/domain/herd';
 import {
   CATEGORY_TERMS,
   type ImportCounts,
   type ImportKind,
+  type ImportPlan,
   type ImportSettings,
+  type NamedRow,
 } from '@aboio/domain/herdImport';
+import { compareNaturally } from '@aboio/domain/text';
 import { compact, uniq } from 'es-toolkit';
 import truncate from 'es-toolkit/compat/truncate';
-import { formatCategory } from '@/features/herd/labels';
 
+import { formatCategory } from '@/features/herd/labels';
 import { joinDetails, t } from '@/i18n';
 
 const MAX_LISTED_ITEM_COUNT = 8;
@@ -26,6 +30,10 @@ export function describeDefaultCategory({ columnFields }: ImportSettings): strin
   return t(`herdImport.defaults.${hintKey}`);
 }
 
+export function describeCategoryAlias({ columnFields }: ImportSettings): string {
+  return t(`herdImport.categoryAlias.${columnFields.includes('sex') ? 'bySexHint' : 'hint'}`);
+}
+
 /** `a, b e c`, ending in `e mais 12` when long. Hermes has no `Intl.ListFormat`. */
 export function formatList(items: readonly (string | number)[]): string {
   const listedItems = items.slice(0, MAX_LISTED_ITEM_COUNT).map(String);
@@ -36,6 +44,34 @@ export function formatList(items: readonly (string | number)[]): string {
   return listedItems.length === 0
     ? last
     : t('herdImport.listEnd', { start: listedItems.join(', '), last });
+}
+
+function summarizeRows(rows: readonly NamedRow[]): { count: number; names: string } {
+  const names = rows.map(({ name }) => name).sort(compareNaturally);
+  return { count: rows.length, names: formatList(names) };
+}
+
+function describeNewLots({ newLots }: ImportPlan, purpose: LotPurpose): string | null {
+  const summary = summarizeRows(newLots.filter((lot) => lot.purpose === purpose));
+  if (summary.count === 0) {
+    return null;
+  }
+  return purpose === 'outro'
+    ? t('herdImport.newRows.lots', summary)
+    : t('herdImport.newRows.lotsOfPurpose', {
+        ...summary,
+        purpose: t(`herd.lotPurposes.${purpose}`).toLowerCase(),
+      });
+}
+
+/** Returns lines such as `2 lotes de engorda: Retiro e Sede` and `1 raça: Bonsmara`. */
+export function describeNewRows(plan: ImportPlan): string[] {
+  const { newPaddocks, newBreeds } = plan;
+  return compact([
+    ...LOT_PURPOSES.map((purpose) => describeNewLots(plan, purpose)),
+    newPaddocks.length > 0 && t('herdImport.newRows.paddocks', summarizeRows(newPaddocks)),
+    newBreeds.length > 0 && t('herdImport.newRows.breeds', summarizeRows(newBreeds)),
+  ]);
 }
 
 /** `383 animais` or `346 pesagens` */

@@ -105,13 +105,20 @@ export const herdImport = {
     hint: 'Vale para todas as linhas com essa categoria.',
     bySexHint: 'Vale para todas as linhas com essa categoria, e acompanha o sexo de cada animal.',
   },
+  lotPurpose: {
+    action_one: 'Escolher a finalidade do lote',
+    action_other: 'Escolher a finalidade dos lotes',
+    hint: 'Vale para {{names}}. Dá para mudar depois, em cada lote.',
+  },
   newRows: {
-    newLots_one: '1 lote: {{names}}',
-    newLots_other: '{{count, number}} lotes: {{names}}',
-    newPaddocks_one: '1 piquete: {{names}}',
-    newPaddocks_other: '{{count, number}} piquetes: {{names}}',
-    newBreeds_one: '1 raça: {{names}}',
-    newBreeds_other: '{{count, number}} raças: {{names}}',
+    lots_one: '1 lote: {{names}}',
+    lots_other: '{{count, number}} lotes: {{names}}',
+    lotsOfPurpose_one: '1 lote de {{purpose}}: {{names}}',
+    lotsOfPurpose_other: '{{count, number}} lotes de {{purpose}}: {{names}}',
+    paddocks_one: '1 piquete: {{names}}',
+    paddocks_other: '{{count, number}} piquetes: {{names}}',
+    breeds_one: '1 raça: {{names}}',
+    breeds_other: '{{count, number}} raças: {{names}}',
   },
   newRowLabels: { newLots: 'Lotes novos', newPaddocks: 'Piquetes novos', newBreeds: 'Raças novas' },
   warnings: {
@@ -119,6 +126,10 @@ export const herdImport = {
       'A linha {{lines}} troca o sexo de um animal do rebanho. Confira se o brinco não é de outro.',
     sexChange_other:
       'As linhas {{lines}} trocam o sexo de animais do rebanho. Confira se os brincos não são de outros.',
+    transfer_one:
+      'O animal da linha {{lines}} está em outro lote ou piquete, e será transferido para o da planilha.',
+    transfer_other:
+      '{{count, number}} animais estão em outro lote ou piquete, e serão transferidos para o da planilha (linhas {{lines}}).',
     undatedWeight_one:
       '1 peso sem data fica com a de hoje. Para mudar, volte e escolha a data padrão.',
     undatedWeight_other:

@@ -5,6 +5,7 @@ export * from './duplicates.ts';
 export * from './identification.ts';
 export * from './lot.ts';
 export * from './movement.ts';
+export * from './names.ts';
 export * from './paddock.ts';
 export * from './placement.ts';
 export * from './tagSequence.ts';

@@ -1,7 +1,6 @@
 import { memoize } from 'es-toolkit';
 
-import { COMMON_BREEDS } from '../herd/index.ts';
-import { createNameKey } from './NameCatalog.ts';
+import { COMMON_BREEDS, createNameKey } from '../herd/index.ts';
 import type { ParsedRow } from './parseSheet.ts';
 import type { NamedRow } from './plan.ts';
 import { createKeyword } from './sheet.ts';

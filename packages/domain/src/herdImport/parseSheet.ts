@@ -17,9 +17,10 @@ import {
   parseSex,
   parseStatus,
 } from './keywordCells.ts';
+import { type PaddockName, parsePaddockName } from './paddockNames.ts';
 import { catchRowError, type RejectedRow, RowError } from './RowError.ts';
 import type { ImportField, ImportSettings } from './settings.ts';
-import { createKeyword, formatCell, type Cell, type Sheet, type SheetRow } from './sheet.ts';
+import { formatCell, normalizeCell, type Cell, type Sheet, type SheetRow } from './sheet.ts';
 import { extractTable, type Table } from './table.ts';
 import {
   parseAgeMonths,
@@ -48,9 +49,7 @@ export interface ParsedRow {
   isBirthDateEstimated?: boolean;
   ageMonths?: number;
   lotName?: string;
-  paddockName?: string;
-  /** The header of the paddock column, which makes the cell `3` mean `Pasto 3`. */
-  paddockHeader?: string;
+  paddock?: PaddockName;
   weights: ImportedWeight[];
   entryDate?: CalendarDate;
   origin?: string;
@@ -62,7 +61,7 @@ export interface ParsedRow {
 }
 
 function parseCategory(cell: Cell, { categoryAliases }: ImportSettings): ParsedRow['category'] {
-  const alias = categoryAliases?.find(({ keyword }) => keyword === createKeyword(cell));
+  const alias = categoryAliases?.find(({ text }) => normalizeCell(text) === normalizeCell(cell));
   return {
     term: alias?.term ?? parseCategoryTerm(cell),
     text: formatCell(cell),
@@ -91,7 +90,7 @@ function createRowParser(context: ParseContext): (row: SheetRow) => ParsedRow {
     birth: createBirthReader(context, columnFields.indexOf('birthDate')),
     ageMonths: createReader('ageMonths', parseAgeMonths),
     lotName: createReader('lot', parseName),
-    paddockName: createReader('paddock', parseName),
+    paddock: createReader('paddock', (cell) => parsePaddockName(cell, paddockHeader)),
     weights: createWeightsReader(context),
     entryDate: createDateReader(context, columnFields.indexOf('entryDate')),
     origin: createReader('origin', parseName),
@@ -119,8 +118,7 @@ function createRowParser(context: ParseContext): (row: SheetRow) => ParsedRow {
       ...readers.birth(row),
       ageMonths: readers.birth(row) ? undefined : readers.ageMonths(row),
       lotName: readers.lotName(row),
-      paddockName: readers.paddockName(row),
-      paddockHeader,
+      paddock: readers.paddock(row),
       weights: readers.weights(row),
       entryDate: readers.entryDate(row),
       origin: readers.origin(row),

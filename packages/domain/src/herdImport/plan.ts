@@ -1,5 +1,5 @@
 import type { CalendarDate, Instant } from '../calendar/index.ts';
-import type { Animal, Category, Movement, Sex } from '../herd/index.ts';
+import type { Animal, Category, LotPurpose, Movement, Sex } from '../herd/index.ts';
 import type { DailyWeight } from '../weight/index.ts';
 import type { ImportedStatus } from './keywordCells.ts';
 import type { ParsedRow } from './parseSheet.ts';
@@ -75,13 +75,21 @@ export interface AcceptedRow {
 
 export type PlannedRow = AcceptedRow | RejectedRow;
 
+export const IMPORT_WARNINGS = [
+  'sexChange',
+  'transfer',
+  'undatedWeight',
+  'largeWeightChange',
+  'unknownDam',
+] as const;
+
 export interface ImportPlan {
   rows: PlannedRow[];
   newBreeds: NamedRow[];
-  newLots: NamedRow[];
+  newLots: (NamedRow & { purpose: LotPurpose })[];
   newPaddocks: NamedRow[];
   /** The line numbers of accepted rows that the user should know about. */
-  warnings: Record<'sexChange' | 'undatedWeight' | 'largeWeightChange' | 'unknownDam', number[]>;
+  warnings: Record<(typeof IMPORT_WARNINGS)[number], number[]>;
 }
 
 export type ImportCounts = Record<PlannedRow['outcome'] | 'weighings', number>;

@@ -1,8 +1,8 @@
 import type { CalendarDate } from '../calendar/index.ts';
-import { createTagKey } from '../herd/index.ts';
+import { createLotKey, createTagKey, findLotPurposeInName } from '../herd/index.ts';
 import { createBreedFinder, createBreedKey } from './breedNames.ts';
 import { HerdIndex } from './HerdIndex.ts';
-import { createLotKey, NameCatalog } from './NameCatalog.ts';
+import { NameCatalog } from './NameCatalog.ts';
 import type { ParsedRow } from './parseSheet.ts';
 import type { AcceptedRow, HerdSnapshot, ImportPlan, PlannedRow } from './plan.ts';
 import { assertWeighedAfterBirth, type PlanContext, planRegisterRow } from './planRegisterRow.ts';
@@ -124,15 +124,21 @@ export function planImport(
   const largeChangeRows = acceptedRows.filter(({ animal, weighings }) =>
     weighings.some((weighing) => context.weightHistory.isLargeChange(animal.id, weighing)),
   );
+  const sexChangeRows = acceptedRows.filter((row) => row.outcome === 'updated' && row.fields.sex);
+  const transferRows = acceptedRows.filter(({ movements }) =>
+    movements.some(({ reason }) => reason === 'transfer'),
+  );
   return {
     rows,
     newBreeds: context.breeds.newRows,
-    newLots: context.lots.newRows,
+    newLots: context.lots.newRows.map((lot) => ({
+      ...lot,
+      purpose: findLotPurposeInName(lot.name) ?? settings.defaultLotPurpose ?? 'outro',
+    })),
     newPaddocks: context.paddocks.newRows,
     warnings: {
-      sexChange: listLineNumbers(
-        acceptedRows.filter((row) => row.outcome === 'updated' && row.fields.sex),
-      ),
+      sexChange: listLineNumbers(sexChangeRows),
+      transfer: listLineNumbers(transferRows),
       undatedWeight: listLineNumbers(undatedWeightRows),
       largeWeightChange: listLineNumbers(largeChangeRows),
       unknownDam: listLineNumbers(unknownDamRows),

@@ -4,7 +4,7 @@ import { addCalendarMonths, type CalendarDate } from '../calendar/index.ts';
 import type { Category } from '../herd/index.ts';
 import { createId } from '../ids/index.ts';
 import { classifyAnimal } from './classifyAnimal.ts';
-import { getPaddockAlias, type NameCatalog } from './NameCatalog.ts';
+import type { NameCatalog } from './NameCatalog.ts';
 import type { ParsedRow } from './parseSheet.ts';
 import type { AcceptedRow, HerdAnimal, ImportedFields, PlannedMovement } from './plan.ts';
 import { RowError } from './RowError.ts';
@@ -119,11 +119,11 @@ export function planRegisterRow(
   const breedName = context.findBreedName(row) ?? defaults.defaultBreedName;
   const breed = context.breeds.resolveName(breedName, stored?.breedId);
   const isInHerd = !stored || stored.status === 'active';
-  const { lotName = defaults.defaultLotName, paddockName = defaults.defaultPaddockName } = row;
+  const lotName = row.lotName ?? defaults.defaultLotName;
   const lot = isInHerd ? context.lots.resolveName(lotName, stored?.lotId) : undefined;
-  const paddockAlias = paddockName && getPaddockAlias(paddockName, row.paddockHeader);
+  const paddockName = row.paddock?.name ?? defaults.defaultPaddockName;
   const paddock = isInHerd
-    ? context.paddocks.resolveName(paddockName, stored?.paddockId, paddockAlias)
+    ? context.paddocks.resolveName(paddockName, stored?.paddockId, row.paddock?.alias)
     : undefined;
 
   const destination = { date: exitDate ?? today, toLotId: lot?.id, toPaddockId: paddock?.id };

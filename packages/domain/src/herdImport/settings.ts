@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../calendar/index.ts';
+import type { LotPurpose } from '../herd/index.ts';
 import type { DateOrder } from './dateCells.ts';
 import type { CategoryTerm } from './keywordCells.ts';
-import { createKeyword } from './sheet.ts';
 
 export const IMPORT_KINDS = ['animals', 'weighings'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
@@ -47,8 +47,10 @@ export interface ImportSettings {
   dateOrder: DateOrder;
   /** The date of weights that have none. */
   defaultWeighingDate?: CalendarDate;
-  /** What the user said that unknown categories mean. `keyword` comes from `createKeyword`. */
-  categoryAliases?: { keyword: string; term: CategoryTerm }[];
+  /** What the user said that unknown categories mean. `text` matches ignoring case and accents. */
+  categoryAliases?: { text: string; term: CategoryTerm }[];
+  /** The purpose of new lots whose name tells none. */
+  defaultLotPurpose?: LotPurpose;
   /** This and the following defaults apply to new animals only. */
   defaultCategory?: CategoryTerm;
   defaultBreedName?: string;
@@ -70,15 +72,14 @@ export function assignColumnField(
   return { ...settings, columnFields };
 }
 
-/** Reads every spelling of the category `text` as `term`. */
-export function addCategoryAlias(
+/** Replaces an earlier alias of `text`, at the same index. */
+export function setCategoryAlias(
   settings: ImportSettings,
   text: string,
   term: CategoryTerm,
 ): ImportSettings {
-  const { categoryAliases = [] } = settings;
-  return {
-    ...settings,
-    categoryAliases: [...categoryAliases, { keyword: createKeyword(text), term }],
-  };
+  const categoryAliases = [...(settings.categoryAliases ?? [])];
+  const index = categoryAliases.findIndex((alias) => alias.text === text);
+  categoryAliases[index < 0 ? categoryAliases.length : index] = { text, term };
+  return { ...settings, categoryAliases };
 }

@@ -1,12 +1,12 @@
+import { qualifyNumericName } from '@aboio/domain/herd';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FilterChip } from '@/components/ui';
 
-import { useNameOptions } from '../hooks/useNameOptions';
-import { qualifyNumericName } from '../labels';
-import type { NamedTableName } from '../repositories/nameRepository';
 import { UNASSIGNED } from '../animalQuery';
+import { useNameOptions } from '../hooks/useNameOptions';
+import type { NamedTableName } from '../repositories/nameRepository';
 
 interface NameFilterChipProps {
   tableName: NamedTableName;

@@ -36,14 +36,14 @@ export async function listBatchTags(
   return tags;
 }
 
-/** Returns the animals, then their one entry movement, then their weighings. */
+/** The entry movement comes first, so the sync status shows the head count of the batch. */
 export async function buildAnimalBatch(scope: FarmScope, batch: AnimalBatch): Promise<Change[]> {
   const { firstTag, headCount, ...fields } = omitHerdEntry(batch);
   await assertValidTraits(scope, fields);
   const tags = await listBatchTags(scope, { firstTag, headCount });
   const animals = tags.map((tag) => buildCreate(animalTable, { ...fields, tag }));
   const animalIds = animals.map((animal) => animal.rowId);
-  return [...animals, ...(await buildHerdEntry(scope, animalIds, batch))];
+  return [...(await buildHerdEntry(scope, animalIds, batch)), ...animals];
 }
 
 /** Resolves with the ids of the animals. */

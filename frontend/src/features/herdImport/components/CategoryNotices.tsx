@@ -1,50 +1,14 @@
-import {
-  addCategoryAlias,
-  type CategoryTerm,
-  type ImportPlan,
-  type ImportSettings,
-} from '@aboio/domain/herdImport';
-import { type ReactNode, useState } from 'react';
+import { type ImportPlan, type ImportSettings, setCategoryAlias } from '@aboio/domain/herdImport';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice, OptionSheet } from '@/components/ui';
-
-import { CATEGORY_OPTIONS, describeDefaultCategory, formatSamples } from '../labels';
-
-interface CategoryQuestionProps {
-  message: string;
-  actionLabel: string;
-  sheetTitle: string;
-  sheetHint: string;
-  onSelect: (term: CategoryTerm) => void;
-}
-
-function CategoryQuestion({
-  message,
-  actionLabel,
-  sheetTitle,
-  sheetHint,
-  onSelect,
-}: CategoryQuestionProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Notice
-        tone="warning"
-        message={message}
-        action={{ label: actionLabel, onPress: () => setIsOpen(true) }}
-      />
-      <OptionSheet
-        isOpen={isOpen}
-        title={sheetTitle}
-        subtitle={sheetHint}
-        options={CATEGORY_OPTIONS}
-        onSelect={onSelect}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
-  );
-}
+import {
+  CATEGORY_OPTIONS,
+  describeCategoryAlias,
+  describeDefaultCategory,
+  formatSamples,
+} from '../labels';
+import { QuestionNotice } from './QuestionNotice';
 
 interface CategoryNoticesProps {
   plan: ImportPlan;
@@ -59,25 +23,28 @@ export function CategoryNotices({ plan, settings, onChange }: CategoryNoticesPro
   const unknownRow = rejectedRows.find(({ errorCode }) => errorCode === 'category_unknown');
   const unknownText = String(unknownRow?.parameters.value ?? '');
   const value = formatSamples([unknownText]);
-  const hintKey = settings.columnFields.includes('sex') ? 'bySexHint' : 'hint';
   return (
     <>
       {rejectedRows.some(({ errorCode }) => errorCode === 'category_missing') && (
-        <CategoryQuestion
+        <QuestionNotice
+          tone="warning"
           message={t('herdImport.preview.categoryMissing')}
           actionLabel={t('herdImport.preview.chooseCategory')}
           sheetTitle={t('herdImport.defaults.category')}
           sheetHint={describeDefaultCategory(settings)}
+          options={CATEGORY_OPTIONS}
           onSelect={(defaultCategory) => onChange({ ...settings, defaultCategory })}
         />
       )}
       {unknownRow && (
-        <CategoryQuestion
+        <QuestionNotice
+          tone="warning"
           message={t('herdImport.categoryAlias.message', { value })}
           actionLabel={t('herdImport.categoryAlias.action')}
           sheetTitle={t('herdImport.categoryAlias.title', { value })}
-          sheetHint={t(`herdImport.categoryAlias.${hintKey}`)}
-          onSelect={(term) => onChange(addCategoryAlias(settings, unknownText, term))}
+          sheetHint={describeCategoryAlias(settings)}
+          options={CATEGORY_OPTIONS}
+          onSelect={(term) => onChange(setCategoryAlias(settings, unknownText, term))}
         />
       )}
     </>

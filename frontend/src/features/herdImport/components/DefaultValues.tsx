@@ -1,4 +1,4 @@
-import { type ImportField, type ImportSettings } from '@aboio/domain/herdImport';
+import { type ImportField, type ImportSettings, setCategoryAlias } from '@aboio/domain/herdImport';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +8,12 @@ import { formatDate } from '@/i18n';
 import { usePlatformComponents } from '@/platform/PlatformContext';
 import { useToday } from '@/store';
 
-import { CATEGORY_OPTIONS, describeDefaultCategory } from '../labels';
+import {
+  CATEGORY_OPTIONS,
+  describeCategoryAlias,
+  describeDefaultCategory,
+  formatSamples,
+} from '../labels';
 import { OptionRow, ValueRow } from './OptionRow';
 
 const NAME_DEFAULTS = [
@@ -86,8 +91,9 @@ function DefaultDateRow({ settings, onChange }: SettingsProps): ReactNode {
 
 export function DefaultValues(props: SettingsProps): ReactNode {
   const { t } = useTranslation();
-  const { settings } = props;
+  const { settings, onChange } = props;
   const isRegister = settings.kind === 'animals';
+  const categoryAliases = isRegister ? (settings.categoryAliases ?? []) : [];
 
   function isMapped(field: ImportField): boolean {
     return settings.columnFields.includes(field);
@@ -101,6 +107,16 @@ export function DefaultValues(props: SettingsProps): ReactNode {
       <SectionLabel title={t('herdImport.defaults.title')} />
       <RowGroup>
         {isRegister && <DefaultCategoryRow {...props} />}
+        {categoryAliases.map(({ text, term }) => (
+          <OptionRow
+            key={text}
+            label={t('herdImport.categoryAlias.title', { value: formatSamples([text]) })}
+            hint={describeCategoryAlias(settings)}
+            options={CATEGORY_OPTIONS}
+            value={term}
+            onSelect={(selectedTerm) => onChange(setCategoryAlias(settings, text, selectedTerm))}
+          />
+        ))}
         {nameDefaults.map((nameDefault) => (
           <DefaultNameRow key={nameDefault.field} {...nameDefault} {...props} />
         ))}

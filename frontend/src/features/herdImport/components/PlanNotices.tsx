@@ -1,21 +1,20 @@
 import {
   changeImportKind,
-  countOutcomes,
   extractTable,
   findAmbiguousDate,
+  IMPORT_WARNINGS,
   type ImportPlan,
+  type ImportSettings,
 } from '@aboio/domain/herdImport';
-import { compact } from 'es-toolkit';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
 
-import { formatList, NEW_ROW_KEYS } from '../labels';
+import { formatList } from '../labels';
 import type { ImportSource } from '../services/importSheet';
 import { CategoryNotices } from './CategoryNotices';
-
-const WARNING_KEYS = ['sexChange', 'undatedWeight', 'largeWeightChange', 'unknownDam'] as const;
+import { SummaryNotice } from './SummaryNotice';
 
 export interface PlanNoticesProps {
   source: ImportSource;
@@ -23,29 +22,6 @@ export interface PlanNoticesProps {
   /** Returns to the columns step. */
   onEdit: (source: ImportSource) => void;
   onPreview: (source: ImportSource) => Promise<unknown>;
-}
-
-function SummaryNotice({
-  source: { settings },
-  plan,
-}: Pick<PlanNoticesProps, 'source' | 'plan'>): ReactNode {
-  const { t } = useTranslation();
-  const counts = countOutcomes(plan);
-  const newRowTexts = NEW_ROW_KEYS.filter((key) => plan[key].length > 0).map((key) =>
-    t(`herdImport.newRows.${key}`, {
-      count: plan[key].length,
-      names: formatList(plan[key].map((row) => row.name)),
-    }),
-  );
-  const title = newRowTexts.length > 0 ? t('herdImport.preview.newRows') : undefined;
-  const lines = compact([
-    ...newRowTexts,
-    settings.kind === 'animals' &&
-      counts.unchanged > 0 &&
-      t('herdImport.counts.unchanged', { count: counts.unchanged }),
-    counts.weighings > 0 && t('herdImport.preview.weightUnit'),
-  ]);
-  return lines.length > 0 && <Notice title={title} message={lines.join('\n')} />;
 }
 
 function DateOrderNotice({
@@ -89,13 +65,13 @@ export function PlanNotices({ source, plan, onEdit, onPreview }: PlanNoticesProp
     (row) => row.outcome === 'rejected' && row.errorCode === 'animal_unknown',
   );
 
+  function previewSettings(changedSettings: ImportSettings): Promise<unknown> {
+    return onPreview({ sheet, settings: changedSettings });
+  }
+
   return (
     <>
-      <CategoryNotices
-        plan={plan}
-        settings={settings}
-        onChange={(changedSettings) => onPreview({ sheet, settings: changedSettings })}
-      />
+      <CategoryNotices plan={plan} settings={settings} onChange={previewSettings} />
       {hasUnknownAnimals && (
         <Notice
           tone="warning"
@@ -107,7 +83,7 @@ export function PlanNotices({ source, plan, onEdit, onPreview }: PlanNoticesProp
           }}
         />
       )}
-      {WARNING_KEYS.filter((key) => plan.warnings[key].length > 0).map((key) => (
+      {IMPORT_WARNINGS.filter((key) => plan.warnings[key].length > 0).map((key) => (
         <Notice
           key={key}
           tone="warning"
@@ -118,7 +94,7 @@ export function PlanNotices({ source, plan, onEdit, onPreview }: PlanNoticesProp
         />
       ))}
       <DateOrderNotice source={source} onPreview={onPreview} />
-      <SummaryNotice source={source} plan={plan} />
+      <SummaryNotice plan={plan} settings={settings} onChange={previewSettings} />
     </>
   );
 }

@@ -1,12 +1,5 @@
 import type { Instant } from '@aboio/domain/calendar';
-import {
-  animalTable,
-  breedTable,
-  lotTable,
-  movementTable,
-  paddockTable,
-  suggestLotPurpose,
-} from '@aboio/domain/herd';
+import { animalTable, breedTable, lotTable, movementTable, paddockTable } from '@aboio/domain/herd';
 import type { AcceptedRow, ImportPlan } from '@aboio/domain/herdImport';
 import { weighingTable } from '@aboio/domain/weight';
 import { chunk, groupBy, partition } from 'es-toolkit';
@@ -28,7 +21,10 @@ function buildRecords(row: AcceptedRow, recordedAt: Instant): Change[] {
   ];
 }
 
-/** Every row of `rows` has the same `registration`, so they share one movement. */
+/**
+ * Every row of `rows` has the same `registration`, so they share one movement. It comes first,
+ * because the sync status describes a group by its first change.
+ */
 function buildRegistrationGroup(rows: AcceptedRow[], recordedAt: Instant): Change[] {
   const registration = rows[0]?.registration;
   if (!registration) {
@@ -36,10 +32,10 @@ function buildRegistrationGroup(rows: AcceptedRow[], recordedAt: Instant): Chang
   }
   const animalIds = rows.map(({ animal }) => animal.id);
   return [
+    buildCreate(movementTable, { animalIds, recordedAt, ...registration }),
     ...rows.map(({ animal: { id, tag, sex, category }, fields }) =>
       buildCreate(animalTable, { tag, sex, category, ...fields }, id),
     ),
-    buildCreate(movementTable, { animalIds, recordedAt, ...registration }),
     ...rows.flatMap((row) => buildRecords(row, recordedAt)),
   ];
 }
@@ -66,9 +62,7 @@ export function buildImportGroups(plan: ImportPlan, recordedAt: Instant): Change
   const [newRows, storedRows] = partition(rows, (row) => row.registration !== undefined);
   const groups = [
     ...plan.newBreeds.map(({ id, name }) => [buildCreate(breedTable, { name }, id)]),
-    ...plan.newLots.map(({ id, name }) => [
-      buildCreate(lotTable, { name, purpose: suggestLotPurpose(name) }, id),
-    ]),
+    ...plan.newLots.map(({ id, ...fields }) => [buildCreate(lotTable, fields, id)]),
     ...plan.newPaddocks.map(({ id, name }) => [buildCreate(paddockTable, { name }, id)]),
     ...groupByRegistration(newRows).map((group) => buildRegistrationGroup(group, recordedAt)),
     ...storedRows.map((row) => buildStoredAnimalGroup(row, recordedAt)),

@@ -1,4 +1,4 @@
-import { type Lot, LOT_PURPOSES, lotTable } from '@aboio/domain/herd';
+import { type Lot, lotTable } from '@aboio/domain/herd';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactNode } from 'react';
@@ -14,6 +14,7 @@ import {
   TextField,
   useToast,
 } from '@/components/ui';
+import { LOT_PURPOSE_OPTIONS } from '@/features/herd/labels';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
@@ -80,7 +81,7 @@ function LotForm({ lot }: { lot?: Lot }): ReactNode {
         control={form.control}
         name="purpose"
         label={t('herd.labels.purpose')}
-        options={LOT_PURPOSES.map((value) => ({ value, label: t(`herd.lotPurposes.${value}`) }))}
+        options={LOT_PURPOSE_OPTIONS}
       />
     </FormScreen>
   );

@@ -1,4 +1,4 @@
-import { LOT_PURPOSES, lotTable } from '@aboio/domain/herd';
+import { lotTable } from '@aboio/domain/herd';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField, FormSheet, TextField } from '@/components/ui';
 import { useActiveFarmId } from '@/store';
 
+import { LOT_PURPOSE_OPTIONS } from '../../labels';
 import type { NamedTableName } from '../../repositories/nameRepository';
 import { useFindOrCreateNamedRowMutation } from '../../store/namesApi';
 
@@ -45,7 +46,7 @@ export function NewNameSheet({ tableName, onCreate, onClose }: NewNameSheetProps
           control={form.control}
           name="purpose"
           label={t('herd.labels.purpose')}
-          options={LOT_PURPOSES.map((value) => ({ value, label: t(`herd.lotPurposes.${value}`) }))}
+          options={LOT_PURPOSE_OPTIONS}
         />
       )}
     </FormSheet>

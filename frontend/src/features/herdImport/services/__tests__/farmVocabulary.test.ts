@@ -1,5 +1,5 @@
-import { lotTable } from '@aboio/domain/herd';
-import { addCategoryAlias } from '@aboio/domain/herdImport';
+import { lotTable, paddockTable } from '@aboio/domain/herd';
+import { setCategoryAlias } from '@aboio/domain/herdImport';
 import { beforeEach, expect, it } from 'vitest';
 
 import { listRows } from '@/database/rowReader';
@@ -20,13 +20,36 @@ it('reads a category alias by the sex of each row', async () => {
 
   const { rows } = await importSheet(phone, {
     sheet,
-    settings: addCategoryAlias(settings, 'Sobreano', 'garrote'),
+    settings: setCategoryAlias(settings, 'Sobreano', 'garrote'),
   });
 
   expect(rows).toMatchObject([
     { animal: { category: 'garrote' } },
     { animal: { category: 'novilha' } },
   ]);
+});
+
+it('replaces an earlier alias of the same category', async () => {
+  const { sheet, settings } = await readSource('brinco;categoria\n1;Descarte');
+  const firstSettings = setCategoryAlias(settings, 'Descarte', 'boi');
+
+  const { rows } = await importSheet(phone, {
+    sheet,
+    settings: setCategoryAlias(firstSettings, 'Descarte', 'vaca'),
+  });
+
+  expect(rows).toMatchObject([{ animal: { category: 'vaca' } }]);
+});
+
+it('keeps apart categories that differ only by a symbol', async () => {
+  const { sheet, settings } = await readSource('brinco;categoria\n1;M < 12\n2;M > 12');
+
+  const { rows } = await importSheet(phone, {
+    sheet,
+    settings: setCategoryAlias(settings, 'M < 12', 'bezerro'),
+  });
+
+  expect(rows).toMatchObject([{ outcome: 'created' }, { errorCode: 'category_unknown' }]);
 });
 
 it.each([
@@ -44,6 +67,8 @@ it.each([
   ['Engorda 1', 'engorda'],
   ['Vacas de CRIA', 'cria'],
   ['Recria2', 'recria'],
+  ['Lactação 2', 'leite'],
+  ['Confinamento', 'engorda'],
   ['Recria e engorda', 'outro'],
   ['Dente de leite', 'outro'],
   ['Retiro 1', 'outro'],
@@ -53,11 +78,34 @@ it.each([
   expect(await listRows(phone, lotTable)).toMatchObject([{ purpose }]);
 });
 
+it('gives the default purpose only to lots whose name tells none', async () => {
+  await importContent(phone, 'brinco;categoria;lote\n1;Vaca;Sede\n2;Novilha;Recria', {
+    defaultLotPurpose: 'leite',
+  });
+
+  expect(await listRows(phone, lotTable)).toMatchObject([
+    { name: 'Sede', purpose: 'leite' },
+    { name: 'Recria', purpose: 'recria' },
+  ]);
+});
+
+it('creates separate paddocks for one number under the headers Pasto and Curral', async () => {
+  await importContent(phone, 'brinco;categoria;pasto\n1;Boi;3');
+
+  await importContent(phone, 'brinco;categoria;curral\n2;Boi;3');
+
+  expect(await listRows(phone, paddockTable)).toMatchObject([
+    { name: 'Pasto 3' },
+    { name: 'Curral 3' },
+  ]);
+});
+
 it.each([
   ['3', 'Pasto', 'Pasto 3'],
   ['03', 'Pasto atual', 'Pasto 3'],
   ['3', 'Piquete', 'Piquete 3'],
-  ['3', 'Curral', '3'],
+  ['3', 'Curral', 'Curral 3'],
+  ['4', 'Curral', '4'],
   ['Curral 4', 'Curral', '4'],
 ])('reads %s under the header %s as the paddock %s', async (cell, header, paddockName) => {
   for (const name of ['Piquete 3', 'Pasto 3', '4']) {
@@ -75,6 +123,16 @@ it('warns of a row that changes the sex of a stored animal', async () => {
   const { warnings } = await importContent(phone, 'brinco;categoria\n12;Touro\n13;Boi');
 
   expect(warnings.sexChange).toEqual([2]);
+});
+
+it('warns of a row that transfers a stored animal', async () => {
+  const lotId = await insertLot(phone, { name: 'Engorda' });
+  await insertAnimal(phone, { tag: '12', lotId });
+  await insertAnimal(phone, { tag: '13', lotId });
+
+  const { warnings } = await importContent(phone, 'brinco;lote\n12;Engorda\n13;Recria');
+
+  expect(warnings.transfer).toEqual([3]);
 });
 
 it.each([

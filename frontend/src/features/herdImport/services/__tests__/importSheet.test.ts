@@ -31,20 +31,10 @@ describe('a register', () => {
     expect(await findAnimalByTag(await addPhone(), '007')).toMatchObject({
       breedName: 'Nelore',
       lotName: 'Cria',
-      paddockName: '3',
+      paddockName: 'Curral 3',
       lastWeightKg: 412.5,
       lastWeighedAt: '2027-03-01',
     });
-  });
-
-  it('registers the animals of one lot together, 50 to a movement', async () => {
-    const { phone } = await createTestFarm();
-    const lines = range(52).map((index) => `${index};Boi;${index === 7 ? 'Recria' : 'Engorda'}`);
-
-    await importContent(phone, ['brinco;categoria;lote', ...lines].join('\n'));
-
-    const movements = await listRows(phone, movementTable);
-    expect(movements.map(({ animalIds }) => animalIds.length)).toEqual([50, 1, 1]);
   });
 
   it('is not written by its preview', async () => {
