@@ -55,6 +55,26 @@ describe('boundary import', () => {
     ]);
   });
 
+  it.each([
+    ['Piquete 03', '3'],
+    ['Pasto 3', 'Pasto 03'],
+  ])('gives the boundary %s to the paddock %s', async (boundaryName, name) => {
+    await insertPaddock(phone, { name });
+
+    expect(await planBoundaryImport(phone, createImport(boundaryName))).toMatchObject([
+      { action: 'update', paddock: { name } },
+    ]);
+  });
+
+  it('gives a paddock only the boundary with its exact name, of two equivalent ones', async () => {
+    await insertPaddock(phone, { name: '3' });
+
+    expect(await planBoundaryImport(phone, createImport('03', '3'))).toMatchObject([
+      { action: 'create' },
+      { action: 'update' },
+    ]);
+  });
+
   it('keeps a typed area and capacity', async () => {
     const typedId = await insertPaddock(phone, { name: 'Sede', areaHa: 98, capacityHead: 150 });
 
