@@ -51,14 +51,14 @@ async function printPreview(): Promise<void> {
     sizeBytes: (await stat(filePath)).size,
     readBytes: () => readFile(filePath),
   };
-  const { accepted, rejected, warning } = await previewFile(file, {
+  const { accepted, rejected, warnings } = await previewFile(file, {
     today: getDateInTimeZone(new Date(), 'America/Sao_Paulo'),
     sheetName: values.sheet,
     kind: parseChoice('--kind', values.kind, IMPORT_KINDS),
     defaultCategory: parseChoice('--default-category', values['default-category'], CATEGORY_TERMS),
     ignoredColumns: values['ignore-column'],
   });
-  if (warning !== undefined) {
+  for (const warning of warnings) {
     console.error(warning);
   }
   for (const { lineNumber, message } of rejected) {

@@ -4,6 +4,7 @@ import {
   type CategoryTerm,
   extractTable,
   findAmbiguousDate,
+  findSecondTable,
   type ImportKind,
   type ImportSettings,
   normalizeCell,
@@ -14,6 +15,7 @@ import {
   suggestSettings,
   suggestSheet,
 } from '@aboio/domain/herdImport';
+import { compact } from 'es-toolkit';
 
 import { formatRejection } from '@/features/herdImport/services/describeRejection';
 import { readWorkbook, type Workbook } from '@/features/herdImport/services/readWorkbook';
@@ -33,7 +35,7 @@ interface PreviewOptions {
 type AcceptedRecord = Record<string, string | number | null>;
 
 interface FilePreview {
-  warning?: string;
+  warnings: string[];
   accepted: AcceptedRecord[];
   rejected: { lineNumber: number; errorCode: string; message: string }[];
 }
@@ -99,6 +101,16 @@ function describeAnimal({ animal, source, fields, ...row }: AcceptedRow): Accept
   };
 }
 
+function listWarnings(sheet: Sheet, settings: ImportSettings): string[] {
+  const table = extractTable(sheet, settings.headerLineNumber);
+  const ambiguousDate = findAmbiguousDate(table, settings);
+  const secondTable = findSecondTable(table, settings);
+  return compact([
+    ambiguousDate && t('herdImport.preview.ambiguousDate', { ...ambiguousDate }),
+    secondTable && t('herdImport.columns.secondTable', secondTable),
+  ]);
+}
+
 /** Previews a register against an empty herd, and a history without looking its animals up. */
 export async function previewFile(file: PickedFile, options: PreviewOptions): Promise<FilePreview> {
   const sheet = selectSheet(await readWorkbook(file), options.sheetName);
@@ -109,9 +121,11 @@ export async function previewFile(file: PickedFile, options: PreviewOptions): Pr
       ? planImport(parsedRows, EMPTY_HERD, settings, options.today).rows
       : parsedRows;
 
-  const ambiguousDate = findAmbiguousDate(extractTable(sheet, settings.headerLineNumber), settings);
-  const warning = ambiguousDate && t('herdImport.preview.ambiguousDate', { ...ambiguousDate });
-  const preview: FilePreview = { warning, accepted: [], rejected: [] };
+  const preview: FilePreview = {
+    warnings: listWarnings(sheet, settings),
+    accepted: [],
+    rejected: [],
+  };
   for (const row of rows) {
     if (row.outcome === 'rejected') {
       const { lineNumber, errorCode } = row;

@@ -69,3 +69,34 @@ it('rejects a weighing dated before the birth', async () => {
 
   expect(rejected).toMatchObject([{ errorCode: 'weighing_before_birth' }]);
 });
+
+const SIDE_BY_SIDE_TABLES = 'Brinco;Data;Peso;Brinco;Data;Peso\n1;01/03/2027;400;51;01/03/2027;300';
+
+it('gives an animal no weight from a second table beside its own', async () => {
+  const { accepted } = await previewContent(SIDE_BY_SIDE_TABLES);
+
+  expect(accepted).toMatchObject([{ tag: '1', weightKg: 400 }]);
+});
+
+it('warns of a second table beside the first', async () => {
+  const { warnings } = await previewContent(SIDE_BY_SIDE_TABLES);
+
+  expect(warnings).toEqual([expect.stringContaining('“Brinco” se repete na coluna D')]);
+});
+
+it('reads every weighing when a repeated tag column has the same tags', async () => {
+  const { accepted } = await previewContent(
+    'Brinco;Data;Peso;Brinco;Data;Peso\n1;01/02/2027;370;1;01/03/2027;400',
+  );
+
+  expect(accepted).toMatchObject([{ weightKg: 370 }, { weightKg: 400 }]);
+});
+
+it('does not take a row with the category Vaca as the header', async () => {
+  const preview = previewContent('Ferro;Categoria\n12;Vaca\n13;Novilha');
+
+  await expect(preview).rejects.toMatchObject({
+    code: 'import_tag_column_missing',
+    parameters: { lineNumber: 1 },
+  });
+});

@@ -124,9 +124,9 @@ describe('dates', () => {
   });
 
   it('warns when the dates of an English file fit both orders', async () => {
-    const { warning } = await previewContent('VID,Weight,Date\n12,400,3/1/2024');
+    const { warnings } = await previewContent('VID,Weight,Date\n12,400,3/1/2024');
 
-    expect(warning).toContain('“3/1/2024” (linha 2, Date)');
+    expect(warnings[0]).toContain('“3/1/2024” (linha 2, Date)');
   });
 });
 

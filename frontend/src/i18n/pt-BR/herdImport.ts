@@ -63,6 +63,8 @@ export const herdImport = {
     statusHint: 'Registra a venda ou a morte de quem saiu',
     unmappedStatus:
       'A coluna “{{column}}” está de fora, então todo animal novo entra como ativo. Marque-a como Situação para trazer vendidos e mortos.',
+    secondTable:
+      '“{{column}}” se repete na coluna {{letters}}, com outros animais, que ficam de fora. Se são tabelas lado a lado, ponha uma embaixo da outra.',
     readMonthFirst: 'Ler como mês/dia',
     next: 'Conferir',
   },

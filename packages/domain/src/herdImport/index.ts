@@ -9,3 +9,4 @@ export * from './settings.ts';
 export * from './sheet.ts';
 export * from './suggestSettings.ts';
 export * from './table.ts';
+export * from './unmappedColumns.ts';

@@ -58,6 +58,11 @@ export interface ImportSettings {
   defaultPaddockName?: string;
 }
 
+/** Returns the index of the tag column, or else of the EID column, or -1. */
+export function getIdentifierIndex(columnFields: ImportSettings['columnFields']): number {
+  return columnFields.indexOf(columnFields.includes('tag') ? 'tag' : 'eid');
+}
+
 /** Takes `field` away from any other column, unless it is repeatable. */
 export function assignColumnField(
   settings: ImportSettings,

@@ -4,13 +4,20 @@ import { findDateText } from './dateCells.ts';
 import { type HeaderMatch, matchHeader } from './headerPatterns.ts';
 import {
   FIELDS_BY_KIND,
+  getIdentifierIndex,
   type ImportField,
   type ImportKind,
   type ImportSettings,
   REPEATABLE_FIELDS,
 } from './settings.ts';
 import { createKeyword, formatCell, type Sheet } from './sheet.ts';
-import { extractTable, findHeaderRow, scoreHeaderRow, type Table } from './table.ts';
+import {
+  extractTable,
+  findHeaderRow,
+  findRepeatedColumnIndex,
+  scoreHeaderRow,
+  type Table,
+} from './table.ts';
 
 type ColumnFields = ImportSettings['columnFields'];
 
@@ -101,7 +108,12 @@ function suggestColumnFields(table: Table): ColumnFields {
     return !isOutranked && (columnIndex === firstIndex || REPEATABLE_FIELDS.includes(field));
   }
 
-  return matches.map((match, index) => (match && isSuggested(match, index) ? match.field : null));
+  const fields = matches.map((match, index) =>
+    match && isSuggested(match, index) ? match.field : null,
+  );
+  // The weights of a second table belong to other animals.
+  const secondTableIndex = findRepeatedColumnIndex(table, getIdentifierIndex(fields));
+  return fields.fill(null, secondTableIndex ?? fields.length);
 }
 
 function countDistinctRows({ rows }: Table, columnIndexes: number[]): number {
@@ -165,17 +177,4 @@ export function changeImportKind(
 /** Returns the sheet whose header names the most fields. */
 export function suggestSheet(sheets: readonly [Sheet, ...Sheet[]]): Sheet {
   return maxBy(sheets, (sheet) => scoreHeaderRow(findHeaderRow(sheet) ?? { cells: [] }));
-}
-
-/** Returns the header of a column that looks like a status, while none is mapped. */
-export function findUnmappedStatusHeader(
-  table: Table,
-  settings: ImportSettings,
-): string | undefined {
-  if (settings.kind !== 'animals' || settings.columnFields.includes('status')) {
-    return undefined;
-  }
-  return table.headers.find(
-    (header, index) => !settings.columnFields[index] && matchHeader(header)?.field === 'status',
-  );
 }

@@ -7,6 +7,8 @@ import { createKeyword, formatCell, type Sheet, type SheetRow } from './sheet.ts
 export const HEADER_SEARCH_ROW_COUNT = 30;
 
 const IDENTIFIER_SCORE = 2;
+/** It heads a column of tags, but beside a number it is the category of a data row. */
+const COW_PATTERN = /^(vaca|matriz)$/i;
 const UNIT_PATTERN = /^(kg|@|arrobas?|lbs?|meses|anos|dias|r|kg dia|dd mm a+)$/;
 const SUBHEADER_PATTERN = /^(data|peso( kg)?|gmd|dias|ganho)$/;
 
@@ -19,7 +21,10 @@ export interface Table {
 
 /** Returns 0 when no cell of `row` names a field. */
 export function scoreHeaderRow({ cells }: Pick<SheetRow, 'cells'>): number {
-  const fields = new Set(cells.flatMap((cell) => matchHeader(formatCell(cell))?.field ?? []));
+  const texts = cells.map(formatCell);
+  const hasNumber = texts.some((text) => /^\d+$/.test(text));
+  const headers = texts.filter((text) => !(hasNumber && COW_PATTERN.test(text)));
+  const fields = new Set(headers.flatMap((header) => matchHeader(header)?.field ?? []));
   return fields.size + (fields.has('tag') || fields.has('eid') ? IDENTIFIER_SCORE : 0);
 }
 
@@ -61,7 +66,21 @@ export function extractTable(sheet: Sheet, headerLineNumber: number | null): Tab
   return { headers, headerRow, rows };
 }
 
-function getColumnLetters(columnIndex: number): string {
+/** Finds a later column with the same header and other values, as tables side by side have. */
+export function findRepeatedColumnIndex(
+  { headers, rows }: Table,
+  columnIndex: number,
+): number | undefined {
+  const keyword = createKeyword(headers[columnIndex]);
+  return range(columnIndex + 1, headers.length).find(
+    (index) =>
+      keyword !== '' &&
+      createKeyword(headers[index]) === keyword &&
+      rows.some(({ cells }) => cells[index] && cells[index] !== cells[columnIndex]),
+  );
+}
+
+export function getColumnLetters(columnIndex: number): string {
   const prefix = columnIndex < 26 ? '' : getColumnLetters(Math.floor(columnIndex / 26) - 1);
   return prefix + String.fromCharCode('A'.charCodeAt(0) + (columnIndex % 26));
 }

@@ -1,6 +1,7 @@
 import {
   changeImportKind,
   extractTable,
+  findSecondTable,
   findUnmappedStatusHeader,
   IMPORT_KINDS,
   type ImportSettings,
@@ -39,6 +40,7 @@ export function ColumnsStep({
   const { headerLineNumber } = settings;
   const table = useMemo(() => extractTable(sheet, headerLineNumber), [sheet, headerLineNumber]);
   const statusHeader = findUnmappedStatusHeader(table, settings);
+  const secondTable = findSecondTable(table, settings);
 
   function changeSettings(changedSettings: ImportSettings): void {
     onChange({ sheet, settings: changedSettings });
@@ -68,6 +70,9 @@ export function ColumnsStep({
             tone="warning"
             message={t('herdImport.columns.unmappedStatus', { column: statusHeader })}
           />
+        )}
+        {secondTable && (
+          <Notice tone="warning" message={t('herdImport.columns.secondTable', secondTable)} />
         )}
         <ColumnList table={table} settings={settings} onChange={changeSettings} />
         <DefaultValues settings={settings} onChange={changeSettings} />
