@@ -1,4 +1,6 @@
-import { insertAnimal } from '@dev/testing/herdFixtures.ts';
+import { animalTable } from '@aboio/domain/herd';
+
+import { insertAnimal, updateRow } from '@dev/testing/herdFixtures.ts';
 
 import { expect, test } from './support/fixtures.ts';
 import {
@@ -56,4 +58,23 @@ test('keeps the later of two offline edits and lists the conflict', async ({
   await earlierDevice.tap('Voltar');
   await earlierDevice.tap('Sincronização');
   await expect(getValue(earlierDevice, 'Não valeu')).toContainText('Mancando');
+});
+
+test('lists a note that arrived while its form was open', async ({ nodePhone, openDevice }) => {
+  const animalId = await insertAnimal(nodePhone, { tag: '12', entryDate: '2025-01-01' });
+  await nodePhone.sync();
+  const device = await openDevice();
+  await openAnimal(device, '12');
+  await device.tap('Editar');
+  await device.fill('Observações', 'Casco tratado');
+  await updateRow(nodePhone, animalTable, animalId, { notes: 'Mancando' });
+  await nodePhone.sync();
+  await device.sync();
+
+  await device.tap('Salvar');
+
+  await expect(getValue(device, 'Observações')).toContainText('Casco tratado');
+  await device.tap('Voltar');
+  await device.tap('Sincronização');
+  await expect(getValue(device, 'Não valeu')).toContainText('Mancando');
 });

@@ -12,6 +12,8 @@ export interface FarmScope {
   farmId: string;
   userId: string;
   clock: Clock;
+  /** For a form's write: the user saw no later version, so replacing one lists a conflict. */
+  seenVersion?: number;
 }
 
 /** What a use case needs to write to one farm. */

@@ -14,6 +14,7 @@ interface OperationSource {
   permissions: Permissions;
   operationGroupId: string;
   updatedAt: Instant;
+  seenVersion?: number;
 }
 
 /** Validates and authorizes `change` as the server will. Returns null when it changes nothing. */
@@ -23,6 +24,7 @@ export function buildOperation({
   permissions,
   operationGroupId,
   updatedAt,
+  seenVersion = Infinity,
 }: OperationSource): NewOperation | null {
   const { kind, table, rowId } = change;
   if (kind === 'create' && storedRow) {
@@ -51,7 +53,7 @@ export function buildOperation({
     rowId,
     op: kind === 'delete' ? 'delete' : 'upsert',
     payload,
-    baseVersion: storedRow?.version ?? null,
+    baseVersion: storedRow && Math.min(storedRow.version, seenVersion),
     updatedAt,
   };
 }

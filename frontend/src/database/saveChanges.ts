@@ -75,6 +75,7 @@ export async function writeChangeGroups(
         permissions,
         operationGroupId,
         updatedAt,
+        seenVersion: scope.seenVersion,
       });
       if (operation) {
         const row = storedRow

@@ -23,6 +23,7 @@ import { syncOrRecreateFarm } from '@/sync/lostFarm';
 import type { ProgressListener } from '@/sync/pull';
 import { syncFarm } from '@/sync/syncFarm';
 import { SyncScheduler, type SyncStatus } from '@/sync/SyncScheduler';
+import { getPulledVersions } from '@/sync/syncState';
 import { countUnconfirmedRows } from '@/sync/unconfirmedRows';
 
 import { type Account, AccountStore } from './AccountStore';
@@ -108,7 +109,8 @@ export class UserSession {
       const farms = await listSessionFarms(this.context);
       const unsentCounts = await getUnsentCounts(this.context, this.options.syncTasks);
       const draftCount = await countDrafts(this.context.database);
-      return { account: this.account, farms, unsentCounts, draftCount };
+      const pulledVersions = await getPulledVersions(this.context.database);
+      return { account: this.account, farms, unsentCounts, draftCount, pulledVersions };
     });
   }
 

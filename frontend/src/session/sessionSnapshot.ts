@@ -28,6 +28,8 @@ export interface SessionSnapshot {
   farms: SessionFarm[];
   unsentCounts: UnsentCounts;
   draftCount: number;
+  /** By farm id. */
+  pulledVersions: Record<string, number>;
 }
 
 export function listSessionFarms(context: UserContext): Promise<SessionFarm[]> {

@@ -21,6 +21,8 @@ export interface UserEndpointContext extends UserContext {
 
 interface FarmArgs {
   farmId: string;
+  /** From `useSeenVersion`. */
+  seenVersion?: number;
 }
 
 /** A `FarmContext`, so a repository or a use case is a handler as it stands. */
@@ -66,12 +68,12 @@ export function defineUserEndpoint<Result, Args = void>(
   };
 }
 
-/** The hook takes `{ farmId, ...args }`, and `handler` receives `args` without `farmId`. */
+/** The hook takes `FarmArgs` beside `args`, and `handler` receives them in its context. */
 export function defineFarmMutation<Result, Args extends object = object>(
   handler: FarmHandler<Args, Result>,
 ): Endpoint<NoInfer<Args> & FarmArgs, Result> {
-  return defineUserEndpoint((context, { farmId, ...args }: Args & FarmArgs) =>
-    handler({ ...context, farmId }, args as Args),
+  return defineUserEndpoint((context, { farmId, seenVersion, ...args }: Args & FarmArgs) =>
+    handler({ ...context, farmId, seenVersion }, args as Args),
   );
 }
 

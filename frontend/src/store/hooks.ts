@@ -1,7 +1,7 @@
 import { canEdit, canRecordFieldWork, canView, type Module } from '@aboio/domain/access';
 import { type CalendarDate, getDateInTimeZone } from '@aboio/domain/calendar';
-import { useCallback, useSyncExternalStore } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useCallback, useState, useSyncExternalStore } from 'react';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import { subscribeToClock } from '@/hooks/useNow';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
@@ -12,6 +12,7 @@ import type { SyncStatus } from '@/sync/SyncScheduler';
 
 import type { AppDispatch, RootState } from './rootReducer';
 import { AccountContext, ActiveFarmContext } from './sessionContexts';
+import { selectPulledVersion } from './sessionSlice';
 import { syncNow } from './sessionThunks';
 
 const NO_FARMS: SessionFarm[] = [];
@@ -36,6 +37,17 @@ export function useActiveFarm(): SessionFarm {
 
 export function useActiveFarmId(): string {
   return useActiveFarm().id;
+}
+
+/**
+ * The farm's pulled version when the component mounted. An edit form passes it to its mutation, so
+ * that replacing a value pulled while the form was open lists a conflict.
+ */
+export function useSeenVersion(): number | undefined {
+  const store = useStore<RootState>();
+  const farmId = useActiveFarmId();
+  const [seenVersion] = useState(() => selectPulledVersion(store.getState(), farmId));
+  return seenVersion;
 }
 
 export function useCanView(...modules: Module[]): boolean {

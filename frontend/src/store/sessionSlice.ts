@@ -20,6 +20,13 @@ export function selectLockState({ session }: { session: SessionState }): LockSta
   return session.phase === 'signedIn' ? session.lockState : 'disabled';
 }
 
+export function selectPulledVersion(
+  { session }: { session: SessionState },
+  farmId: string,
+): number | undefined {
+  return session.phase === 'signedIn' ? session.snapshot.pulledVersions[farmId] : undefined;
+}
+
 export const sessionSlice = createSlice({
   name: 'session',
   initialState: (): SessionState => ({ phase: 'restoring' }),

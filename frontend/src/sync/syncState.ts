@@ -1,10 +1,10 @@
 import type { Instant } from '@aboio/domain/calendar';
 import { RuleError } from '@aboio/domain/errors';
-import type { PullResponse } from '@aboio/domain/sync';
+import { parseCursor, type PullResponse } from '@aboio/domain/sync';
 import { v4 as createRandomId } from 'uuid';
 
 import type { FarmScope } from '@/database/context';
-import type { Database } from '@/database/Database';
+import type { Database, SqlReader } from '@/database/Database';
 import type { FarmTransaction } from '@/database/farmTransaction';
 
 export interface SyncState {
@@ -26,6 +26,16 @@ export async function getSyncState({ database, farmId }: FarmScope): Promise<Syn
     throw new RuleError('farm_not_found', { farmId });
   }
   return state;
+}
+
+/** Returns the version that each farm's pull has reached, by farm id. */
+export async function getPulledVersions(database: SqlReader): Promise<Record<string, number>> {
+  const states = await database.getAll<{ farmId: string; cursor: string }>(
+    'SELECT farmId, cursor FROM syncStates WHERE cursor IS NOT NULL',
+  );
+  return Object.fromEntries(
+    states.map(({ farmId, cursor }) => [farmId, parseCursor(cursor).version]),
+  );
 }
 
 export function saveEpoch({ database, farmId }: FarmTransaction, epoch: string): Promise<void> {

@@ -43,6 +43,8 @@ export const readingDraftSchema = z.object({
   /** An edit saves only the values that differ from these. */
   initialValues: valuesSchema,
   values: valuesSchema,
+  /** The farm's pulled version when `initialValues` were read. */
+  seenVersion: z.int().optional(),
   isAwaitingCamera: z.boolean(),
 });
 export type ReadingDraft = z.infer<typeof readingDraftSchema>;

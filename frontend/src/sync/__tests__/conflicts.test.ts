@@ -19,6 +19,7 @@ import { getAnimal } from '@/features/herd/repositories/animalRepository';
 
 import { dismissConflicts, listConflicts } from '../conflicts';
 import { pullChanges } from '../pull';
+import { getPulledVersions } from '../syncState';
 
 async function createSharedAnimal() {
   const farm = await createTestFarm();
@@ -159,5 +160,50 @@ describe('a group that creates an existing id', () => {
     await syncPhones(phone, otherPhone);
 
     expect(await listRows(otherPhone, lotTable)).toMatchObject([{ name: 'First' }]);
+  });
+});
+
+describe('an edit from an open form', () => {
+  async function openForm(phone) {
+    const pulledVersions = await getPulledVersions(phone.database);
+    return { ...phone, seenVersion: pulledVersions[phone.farmId] };
+  }
+
+  it('lists a replaced value that was pulled after the form opened', async () => {
+    const { phone, otherPhone, animalId, clock } = await createSharedAnimal();
+    const form = await openForm(phone);
+    await updateRow(otherPhone, animalTable, animalId, { notes: 'pulled' });
+    await syncPhones(otherPhone, phone);
+    clock.advanceMinutes(1);
+
+    await updateRow(form, animalTable, animalId, { notes: 'typed' });
+    await phone.sync();
+
+    expect(await listConflicts(phone)).toMatchObject([
+      { keptValues: { notes: 'typed' }, discardedValues: { notes: 'pulled' } },
+    ]);
+  });
+
+  it('lists no conflict with a value that was pulled before the form opened', async () => {
+    const { phone, otherPhone, animalId } = await createSharedAnimal();
+    await updateRow(otherPhone, animalTable, animalId, { notes: 'pulled' });
+    await syncPhones(otherPhone, phone);
+
+    await updateRow(await openForm(phone), animalTable, animalId, { notes: 'typed' });
+    await phone.sync();
+
+    expect(await listConflicts(phone)).toEqual([]);
+  });
+
+  it("lists no conflict with the phone's own edit that synced after the form opened", async () => {
+    const { phone, animalId } = await createSharedAnimal();
+    await updateRow(phone, animalTable, animalId, { notes: 'own' });
+    const form = await openForm(phone);
+    await phone.sync();
+
+    await updateRow(form, animalTable, animalId, { notes: 'typed' });
+    await phone.sync();
+
+    expect(await listConflicts(phone)).toEqual([]);
   });
 });

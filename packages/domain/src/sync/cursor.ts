@@ -18,11 +18,7 @@ export function encodeCursor(scope: CursorScope, version: number): string {
   return `${encodeScope(scope)}.${version}`;
 }
 
-/** Returns the version to pull after: 0 with no cursor, or with one issued for another scope. */
-export function decodeCursor(scope: CursorScope, cursor: string | undefined): number {
-  if (!cursor) {
-    return 0;
-  }
+export function parseCursor(cursor: string): { encodedScope?: string; version: number } {
   const match = CURSOR_PATTERN.exec(cursor);
   if (!match) {
     throw new ApiError(400, {
@@ -30,5 +26,14 @@ export function decodeCursor(scope: CursorScope, cursor: string | undefined): nu
       message: `cursor must come from a pull response, received ${JSON.stringify(cursor)}`,
     });
   }
-  return match[1] === encodeScope(scope) ? Number(match[2]) : 0;
+  return { encodedScope: match[1], version: Number(match[2]) };
+}
+
+/** Returns the version to pull after: 0 with no cursor, or with one issued for another scope. */
+export function decodeCursor(scope: CursorScope, cursor: string | undefined): number {
+  if (!cursor) {
+    return 0;
+  }
+  const { encodedScope, version } = parseCursor(cursor);
+  return encodedScope === encodeScope(scope) ? version : 0;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { pickChangedFields, QueryScreen, useToast } from '@/components/ui';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
-import { useActiveFarmId, useToday } from '@/store';
+import { useActiveFarmId, useSeenVersion, useToday } from '@/store';
 
 import { CashForm, type CashValues, convertToCashFields } from '../components/cash/CashForm';
 import {
@@ -66,6 +66,7 @@ function EditCashForm({ item }: { item: CashItem }): ReactNode {
   const navigation = useAppNavigation();
   const farmId = useActiveFarmId();
   const { showToast } = useToast();
+  const seenVersion = useSeenVersion();
   const [updateTransaction] = useUpdateCashTransactionMutation();
   const direction = item.amountCents > 0 ? 'income' : 'expense';
   const [initialValues] = useState<CashValues>({
@@ -76,7 +77,7 @@ function EditCashForm({ item }: { item: CashItem }): ReactNode {
 
   async function saveTransaction(allFields: CashInput): Promise<void> {
     const fields = pickChangedFields(allFields, convertToCashFields(initialValues, direction));
-    await updateTransaction({ farmId, transactionId: item.id, fields }).unwrap();
+    await updateTransaction({ farmId, seenVersion, transactionId: item.id, fields }).unwrap();
     navigation.goBack();
     showToast({ message: t('finance.saved') });
   }

@@ -14,7 +14,7 @@ import {
   useToast,
 } from '@/components/ui';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
-import { useActiveFarmId } from '@/store';
+import { useActiveFarmId, useSeenVersion } from '@/store';
 
 import { RemovalButton } from '../components/RemovalButton';
 import { useCostCentreOptions } from '../hooks/useFinanceOptions';
@@ -36,6 +36,7 @@ function CostCentreForm({ centre }: { centre?: CostCentreNode }): ReactNode {
   const farmId = useActiveFarmId();
   const { showToast } = useToast();
   const [createCentre] = useCreateCostCentreMutation();
+  const seenVersion = useSeenVersion();
   const [updateCentre] = useUpdateCostCentreMutation();
   const [removeCentre] = useRemoveCostCentreMutation();
   const [checkIsInUse] = useLazyIsCostCentreInUseQuery();
@@ -51,7 +52,7 @@ function CostCentreForm({ centre }: { centre?: CostCentreNode }): ReactNode {
   async function saveCentre(values: z.output<typeof formSchema>): Promise<void> {
     if (centre) {
       const fields = pickChangedFields(values, initialValues);
-      await updateCentre({ farmId, costCentreId: centre.id, fields }).unwrap();
+      await updateCentre({ farmId, seenVersion, costCentreId: centre.id, fields }).unwrap();
     } else {
       await createCentre({ farmId, newId, ...values }).unwrap();
     }

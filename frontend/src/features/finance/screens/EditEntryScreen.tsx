@@ -12,7 +12,7 @@ import {
   useToast,
 } from '@/components/ui';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
-import { useActiveFarmId } from '@/store';
+import { useActiveFarmId, useSeenVersion } from '@/store';
 
 import { EntryFields } from '../components/entries/EntryFields';
 import {
@@ -30,6 +30,7 @@ function EditEntryForm({ entry, followingCount }: EntryDetails): ReactNode {
   const navigation = useAppNavigation();
   const farmId = useActiveFarmId();
   const { showToast } = useToast();
+  const seenVersion = useSeenVersion();
   const [updateEntry] = useUpdateEntryMutation();
   const [includesFollowing, setIncludesFollowing] = useState(false);
   const [initialValues] = useState(readEntryValues(entry));
@@ -40,7 +41,13 @@ function EditEntryForm({ entry, followingCount }: EntryDetails): ReactNode {
       convertToEntryFields(values),
       convertToEntryFields(initialValues),
     );
-    await updateEntry({ farmId, entryId: entry.id, fields, includesFollowing }).unwrap();
+    await updateEntry({
+      farmId,
+      seenVersion,
+      entryId: entry.id,
+      fields,
+      includesFollowing,
+    }).unwrap();
     navigation.goBack();
     showToast({ message: t('finance.saved') });
   }

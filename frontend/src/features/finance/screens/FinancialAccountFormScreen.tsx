@@ -20,7 +20,7 @@ import {
   useToast,
 } from '@/components/ui';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
-import { useActiveFarmId } from '@/store';
+import { useActiveFarmId, useSeenVersion } from '@/store';
 
 import { RemovalButton } from '../components/RemovalButton';
 import {
@@ -42,6 +42,7 @@ function AccountForm({ account }: { account?: FinancialAccount }): ReactNode {
   const farmId = useActiveFarmId();
   const { showToast } = useToast();
   const [createAccount] = useCreateFinancialAccountMutation();
+  const seenVersion = useSeenVersion();
   const [updateAccount] = useUpdateFinancialAccountMutation();
   const [removeAccount] = useRemoveFinancialAccountMutation();
   const [checkIsInUse] = useLazyIsAccountInUseQuery();
@@ -56,7 +57,7 @@ function AccountForm({ account }: { account?: FinancialAccount }): ReactNode {
   async function saveAccount(values: z.output<typeof formSchema>): Promise<void> {
     if (account) {
       const fields = pickChangedFields(values, initialValues);
-      await updateAccount({ farmId, accountId: account.id, fields }).unwrap();
+      await updateAccount({ farmId, seenVersion, accountId: account.id, fields }).unwrap();
     } else {
       await createAccount({ farmId, newId, ...values }).unwrap();
     }

@@ -15,7 +15,7 @@ import {
   useToast,
 } from '@/components/ui';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
-import { useActiveFarmId, useToday } from '@/store';
+import { useActiveFarmId, useSeenVersion, useToday } from '@/store';
 
 import { AccountField } from '../components/fields/AccountField';
 import type { Transfer } from '../repositories/cashItemRepository';
@@ -33,6 +33,7 @@ function TransferForm({ transfer }: { transfer?: Transfer }): ReactNode {
   const today = useToday();
   const { showToast } = useToast();
   const [recordTransfer] = useRecordAccountTransferMutation();
+  const seenVersion = useSeenVersion();
   const [updateTransfer] = useUpdateAccountTransferMutation();
   const [deleteTransfer] = useDeleteAccountTransferMutation();
   const [initialValues] = useState<Partial<TransferInput>>(
@@ -53,7 +54,12 @@ function TransferForm({ transfer }: { transfer?: Transfer }): ReactNode {
   async function saveTransfer(values: TransferInput): Promise<void> {
     if (transfer) {
       const fields = pickChangedFields(values, initialValues);
-      await updateTransfer({ farmId, transferId: transfer.transferId, fields }).unwrap();
+      await updateTransfer({
+        farmId,
+        seenVersion,
+        transferId: transfer.transferId,
+        fields,
+      }).unwrap();
       showToast({ message: t('finance.saved') });
     } else {
       const transferId = await recordTransfer({ farmId, ...values }).unwrap();

@@ -24,7 +24,7 @@ import {
   useConfirm,
   useFontScale,
 } from '@/components/ui';
-import { useActiveFarmId } from '@/store';
+import { useActiveFarmId, useSeenVersion } from '@/store';
 
 import {
   useCreateHealthProductMutation,
@@ -47,6 +47,7 @@ export function ProductSheet({ product, onCreate, onClose }: ProductSheetProps):
   const farmId = useActiveFarmId();
   const confirm = useConfirm();
   const [createProduct] = useCreateHealthProductMutation();
+  const seenVersion = useSeenVersion();
   const [updateProduct] = useUpdateHealthProductMutation();
   const [deleteProduct] = useDeleteHealthProductMutation();
   const form = useForm<ProductFields>({
@@ -68,7 +69,12 @@ export function ProductSheet({ product, onCreate, onClose }: ProductSheetProps):
   async function saveProduct(fields: ProductFields): Promise<void> {
     if (product) {
       const changedFields = pickChangedFields(fields, product);
-      await updateProduct({ farmId, productId: product.id, ...changedFields }).unwrap();
+      await updateProduct({
+        farmId,
+        seenVersion,
+        productId: product.id,
+        ...changedFields,
+      }).unwrap();
     } else {
       const productId = await createProduct({ farmId, ...fields }).unwrap();
       onCreate?.(productId);

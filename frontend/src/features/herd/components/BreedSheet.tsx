@@ -13,7 +13,7 @@ import {
   TextField,
   useConfirm,
 } from '@/components/ui';
-import { useActiveFarmId } from '@/store';
+import { useActiveFarmId, useSeenVersion } from '@/store';
 
 import type { BreedSummary } from '../repositories/breedRepository';
 import {
@@ -56,6 +56,7 @@ export function BreedSheet({ breed, onClose }: BreedSheetProps): ReactNode {
   const { t } = useTranslation();
   const farmId = useActiveFarmId();
   const [createBreed] = useCreateBreedMutation();
+  const seenVersion = useSeenVersion();
   const [updateBreed] = useUpdateBreedMutation();
   const form = useForm({
     resolver: zodResolver(breedTable.fields),
@@ -70,7 +71,7 @@ export function BreedSheet({ breed, onClose }: BreedSheetProps): ReactNode {
       return createBreed({ farmId, ...fields }).unwrap();
     }
     const changedFields = pickChangedFields(fields, breed);
-    return updateBreed({ farmId, breedId: breed.id, ...changedFields }).unwrap();
+    return updateBreed({ farmId, seenVersion, breedId: breed.id, ...changedFields }).unwrap();
   }
 
   return (

@@ -16,7 +16,7 @@ import {
 } from '@/components/ui';
 import { LOT_PURPOSE_OPTIONS } from '@/features/herd/labels';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
-import { useActiveFarmId } from '@/store';
+import { useActiveFarmId, useSeenVersion } from '@/store';
 
 import {
   useCreateLotMutation,
@@ -44,6 +44,7 @@ function LotForm({ lot }: { lot?: Lot }): ReactNode {
   const farmId = useActiveFarmId();
   const { showToast } = useToast();
   const [createLot] = useCreateLotMutation();
+  const seenVersion = useSeenVersion();
   const [updateLot] = useUpdateLotMutation();
   const form = useForm<z.output<typeof formSchema>>({
     resolver: zodResolver(formSchema),
@@ -54,7 +55,7 @@ function LotForm({ lot }: { lot?: Lot }): ReactNode {
   async function saveLot(values: z.output<typeof formSchema>): Promise<void> {
     if (lot) {
       const changedFields = pickChangedFields(values, defaultValues);
-      await updateLot({ farmId, lotId: lot.id, ...changedFields }).unwrap();
+      await updateLot({ farmId, seenVersion, lotId: lot.id, ...changedFields }).unwrap();
       navigation.goBack();
     } else {
       navigation.replace('LotDetail', { lotId: await createLot({ farmId, ...values }).unwrap() });

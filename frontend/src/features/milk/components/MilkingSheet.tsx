@@ -15,7 +15,7 @@ import {
 } from '@/components/ui';
 import { formatAnimalLabel } from '@/features/herd/labels';
 import { formatDate, joinDetails } from '@/i18n';
-import { useActiveFarmId } from '@/store';
+import { useActiveFarmId, useSeenVersion } from '@/store';
 
 import type { ShiftVolumes } from '../services/getMilkDay';
 import type { MilkingCow } from '../services/listMilkingCows';
@@ -45,6 +45,7 @@ export function MilkingSheet({
   const { t } = useTranslation();
   const farmId = useActiveFarmId();
   const confirmDiscard = useConfirmDiscard();
+  const seenVersion = useSeenVersion();
   const [recordMilking] = useRecordMilkingMutation();
   const form = useForm<VolumeValues>({
     resolver: zodResolver(formSchema),
@@ -54,7 +55,14 @@ export function MilkingSheet({
 
   async function saveAndAdvance({ volumeLitres }: VolumeValues): Promise<void> {
     if (volumeLitres !== form.formState.defaultValues?.volumeLitres) {
-      await recordMilking({ farmId, animalId: cow.id, date, shift, volumeLitres }).unwrap();
+      await recordMilking({
+        farmId,
+        seenVersion,
+        animalId: cow.id,
+        date,
+        shift,
+        volumeLitres,
+      }).unwrap();
     }
     form.reset({ volumeLitres: (nextCow && litresByCowId[nextCow.id]) ?? null });
     onSelectCow(nextCow?.id ?? null);

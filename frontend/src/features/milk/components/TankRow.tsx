@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormSheet, ListRow, RowGroup } from '@/components/ui';
 import { formatDate } from '@/i18n';
-import { useActiveFarmId, useCanRecordFieldWork } from '@/store';
+import { useActiveFarmId, useCanRecordFieldWork, useSeenVersion } from '@/store';
 
 import { useRecordTankTotalMutation } from '../store/milkApi';
 import { VolumeBox } from './VolumeBox';
@@ -26,6 +26,7 @@ function TankSheet({
 }: TankProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const farmId = useActiveFarmId();
+  const seenVersion = useSeenVersion();
   const [recordTankTotal] = useRecordTankTotalMutation();
   const form = useForm<VolumeValues>({
     resolver: zodResolver(formSchema),
@@ -35,7 +36,7 @@ function TankSheet({
     <FormSheet
       form={form}
       title={t('milk.tank.title', { date: formatDate(date) })}
-      onSubmit={(values) => recordTankTotal({ farmId, date, ...values }).unwrap()}
+      onSubmit={(values) => recordTankTotal({ farmId, seenVersion, date, ...values }).unwrap()}
       onClose={onClose}
     >
       <VolumeField control={form.control} hint={t('milk.tank.hint')} />

@@ -20,7 +20,7 @@ import {
 } from '@/components/ui';
 import { formatHectares } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
-import { useActiveFarmId } from '@/store';
+import { useActiveFarmId, useSeenVersion } from '@/store';
 
 import {
   useCreatePaddockMutation,
@@ -48,6 +48,7 @@ function PaddockForm({ paddock }: { paddock?: Paddock }): ReactNode {
   const farmId = useActiveFarmId();
   const { showToast } = useToast();
   const [createPaddock] = useCreatePaddockMutation();
+  const seenVersion = useSeenVersion();
   const [updatePaddock] = useUpdatePaddockMutation();
   const { name = '', areaHa = null, capacityHead = null, polygon = null } = paddock ?? {};
   const form = useForm({
@@ -60,7 +61,12 @@ function PaddockForm({ paddock }: { paddock?: Paddock }): ReactNode {
   async function savePaddock(values: z.output<typeof formSchema>): Promise<void> {
     if (paddock) {
       const changedFields = pickChangedFields(values, defaultValues);
-      await updatePaddock({ farmId, paddockId: paddock.id, ...changedFields }).unwrap();
+      await updatePaddock({
+        farmId,
+        seenVersion,
+        paddockId: paddock.id,
+        ...changedFields,
+      }).unwrap();
       navigation.goBack();
     } else {
       const paddockId = await createPaddock({ farmId, ...values }).unwrap();

@@ -1,17 +1,22 @@
+import { readingTable } from '@aboio/domain/readings';
 import { noop, range } from 'es-toolkit';
 import { beforeEach, expect, it } from 'vitest';
 
+import { insertPaddock, updateRow } from '@dev/testing/herdFixtures.ts';
 import {
   addPhotoServices,
   createDraftWithImages,
   createJpeg,
 } from '@dev/testing/readingFixtures.ts';
-import { createTestFarm } from '@dev/testing/testFarm.ts';
+import { createTestFarm, syncPhones } from '@dev/testing/testFarm.ts';
+
+import { listConflicts } from '@/sync/conflicts';
 
 import { listReadingDrafts } from '../repositories/draftRepository';
 import { findReading } from '../repositories/readingRepository';
 import { captureDraftPhotos, recoverInterruptedDraft } from '../services/draftPhotos';
 import { discardReadingDraft, openReadingDraft, storeReadingDraft } from '../services/drafts';
+import { recordReading } from '../services/recordReading';
 import { submitReadingDraft } from '../services/submitReadingDraft';
 
 let phone;
@@ -93,4 +98,22 @@ it('does not revert a change made while the edit form was open', async () => {
   await submitReadingDraft(phone, editDraft(openForm, { score: 4 }));
 
   expect(await findReading(phone, draft)).toMatchObject({ notes: 'Choveu', score: 4 });
+});
+
+it('lists a conflict when a stored draft replaces notes that were pulled since', async () => {
+  const { phone, addPhone, clock } = await createTestFarm();
+  const target = { paddockId: await insertPaddock(phone) };
+  const readingId = await recordReading(phone, { type: 'water', status: 'dirty', target });
+  await phone.sync();
+  const otherPhone = await addPhone({ role: 'manager' });
+  const draft = editDraft(await openReadingDraft(phone, { readingId }), { notes: 'typed' });
+  await storeReadingDraft(phone, draft);
+  await updateRow(otherPhone, readingTable, readingId, { notes: 'pulled' });
+  await syncPhones(otherPhone, phone);
+  clock.advanceMinutes(1);
+
+  await submitReadingDraft(phone, await openReadingDraft(phone, { readingId }));
+  await phone.sync();
+
+  expect(await listConflicts(phone)).toMatchObject([{ discardedValues: { notes: 'pulled' } }]);
 });

@@ -6,6 +6,7 @@ import type { FarmContext, FarmScope } from '@/database/context';
 import { type FarmTransaction, transactFarm } from '@/database/farmTransaction';
 import { closeDraftFiles } from '@/features/photos/repositories/photoFileRepository';
 import { listPhotos } from '@/features/photos/repositories/photoRepository';
+import { getPulledVersions } from '@/sync/syncState';
 
 import type { ReadingDraft, ReadingValues, TargetChoice } from '../readingDraft';
 import { deleteDraft, listReadingDrafts, upsertDraft } from '../repositories/draftRepository';
@@ -31,6 +32,7 @@ export async function openReadingDraft(
   const values = readingId
     ? await getSavedValues(scope, readingId)
     : { type, target, score: null, status: null, notes: '', photoIds: [] };
+  const pulledVersions = await getPulledVersions(scope.database);
   return {
     readingId: readingId ?? createId(),
     isNew: readingId === undefined,
@@ -38,6 +40,7 @@ export async function openReadingDraft(
     fix: null,
     initialValues: values,
     values,
+    seenVersion: pulledVersions[scope.farmId],
     isAwaitingCamera: false,
   };
 }

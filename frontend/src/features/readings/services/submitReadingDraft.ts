@@ -14,8 +14,8 @@ import { assertValidOutcome, buildReading, getRequiredTarget } from './recordRea
 
 /** Saves a new or edited reading with its photos, and deletes the draft, in one transaction. */
 export function submitReadingDraft(context: FarmContext, draft: ReadingDraft): Promise<void> {
-  const { readingId, values, fix, takenAt } = draft;
-  return transactFarm(context, async (scope) => {
+  const { readingId, values, fix, takenAt, seenVersion } = draft;
+  return transactFarm({ ...context, seenVersion }, async (scope) => {
     const readingChanges = draft.isNew
       ? await buildReading(scope, readingId, { ...values, fix, takenAt })
       : await buildReadingUpdate(scope, draft);

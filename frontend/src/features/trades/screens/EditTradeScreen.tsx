@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { pickChangedFields, QueryScreen, useToast } from '@/components/ui';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
-import { useActiveFarmId } from '@/store';
+import { useActiveFarmId, useSeenVersion } from '@/store';
 
 import { TradeForm } from '../components/TradeForm';
 import type { TradeDetails } from '../repositories/tradeRepository';
@@ -20,6 +20,7 @@ function EditTradeForm({ trade, movementIds, entries, hasSettlement }: TradeDeta
   const farmId = useActiveFarmId();
   const { showToast } = useToast();
   const query = useSummarizeTradedMovementsQuery({ farmId, movementIds });
+  const seenVersion = useSeenVersion();
   const [updateTrade] = useUpdateTradeMutation();
   const [storedValues] = useState(() =>
     tradeValuesSchema.parse({ ...trade, accountId: entries[0]?.accountId ?? null }),
@@ -27,7 +28,7 @@ function EditTradeForm({ trade, movementIds, entries, hasSettlement }: TradeDeta
 
   async function saveTrade(values: TradeValues): Promise<void> {
     const fields = pickChangedFields(values, storedValues);
-    const tradeId = await updateTrade({ farmId, tradeId: trade.id, fields }).unwrap();
+    const tradeId = await updateTrade({ farmId, seenVersion, tradeId: trade.id, fields }).unwrap();
     navigation.popTo('TradeDetail', { tradeId });
     showToast({ message: t('trades.form.saved') });
   }

@@ -11,7 +11,7 @@ import {
 } from '@/components/ui';
 import { formatDate, formatKg } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
-import { useActiveFarmId } from '@/store';
+import { useActiveFarmId, useSeenVersion } from '@/store';
 
 import { WeighingForm } from '../components/WeighingForm';
 import type { WeighingDetails } from '../services/findWeighingDetails';
@@ -26,6 +26,7 @@ function CorrectionForm({ animal, weighing }: WeighingDetails): ReactNode {
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const { showToast } = useToast();
+  const seenVersion = useSeenVersion();
   const [correctWeighing] = useCorrectWeighingMutation();
   const [deleteWeighing, { isSuccess: isDeleted }] = useDeleteWeighingMutation();
   const [initialWeighing] = useState(weighing);
@@ -39,7 +40,7 @@ function CorrectionForm({ animal, weighing }: WeighingDetails): ReactNode {
 
   async function saveCorrection(weight: DailyWeight, isChangeConfirmed: boolean): Promise<void> {
     const changedFields = pickChangedFields({ ...weight }, initialWeighing);
-    await correctWeighing({ ...ids, ...changedFields, isChangeConfirmed }).unwrap();
+    await correctWeighing({ ...ids, seenVersion, ...changedFields, isChangeConfirmed }).unwrap();
     showToast({ message: t('weighing.correction.saved') });
     navigation.goBack();
   }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RecordFallbackScreen } from '@/components/ui';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
-import { useActiveFarmId } from '@/store';
+import { useActiveFarmId, useSeenVersion } from '@/store';
 
 import { SessionForm } from '../components/setup/SessionForm';
 import {
@@ -52,6 +52,7 @@ function EditSessionForm({ sessionId }: { sessionId: string }): ReactNode {
     error,
     refetch,
   } = useGetWeighingSessionQuery({ farmId, sessionId });
+  const seenVersion = useSeenVersion();
   const [updateSession] = useUpdateWeighingSessionMutation();
   const title = t('weighingSessions.setup.editTitle');
 
@@ -65,7 +66,7 @@ function EditSessionForm({ sessionId }: { sessionId: string }): ReactNode {
       submitLabel={t('common.actions.save')}
       initialSettings={{ ...pick(session, PREFERENCE_NAMES), lotId: session.lotId, draftRanges }}
       onSubmit={async (_settings, changedSettings) => {
-        await updateSession({ ...changedSettings, farmId, sessionId }).unwrap();
+        await updateSession({ ...changedSettings, farmId, seenVersion, sessionId }).unwrap();
         navigation.goBack();
       }}
     />

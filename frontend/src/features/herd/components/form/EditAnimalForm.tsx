@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormScreen, useToast } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
-import { useActiveFarmId } from '@/store';
+import { useActiveFarmId, useSeenVersion } from '@/store';
 
 import {
   ANIMAL_ERROR_FIELDS,
@@ -25,6 +25,7 @@ export function EditAnimalForm({ animal }: { animal: AnimalRecord }): ReactNode 
   const navigation = useAppNavigation();
   const farmId = useActiveFarmId();
   const { showToast } = useToast();
+  const seenVersion = useSeenVersion();
   const [updateAnimal] = useUpdateAnimalMutation();
   const [initialValues] = useState(() => convertToFormValues(animal));
   const form = useForm<AnimalFormValues, unknown, AnimalFormOutput>({
@@ -34,7 +35,7 @@ export function EditAnimalForm({ animal }: { animal: AnimalRecord }): ReactNode 
 
   async function saveEdit(values: AnimalFormOutput): Promise<void> {
     const edit = convertToEdit(initialValues, values);
-    await updateAnimal({ farmId, animalId: animal.id, edit }).unwrap();
+    await updateAnimal({ farmId, seenVersion, animalId: animal.id, edit }).unwrap();
     showToast({ message: t('herd.form.updated') });
     navigation.goBack();
   }
