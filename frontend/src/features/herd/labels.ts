@@ -1,7 +1,7 @@
 import { type CalendarDate, countCompletedMonths, countDaysBetween } from '@aboio/domain/calendar';
 import { type Category, LOT_PURPOSES, qualifyNumericName, type Sex } from '@aboio/domain/herd';
 
-import { joinDetails, t } from '@/i18n';
+import { formatAdg, formatKg, joinDetails, t } from '@/i18n';
 
 import type { AnimalSummary } from './repositories/animalRepository';
 import type { ProjectedOccupancy } from './repositories/arrivalRepository';
@@ -41,6 +41,14 @@ export function formatAge(
 /** `Brinco 1234` or `Brinco 1234 · Mimosa` */
 export function formatAnimalLabel({ tag, name }: Pick<AnimalSummary, 'tag' | 'name'>): string {
   return joinDetails(t('herd.tagTitle', { tag }), name);
+}
+
+/** `349 kg · 1,338 kg/dia` */
+export function formatMeanWeightAndGain(meanWeightKg: number, gainKgPerDay: number | null): string {
+  return joinDetails(
+    formatKg(Math.round(meanWeightKg)),
+    gainKgPerDay !== null && formatAdg(gainKgPerDay),
+  );
 }
 
 export function formatLotName(name: string | null): string {

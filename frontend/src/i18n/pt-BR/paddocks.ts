@@ -142,7 +142,7 @@ export const paddocks = {
   },
   map: {
     title: 'Mapa da fazenda',
-    description: 'A ocupação de cada piquete',
+    description: 'Onde está o gado',
     unmapped: '{{count, number}} sem contorno',
     emptyTitle: 'O mapa ainda está vazio',
     emptyMessage:

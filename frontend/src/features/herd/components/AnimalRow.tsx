@@ -9,6 +9,7 @@ import {
   type ListRowProps,
   StatusPill,
   Text,
+  useFontScale,
 } from '@/components/ui';
 import { formatAdg, formatNumber, joinDetails, UNKNOWN_VALUE } from '@/i18n';
 import { useToday } from '@/store';
@@ -16,7 +17,7 @@ import { useToday } from '@/store';
 import type { AnimalProps } from '../contributions';
 import { formatAge, formatCategory, formatLotName, formatPaddockName } from '../labels';
 
-function AnimalFigures({ animal }: AnimalProps): ReactNode {
+function AnimalFigures({ animal, showsGain }: AnimalProps & { showsGain: boolean }): ReactNode {
   const { t } = useTranslation();
   if (animal.status !== 'active') {
     return <StatusPill label={t(`herd.statuses.${animal.sex}.${animal.status}`)} />;
@@ -31,7 +32,7 @@ function AnimalFigures({ animal }: AnimalProps): ReactNode {
         {formatNumber(animal.lastWeightKg)}
         <Text variant="caption" color="muted">{` ${t('common.units.kg')}`}</Text>
       </Text>
-      {gainKgPerDay !== null && (
+      {showsGain && gainKgPerDay !== null && (
         <Text variant="caption" weight="semibold" color={gainKgPerDay < 0 ? 'danger' : 'brand'}>
           {formatAdg(gainKgPerDay)}
         </Text>
@@ -43,6 +44,9 @@ function AnimalFigures({ animal }: AnimalProps): ReactNode {
 /** Any prop of `ListRow`, such as `trailing` or `subtitle`, replaces the default. */
 export function AnimalRow({ animal, ...rowProps }: AnimalProps & Partial<ListRowProps>): ReactNode {
   const today = useToday();
+  const isCheckbox = rowProps.isChecked !== undefined;
+  // With large text, the gain does not fit on the line of a checkbox.
+  const showsGain = useFontScale() <= 1 || !isCheckbox;
   const description = joinDetails(formatCategory(animal.category, animal.sex), animal.breedName);
   const identity = joinDetails(!canPrintOnEarTag(animal.tag) && animal.tag, animal.name);
   const details = joinDetails(
@@ -53,12 +57,10 @@ export function AnimalRow({ animal, ...rowProps }: AnimalProps & Partial<ListRow
   return (
     <ListRow
       testID="animal-row"
-      leading={
-        <EarTag tag={animal.tag} size={rowProps.isChecked === undefined ? 'medium' : 'small'} />
-      }
+      leading={<EarTag tag={animal.tag} size={isCheckbox ? 'small' : 'medium'} />}
       title={identity || description}
       subtitle={joinDetails(identity && description, details)}
-      trailing={<AnimalFigures animal={animal} />}
+      trailing={<AnimalFigures animal={animal} showsGain={showsGain} />}
       {...rowProps}
     />
   );

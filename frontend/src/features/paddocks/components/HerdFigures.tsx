@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui';
 import { AnimalTotalsRow } from '@/features/herd/components/list/AnimalTotalsRow';
-import { formatAdg, formatCount, formatKg, joinDetails } from '@/i18n';
+import { formatMeanWeightAndGain } from '@/features/herd/labels';
+import { formatCount } from '@/i18n';
 
 interface TotalsProps {
   totals: HerdTotals;
@@ -30,10 +31,7 @@ export function WeightLine({ totals }: TotalsProps): ReactNode {
   }
   return (
     <Text variant="caption" color="muted" className="mt-0.5">
-      {joinDetails(
-        formatKg(Math.round(meanWeightKg)),
-        gainKgPerDay !== null && formatAdg(gainKgPerDay),
-      )}
+      {formatMeanWeightAndGain(meanWeightKg, gainKgPerDay)}
     </Text>
   );
 }

@@ -1,15 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  CardList,
-  ChipRow,
-  FilterChip,
-  ListSkeleton,
-  QueryErrorView,
-  Toolbar,
-  ToolbarButton,
-} from '@/components/ui';
+import { CardList, ChipRow, FilterChip, ListSkeleton, QueryErrorView } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
 import { useCanRecordFieldWork, useSyncNow } from '@/store';
 
@@ -22,10 +14,10 @@ import { AnimalFilterChips } from '../AnimalFilterChips';
 import { AnimalRow } from '../AnimalRow';
 import { AnimalSearchField } from '../AnimalSearchField';
 import { SelectionToolbar } from '../SelectionToolbar';
-import { AnimalTotalsRow } from './AnimalTotalsRow';
+import { AnimalListToolbar } from './AnimalListToolbar';
+import { AnimalTotalsBar } from './AnimalTotalsBar';
 import { NoAnimalsView } from './NoAnimalsView';
 import { SelectionBar } from './SelectionBar';
-import { SortButton } from './SortButton';
 
 const STATUS_FILTERS = ['sold', 'dead', 'any'] as const;
 
@@ -115,19 +107,19 @@ export function AnimalBrowser({
           onChange={(status) => setFilter({ ...filter, status })}
         />
       </ChipRow>
-      {hasResults && <AnimalTotalsRow totals={list.totals} />}
-      {hasResults && isSelecting && <SelectionToolbar list={list} selection={selection} />}
+      {hasResults && isSelecting && (
+        <>
+          <AnimalTotalsBar totals={list.totals} />
+          <SelectionToolbar list={list} selection={selection} />
+        </>
+      )}
       {hasResults && !isSelecting && (
-        <Toolbar>
-          <SortButton sort={sort} onChange={setSort} />
-          {canSelect && (
-            <ToolbarButton
-              icon="checkbox-outline"
-              label={t('herd.selection.start')}
-              onPress={() => setIsSelecting(true)}
-            />
-          )}
-        </Toolbar>
+        <AnimalListToolbar
+          totals={list.totals}
+          sort={sort}
+          onChangeSort={setSort}
+          onStartSelection={canSelect ? () => setIsSelecting(true) : undefined}
+        />
       )}
     </>
   );
