@@ -28,7 +28,7 @@ export function MovementFacts({ detail }: { detail: MovementDetail }): ReactNode
     [t('herd.labels.toPaddock'), detail.toPaddockName],
     [t('herd.labels.notes'), movement.notes],
     [t('movements.detail.author'), detail.authorName],
-    [t('movements.detail.recordedAt'), formatDateTime(movement.recordedAt, timeZone)],
+    [t('movements.detail.recordedAt'), formatDateTime(movement.createdAt, timeZone)],
   ];
   return (
     <>
