@@ -1,5 +1,11 @@
 import { type CalendarDate, countCompletedMonths, countDaysBetween } from '@aboio/domain/calendar';
-import { type Category, LOT_PURPOSES, qualifyNumericName, type Sex } from '@aboio/domain/herd';
+import {
+  type Category,
+  LOT_PURPOSES,
+  qualifyNumericName,
+  type Sex,
+  SEXES,
+} from '@aboio/domain/herd';
 
 import { formatAdg, formatKg, joinDetails, t } from '@/i18n';
 
@@ -7,6 +13,8 @@ import type { AnimalSummary } from './repositories/animalRepository';
 import type { ProjectedOccupancy } from './repositories/arrivalRepository';
 
 const MIN_MONTH_COUNT_SHOWN_IN_YEARS = 48;
+
+export const SEX_OPTIONS = SEXES.map((value) => ({ value, label: t(`herd.sexes.${value}`) }));
 
 export const LOT_PURPOSE_OPTIONS = LOT_PURPOSES.map((value) => ({
   value,

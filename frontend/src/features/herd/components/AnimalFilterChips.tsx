@@ -1,9 +1,10 @@
-import { CATEGORIES, SEXES } from '@aboio/domain/herd';
+import { CATEGORIES, CATEGORIES_BY_SEX } from '@aboio/domain/herd';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FilterChip } from '@/components/ui';
 
+import { formatCategory, SEX_OPTIONS } from '../labels';
 import type { AnimalFilter } from '../repositories/animalListRepository';
 import { AgeFilterChip } from './AgeFilterChip';
 import { NameFilterChip } from './NameFilterChip';
@@ -23,6 +24,7 @@ export function AnimalFilterChips({
   fixedFilter = {},
 }: AnimalFilterChipsProps): ReactNode {
   const { t } = useTranslation();
+  const categories = fixedFilter.sex ? CATEGORIES_BY_SEX[fixedFilter.sex] : CATEGORIES;
   const isWeightFixed = Boolean(fixedFilter.minWeightKg ?? fixedFilter.maxWeightKg);
   const isAgeFixed = Boolean(
     fixedFilter.birthDate ?? fixedFilter.minBirthDate ?? fixedFilter.maxBirthDate,
@@ -47,7 +49,10 @@ export function AnimalFilterChips({
         <FilterChip
           label={t('herd.labels.category')}
           allLabel={t('herd.list.allCategories')}
-          options={CATEGORIES.map((value) => ({ value, label: t(`herd.categories.${value}`) }))}
+          options={categories.map((value) => ({
+            value,
+            label: formatCategory(value, fixedFilter.sex),
+          }))}
           value={filter.category ?? null}
           onChange={(category) => onChange({ ...filter, category })}
         />
@@ -72,7 +77,7 @@ export function AnimalFilterChips({
       {!fixedFilter.sex && (
         <FilterChip
           label={t('herd.labels.sex')}
-          options={SEXES.map((value) => ({ value, label: t(`herd.sexes.${value}`) }))}
+          options={SEX_OPTIONS}
           value={filter.sex ?? null}
           onChange={(sex) => onChange({ ...filter, sex })}
         />

@@ -4,7 +4,6 @@ import {
   CATEGORIES_BY_SEX,
   convertCategoryToSex,
   findSexOfCategory,
-  SEXES,
   suggestCategory,
 } from '@aboio/domain/herd';
 import { useEffect, type ReactNode } from 'react';
@@ -16,7 +15,7 @@ import { ChoiceField, DateField, Field, TextBox } from '@/components/ui';
 import { useToday } from '@/store';
 
 import type { TraitFormValues } from '../../forms/traitForm';
-import { formatCategory } from '../../labels';
+import { formatCategory, SEX_OPTIONS } from '../../labels';
 import { NameSelectField } from '../pickers/NameSelectField';
 
 const USER_EDIT = { shouldDirty: true, shouldValidate: true };
@@ -58,7 +57,7 @@ export function TraitFields(): ReactNode {
         control={control}
         name="sex"
         label={t('herd.labels.sex')}
-        options={SEXES.map((value) => ({ value, label: t(`herd.sexes.${value}`) }))}
+        options={SEX_OPTIONS}
       />
       <View className="flex-row gap-3">
         <DateField

@@ -28,6 +28,7 @@ export function AnimalPickerList({
 }: AnimalPickerListProps): ReactNode {
   const [userFilter, setUserFilter] = useState<AnimalFilter>({});
   const list = useAnimalList({ filter: { ...fixedFilter, ...userFilter } });
+  const hasUserFilter = Object.values(userFilter).some(Boolean);
 
   function renderBody(): ReactNode {
     if (list.error) return <QueryErrorView error={list.error} onRetry={list.refetch} />;
@@ -44,7 +45,9 @@ export function AnimalPickerList({
           />
         )}
         ItemSeparatorComponent={Divider}
-        ListEmptyComponent={<NoResultsView />}
+        ListEmptyComponent={
+          <NoResultsView onClear={hasUserFilter ? () => setUserFilter({}) : undefined} />
+        }
         contentContainerStyle={{ paddingHorizontal: 20 }}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,3 @@
-import { SEXES } from '@aboio/domain/herd';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,6 +7,7 @@ import type { z } from 'zod';
 import { ChoiceField, DecimalField, TextField } from '@/components/ui';
 import { AnimalField } from '@/features/herd/components/pickers/AnimalFields';
 import { NameSelectField } from '@/features/herd/components/pickers/NameSelectField';
+import { SEX_OPTIONS } from '@/features/herd/labels';
 import type { AnimalSummary } from '@/features/herd/repositories/animalRepository';
 import { useToday } from '@/store';
 
@@ -63,7 +63,7 @@ export function BirthForm({ prefill }: { prefill: MovementPrefill }): ReactNode 
         control={control}
         name="sex"
         label={t('movements.form.calfSex')}
-        options={SEXES.map((value) => ({ value, label: t(`herd.sexes.${value}`) }))}
+        options={SEX_OPTIONS}
       />
       <TextField
         control={control}
