@@ -38,9 +38,14 @@ test('a steer and its weighing', async ({ device }) => {
   await device.confirm('Cancelar');
 
   await device.tap('Editar');
+  await device.getText('Idade (meses)').waitFor();
+  await device.saveScreenshots('animal-form-edit');
   await device.tap('Mãe:');
   await getAnimalRows(device).first().waitFor();
   await device.saveScreenshots('animal-picker');
+  await device.select('Categoria', 'Bezerra');
+  await expect(device.getText('Nada encontrado')).toBeVisible();
+  await device.saveScreenshots('animal-picker-no-results');
 });
 
 test('a cow and a sold animal', async ({ device }) => {

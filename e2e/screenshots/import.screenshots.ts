@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 
 import { expect, test } from '../support/fixtures.ts';
 import { FEEDLOT_WORKBOOK, openImport, pickImportFile } from '../support/importFiles.ts';
+import { createSmallRanch } from '../support/ranchScenarios.ts';
 
 const REGISTER = [
   'Brinco;Categoria;Lote;Peso;Data;Situação',
@@ -89,4 +90,31 @@ test('import of a workbook', async ({ device }) => {
   await device.tap('Conferir');
   await expect(device.getText('Importar 2 pesagens')).toBeVisible();
   await device.saveScreenshots('import-weighings');
+});
+
+test('questions about an irregular sheet', async ({ nodePhone, openDevice }) => {
+  await createSmallRanch(nodePhone);
+  const device = await openDevice();
+  await openImport(device);
+  await pickImportFile(
+    device,
+    'gado.csv',
+    'Brinco;Categoria;Lote;Brinco\n1;Descarte;Sede;51\n50;Vaca;Lactação;52',
+  );
+  await expect(device.getText('se repete na coluna D')).toBeVisible();
+  await device.saveScreenshots('import-second-table');
+
+  await device.tap('Conferir');
+  await device.tap('Dizer qual é');
+  await device.choose('Vaca');
+  await expect(device.getText('será transferido')).toBeVisible();
+  await device.saveScreenshots('import-transfer-warning');
+  await device.tap('Escolher a finalidade');
+  await device.saveScreenshots('import-lot-purpose');
+  await device.choose('Engorda');
+  await expect(device.getText('1 lote de engorda: Sede')).toBeVisible();
+
+  await device.tap('Voltar');
+  await device.getText('O que é “Descarte”?').scrollIntoViewIfNeeded();
+  await device.saveScreenshots('import-category-answer');
 });

@@ -48,6 +48,9 @@ test('movement forms', async ({ nodePhone, openDevice }) => {
   await device.tap('Mover animais');
   await device.openTab('Lote todo');
   await device.select('Lote', 'Cria');
+  await device.tap('Confirmar transferência');
+  await device.getText('Escolha o piquete ou o lote').waitFor();
+  await device.saveScreenshots('movement-form-errors');
   await device.tap('Piquete de destino');
   await device.saveScreenshots('movement-destinations');
   await device.choose('Pasto 2');
@@ -62,6 +65,16 @@ test('movement forms', async ({ nodePhone, openDevice }) => {
   await device.page.getByTestId('movement-row').click();
   await device.getText('Piquete de origem').waitFor();
   await device.saveScreenshots('movement-saved');
+
+  await device.tap('Corrigir a data');
+  await device.page.locator('input[type=date]').fill('2025-06-10');
+  await device.tap('Confirmar');
+  await device.getText('Mudar a data para').waitFor();
+  await device.saveScreenshots('movement-date-correction');
+  await device.confirm('Cancelar');
+  await device.tap('Desfazer movimentação');
+  await device.saveScreenshots('movement-undo');
+  await device.confirm('Cancelar');
 
   await device.tap('Voltar');
   await device.tap('Nova movimentação');
