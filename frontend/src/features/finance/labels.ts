@@ -6,6 +6,7 @@ import {
   type SeriesTerms,
 } from '@aboio/domain/finance';
 
+import { formatLotName } from '@/features/herd/labels';
 import { formatCents, formatDate, joinDetails, t } from '@/i18n';
 
 import type { CashItem } from './repositories/cashItemRepository';
@@ -38,7 +39,7 @@ export function formatClassification({
 }: ClassificationLabels): string {
   return joinDetails(
     costCentreName,
-    lotName,
+    formatLotName(lotName),
     animalTag && t('herd.tagTitle', { tag: animalTag }),
     activity,
   );

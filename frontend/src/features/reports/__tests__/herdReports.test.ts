@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { insertAnimal, insertWeighing } from '@dev/testing/herdFixtures.ts';
+import { insertAnimal, insertPaddock, insertWeighing } from '@dev/testing/herdFixtures.ts';
 import { createTestFarm } from '@dev/testing/testFarm.ts';
 
 import { readReport } from './reportReader';
@@ -29,6 +29,15 @@ describe('inventory', () => {
       'Arrobas vivas': 23.5,
     });
     expect(report.notice).toContain('1 animal sem peso');
+  });
+
+  it('names a numbered paddock with its noun', async () => {
+    const farm = await createTestFarm();
+    await insertAnimal(farm.phone, { paddockId: await insertPaddock(farm.phone, { name: '4' }) });
+
+    const report = await readReport(farm.phone, 'inventory');
+
+    expect(report.listCells('Piquete')).toEqual([['Piquete 4']]);
   });
 
   it('links a row to its animal', async () => {

@@ -1,3 +1,5 @@
+import { qualifyNumericName } from '@aboio/domain/herd';
+
 import type { FarmScope } from '@/database/context';
 import { listNamedRows, type NamedTableName } from '@/features/herd/repositories/nameRepository';
 import { t } from '@/i18n';
@@ -10,7 +12,10 @@ export async function loadNameLookup(
   tableName: NamedTableName,
 ): Promise<NameLookup> {
   const rows = await listNamedRows(scope, tableName);
-  const names = new Map<string | null, string>(rows.map(({ id, name }) => [id, name]));
+  const noun = t(`herd.named.${tableName}.label`);
+  const names = new Map<string | null, string>(
+    rows.map(({ id, name }) => [id, qualifyNumericName(noun, name)]),
+  );
   const unassignedName = t(`herd.named.${tableName}.none`);
   return (rowId) => names.get(rowId) ?? unassignedName;
 }

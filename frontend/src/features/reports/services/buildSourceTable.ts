@@ -1,5 +1,6 @@
 import type { FarmScope } from '@/database/context';
 import { formatEntryTitle } from '@/features/finance/labels';
+import { formatLotName } from '@/features/herd/labels';
 import { t } from '@/i18n';
 
 import { LABELS } from '../definitions/labels';
@@ -28,7 +29,7 @@ export async function buildSourceTable(
     columns: [
       defineColumn('tag', LABELS.tag, (row) => row.animalTag),
       defineColumn('title', LABELS.description, formatEntryTitle),
-      defineColumn('subtitle', LABELS.lot, (row) => row.lotName),
+      defineColumn('subtitle', LABELS.lot, (row) => formatLotName(row.lotName)),
       defineColumn('subtitle', LABELS.costCentre, (row) => row.costCentreName),
       defineColumn('value', LABELS.amount, (row) => row.amountCents, FORMATS.cents),
       defineColumn('caption', LABELS.date, (row) => row.date, FORMATS.date),

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow, FilterChip, SearchField } from '@/components/ui';
 import { useNameOptions } from '@/features/herd/hooks/useNameOptions';
+import { formatLotName } from '@/features/herd/labels';
 import { formatMonthTitle } from '@/i18n';
 
 import type { EntryFilter } from '../../repositories/entryListRepository';
@@ -79,7 +80,7 @@ export function EntryFilterBar({ filter, onChange }: EntryFilterBarProps): React
         />
         <FilterChip
           label={t('finance.linkTypes.lot')}
-          options={lotOptions}
+          options={lotOptions.map(({ value, label }) => ({ value, label: formatLotName(label) }))}
           value={lotId}
           onChange={(value) => onChange({ lotId: value })}
         />

@@ -1,4 +1,4 @@
-import { CATEGORIES } from '@aboio/domain/herd';
+import { CATEGORIES, qualifyNumericName } from '@aboio/domain/herd';
 import { partition } from 'es-toolkit';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +44,7 @@ function LocationChip({
     .flat()
     .map(({ id, name, isSelectable }) => ({
       value: id,
-      label: name,
+      label: qualifyNumericName(label, name),
       description: isSelectable ? undefined : t('reports.filters.closed'),
     }));
   return (

@@ -2,6 +2,7 @@ import { calculateOccupation, calculateRatio, type Occupation } from '@aboio/dom
 import type { GrazingPeriod } from '@aboio/domain/stocking';
 import { sumBy } from 'es-toolkit';
 
+import { formatPaddockName } from '@/features/herd/labels';
 import { listNamedRows } from '@/features/herd/repositories/nameRepository';
 import { listGrazingPeriods } from '@/features/paddocks/repositories/grazingRepository';
 import { formatDate, t } from '@/i18n';
@@ -41,7 +42,7 @@ async function listOccupationRows(
     const isListed =
       occupation.occupiedDayCount > 0 || (isSelectable && occupation.restDayCount > 0);
     if (latestPeriod && isListed) {
-      rows.push({ paddockId: id, name, latestPeriod, ...occupation });
+      rows.push({ paddockId: id, name: formatPaddockName(name), latestPeriod, ...occupation });
     }
   }
   return rows;

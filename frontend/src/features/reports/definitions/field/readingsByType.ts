@@ -1,6 +1,7 @@
 import { getReadingSeverity, READING_TYPES } from '@aboio/domain/readings';
 import { countBy, memoize, partition } from 'es-toolkit';
 
+import { formatLotName, formatPaddockName } from '@/features/herd/labels';
 import { formatOutcome } from '@/features/readings/labels';
 import {
   READING_SUMMARY_TABLES,
@@ -80,8 +81,8 @@ export const readingsByTypeReport: ReportDefinition = {
           defineColumn('exportOnly', TEXTS.type, (row) => TYPE_LABELS[row.type]),
           defineColumn('title', TEXTS.outcome, getOutcomeLabel),
           defineColumn('tag', LABELS.tag, (row) => row.animalTag ?? NOT_APPLICABLE),
-          defineColumn('subtitle', LABELS.lot, (row) => row.lotName),
-          defineColumn('subtitle', LABELS.paddock, (row) => row.paddockName),
+          defineColumn('subtitle', LABELS.lot, (row) => formatLotName(row.lotName)),
+          defineColumn('subtitle', LABELS.paddock, (row) => formatPaddockName(row.paddockName)),
           defineColumn('exportOnly', TEXTS.author, (row) => row.authorName),
           defineColumn('exportOnly', TEXTS.latitude, (row) => row.lat, COORDINATE_FORMAT),
           defineColumn('exportOnly', TEXTS.longitude, (row) => row.lng, COORDINATE_FORMAT),

@@ -7,6 +7,7 @@ import {
 } from '@aboio/domain/stocking';
 import { compact, orderBy, sumBy } from 'es-toolkit';
 
+import { formatLotName, formatPaddockName } from '@/features/herd/labels';
 import { listPaddockSummaries } from '@/features/paddocks/repositories/paddockRepository';
 import { t } from '@/i18n';
 
@@ -41,7 +42,12 @@ export const stockingReport: ReportDefinition = {
     const paddocks = (await listPaddockSummaries(scope))
       .filter((paddock) => paddockId === null || paddock.id === paddockId)
       .filter(({ groups }) => lotId === null || groups.some((group) => group.lotId === lotId))
-      .map((paddock) => ({ ...paddock, ...calculateStockingRate(paddock), paddockId: paddock.id }));
+      .map((paddock) => ({
+        ...paddock,
+        ...calculateStockingRate(paddock),
+        paddockId: paddock.id,
+        name: formatPaddockName(paddock.name),
+      }));
     const total = calculateFarmStocking(paddocks);
     const overCapacityCount = paddocks.filter(isOverCapacity).length;
     const unmeasuredCount = paddocks.filter((paddock) => paddock.areaHa === null).length;
@@ -80,7 +86,7 @@ export const stockingReport: ReportDefinition = {
           columns: [
             defineColumn('title', LABELS.paddock, (row) => row.name),
             defineColumn('subtitle', LABELS.lots, (row) =>
-              compact(row.groups.map((group) => group.lotName)).join(', '),
+              compact(row.groups.map((group) => formatLotName(group.lotName))).join(', '),
             ),
             defineColumn(
               'detail',

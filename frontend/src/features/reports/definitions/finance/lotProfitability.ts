@@ -4,6 +4,7 @@ import {
   listLotProfitability,
   type LotProfitability,
 } from '@/features/finance/repositories/lotProfitabilityRepository';
+import { formatLotName } from '@/features/herd/labels';
 import { formatCents, t } from '@/i18n';
 
 import {
@@ -32,7 +33,7 @@ const TERMS = [
 ] as const;
 
 function getLotName({ lotName }: LotProfitability): string {
-  return lotName ?? t('herd.named.lots.none');
+  return formatLotName(lotName) || t('herd.named.lots.none');
 }
 
 function describeUnlinkedAmounts(incomeCents: number, expenseCents: number): string | null {
