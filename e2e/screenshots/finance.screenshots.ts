@@ -62,6 +62,7 @@ test('demo farm', async ({ openDemoDevice }) => {
     await device.tap('Editar');
     await captureScreen(device, 'Entra em', 'transfer-form');
     await device.tap('Salvar');
+    await expect(device.getText('Alterações salvas')).toBeVisible();
     await device.tap('Voltar');
   });
 
@@ -115,12 +116,23 @@ test('new farm', async ({ device }) => {
   await device.tap('Salvar');
   await captureScreen(device, 'Preencha este campo.', 'cash-form-errors');
   await device.tap('Voltar');
+  await device.openTab('Lançamentos');
   await device.tap('Lançar');
   await device.tap('Conta a pagar');
   await device.fill('Descrição', 'Sal mineral');
   await device.fill('Valor', '1.000');
   await device.choose('Parcelada');
   await captureScreen(device, 'A primeira de', 'entry-form');
+  await saveSubmitStates(device, 'finance-entry-form', () => device.tap('Salvar'));
+  await device.tap('Salvar');
+  await captureScreen(device, '3 lançamentos salvos', 'entry-saved');
+
+  await device.tap('Sal mineral · 1/3');
+  await device.tap('Mais opções');
+  await device.tap('Cancelar este e os próximos');
+  await captureScreen(device, 'Reabrir lançamento', 'entry-cancelled');
+  await device.tap('Voltar');
+  await captureScreen(device, 'Nada a pagar', 'entries-none-open');
 });
 
 test('trade and warnings', async ({ nodePhone, openDevice }) => {
@@ -153,7 +165,7 @@ test('trade and warnings', async ({ nodePhone, openDevice }) => {
 
   await device.openTab('Finanças');
   await captureScreen(device, 'sem preço', 'warnings');
-  await device.tap('Conferir');
+  await device.tap('1 conta baixada a mais');
   await device.tap('Sal mineral');
   await captureScreen(device, 'As baixas passam', 'entry-overpaid');
   await device.tap('Voltar');
@@ -161,6 +173,7 @@ test('trade and warnings', async ({ nodePhone, openDevice }) => {
   await device.page.getByRole('searchbox', { name: /^Descrição/ }).fill('trator');
   await captureScreen(device, 'Nada encontrado', 'no-results');
 
+  await device.tap('Limpar filtros');
   await device.tap('1 compra ou venda sem preço');
   await captureScreen(device, 'Informar preço', 'trades-unpriced');
   await device.tap('Venda de 2 animais');
@@ -172,11 +185,16 @@ test('trade and warnings', async ({ nodePhone, openDevice }) => {
   await device.fill('Comprador', 'Frigorífico regional');
   await device.tap('Salvar venda');
   await captureScreen(device, 'Valor bruto', 'trade');
+  await device.tap('Excluir preço');
+  await captureScreen(device, 'Excluir este preço?', 'trade-deletion');
 
   await device.launch();
   await device.page.getByRole('button', { name: /1234/ }).click();
   await device.getText('Ver lançamentos').scrollIntoViewIfNeeded();
   await captureScreen(device, 'Custo acumulado', 'animal-section');
+  await saveQueryStates(device, 'finance-animal-items', () => device.tap('Ver lançamentos'));
+  await captureScreen(device, 'Nenhum lançamento', 'animal-items-empty');
+  await device.tap('Voltar');
   await device.tap('Voltar');
   await device.openTab('Lotes');
   await device.tap('Engorda 1');

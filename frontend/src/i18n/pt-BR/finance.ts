@@ -86,9 +86,8 @@ export const finance = {
     noneOpen: { payable: 'Nada a pagar', receivable: 'Nada a receber' },
     noneOpenMessage: 'Não há conta em aberto.',
     showPaid: 'Ver as quitadas',
-    overpaid_one: '1 conta tem baixas acima do seu valor.',
-    overpaid_other: '{{count, number}} contas têm baixas acima do seu valor.',
-    review: 'Conferir',
+    overpaid_one: '1 conta baixada a mais',
+    overpaid_other: '{{count, number}} contas baixadas a mais',
   },
   entryForm: {
     newTitle: { payable: 'Nova conta a pagar', receivable: 'Nova conta a receber' },

@@ -18,6 +18,7 @@ import { formatCents, formatDate, formatSigned } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId, useCanEdit } from '@/store';
 
+import { listAccountDetails } from '../components/cash/accountDetails';
 import { listClassificationDetails } from '../components/classificationDetails';
 import type { CashItem } from '../repositories/cashItemRepository';
 import {
@@ -99,16 +100,16 @@ function CashItemDetail({ item }: { item: CashItem }): ReactNode {
       <ScrollBody>
         <HeroMetric
           label={t('finance.labels.amount')}
-          value={formatSigned(item.amountCents, formatCents)}
+          value={
+            isTransfer
+              ? formatCents(Math.abs(item.amountCents))
+              : formatSigned(item.amountCents, formatCents)
+          }
         />
         <DetailGroup
           details={[
             [t('finance.labels.date'), formatDate(item.date)],
-            [t('finance.labels.account'), item.accountName],
-            [
-              t(direction === 'income' ? 'finance.cash.fromAccount' : 'finance.cash.toAccount'),
-              item.otherAccountName,
-            ],
+            ...listAccountDetails(item),
             ...listClassificationDetails(item),
           ]}
         />

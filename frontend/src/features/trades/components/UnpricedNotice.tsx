@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, Text, Touchable } from '@/components/ui';
+import { WarningLink } from '@/features/finance/components/WarningLink';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
@@ -15,15 +15,10 @@ export function UnpricedNotice(): ReactNode {
     return null;
   }
   return (
-    <Touchable
+    <WarningLink
+      icon="pricetag-outline"
+      label={t('trades.list.unpricedNotice', { count: batches.length })}
       onPress={() => navigation.navigate('TradeList')}
-      className="min-h-touch flex-row items-center gap-3 rounded-control border border-warning-border bg-warning-tint px-3.5 py-2"
-    >
-      <Icon name="pricetag-outline" size={20} color="warning" />
-      <Text variant="label" color="warning" className="flex-1">
-        {t('trades.list.unpricedNotice', { count: batches.length })}
-      </Text>
-      <Icon name="chevron-forward" size={20} color="warning" />
-    </Touchable>
+    />
   );
 }

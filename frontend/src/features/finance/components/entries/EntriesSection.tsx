@@ -12,7 +12,6 @@ import {
 } from '@/components/ui';
 import { usePagedItems } from '@/hooks/usePagedItems';
 import { formatCents } from '@/i18n';
-import { useContributions } from '@/registry/useContributions';
 import { useActiveFarmId, useSyncNow, useToday } from '@/store';
 
 import type { DueDateTotal, EntryFilter } from '../../repositories/entryListRepository';
@@ -27,6 +26,7 @@ import { EntryFilterBar } from './EntryFilterBar';
 import { EntryOverviewHeader } from './EntryOverviewHeader';
 import { EntryRow } from './EntryRow';
 import { createSectionGetter } from './entrySections';
+import { EntryWarnings } from './EntryWarnings';
 
 function isFiltered({
   status,
@@ -57,7 +57,6 @@ export function EntriesSection(): ReactNode {
   const farmId = useActiveFarmId();
   const today = useToday();
   const syncNow = useSyncNow();
-  const notices = useContributions('financeNotices');
   const [selection, setSelection] = useState<Omit<EntryFilter, 'today'>>({
     kind: 'payable',
     status: 'open',
@@ -96,14 +95,17 @@ export function EntriesSection(): ReactNode {
     );
   }
 
+  const isSearching = filter.search !== undefined;
+  // It would cover the search field, or the button that clears the filters.
+  const hidesFloatingAction = isSearching || (isFiltered(filter) && entries.length === 0);
   const header = (
     <>
       {overview.hasEntries && (
         <EntryOverviewHeader overview={overview} filter={filter} onChange={changeFilter} />
       )}
-      {notices.map((FinanceNotice, index) => (
-        <FinanceNotice key={index} />
-      ))}
+      {!isSearching && (
+        <EntryWarnings overview={overview} filter={filter} onChange={changeFilter} />
+      )}
       {overview.hasEntries && <EntryFilterBar filter={filter} onChange={changeFilter} />}
       {isFiltered(filter) && totals.length > 0 && <FilteredTotal totals={totals} />}
     </>
@@ -115,16 +117,16 @@ export function EntriesSection(): ReactNode {
         items={entries}
         getKey={(entry) => entry.id}
         getSection={createSectionGetter(filter, totals)}
-        renderItem={(entry) => (
-          <EntryRow entry={entry} prefersCounterparty={filter.search !== undefined} />
-        )}
+        renderItem={(entry) => <EntryRow entry={entry} prefersCounterparty={isSearching} />}
         header={header}
         empty={overview.hasEntries ? renderEmptyView() : <NoEntriesView />}
         onRefresh={syncNow}
         hasFloatingAction
         {...pagingProps}
       />
-      <AddRecordAction onAddEntry={(kind) => setSelection({ kind, status: 'open' })} />
+      {!hidesFloatingAction && (
+        <AddRecordAction onAddEntry={(kind) => setSelection({ kind, status: 'open' })} />
+      )}
     </>
   );
 }

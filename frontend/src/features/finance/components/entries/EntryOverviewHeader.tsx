@@ -2,7 +2,7 @@ import { ENTRY_KINDS } from '@aboio/domain/finance';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MetricRow, MetricTile, Notice } from '@/components/ui';
+import { MetricRow, MetricTile } from '@/components/ui';
 import { formatCents, formatMonth } from '@/i18n';
 
 import type { EntryFilter, EntryOverview } from '../../repositories/entryListRepository';
@@ -20,30 +20,17 @@ export function EntryOverviewHeader({
   onChange,
 }: EntryOverviewHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const overpaidKind = ENTRY_KINDS.find((kind) => overview.overpaidCount[kind] > 0);
   return (
-    <>
-      <MetricRow>
-        {ENTRY_KINDS.map((kind) => (
-          <MetricTile
-            key={kind}
-            label={t(`finance.list.due.${kind}`, { month: formatMonth(filter.today) })}
-            value={formatCents(overview.dueCents[kind])}
-            isSelected={kind === filter.kind}
-            onPress={() => onChange({ kind })}
-          />
-        ))}
-      </MetricRow>
-      {overpaidKind && filter.status !== 'overpaid' && (
-        <Notice
-          tone="warning"
-          message={t('finance.list.overpaid', { count: overview.overpaidCount[overpaidKind] })}
-          action={{
-            label: t('finance.list.review'),
-            onPress: () => onChange({ kind: overpaidKind, status: 'overpaid' }),
-          }}
+    <MetricRow>
+      {ENTRY_KINDS.map((kind) => (
+        <MetricTile
+          key={kind}
+          label={t(`finance.list.due.${kind}`, { month: formatMonth(filter.today) })}
+          value={formatCents(overview.dueCents[kind])}
+          isSelected={kind === filter.kind}
+          onPress={() => onChange({ kind })}
         />
-      )}
-    </>
+      ))}
+    </MetricRow>
   );
 }
