@@ -60,6 +60,27 @@ test('team', async ({ device, createMember, pool }) => {
   await device.saveScreenshots('team-loading');
 });
 
+test('expired invite', async ({ device, owner, farm, pool }) => {
+  await createInviteCode(owner, farm.id, 'tecnico@aboio.test');
+  await pool.query(`UPDATE invites SET expires_at = now() - interval '1 day' WHERE farm_id = $1`, [
+    farm.id,
+  ]);
+
+  await openMoreItem(device, 'Membros');
+  await expect(device.getText('Vencido')).toBeVisible();
+  await device.saveScreenshots('team-invite-expired');
+});
+
+test('removed member', async ({ createMember, openDevice, pool }) => {
+  const member = await createMember('manager');
+  const device = await openDevice(member);
+  await pool.query(`UPDATE memberships SET status = 'revoked' WHERE user_id = $1`, [member.id]);
+
+  await device.runControl('lifecycle.foreground');
+  await expect(device.getText('Peça um convite')).toBeVisible();
+  await device.saveScreenshots('farm-picker-removed');
+});
+
 test('joining', async ({ launchDevice, owner, farm }) => {
   const device = await launchDevice();
   await device.tap('Tenho um convite');

@@ -1,6 +1,7 @@
 import { kebabCase } from 'es-toolkit';
 
 import { getFarmToday } from '@/database/farms';
+import { registerAnimalBatch } from '@/features/herd/services/registerAnimalBatch';
 import { REPORT_DEFINITIONS } from '@/features/reports/definitions';
 import { createLotLink, insertEntry } from '@dev/testing/financeFixtures.ts';
 import { insertAnimal, insertLot, insertWeighing } from '@dev/testing/herdFixtures.ts';
@@ -33,6 +34,15 @@ test('reports of the demo farm', async ({ openDemoDevice }) => {
     await device.saveScreenshots(`report-${kebabCase(id)}-table`);
     await device.tap('Voltar');
   }
+
+  await openReport(device, 'Fluxo de caixa');
+  await device.select('Período', 'Próximos 90 dias');
+  await scrollToTable(device);
+  await device.page
+    .getByRole('button', { name: /A pagar/ })
+    .first()
+    .click();
+  await saveScreenshotsWithText(device, 'report-cash-flow-entries', 'Receitas e despesas');
 });
 
 test('report states and sheets', async ({ nodePhone, openDevice }) => {
@@ -87,4 +97,17 @@ test('report states and sheets', async ({ nodePhone, openDevice }) => {
   await openReport(device, 'Nascimentos');
   await saveScreenshotsWithText(device, 'reports-empty', 'Nada neste período');
   await saveQueryStates(device, 'reports', () => device.select('Período', 'Mês passado'));
+});
+
+test('a report above the row limit of the PDF', async ({ nodePhone, openDevice }) => {
+  for (const firstTag of ['1', '501', '1001', '1501', '2001']) {
+    await registerAnimalBatch(nodePhone, { firstTag, headCount: 500, sex: 'M', category: 'boi' });
+  }
+  await nodePhone.sync();
+  const device = await openDevice();
+
+  await openReport(device, 'Inventário do rebanho');
+  await device.tap('Exportar PDF');
+  await device.tap('PDF');
+  await saveScreenshotsWithText(device, 'reports-pdf-limit', 'Grande demais para PDF');
 });

@@ -20,7 +20,7 @@ export const subscriptionFeature: Feature = {
       section: 'farm',
       label: t('subscription.title'),
       description: t('subscription.description'),
-      icon: 'ribbon-outline',
+      icon: 'card-outline',
       routeName: 'Subscription',
     },
   ],

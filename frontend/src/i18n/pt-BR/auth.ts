@@ -39,7 +39,7 @@ export const auth = {
     resent: 'Pedido enviado. Use o código mais recente.',
     submit: 'Salvar senha e entrar',
     signInFailure: 'Sua nova senha foi salva. {{reason}}',
-    contact: 'Sem acesso ao e-mail?',
+    contact: 'Precisa de ajuda? Fale com o suporte',
   },
   errors: {
     account_deleted: 'Esta conta foi excluída.',

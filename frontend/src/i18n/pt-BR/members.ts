@@ -22,6 +22,7 @@ export const members = {
   },
   permissions: 'Permissões',
   levels: { none: 'Sem acesso', view: 'Ver', edit: 'Editar' },
+  heldLevels: { none: 'Sem acesso', view: 'Vê', edit: 'Edita' },
   modules: {
     herd: { name: 'Rebanho', hint: 'Animais, lotes, piquetes e importação' },
     field: { name: 'Campo', hint: 'Pesagens, leituras e manejo' },

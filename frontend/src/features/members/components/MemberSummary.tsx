@@ -39,7 +39,7 @@ export function MemberSummary({
                 module={module}
                 hasAccess={level !== 'none'}
                 trailing={
-                  <StatusPill tone={LEVEL_TONES[level]} label={t(`members.levels.${level}`)} />
+                  <StatusPill tone={LEVEL_TONES[level]} label={t(`members.heldLevels.${level}`)} />
                 }
               />
             );
