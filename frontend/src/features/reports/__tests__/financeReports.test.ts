@@ -210,6 +210,10 @@ it.each([
     'Ficam de fora R$\u00a0200,00 de despesas e R$\u00a0500,00 de receitas sem lote.',
   ],
   ['animalResult', '1 animal vendido não tem custo de compra, o que aumenta o resultado.'],
+  [
+    'arrobaCost',
+    'O total inclui R$\u00a0200,00 de despesas sem lote, que o custo de cada lote não leva. 1 animal sem peso fica fora das contas de peso.',
+  ],
 ])('says what the result of %s leaves out', async (reportId, expectedNotice) => {
   const { notice } = await readReport(phone, reportId);
 

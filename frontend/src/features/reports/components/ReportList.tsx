@@ -44,7 +44,7 @@ export function ReportList({ table = NO_TABLE, header, fallback }: ReportListPro
 
   const tableHeading = rows.length > 0 && (
     <View className="-mb-3 -mr-2 -mt-1 min-h-touch flex-row items-center gap-1">
-      <Text role="heading" variant="heading" className="flex-1">
+      <Text role="heading" variant="heading" className="flex-1 py-2">
         {title}
       </Text>
       <Text variant="helper" color="secondary">

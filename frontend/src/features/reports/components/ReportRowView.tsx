@@ -10,7 +10,7 @@ import { type Figure, layOutRow } from '../model/rowLayout';
 
 /** What fits in a third of a 360-point row, at the default font scale. */
 const MAX_NARROW_TEXT_LENGTH = 12;
-const MAX_NARROW_HEADER_LENGTH = 15;
+const MAX_NARROW_HEADER_LENGTH = 14;
 
 /** Amounts always take half a row, so that they line up from one row to the next. */
 function DetailGrid({ details }: { details: Figure[] }): ReactNode {

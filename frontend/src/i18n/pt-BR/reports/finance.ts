@@ -136,6 +136,8 @@ export const finance = {
     question: 'Que atividade se paga?',
     method: ['Resultado = receitas − despesas vinculadas a cada atividade.', LEDGER],
     empty: 'Ao lançar uma receita ou despesa na aba Finanças, vincule-a a uma atividade.',
+    notice:
+      'Ficam de fora as compras e vendas de gado e tudo o que não foi vinculado a uma atividade.',
     activity: 'Atividade',
     chart: 'Resultado de cada atividade',
     table: 'Atividades',
@@ -216,5 +218,6 @@ export const finance = {
     invested: 'Compra e custos acumulados',
     carcass: 'Arrobas de carcaça',
     chart: 'Custo da arroba por lote',
+    noLot: 'O total inclui {{amount}} de despesas sem lote, que o custo de cada lote não leva.',
   },
 } as const;

@@ -36,6 +36,7 @@ export const activityResultReport: ReportDefinition = {
 
     return {
       ...summarizeResult(sumFlowTotals(rows)),
+      notice: TEXTS.notice,
       chart: buildRanking(rows, {
         title: TEXTS.chart,
         format: FORMATS.cents,

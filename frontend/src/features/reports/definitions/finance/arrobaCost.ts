@@ -3,7 +3,7 @@ import { convertToCarcassArrobas } from '@aboio/domain/weight';
 import { orderBy, sumBy, uniq } from 'es-toolkit';
 
 import { loadAnimalAmounts } from '@/features/finance/repositories/animalResultRepository';
-import { t } from '@/i18n';
+import { formatCents, t } from '@/i18n';
 
 import {
   buildRanking,
@@ -20,7 +20,7 @@ import { LEDGER_TABLES, listLotExpenses } from '../../repositories/ledgerReposit
 import { loadNameLookup } from '../../repositories/nameLookup';
 import { listStockFlows } from '../../repositories/productionRepository';
 import { defineLotColumn } from '../columns';
-import { describeUnweighedAnimals, LABELS } from '../labels';
+import { describeUnweighedAnimals, joinNotices, LABELS } from '../labels';
 
 const TEXTS = t('reports.finance.arrobaCost', { returnObjects: true });
 const PRICE_FORMAT: ValueFormat = { type: 'currency', unit: t('reports.units.perArroba') };
@@ -89,6 +89,7 @@ export const arrobaCostReport: ReportDefinition = {
       [(lot) => calculateCostPerArroba(lot) ?? 0],
       ['desc'],
     );
+    const noLotCents = lots.find((lot) => lot.lotId === null)?.costCents ?? 0;
     const total: CostTotals = {
       costCents: sumBy(lots, (lot) => lot.costCents),
       producedArrobas: sumBy(lots, (lot) => lot.producedArrobas),
@@ -109,7 +110,11 @@ export const arrobaCostReport: ReportDefinition = {
         { label: TEXTS.breakEven, value: calculateBreakEven(total), format: PRICE_FORMAT },
         { label: TEXTS.carcass, value: total.carcassArrobas, format: FORMATS.arrobas },
       ],
-      notice: describeUnweighedAnimals(sumBy(lots, (lot) => lot.unweighedCount)),
+      notice: joinNotices(
+        noLotCents > 0 &&
+          t('reports.finance.arrobaCost.noLot', { amount: formatCents(noLotCents) }),
+        describeUnweighedAnimals(sumBy(lots, (lot) => lot.unweighedCount)),
+      ),
       chart: buildRanking(rows, {
         title: TEXTS.chart,
         format: PRICE_FORMAT,
