@@ -5,6 +5,7 @@ import { classifyIntent } from './intent/classifyIntent.ts';
 import type { FarmNames } from './segments/FarmNames.ts';
 import { hasKind, isKind, listNumbers, type Segment } from './segments/segment.ts';
 import { applySelfCorrections } from './segments/selfCorrection.ts';
+import { joinYesterdayToBirthVerb } from './slots/birth.ts';
 import { extractMove } from './slots/move.ts';
 import { extractReading } from './slots/reading.ts';
 import { extractRegistration } from './slots/register.ts';
@@ -19,7 +20,8 @@ export function interpretCommand(
   text: string,
   names: FarmNames,
 ): VoiceCommand | undefined {
-  const segments = removeOpeningRefusal(applySelfCorrections(removePurposeClause(phrase), names));
+  const corrected = applySelfCorrections(removePurposeClause(phrase), names);
+  const segments = joinYesterdayToBirthVerb(removeOpeningRefusal(corrected));
   if (isNonCommand(segments) || hasKind(segments, 'no')) return undefined;
 
   switch (classifyIntent(segments)) {

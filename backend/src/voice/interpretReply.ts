@@ -1,10 +1,11 @@
-import type { VoiceCommand } from '@aboio/domain/voice';
+import type { RegisterAction, VoiceCommand } from '@aboio/domain/voice';
 
 import { isNonCommand } from './interpretCommand.ts';
 import type { FarmNames } from './segments/FarmNames.ts';
 import { hasKind, isKind, type Segment } from './segments/segment.ts';
 import { applySelfCorrections } from './segments/selfCorrection.ts';
 import { amendCommand } from './slots/amendCommand.ts';
+import { findCorrectedDamTag, isCalvingVerb } from './slots/birth.ts';
 import { hasConflictingValues } from './slots/names.ts';
 
 /** Interprets `phrase` as a correction of `pending` or as the answer to a missing value. */
@@ -14,6 +15,13 @@ export function interpretReply(
   names: FarmNames,
 ): VoiceCommand | undefined {
   const segments = applySelfCorrections(removeRejectedValues(phrase, pending), names);
+  if (pending.action === 'register' && isBirth(pending)) {
+    const damTag = findCorrectedDamTag(segments);
+    if (damTag !== undefined) return { ...pending, damTag };
+    // The cow is the dam, so her tag and category must not become the calf's.
+    if (segments.some((segment) => segment.value === 'vaca' || isCalvingVerb(segment)))
+      return undefined;
+  }
   // Talk near the phone must not change a value, so a reply may have no unknown word.
   if (
     isNonCommand(segments) ||
@@ -51,6 +59,7 @@ export function isNewCommand(
     if (spoken.action === 'reading' || hasKind(phrase, 'registerVerb')) return true;
     if (hasVerb && target !== undefined && !completesRegistration) return true;
   }
+  if (isSecondBirth(spoken, pending, phrase)) return true;
   if (isSecondReading(spoken, pending) && !isCorrection(phrase)) return true;
   const pendingTarget = getTarget(pending);
   const hasOtherTarget =
@@ -62,6 +71,20 @@ export function isNewCommand(
 function isSecondReading(spoken: VoiceCommand, pending: VoiceCommand): boolean {
   return (
     spoken.action === 'reading' && pending.action === 'reading' && spoken.type !== pending.type
+  );
+}
+
+function isBirth({ ageDays, damTag }: RegisterAction): boolean {
+  return (ageDays ?? damTag) !== undefined;
+}
+
+/** Another cow's calf must not inherit the tag or the weight of the pending registration. */
+function isSecondBirth(spoken: VoiceCommand, pending: VoiceCommand, phrase: Segment[]): boolean {
+  if (spoken.action !== 'register' || pending.action !== 'register') return false;
+  const namesOtherDam = spoken.damTag !== undefined && spoken.damTag !== pending.damTag;
+  return (
+    namesOtherDam &&
+    (phrase.some(isCalvingVerb) || (pending.damTag !== undefined && !isCorrection(phrase)))
   );
 }
 

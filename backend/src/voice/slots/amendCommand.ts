@@ -20,7 +20,7 @@ import { extractMoveSlots } from './move.ts';
 import { findName } from './names.ts';
 import { listSubjects } from './reading.ts';
 import { extractOutcome, type ReadingSubject } from './readingOutcome.ts';
-import { extractTraits, findDamTag } from './register.ts';
+import { extractTraits } from './register.ts';
 
 /** Returns `pending` with the values of a correction or an answer, or undefined if they do not fit. */
 export function amendCommand(pending: VoiceCommand, segments: Segment[]): VoiceCommand | undefined {
@@ -79,11 +79,6 @@ function amendRegistration(
   );
   if (!numbers) return undefined;
   const traits = extractTraits(segments);
-  // After a birth is read back, "não, é da vaca 31" corrects the dam.
-  const isBirth = (pending.ageDays ?? pending.damTag) !== undefined;
-  if (isBirth && traits.category === 'vaca') {
-    return { ...pending, damTag: findDamTag(segments) ?? pending.damTag };
-  }
   const sex = traits.sex ?? pending.sex;
   const category = traits.category ?? pending.category;
   return {
