@@ -59,8 +59,8 @@ export const voice = {
     kept: 'O registro continua salvo.',
     nothingToUndo: 'Não há registro que você possa desfazer.',
     saveFailed: 'Não foi salvo. {{reason}}',
-    muted: 'O celular não conseguiu falar. Confira na tela.',
   },
+  muted: 'O celular não conseguiu falar. Confira na tela, ou feche o Aboio e abra de novo.',
   edit: {
     title: 'Corrigir valores',
     apply: 'Usar estes valores',
@@ -93,6 +93,7 @@ export const voice = {
     voice_offline:
       'Sem sinal, registre pelas telas de pesagem e de leitura. O ditado nas observações continua funcionando.',
     voice_tag_required: 'Qual é o brinco?',
+    voice_new_tag_required: 'Qual é o brinco? Se ainda não tem, diga “sem brinco”.',
     voice_weight_required: 'Qual é o peso?',
     voice_category_required: 'É bezerro, garrote, boi, novilha, vaca ou touro?',
     voice_sex_required: 'É macho ou fêmea?',

@@ -20,6 +20,8 @@ const CANCELLATION_PATTERN = createPhrasePattern(REFUSALS, CANCEL_VERBS);
 const FILLER_PATTERN = createPhrasePattern(FILLERS);
 const UNDO_PATTERN =
   /^(?:sim,? )?(?:pode )?desfa(?:zer|z|ca)(?: (?:ai|isso|ess[ae]|[oa] ultim[oa]))?[.!]?$/;
+const NO_TAG_PATTERN =
+  /^(?:ainda )?(?:(?:(?:es)?ta )?sem brinco|nao tem(?: brinco)?)(?: ainda)?[.!]?$/;
 const OPENING_REFUSAL_PATTERN = new RegExp(`^(?:${REFUSALS})\\b(?! tem\\b)`);
 const NEGATED_CANCELLATION_PATTERN = new RegExp(
   `\\bnao (?:${CANCEL_VERBS}|(?:es)?ta errado)|(?:${CANCEL_VERBS}) nao\\b`,
@@ -52,4 +54,9 @@ export function startsWithRefusal(text: string): boolean {
 /** True for "desfazer", "sim, pode desfazer" and "desfaz o último", with no other word. */
 export function isUndoRequest(text: string): boolean {
   return UNDO_PATTERN.test(normalizeText(text));
+}
+
+/** True for "sem brinco" and "ainda não tem", with no other word. */
+export function isNoTagReply(text: string): boolean {
+  return NO_TAG_PATTERN.test(normalizeText(text));
 }

@@ -78,6 +78,23 @@ it('takes a confirmation when the speech engine fails', async () => {
   expect(await listWeighings()).toHaveLength(1);
 });
 
+it('keeps a question on screen when the speech engine fails', async () => {
+  context.services.speechSynthesizer.speak = () => Promise.reject(new Error('No engine'));
+
+  await sayPhrases(WEIGH_PHRASE, 'sim', 'desfazer');
+
+  expect(loop.getSnapshot().dialogue.feedback.text).toMatch(/^Desfazer brinco 12/);
+});
+
+it('gives a provisional tag to an animal that has none', async () => {
+  await loop.editCommand({ action: 'register', category: 'boi' });
+  await waitUntilIdle();
+
+  await sayPhrases('Sem brinco.');
+
+  expect(context.spokenTexts.at(-1)).toMatch(/^Cadastrar brinco SB\S+, Boi — confirmar\?$/);
+});
+
 it('saves the corrected weight', async () => {
   await sayPhrases(WEIGH_PHRASE, 'não, 421', 'isso');
 
@@ -152,6 +169,16 @@ it.each([
   await sayPhrases(WEIGH_PHRASE, 'confirmar', ...phrases);
 
   expect(await listWeighings()).toHaveLength(weighingCount);
+});
+
+it('repeats an unanswered undo question on returning to the foreground', async () => {
+  await sayPhrases(WEIGH_PHRASE, 'confirmar', 'desfazer');
+  loop.pause('background');
+  context.spokenTexts.length = 0;
+
+  loop.resume('background');
+
+  expect(context.spokenTexts).toEqual(['Desfazer brinco 12, 380 kg — confirmar?']);
 });
 
 it('switches the microphone off in the background', () => {

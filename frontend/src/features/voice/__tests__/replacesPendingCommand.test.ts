@@ -5,6 +5,7 @@ import { replacesPendingCommand } from '../services/replacesPendingCommand';
 const TROUGH = { action: 'reading', type: 'trough', score: 0, paddockName: 'Pasto 3' };
 const FENCE = { action: 'reading', type: 'infrastructure', status: 'fence_broken' };
 const MOVE = { action: 'move', lotName: 'Cria', toPaddockName: 'Pasto 3' };
+const BIRTH = { action: 'register', tag: '931', category: 'bezerro', damTag: '30' };
 const WEIGHING = { action: 'weigh', tag: '12', weightKg: 380 };
 
 it.each([
@@ -13,6 +14,7 @@ it.each([
   ['cerca caída', TROUGH, FENCE],
   ['porteira quebrada', FENCE, { ...FENCE, status: 'gate_broken' }],
   ['leva a recria pro pasto 3', MOVE, { ...MOVE, lotName: 'Recria' }],
+  ['a 31 pariu um macho', BIRTH, { ...BIRTH, tag: undefined, damTag: '31' }],
   ['o 13 deu 380', WEIGHING, { ...WEIGHING, tag: '13' }],
 ])('takes "%s" for another record', (text, command, next) => {
   expect(replacesPendingCommand({ command, plan: {} }, next, text)).toBe(true);
@@ -20,6 +22,7 @@ it.each([
 
 it.each([
   ['não, é no pasto 4', TROUGH, { ...TROUGH, paddockName: 'Pasto 4' }],
+  ['mãe 31', BIRTH, { ...BIRTH, damTag: '31' }],
   ['nota 2', TROUGH, { ...TROUGH, score: 2 }],
   ['no pasto 4', FENCE, { ...FENCE, paddockName: 'Pasto 4' }],
   ['421', WEIGHING, { ...WEIGHING, weightKg: 421 }],

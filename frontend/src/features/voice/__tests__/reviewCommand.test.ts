@@ -127,6 +127,21 @@ it('registers a newborn with its birth date, beside its dam', async () => {
   expect(await getRow(context, animalTable, calf.id)).toMatchObject({ damId });
 });
 
+it("keeps a newborn in its dam's paddock when her lot is spoken and has several", async () => {
+  const damPaddockId = await insertPaddock(context, { name: 'Pasto 2' });
+  await insertAnimal(context, {
+    tag: '30',
+    sex: 'F',
+    category: 'vaca',
+    lotId,
+    paddockId: damPaddockId,
+  });
+
+  await saveCommand({ ...BIRTH, damTag: '30', lotName: 'Engorda 1' });
+
+  expect(await findAnimalByTag(context, '77')).toMatchObject({ paddockId: damPaddockId });
+});
+
 it('saves no birth date once the category is corrected to an adult one', async () => {
   await saveCommand({ ...BIRTH, sex: 'M', category: 'boi' });
 

@@ -61,6 +61,9 @@ export function DialoguePanel({ loop, snapshot, onEdit }: DialoguePanelProps): R
       style={{ paddingBottom: insets.bottom + 16 }}
     >
       <ScrollView className="grow-0" contentContainerClassName="gap-3 px-5">
+        {snapshot.isMuted && (
+          <Notice tone="neutral" icon="volume-mute-outline" message={t('voice.muted')} />
+        )}
         {feedback && feedback.tone !== 'success' && (
           <Notice tone={feedback.tone} message={feedback.text} />
         )}

@@ -7,7 +7,6 @@ import type { PlatformServices } from '@/platform';
 import { createEventChannel } from '@/platform/eventChannel';
 
 import {
-  addFeedback,
   cancelCommand,
   confirmCommand,
   type Dialogue,
@@ -40,6 +39,8 @@ export interface VoiceSnapshot {
   dialogue: Dialogue;
   /** The failure that stopped the loop. A pending command can still be confirmed by touch. */
   errorCode: string | null;
+  /** True when the speech engine failed on the last read-back. */
+  isMuted: boolean;
 }
 
 /** Cycles through listening, processing and speaking. The microphone is on only while listening. */
@@ -49,6 +50,7 @@ export class VoiceLoop {
     transcript: '',
     dialogue: EMPTY_DIALOGUE,
     errorCode: null,
+    isMuted: false,
   };
   private readonly changes = createEventChannel();
   private readonly pauseReasons = new Set<PauseReason>();
@@ -127,7 +129,7 @@ export class VoiceLoop {
     this.update({ phase: 'processing', transcript, dialogue });
     try {
       this.update({ dialogue: await step(dialogue), phase: 'paused' });
-      this.restartAudio(this.snapshot.dialogue.feedback?.text);
+      this.restartAudio({ hasNewFeedback: true });
     } catch (error) {
       this.stopWithError(error);
     }
@@ -146,7 +148,7 @@ export class VoiceLoop {
     }
   }
 
-  private restartAudio(feedbackText?: string): void {
+  private restartAudio({ hasNewFeedback = false } = {}): void {
     if (this.snapshot.phase === 'processing') {
       return;
     }
@@ -155,7 +157,9 @@ export class VoiceLoop {
       this.update({ phase: 'paused' });
       return;
     }
-    const { pending } = this.snapshot.dialogue;
+    const { pending, feedback, isUndoPending } = this.snapshot.dialogue;
+    // A question is always repeated, so that no later "sim" answers a forgotten one.
+    const feedbackText = (hasNewFeedback || isUndoPending) && feedback?.text;
     const speech = compact([feedbackText, pending && formatReadBack(pending)]).join(' ');
     this.audio = new AbortController();
     const { signal } = this.audio;
@@ -171,8 +175,9 @@ export class VoiceLoop {
     this.update({ phase: 'speaking' });
     try {
       await this.context.services.speechSynthesizer.speak(text);
+      this.update({ isMuted: false });
     } catch {
-      this.update({ dialogue: addFeedback(this.snapshot.dialogue, 'muted') });
+      this.update({ isMuted: true });
     }
   }
 

@@ -1,5 +1,6 @@
 import {
   classifyReply,
+  isNoTagReply,
   isUndoRequest,
   type InterpretRequest,
   parseChoiceIndex,
@@ -7,6 +8,7 @@ import {
   type VoiceCommand,
 } from '@aboio/domain/voice';
 
+import { getNextProvisionalTag } from '@/features/herd/repositories/tagRepository';
 import { t, translateError } from '@/i18n';
 import { logUnexpectedError } from '@/i18n/errors';
 
@@ -43,9 +45,9 @@ export const EMPTY_DIALOGUE: Dialogue = {
   savedCount: 0,
 };
 
-export function addFeedback(
+function addFeedback(
   dialogue: Dialogue,
-  key: 'notUnderstood' | 'cancelled' | 'replaced' | 'undone' | 'kept' | 'nothingToUndo' | 'muted',
+  key: 'notUnderstood' | 'cancelled' | 'replaced' | 'undone' | 'kept' | 'nothingToUndo',
 ): Dialogue {
   const tone = key === 'replaced' ? 'warning' : 'neutral';
   return { ...dialogue, feedback: { text: t(`voice.feedback.${key}`), tone } };
@@ -152,6 +154,10 @@ export async function handleUtterance(
   }
   if (isUndoRequest(text)) {
     return pending ? cancelCommand(dialogue) : requestUndo(dialogue);
+  }
+  if (pending?.command.action === 'register' && isNoTagReply(text)) {
+    const tag = await getNextProvisionalTag(context);
+    return setCommand(context, dialogue, { ...pending.command, tag });
   }
   const choiceIndex = parseChoiceIndex(text);
   if (choiceIndex !== null) {

@@ -27,7 +27,7 @@ function getRequiredFields({
   sex: spokenSex,
 }: RegisterAction): Pick<AnimalRegistration, 'tag' | 'category' | 'sex'> {
   if (tag === undefined) {
-    throw new RuleError('voice_tag_required');
+    throw new RuleError('voice_new_tag_required');
   }
   if (category === undefined) {
     throw new RuleError('voice_category_required');
@@ -71,7 +71,7 @@ export async function planRegistration(
     ...birth.fields,
     ...fields,
     ...(breed && { breedId: breed.id }),
-    ...(lot && { lotId: lot.id, paddockId: occupancy?.paddockId }),
+    ...(lot && lot.id !== birth.dam?.lotId && { lotId: lot.id, paddockId: occupancy?.paddockId }),
     weightKg,
   };
   // Checks the registration's rules before the read-back. It writes nothing.
