@@ -127,7 +127,7 @@ const config: ExpoConfig = {
       { android: { datePicker: { colorAccent: { light: tokens.colors.brand.primary } } } },
     ],
     'expo-font',
-    './plugins/withKeyboardReaders.cjs',
+    './plugins/withConfigChanges.cjs',
     './plugins/withoutBackups.cjs',
     './plugins/withoutUnusedPermissions.cjs',
     './plugins/withRequiredApiUrl.cjs',

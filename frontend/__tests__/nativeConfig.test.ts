@@ -94,11 +94,15 @@ describe('a release build', () => {
     });
   });
 
-  it('keeps the Android activity when a keyboard-mode reader connects', () => {
+  it.each([
+    ['a keyboard-mode reader connects', ['keyboard', 'keyboardHidden', 'navigation']],
+    ['the SIM changes', ['mcc', 'mnc']],
+    ['the font size changes', ['fontScale']],
+  ])('keeps the Android activity when %s', (_event, expectedChanges) => {
     const [activity] = android.manifest.manifest.application[0].activity;
 
     expect(activity.$['android:configChanges'].split('|')).toEqual(
-      expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']),
+      expect.arrayContaining(expectedChanges),
     );
   });
 

@@ -29,7 +29,10 @@ export const photos = {
     unlisted_one: '1 foto de outra leitura ou fazenda.',
     unlisted_other: '{{count, number}} fotos de outras leituras ou fazendas.',
   },
+  lostCapture: 'O Aboio fechou com a câmera aberta e a foto não foi guardada. Tire outra.',
   errors: {
     camera_denied: 'O Aboio está sem acesso à câmera. Você pode salvar a leitura sem foto.',
+    camera_unresponsive:
+      'A câmera travou. Feche o Aboio e abra de novo: o que você preencheu fica guardado.',
   },
 } as const;

@@ -5,7 +5,7 @@ import { reportedSubscriptionStatus } from '../subscriptionStatus';
 import { createEncryptedDatabaseFiles } from './encryptedDatabaseFiles';
 import { readAppConfig } from './nativeAppConfig';
 import { nativeBiometrics } from './nativeBiometrics';
-import { nativeCamera } from './nativeCamera';
+import { createNativeCamera } from './nativeCamera';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeDeviceGateway } from './nativeDeviceGateway';
 import { nativeFiles } from './nativeFiles';
@@ -26,7 +26,7 @@ import { nativeSystemLinks } from './nativeSystemLinks';
 export function createNativeServices(): PlatformServices {
   return {
     biometrics: nativeBiometrics,
-    camera: nativeCamera,
+    camera: createNativeCamera(),
     config: readAppConfig(),
     databaseFiles: createEncryptedDatabaseFiles(nativeSecureStorage),
     deviceGateway: nativeDeviceGateway,

@@ -1,3 +1,4 @@
+import { RuleError } from '@aboio/domain/errors';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
@@ -11,7 +12,7 @@ import {
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
-import type { Camera } from '../camera';
+import type { Camera, CaptureResult } from '../camera';
 import { consumeTemporaryFile } from './consumeTemporaryFile';
 
 const MAX_EDGE_PIXELS = 1600;
@@ -54,27 +55,41 @@ async function requestCameraAccess(): Promise<boolean> {
   return granted;
 }
 
-export const nativeCamera: Camera = {
-  async captureImages(source, maxCount) {
-    if (source === 'library') {
-      // The system's photo picker needs no permission.
-      const result = await launchImageLibraryAsync({
-        allowsMultipleSelection: maxCount > 1,
-        selectionLimit: maxCount,
-      });
-      return { status: 'captured', images: await resizeAssets(result) };
-    }
-    if (!(await requestCameraAccess())) {
-      return { status: 'denied' };
-    }
-    return { status: 'captured', images: await resizeAssets(await launchCameraAsync()) };
-  },
+export function createNativeCamera(): Camera {
+  let isPickerOpen = false;
 
-  async recoverImages() {
-    const result = await getPendingResultAsync();
-    if (result && 'code' in result) {
-      throw new Error(`The pending capture failed with code ${result.code}: ${result.message}`);
+  // When Android destroys the activity behind the picker, `launchPicker` never settles, and the
+  // library reports each later launch as cancelled.
+  async function pickImages(
+    launchPicker: () => Promise<ImagePickerResult>,
+  ): Promise<CaptureResult> {
+    if (isPickerOpen) {
+      throw new RuleError('camera_unresponsive');
     }
-    return result ? resizeAssets(result) : [];
-  },
-};
+    isPickerOpen = true;
+    try {
+      return { status: 'captured', images: await resizeAssets(await launchPicker()) };
+    } finally {
+      isPickerOpen = false;
+    }
+  }
+
+  return {
+    async captureImages(source, maxCount) {
+      if (source === 'library') {
+        // The system's photo picker needs no permission.
+        const options = { allowsMultipleSelection: maxCount > 1, selectionLimit: maxCount };
+        return pickImages(() => launchImageLibraryAsync(options));
+      }
+      return (await requestCameraAccess()) ? pickImages(launchCameraAsync) : { status: 'denied' };
+    },
+
+    async recoverImages() {
+      const result = await getPendingResultAsync();
+      if (result && 'code' in result) {
+        throw new Error(`The pending capture failed with code ${result.code}: ${result.message}`);
+      }
+      return result ? resizeAssets(result) : [];
+    },
+  };
+}

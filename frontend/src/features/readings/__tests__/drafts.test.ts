@@ -33,9 +33,21 @@ it('recovers the form and the photo after the process ends behind the camera', a
   phone.services.camera.recoverImages = async () => [createJpeg(1)];
   void captureDraftPhotos(phone, { draft, source: 'camera' });
 
-  const { values } = await recoverInterruptedDraft(phone);
+  const capture = await recoverInterruptedDraft(phone);
 
-  expect(values).toMatchObject({ notes: 'Sal molhado', photoIds: [expect.any(String)] });
+  expect(capture.draft.values).toMatchObject({
+    notes: 'Sal molhado',
+    photoIds: [expect.any(String)],
+  });
+});
+
+it('reports a photo that Android did not deliver after the process ended', async () => {
+  const draft = await openReadingDraft(phone, {});
+  phone.services.camera.captureImages = () => new Promise(noop);
+  phone.services.camera.recoverImages = async () => [];
+  void captureDraftPhotos(phone, { draft, source: 'camera' });
+
+  expect(await recoverInterruptedDraft(phone)).toEqual({ draft: null, isRecovered: false });
 });
 
 it('does not treat a denied camera as an interrupted capture', async () => {

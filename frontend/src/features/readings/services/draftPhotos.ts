@@ -26,15 +26,26 @@ export async function captureDraftPhotos(
   }
 }
 
-/** Returns the draft whose capture the end of the process interrupted, with that capture's photos. */
-export async function recoverInterruptedDraft(context: PhotoContext): Promise<ReadingDraft | null> {
+interface InterruptedCapture {
+  /** Null when it holds nothing to go back to. */
+  draft: ReadingDraft | null;
+  isRecovered: boolean;
+}
+
+/** Adds the photos of a capture that the end of the process interrupted to its draft. */
+export async function recoverInterruptedDraft(
+  context: PhotoContext,
+): Promise<InterruptedCapture | null> {
   const draft = (await listReadingDrafts(context)).find(({ isAwaitingCamera }) => isAwaitingCamera);
   if (!draft) {
     return null;
   }
   const images = await context.services.camera.recoverImages();
   const recoveredDraft = await attachImages(context, draft, images);
-  return hasUnsavedEdits(recoveredDraft) ? recoveredDraft : null;
+  return {
+    draft: hasUnsavedEdits(recoveredDraft) ? recoveredDraft : null,
+    isRecovered: images.length > 0,
+  };
 }
 
 function countFreeSlots({ values }: ReadingDraft): number {

@@ -9,7 +9,7 @@ import {
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
-import { nativeCamera } from '../nativeCamera';
+import { createNativeCamera } from '../nativeCamera';
 
 jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(),
@@ -28,9 +28,10 @@ const originalFile = new File(Paths.cache, 'original.heic');
 const resizedFile = new File(Paths.cache, 'resized.jpg');
 const ASSET = { uri: originalFile.uri, width: 4000, height: 3000 };
 
-let resize;
+let nativeCamera, resize;
 
 beforeEach(() => {
+  nativeCamera = createNativeCamera();
   resize = jest.fn();
   const image = { saveAsync: async () => ({ uri: resizedFile.uri }), release: jest.fn() };
   ImageManipulator.manipulate.mockImplementation(() => {
@@ -96,6 +97,15 @@ it('returns no image when the user cancels', async () => {
   launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await nativeCamera.captureImages('camera', 5)).toEqual({ status: 'captured', images: [] });
+});
+
+it('reports a picker whose previous launch never settled', async () => {
+  launchImageLibraryAsync.mockReturnValue(new Promise(() => {}));
+  void nativeCamera.captureImages('library', 5);
+
+  await expect(nativeCamera.captureImages('camera', 5)).rejects.toMatchObject({
+    code: 'camera_unresponsive',
+  });
 });
 
 it('recovers the photo that Android delivered to a new process', async () => {
