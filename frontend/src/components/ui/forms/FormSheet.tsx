@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../buttons/Button';
 import { BottomSheet } from '../overlays/BottomSheet';
 import { createSubmitHandler, type ErrorFields, FormErrorNotice } from './submission';
-import { useConfirmDiscard } from './useDiscardGuard';
+import { useGuardedClose } from './useDiscardGuard';
 
 interface FormSheetProps<Values extends FieldValues, Output> extends PropsWithChildren {
   form: UseFormReturn<Values, unknown, Output>;
@@ -30,13 +30,7 @@ export function FormSheet<Values extends FieldValues, Output>({
 }: FormSheetProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
-  const confirmDiscard = useConfirmDiscard();
-
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) {
-      onClose();
-    }
-  }
+  const requestClose = useGuardedClose(isDirty, onClose);
 
   async function saveAndClose(values: Output): Promise<void> {
     await onSubmit(values);

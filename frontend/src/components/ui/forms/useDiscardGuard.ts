@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../overlays/ConfirmDialog';
 
-/** Returns a function that asks whether unsaved edits may be discarded, for a form in a sheet. */
+/** Returns a function that asks whether unsaved edits may be discarded. */
 export function useConfirmDiscard(): () => Promise<boolean> {
   const { t } = useTranslation();
   const confirm = useConfirm();
@@ -15,6 +15,20 @@ export function useConfirmDiscard(): () => Promise<boolean> {
       cancelLabel: t('common.form.keepEditing'),
       isDestructive: true,
     });
+}
+
+/** Returns the `onClose` of a sheet, which asks first when `hasUnsavedEdits`. */
+export function useGuardedClose(
+  hasUnsavedEdits: boolean,
+  onClose: () => void,
+): () => Promise<void> {
+  const confirmDiscard = useConfirmDiscard();
+
+  return async () => {
+    if (!hasUnsavedEdits || (await confirmDiscard())) {
+      onClose();
+    }
+  };
 }
 
 /** Asks before the header's back button, Android back or a swipe leaves the screen. */

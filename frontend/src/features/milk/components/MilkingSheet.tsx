@@ -11,7 +11,7 @@ import {
   createSubmitHandler,
   FormErrorNotice,
   Notice,
-  useConfirmDiscard,
+  useGuardedClose,
 } from '@/components/ui';
 import { formatAnimalLabel } from '@/features/herd/labels';
 import { formatDate, joinDetails } from '@/i18n';
@@ -44,7 +44,6 @@ export function MilkingSheet({
 }: MilkingSheetProps): ReactNode {
   const { t } = useTranslation();
   const farmId = useActiveFarmId();
-  const confirmDiscard = useConfirmDiscard();
   const seenVersion = useSeenVersion();
   const [recordMilking] = useRecordMilkingMutation();
   const form = useForm<VolumeValues>({
@@ -52,6 +51,7 @@ export function MilkingSheet({
     defaultValues: { volumeLitres: litresByCowId[cow.id] ?? null },
   });
   const { isDirty } = useFormState({ control: form.control });
+  const requestClose = useGuardedClose(isDirty, () => onSelectCow(null));
 
   async function saveAndAdvance({ volumeLitres }: VolumeValues): Promise<void> {
     if (volumeLitres !== form.formState.defaultValues?.volumeLitres) {
@@ -66,12 +66,6 @@ export function MilkingSheet({
     }
     form.reset({ volumeLitres: (nextCow && litresByCowId[nextCow.id]) ?? null });
     onSelectCow(nextCow?.id ?? null);
-  }
-
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) {
-      onSelectCow(null);
-    }
   }
 
   return (

@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { BottomSheet, Button, createSubmitHandler, useConfirmDiscard } from '@/components/ui';
+import { BottomSheet, Button, createSubmitHandler, useGuardedClose } from '@/components/ui';
 
 import { CommandFields, type CommandValues } from './CommandFields';
 
@@ -24,22 +24,16 @@ interface CommandSheetProps {
 /** Edits the pending command by touch. The result still awaits confirmation. */
 export function CommandSheet({ command, onSubmit, onClose }: CommandSheetProps): ReactNode {
   const { t } = useTranslation();
-  const confirmDiscard = useConfirmDiscard();
   const form = useForm<CommandValues, unknown, VoiceCommand>({
     defaultValues: command,
     resolver: zodResolver(formSchema),
   });
   const hasEdits = Object.keys(form.formState.dirtyFields).length > 0;
+  const requestClose = useGuardedClose(hasEdits, onClose);
   const submitForm = createSubmitHandler(form, async (editedCommand) => {
     await onSubmit(editedCommand);
     onClose();
   });
-
-  async function requestClose(): Promise<void> {
-    if (!hasEdits || (await confirmDiscard())) {
-      onClose();
-    }
-  }
 
   return (
     <BottomSheet
