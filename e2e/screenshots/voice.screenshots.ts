@@ -9,8 +9,9 @@ const STEPS = [
   ['voice-warning', 'quinhentos e oitenta', 'a mais que o último peso'],
   ['voice-weighing', 'o 12 deu trezentos e oitenta', 'Pesar brinco 12, 380'],
   ['voice-saved', 'confirmar', 'Pesagem salva'],
-  ['voice-undo', 'desfazer', 'Desfazer brinco 12'],
-  ['voice-birth', 'a vaca 30 pariu uma fêmea brinco 931', 'Cadastrar brinco 931'],
+  ['voice-undo', 'desfazer', 'Desfazer pesagem'],
+  ['voice-birth-question', 'a vaca 30 pariu uma fêmea ontem', 'Qual é o brinco?'],
+  ['voice-birth', 'sem brinco', 'Cadastrar brinco SB'],
   ['voice-choice', 'o sete deu 300', 'Opção 2'],
   ['voice-reading', 'bebedouro vazando no pasto 3', 'Pasto 3 — confirmar?'],
   ['voice-movement', 'passa o brinco BBG 0834/25 pro pasto 5', 'Pasto 5 — confirmar?'],
@@ -48,8 +49,10 @@ test('voice assistant', async ({ nodePhone, openDevice }) => {
   }
   await device.tap('Corrigir valores');
   await saveScreenshotsWithText(device, 'voice-edit', 'Usar estes valores');
+  await device.runControl('speechSynthesizer.fail');
   await device.tap('Usar estes valores');
   await device.page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await saveScreenshotsWithText(device, 'voice-muted', 'não conseguiu falar');
 
   await device.goOffline();
   await saveScreenshotsWithText(device, 'voice-offline', 'Sem sinal');

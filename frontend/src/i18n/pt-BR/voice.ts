@@ -42,7 +42,7 @@ export const voice = {
   birthDays: ['Hoje', 'Ontem', 'Anteontem'],
   dam: 'mãe {{tag}}',
   unknownDam: 'Não identifiquei a vaca {{tag}}. A cria fica sem mãe no cadastro.',
-  undoSummary: 'Desfazer {{values}}',
+  undoSummary: 'Desfazer {{action}}: {{values}}',
   similarTag: 'Já existe um animal com o brinco {{tag}}.',
   choice: 'Opção {{position}}: {{label}}',
   saved: {
@@ -57,7 +57,8 @@ export const voice = {
     replaced: 'O comando anterior não foi salvo.',
     undone: 'Registro desfeito.',
     kept: 'O registro continua salvo.',
-    nothingToUndo: 'Não há registro que você possa desfazer.',
+    nothingToUndo: 'Não há registro para desfazer.',
+    undoForbidden: 'Você não pode excluir animais. Peça ao gerente ou ao dono da fazenda.',
     saveFailed: 'Não foi salvo. {{reason}}',
   },
   muted: 'O celular não conseguiu falar. Confira na tela, ou feche o Aboio e abra de novo.',

@@ -4,6 +4,8 @@ import { calendarDateSchema, instantSchema } from '../calendar/index.ts';
 import { defineTable, FIELD_POLICY, type RowOf } from '../tables/index.ts';
 import { idSchema, nameSchema, notesSchema } from '../text/index.ts';
 
+/** A younger female is a calf, and cannot be a dam. */
+export const MIN_BREEDING_AGE_MONTHS = 12;
 /** No check detects a younger pregnancy. */
 export const MIN_PREGNANCY_DAYS = 20;
 export const MAX_PREGNANCY_DAYS = 300;

@@ -1,4 +1,9 @@
-import { type BreedingFact, type BreedingState, deriveBreedingState } from '@aboio/domain/breeding';
+import {
+  type BreedingFact,
+  type BreedingState,
+  deriveBreedingState,
+  MIN_BREEDING_AGE_MONTHS,
+} from '@aboio/domain/breeding';
 import { addCalendarMonths, type CalendarDate } from '@aboio/domain/calendar';
 import { DEFAULT_GESTATION_DAYS } from '@aboio/domain/herd';
 import { groupBy } from 'es-toolkit';
@@ -8,7 +13,6 @@ import type { AnimalSummary } from '@/features/herd/repositories/animalRepositor
 import type { SqlParameters } from '@/platform/database';
 
 export const FEMALE_TABLES = ['breedingEvents', 'animals', 'breeds'];
-const MIN_BREEDING_AGE_MONTHS = 12;
 
 const ALL_ROWS: RowRange = { limit: -1, offset: 0 };
 

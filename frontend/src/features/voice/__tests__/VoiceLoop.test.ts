@@ -83,7 +83,7 @@ it('keeps a question on screen when the speech engine fails', async () => {
 
   await sayPhrases(WEIGH_PHRASE, 'sim', 'desfazer');
 
-  expect(loop.getSnapshot().dialogue.feedback.text).toMatch(/^Desfazer brinco 12/);
+  expect(loop.getSnapshot().dialogue.feedback.text).toMatch(/^Desfazer pesagem: brinco 12/);
 });
 
 it('gives a provisional tag to an animal that has none', async () => {
@@ -178,7 +178,7 @@ it('repeats an unanswered undo question on returning to the foreground', async (
 
   loop.resume('background');
 
-  expect(context.spokenTexts).toEqual(['Desfazer brinco 12, 380 kg — confirmar?']);
+  expect(context.spokenTexts).toEqual(['Desfazer pesagem: brinco 12, 380 kg — confirmar?']);
 });
 
 it('switches the microphone off in the background', () => {

@@ -154,6 +154,14 @@ it('warns that a spoken dam is no active female', async () => {
   expect(plan.warnings).toEqual(['Não identifiquei a vaca 12. A cria fica sem mãe no cadastro.']);
 });
 
+it('takes no calf for a dam', async () => {
+  await saveCommand(BIRTH);
+
+  const { plan } = await reviewCommand(context, { ...BIRTH, tag: '78', damTag: '77' });
+
+  expect(plan.warnings).toEqual(['Não identifiquei a vaca 77. A cria fica sem mãe no cadastro.']);
+});
+
 it('gives the weight of a registration the source voice', async () => {
   await saveCommand({ action: 'register', tag: '77', category: 'boi', weightKg: 280 });
 

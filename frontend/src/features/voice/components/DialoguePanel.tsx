@@ -61,7 +61,7 @@ export function DialoguePanel({ loop, snapshot, onEdit }: DialoguePanelProps): R
       style={{ paddingBottom: insets.bottom + 16 }}
     >
       <ScrollView className="grow-0" contentContainerClassName="gap-3 px-5">
-        {snapshot.isMuted && (
+        {snapshot.isMuted && snapshot.errorCode === null && (
           <Notice tone="neutral" icon="volume-mute-outline" message={t('voice.muted')} />
         )}
         {feedback && feedback.tone !== 'success' && (

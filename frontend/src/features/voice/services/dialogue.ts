@@ -47,7 +47,14 @@ export const EMPTY_DIALOGUE: Dialogue = {
 
 function addFeedback(
   dialogue: Dialogue,
-  key: 'notUnderstood' | 'cancelled' | 'replaced' | 'undone' | 'kept' | 'nothingToUndo',
+  key:
+    | 'notUnderstood'
+    | 'cancelled'
+    | 'replaced'
+    | 'undone'
+    | 'kept'
+    | 'nothingToUndo'
+    | 'undoForbidden',
 ): Dialogue {
   const tone = key === 'replaced' ? 'warning' : 'neutral';
   return { ...dialogue, feedback: { text: t(`voice.feedback.${key}`), tone } };
@@ -116,10 +123,14 @@ export async function undoLastSave(dialogue: Dialogue): Promise<Dialogue> {
 }
 
 function requestUndo(dialogue: Dialogue): Dialogue {
-  if (!dialogue.lastSaved?.undo) {
-    return addFeedback(dialogue, 'nothingToUndo');
+  const { lastSaved } = dialogue;
+  if (!lastSaved?.undo) {
+    return addFeedback(dialogue, lastSaved ? 'undoForbidden' : 'nothingToUndo');
   }
-  const summary = t('voice.undoSummary', { values: dialogue.lastSaved.values });
+  const summary = t('voice.undoSummary', {
+    action: t(`voice.actions.${lastSaved.command.action}`).toLowerCase(),
+    values: lastSaved.values,
+  });
   return {
     ...dialogue,
     isUndoPending: true,

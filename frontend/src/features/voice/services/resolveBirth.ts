@@ -1,4 +1,5 @@
-import { addCalendarDays } from '@aboio/domain/calendar';
+import { MIN_BREEDING_AGE_MONTHS } from '@aboio/domain/breeding';
+import { addCalendarDays, addCalendarMonths } from '@aboio/domain/calendar';
 import type { RegisterAction } from '@aboio/domain/voice';
 
 import type { FarmScope } from '@/database/context';
@@ -21,7 +22,10 @@ interface Birth {
 
 async function findDam(scope: FarmScope, damTag: string): Promise<AnimalSummary | undefined> {
   const matches = await listAnimalsBySpokenTag(scope, damTag);
-  const females = matches.filter(({ sex, status }) => sex === 'F' && status === 'active');
+  const latestBirthDate = addCalendarMonths(await getFarmToday(scope), -MIN_BREEDING_AGE_MONTHS);
+  const females = matches
+    .filter(({ sex, status }) => sex === 'F' && status === 'active')
+    .filter(({ birthDate }) => birthDate === null || birthDate <= latestBirthDate);
   return females.length === 1 ? females[0] : undefined;
 }
 
