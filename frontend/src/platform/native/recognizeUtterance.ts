@@ -50,6 +50,19 @@ export function recognizeUtterance(
       }
     }
 
+    function endSession(): void {
+      scheduleStop.cancel();
+      signal.removeEventListener('abort', abortIfRequested);
+      subscriptions.forEach((subscription) => subscription.remove());
+      if (signal.aborted) {
+        resolve('');
+      } else if (failure) {
+        reject(failure);
+      } else {
+        resolve(transcript);
+      }
+    }
+
     const subscriptions = [
       recognition.addListener('audiostart', () => {
         phase = 'listening';
@@ -67,21 +80,15 @@ export function recognizeUtterance(
         if (phase !== 'stopping' && !IGNORED_ERRORS.includes(event.error)) {
           failure = convertError(event);
         }
+        // iOS emits no `end` when it cannot create its recognizer.
+        if (phase === 'starting' && failure) {
+          endSession();
+        }
       }),
       recognition.addListener('end', () => {
         // A previous session that was aborted as it ended emits `end` twice.
-        if (phase === 'starting' && !failure) {
-          return;
-        }
-        scheduleStop.cancel();
-        signal.removeEventListener('abort', abortIfRequested);
-        subscriptions.forEach((subscription) => subscription.remove());
-        if (signal.aborted) {
-          resolve('');
-        } else if (failure) {
-          reject(failure);
-        } else {
-          resolve(transcript);
+        if (phase !== 'starting') {
+          endSession();
         }
       }),
     ];

@@ -85,6 +85,15 @@ it.each([
   await expect(utterance).rejects.toMatchObject({ code });
 });
 
+it('rejects a failed start that emits no end event', async () => {
+  recognition.start = jest.fn();
+  const { utterance } = await startListening();
+
+  listeners.get('error')({ error: 'not-allowed', message: '' });
+
+  await expect(utterance).rejects.toMatchObject({ code: 'speech_denied' });
+});
+
 it('keeps the transcript when Android answers a stop with an error', async () => {
   recognition.stop = () => {
     listeners.get('error')({ error: 'client', code: 5 });
