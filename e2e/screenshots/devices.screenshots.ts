@@ -6,6 +6,9 @@ test('devices', async ({ device }) => {
   await device.openTab('Mais');
   await device.tap('Dispositivos');
   await saveState('empty', 'Parear balança');
+  await device.tap('Dados recebidos');
+  await device.saveScreenshots('devices-log-empty');
+  await device.tap('Voltar');
   await device.tap('Parear balança');
   await saveState('scan', 'BT-Indicador');
   await device.tap('BT-Indicador');
@@ -29,4 +32,10 @@ test('devices', async ({ device }) => {
   await device.tap('Voltar');
   await device.runControl('devices.leaveRange');
   await saveState('unreachable', 'Balança sem sinal');
+  await device.page.getByRole('button', { name: /AWR300/ }).click();
+  await device.tap('Esquecer');
+  await saveState('forget', 'Esquecer AWR300?');
+  await device.confirm('Esquecer');
+  await device.page.getByRole('switch', { name: 'Bastão em modo teclado' }).click();
+  await saveState('keyboard-mode', 'Leia um chip para conferir');
 });

@@ -91,6 +91,7 @@ test('weighing session with devices', async ({ nodePhone, openDevice }) => {
   await saveState('undo', 'Desfazer a pesagem do brinco 1301?');
   await device.confirm('Cancelar');
   await device.tap('Encerrar');
+  await saveState('end', 'Encerrar a pesagem?');
   await device.confirm('Encerrar');
   await saveState('summary', 'Distribuição dos pesos');
   await device.choose('Não passaram (4)');

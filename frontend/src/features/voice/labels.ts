@@ -60,6 +60,7 @@ export function describeCommand(command: VoiceCommand): { title: string; detail:
         detail: joinDetails(
           command.lotName,
           command.weightKg !== undefined && formatKg(command.weightKg),
+          command.category === 'bezerro' && formatBirth(command),
         ),
       };
     case 'reading':

@@ -57,7 +57,7 @@ export const breeding = {
     damHint: 'A cria entra com a raça, o lote e o piquete da mãe.',
     calf_one: 'Cria',
     calf_other: 'Cria {{position}}',
-    removeCalf_one: 'Nasceu morta',
+    removeCalf_one: 'Nasceu morta?',
     removeCalf_other: 'Remover',
     noCalf: 'O parto será registrado sem cadastrar cria.',
     addCalf: 'Adicionar cria',

@@ -104,6 +104,7 @@ export const weighingSessions = {
   },
   keypad: {
     backspace: 'Apagar',
+    saveFailed: 'Não foi salvo. {{reason}}',
     noTag: 'Sem brinco',
     tagTitle: 'Número do brinco',
     tagHint: 'Brinco com letras? Toque em Buscar.',

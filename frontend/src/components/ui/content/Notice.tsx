@@ -32,7 +32,7 @@ function NoticeAction({ label, onPress, tone }: LabeledAction & { tone: Tone }):
     <Touchable
       onPress={handlePress}
       disabled={isLocked}
-      className="-mb-3 -mt-1.5 min-h-touch justify-center self-start"
+      className="-mb-3 -mt-1.5 min-h-touch justify-center self-start py-3"
     >
       <Text variant="label" color={tone} className="underline">
         {label}

@@ -3,7 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, type PressHandler, Text, Touchable, useGuardedPress } from '@/components/ui';
+import {
+  Icon,
+  MAX_COMPACT_FONT_SCALE,
+  type PressHandler,
+  Text,
+  Touchable,
+  useGuardedPress,
+} from '@/components/ui';
 import { formatAnimalLabel } from '@/features/herd/labels';
 import { useToday } from '@/store';
 
@@ -34,7 +41,7 @@ function ResultButton({ isPregnant, isSelected, onPress }: ResultButtonProps): R
       )}
     >
       {isSelected && <Icon name="checkmark" size={18} color={color} />}
-      <Text variant="bodyStrong" color={color}>
+      <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {formatCheckResult(isPregnant)}
       </Text>
     </Touchable>

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { TextInput } from 'react-native';
 
+import { t } from '@/i18n';
 import { useAppSelector } from '@/store';
 import { selectLockState } from '@/store/sessionSlice';
 
@@ -50,7 +51,7 @@ function CaptureInput(): ReactNode {
   return (
     <TextInput
       ref={input}
-      aria-hidden
+      aria-label={t('devices.keyboard.label')}
       testID="keyboard-reader-input"
       autoCapitalize="none"
       autoCorrect={false}

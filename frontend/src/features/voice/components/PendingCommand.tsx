@@ -15,6 +15,7 @@ import {
 } from '@/components/ui';
 import { AnimalNotices } from '@/features/herd/components/AnimalNotices';
 import { READING_ICONS } from '@/features/readings/labels';
+import { useIsTallScreen } from '@/hooks/useIsTallScreen';
 import { formatNumber } from '@/i18n';
 
 import { ACTION_ICONS, describeCommand } from '../labels';
@@ -22,6 +23,7 @@ import type { CommandReview } from '../services/reviewCommand';
 
 function CommandValues({ review: { command, plan } }: { review: CommandReview }): ReactNode {
   const { t } = useTranslation();
+  const isTall = useIsTallScreen();
   const description = describeCommand(command);
   const detail = plan?.detail ?? description.detail;
   const tag = plan?.animal?.tag ?? command.tag;
@@ -29,7 +31,11 @@ function CommandValues({ review: { command, plan } }: { review: CommandReview })
     command.action === 'reading' ? READING_ICONS[command.type] : ACTION_ICONS[command.action];
   return (
     <>
-      {tag === undefined ? <IconTile icon={icon} size={64} /> : <EarTag tag={tag} size="large" />}
+      {tag === undefined ? (
+        <IconTile icon={icon} size={isTall ? 64 : 52} />
+      ) : (
+        <EarTag tag={tag} size={isTall ? 'large' : 'medium'} />
+      )}
       <View className="flex-1 pl-3">
         {tag !== undefined && !canPrintOnEarTag(tag) && (
           <Text variant="bodyStrong">{t('herd.tagTitle', { tag })}</Text>
@@ -42,7 +48,7 @@ function CommandValues({ review: { command, plan } }: { review: CommandReview })
             </Text>
           </View>
         ) : (
-          <Text variant="metric">{description.title}</Text>
+          <Text variant={isTall ? 'metric' : 'heading'}>{description.title}</Text>
         )}
         {detail !== '' && (
           <Text variant="helper" color="secondary">
@@ -68,6 +74,7 @@ export function PendingCommand({
   onSelectChoice,
 }: PendingCommandProps): ReactNode {
   const { t } = useTranslation();
+  const isTall = useIsTallScreen();
   const { command, plan, prompt, choices } = review;
   return (
     <>
@@ -86,7 +93,7 @@ export function PendingCommand({
       {plan?.warnings.map((warning) => (
         <Notice key={warning} tone="warning" message={warning} />
       ))}
-      <Text variant="heading">{prompt}</Text>
+      <Text variant={isTall ? 'heading' : 'bodyStrong'}>{prompt}</Text>
       {plan?.animal && <AnimalNotices animal={plan.animal} />}
       {choices.length > 0 && (
         <RowGroup>

@@ -53,7 +53,7 @@ export function WeightKeypadSheet({
       });
     } catch (error) {
       logUnexpectedError(error);
-      setFailureText(translateError(error));
+      setFailureText(t('weighingSessions.keypad.saveFailed', { reason: translateError(error) }));
     }
   }
 
