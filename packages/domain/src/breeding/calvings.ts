@@ -1,7 +1,7 @@
 import { type CalendarDate, countDaysBetween } from '../calendar/index.ts';
 
 /** Allows for a calf whose birth date was estimated or corrected. */
-const MAX_SAME_CALVING_GAP_DAYS = 60;
+export const MAX_SAME_CALVING_GAP_DAYS = 60;
 
 export function isSameCalving(leftDate: CalendarDate, rightDate: CalendarDate): boolean {
   return Math.abs(countDaysBetween(leftDate, rightDate)) <= MAX_SAME_CALVING_GAP_DAYS;

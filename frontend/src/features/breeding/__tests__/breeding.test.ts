@@ -103,6 +103,15 @@ it('refuses a calving that is already recorded', async () => {
   await expect(calving).rejects.toMatchObject({ code: 'calving_exists' });
 });
 
+it('refuses the repeat of a calving that is not her last', async () => {
+  await recordCalving(phone, { damId: cowId, date: '2026-03-01', calves: [] });
+  await recordCalving(phone, { damId: cowId, date: TODAY, calves: [] });
+
+  const calving = recordCalving(phone, { damId: cowId, date: '2026-03-02', calves: [CALF] });
+
+  await expect(calving).rejects.toMatchObject({ code: 'calving_exists' });
+});
+
 it('ends a pregnancy when a calf is registered with its dam', async () => {
   await insertBreedingEvents(phone, cowId, POSITIVE_CHECK);
 

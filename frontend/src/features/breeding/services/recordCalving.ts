@@ -1,11 +1,10 @@
-import { isSameCalving } from '@aboio/domain/breeding';
-import type { CalendarDate } from '@aboio/domain/calendar';
+import { isSameCalving, MAX_SAME_CALVING_GAP_DAYS } from '@aboio/domain/breeding';
+import { addCalendarDays, type CalendarDate } from '@aboio/domain/calendar';
 import { RuleError } from '@aboio/domain/errors';
 import { createTagKey, type Sex } from '@aboio/domain/herd';
 
 import type { Change } from '@/database/changes';
 import type { FarmContext, FarmScope } from '@/database/context';
-import { getFarmToday } from '@/database/farms';
 import { saveChanges } from '@/database/saveChanges';
 import { type AnimalSummary, getAnimal } from '@/features/herd/repositories/animalRepository';
 import { getNextProvisionalTag } from '@/features/herd/repositories/tagRepository';
@@ -28,7 +27,8 @@ async function assertNewCalving(
   damId: string,
   date: CalendarDate,
 ): Promise<void> {
-  const dam = await findFemale(scope, { animalId: damId, date: await getFarmToday(scope) });
+  const windowEndDate = addCalendarDays(date, MAX_SAME_CALVING_GAP_DAYS);
+  const dam = await findFemale(scope, { animalId: damId, date: windowEndDate });
   if (dam?.lastCalvingDate && isSameCalving(dam.lastCalvingDate, date)) {
     throw new RuleError('calving_exists', { date: formatDate(dam.lastCalvingDate) });
   }
