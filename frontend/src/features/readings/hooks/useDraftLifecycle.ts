@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useConfirmDiscard, useToast } from '@/components/ui';
+import { logUnexpectedError } from '@/i18n/errors';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
@@ -11,11 +12,18 @@ import { useDiscardReadingDraftMutation, useStoreReadingDraftMutation } from '..
 
 const STORE_DEBOUNCE_MS = 400;
 
-/**
- * Stores `draft` after each edit, and deletes it when the user confirms leaving the form.
- * Set `isPaused` while a use case writes the draft, and after it is submitted.
- */
-export function useDraftLifecycle(draft: ReadingDraft, isPaused: boolean): void {
+interface DraftLifecycleOptions {
+  /** True while a use case writes the draft, and after it is submitted. */
+  isPaused: boolean;
+  /** True when the form shows a failed save, which a toast would cover. */
+  hasSaveError: boolean;
+}
+
+/** Stores `draft` after each edit, and deletes it when the user confirms leaving the form. */
+export function useDraftLifecycle(
+  draft: ReadingDraft,
+  { isPaused, hasSaveError }: DraftLifecycleOptions,
+): void {
   const farmId = useActiveFarmId();
   const navigation = useAppNavigation();
   const confirmDiscard = useConfirmDiscard();
@@ -28,7 +36,7 @@ export function useDraftLifecycle(draft: ReadingDraft, isPaused: boolean): void 
   const storeLatestDraft = useEffectEvent(() => {
     storeDraft({ farmId, ...draft })
       .unwrap()
-      .catch(showError);
+      .catch(hasSaveError ? logUnexpectedError : showError);
   });
 
   useEffect(() => {

@@ -26,16 +26,21 @@ export function useChuteFeedback(
 ): void {
   const { t } = useTranslation();
   const { haptics, speechSynthesizer } = usePlatformServices();
-  const { showError } = useToast();
+  const { showError, showToast } = useToast();
   const { current } = snapshot.pairing;
   const warning = findWarning(current);
   const missedVisitId = findMissedVisit(snapshot)?.id;
   const hasDroppedDevice = Object.values(useDevices().statuses).includes('reconnecting');
 
+  function showMutedToast(): void {
+    showToast({ tone: 'info', message: t('voice.muted') });
+  }
+
   function announceText(kind: VibrationKind, text: string): void {
     haptics.vibrate(kind);
     if (session.isWeightSpoken) {
-      speechSynthesizer.speak(text).catch(console.warn);
+      // The toast of a failed save must stay.
+      speechSynthesizer.speak(text).catch(kind === 'error' ? console.warn : showMutedToast);
     }
   }
 

@@ -54,13 +54,16 @@ export function ReadingForm({ initialDraft }: { initialDraft: ReadingDraft }): R
     defaultValues: initialDraft.values,
   });
   const { control } = form;
-  const { isSubmitting } = useFormState({ control });
+  const { errors, isSubmitting } = useFormState({ control });
   const values = useWatch({ control, compute: (formValues: ReadingValues) => formValues });
   const { fixState, retryFix, openSettings } = useReadingFix(initialDraft);
   const fix = fixState.status === 'located' ? fixState.fix : null;
   const linkedTarget = useLinkReadingTargetQuery({ farmId, choice: values.target, fix });
   const draft = { ...initialDraft, values, fix };
-  useDraftLifecycle(draft, capture.isLoading || isSubmitting || submission.isSuccess);
+  useDraftLifecycle(draft, {
+    isPaused: capture.isLoading || isSubmitting || submission.isSuccess,
+    hasSaveError: errors.root !== undefined,
+  });
 
   function changeType(type: ReadingType): void {
     if (type !== values.type) {
