@@ -21,7 +21,7 @@ const SHARED_FIELDS = {
     label: t('finance.labels.link'),
     format: (linkType: LinkType) => t(`finance.linkTypes.${linkType}`),
   },
-  linkId: { label: t('finance.labels.link') },
+  linkId: { label: t('finance.labels.linkTarget') },
   activity: { label: t('finance.linkTypes.activity') },
 };
 
@@ -64,7 +64,7 @@ export const FINANCE_DESCRIBERS = [
       dueDate: { label: t('finance.labels.dueDate') },
       counterparty: { label: t('finance.labels.counterparty') },
       cancelledAt: { label: t('finance.labels.cancelledAt') },
-      seriesId: { label: t('finance.labels.series'), format: () => t('common.yes') },
+      seriesId: { label: t('finance.labels.seriesId'), format: () => t('common.yes') },
       seriesKind: {
         label: t('finance.labels.series'),
         format: (kind) => t(`finance.entryForm.seriesKinds.${kind}`),
