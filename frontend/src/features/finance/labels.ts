@@ -1,5 +1,6 @@
 import {
   type Entry,
+  type Period,
   positiveCentsSchema,
   scheduleSeries,
   seriesLengthSchema,
@@ -16,6 +17,13 @@ export type EntryTitleFields = Pick<
   Entry,
   'description' | 'seriesKind' | 'seriesNumber' | 'seriesLength'
 >;
+
+/** `01/07/2026 a 08/01/2027`, or the one date of a single day. */
+export function formatPeriod({ startDate, endDate }: Period): string {
+  return startDate === endDate
+    ? formatDate(startDate)
+    : t('finance.period.range', { startDate: formatDate(startDate), endDate: formatDate(endDate) });
+}
 
 /** `Sal mineral · 2/3` */
 export function formatEntryTitle({

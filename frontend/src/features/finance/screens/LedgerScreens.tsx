@@ -9,12 +9,13 @@ import {
   Screen,
   ScreenHeader,
 } from '@/components/ui';
-import { formatCents, formatDate } from '@/i18n';
+import { formatCents } from '@/i18n';
 import { useAppNavigation, useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId, useCanEdit } from '@/store';
 
 import { AddRecordAction } from '../components/AddRecordAction';
 import { LedgerList } from '../components/linked/LedgerList';
+import { formatPeriod } from '../labels';
 import { useGetCostCentreSummaryQuery } from '../store/costCentresApi';
 
 export function LinkedLedgerScreen(): ReactNode {
@@ -54,10 +55,7 @@ export function CostCentreLedgerScreen(): ReactNode {
           centre?.name ??
           t(costCentreId ? 'finance.labels.costCentre' : 'finance.costCentres.unassigned')
         }
-        subtitle={t('finance.period.range', {
-          startDate: formatDate(period.startDate),
-          endDate: formatDate(period.endDate),
-        })}
+        subtitle={formatPeriod(period)}
         actions={
           canEdit &&
           centre?.deletedAt === null && (

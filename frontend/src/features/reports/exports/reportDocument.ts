@@ -62,7 +62,7 @@ export async function buildReportDocument(
   const { title, method } = definition.texts;
   const activeFilters = await describeFilters(scope, definition, filters);
   const sortableDates = definition.filterNames.includes('period')
-    ? t('reports.periods.range', { ...filters.period })
+    ? t('finance.period.range', { ...filters.period })
     : today;
   const namePrefix = [title, farm.name, ...activeFilters.map(({ value }) => value)].join(' - ');
   return {

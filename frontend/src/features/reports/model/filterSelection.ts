@@ -2,6 +2,7 @@ import type { CalendarDate } from '@aboio/domain/calendar';
 import type { Period } from '@aboio/domain/finance';
 import { getPresetPeriod, type PeriodPreset } from '@aboio/domain/reports';
 
+import { formatPeriod } from '@/features/finance/labels';
 import { formatDate, t } from '@/i18n';
 
 import type { ReportDefinition, ReportFilters } from './reportDefinition';
@@ -57,14 +58,6 @@ export function resolveFilters(
     ...selection,
     period: { startDate, endDate: endDate > today && !includesFuture ? today : endDate },
   };
-}
-
-/** `01/07/2026 a 08/01/2027` */
-export function formatPeriod({ startDate, endDate }: Period): string {
-  return t('reports.periods.range', {
-    startDate: formatDate(startDate),
-    endDate: formatDate(endDate),
-  });
 }
 
 /** The period of a report that has one, and otherwise the date of its snapshot. */

@@ -23,7 +23,7 @@ import type { SqlParameters } from '@/platform/database';
 
 import type { ReportFilters, ReportScope } from '../model';
 
-export const LEDGER_TABLES = [
+export const FINANCE_REPORT_TABLES = [
   'entries',
   'cashTransactions',
   'financialAccounts',

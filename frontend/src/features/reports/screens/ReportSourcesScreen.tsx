@@ -9,11 +9,11 @@ import {
   Screen,
   ScreenHeader,
 } from '@/components/ui';
+import { formatPeriod } from '@/features/finance/labels';
 import { useRouteParams } from '@/navigation/routes';
 import { useActiveFarmId } from '@/store';
 
 import { ReportList } from '../components/ReportList';
-import { formatPeriod } from '../model';
 import { useGetReportSourcesQuery } from '../store/reportsApi';
 
 export function ReportSourcesScreen(): ReactNode {

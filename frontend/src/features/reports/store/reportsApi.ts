@@ -4,7 +4,7 @@ import { defineFarmMutation, defineFarmQuery, type FarmEndpointContext } from '@
 
 import { buildReportFile, type ExportFormat } from '../exports/buildReportFile';
 import type { Report, ReportDefinition, ReportFilters } from '../model';
-import { LEDGER_TABLES } from '../repositories/ledgerRepository';
+import { FINANCE_REPORT_TABLES } from '../repositories/ledgerRepository';
 import { PRODUCTION_TABLES } from '../repositories/productionRepository';
 import { buildSourceTable } from '../services/buildSourceTable';
 import { getReportDefinition } from '../services/catalog';
@@ -53,7 +53,7 @@ export const {
       structuralSharing: false,
       keepUnusedDataFor: 0,
     }),
-    getReportSources: build.query(defineFarmQuery(buildSourceTable, LEDGER_TABLES)),
+    getReportSources: build.query(defineFarmQuery(buildSourceTable, FINANCE_REPORT_TABLES)),
     getFarmOverview: build.query(defineFarmQuery(getFarmOverview, PRODUCTION_TABLES)),
     shareReport: build.mutation(defineFarmMutation(shareReport)),
   }),

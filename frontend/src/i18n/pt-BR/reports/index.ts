@@ -76,7 +76,6 @@ export const reports = {
     custom: 'Escolher datas',
     startDate: 'De',
     endDate: 'Até',
-    range: '{{startDate}} a {{endDate}}',
     snapshot: 'Posição em {{date}}',
   },
   export: {

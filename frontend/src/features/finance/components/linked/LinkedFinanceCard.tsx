@@ -104,7 +104,7 @@ function SummaryFigures({ summary }: { summary: FinanceSummary }): ReactNode {
           {caption}
         </Text>
       </View>
-      {lines.length > 0 && <Divider />}
+      <Divider />
       {lines.map(([lineLabel, amountCents]) => (
         <AmountLine key={lineLabel} label={lineLabel} amountCents={amountCents} />
       ))}

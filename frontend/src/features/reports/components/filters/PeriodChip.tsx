@@ -13,10 +13,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Chip, createSubmitHandler, DateField, OptionSheet } from '@/components/ui';
+import { formatPeriod } from '@/features/finance/labels';
 import { formatMonthTitle } from '@/i18n';
 import { useToday } from '@/store';
 
-import { type FilterSelection, formatPeriod } from '../../model';
+import type { FilterSelection } from '../../model';
 import { FilterSheet } from './FilterSheet';
 
 interface CustomPeriodSheetProps {

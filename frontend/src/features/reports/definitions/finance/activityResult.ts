@@ -10,7 +10,7 @@ import {
   FORMATS,
   type ReportDefinition,
 } from '../../model';
-import { LEDGER_TABLES, listActivityTotals } from '../../repositories/ledgerRepository';
+import { FINANCE_REPORT_TABLES, listActivityTotals } from '../../repositories/ledgerRepository';
 import { groupByName } from '../groupByName';
 import { LABELS } from '../labels';
 import { calculateMargin, calculateResultCents, summarizeResult } from './resultSummary';
@@ -24,7 +24,7 @@ export const activityResultReport: ReportDefinition = {
   texts: TEXTS,
   filterNames: ['period', 'costCentreId'],
   includesFuture: true,
-  tableNames: LEDGER_TABLES,
+  tableNames: FINANCE_REPORT_TABLES,
   async build(scope, filters) {
     const { period, costCentreId } = filters;
     const totals = await listActivityTotals(scope, filters);

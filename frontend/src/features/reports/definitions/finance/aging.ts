@@ -17,7 +17,7 @@ import {
   type ReportScope,
 } from '../../model';
 import {
-  LEDGER_TABLES,
+  FINANCE_REPORT_TABLES,
   listOpenEntries,
   type OpenEntry,
 } from '../../repositories/ledgerRepository';
@@ -92,7 +92,7 @@ export const overduePayablesReport: ReportDefinition = {
   icon: 'alarm-outline',
   texts: PAYABLE_TEXTS,
   filterNames: ['lotId', 'costCentreId'],
-  tableNames: LEDGER_TABLES,
+  tableNames: FINANCE_REPORT_TABLES,
   async build(scope, filters) {
     const entries = (await listAgedEntries(scope, filters, 'payable')).filter(isOverdue);
     return {
@@ -116,7 +116,7 @@ export const receivablesReport: ReportDefinition = {
   icon: 'receipt-outline',
   texts: RECEIVABLE_TEXTS,
   filterNames: ['lotId', 'costCentreId'],
-  tableNames: LEDGER_TABLES,
+  tableNames: FINANCE_REPORT_TABLES,
   async build(scope, filters) {
     const entries = await listAgedEntries(scope, filters, 'receivable');
     return {

@@ -16,7 +16,7 @@ import {
   NOT_APPLICABLE,
   type ReportDefinition,
 } from '../../model';
-import { LEDGER_TABLES } from '../../repositories/ledgerRepository';
+import { FINANCE_REPORT_TABLES } from '../../repositories/ledgerRepository';
 import { loadNameLookup } from '../../repositories/nameLookup';
 import { joinNotices, LABELS } from '../labels';
 
@@ -46,7 +46,7 @@ export const animalResultReport: ReportDefinition = {
   texts: TEXTS,
   filterNames: ['period', 'lotId', 'category'],
   defaultPeriod: 'last12Months',
-  tableNames: LEDGER_TABLES,
+  tableNames: FINANCE_REPORT_TABLES,
   async build(scope, { period, lotId, category }) {
     const { results, unallocatedCents } = await listAnimalResults(scope, { endDate: scope.today });
     const getLotName = await loadNameLookup(scope, 'lots');

@@ -16,7 +16,7 @@ import {
   type ReportScope,
   type ValueFormat,
 } from '../../model';
-import { LEDGER_TABLES, listLotExpenses } from '../../repositories/ledgerRepository';
+import { FINANCE_REPORT_TABLES, listLotExpenses } from '../../repositories/ledgerRepository';
 import { loadNameLookup } from '../../repositories/nameLookup';
 import { listStockFlows } from '../../repositories/productionRepository';
 import { defineLotColumn } from '../columns';
@@ -80,7 +80,7 @@ export const arrobaCostReport: ReportDefinition = {
   texts: TEXTS,
   filterNames: ['period', 'lotId', 'costCentreId'],
   defaultPeriod: 'last12Months',
-  tableNames: LEDGER_TABLES,
+  tableNames: FINANCE_REPORT_TABLES,
   async build(scope, filters) {
     const lots = await listLotCosts(scope, filters);
     const getLotName = await loadNameLookup(scope, 'lots');

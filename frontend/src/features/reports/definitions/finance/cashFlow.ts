@@ -17,7 +17,7 @@ import {
 } from '../../model';
 import {
   type DailyCashFlow,
-  LEDGER_TABLES,
+  FINANCE_REPORT_TABLES,
   listDailyCashFlows,
 } from '../../repositories/ledgerRepository';
 import { LABELS } from '../labels';
@@ -103,7 +103,7 @@ export const cashFlowReport: ReportDefinition = {
   texts: TEXTS,
   filterNames: ['period'],
   includesFuture: true,
-  tableNames: LEDGER_TABLES,
+  tableNames: FINANCE_REPORT_TABLES,
   async build(scope, filters) {
     const { period } = filters;
     const statement = await getStatementSummary(scope, { period, accountId: null });

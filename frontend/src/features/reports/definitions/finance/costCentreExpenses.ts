@@ -14,7 +14,7 @@ import {
   FORMATS,
   type ReportDefinition,
 } from '../../model';
-import { LEDGER_TABLES } from '../../repositories/ledgerRepository';
+import { FINANCE_REPORT_TABLES } from '../../repositories/ledgerRepository';
 import { LABELS } from '../labels';
 
 const TEXTS = t('reports.finance.costCentres', { returnObjects: true });
@@ -77,7 +77,7 @@ export const costCentreExpensesReport: ReportDefinition = {
   texts: TEXTS,
   filterNames: ['period', 'costCentreId'],
   includesFuture: true,
-  tableNames: LEDGER_TABLES,
+  tableNames: FINANCE_REPORT_TABLES,
   async build(scope, { period, costCentreId }) {
     const summary = await getCostCentreSummary(scope, { period });
     const groups = rankByExpense(

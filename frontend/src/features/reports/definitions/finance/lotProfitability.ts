@@ -15,7 +15,7 @@ import {
   getLotLink,
   type ReportDefinition,
 } from '../../model';
-import { LEDGER_TABLES, summarizeLotSources } from '../../repositories/ledgerRepository';
+import { FINANCE_REPORT_TABLES, summarizeLotSources } from '../../repositories/ledgerRepository';
 import { LABELS } from '../labels';
 import { animalResultReport } from './animalResult';
 import { summarizeResult } from './resultSummary';
@@ -56,7 +56,7 @@ export const lotProfitabilityReport: ReportDefinition = {
   texts: TEXTS,
   filterNames: ['period', 'lotId', 'costCentreId'],
   includesFuture: true,
-  tableNames: LEDGER_TABLES,
+  tableNames: FINANCE_REPORT_TABLES,
   async build(scope, filters) {
     const { period, lotId, costCentreId } = filters;
     const lots = await listLotProfitability(scope, filters);

@@ -18,7 +18,7 @@ import {
   type ReportTable,
   type ReportValue,
 } from '../../model';
-import { LEDGER_TABLES } from '../../repositories/ledgerRepository';
+import { FINANCE_REPORT_TABLES } from '../../repositories/ledgerRepository';
 import { LABELS } from '../labels';
 
 const TEXTS = t('reports.finance.statement', { returnObjects: true });
@@ -97,7 +97,7 @@ export const statementReport: ReportDefinition = {
   texts: TEXTS,
   filterNames: ['period', 'accountId'],
   defaultPeriod: 'last30Days',
-  tableNames: LEDGER_TABLES,
+  tableNames: FINANCE_REPORT_TABLES,
   async build(scope, filters) {
     const { lines, openingCents, incomeCents, expenseCents, transferCents, closingCents } =
       await getStatement(scope, filters);
