@@ -68,8 +68,9 @@ test('an invited worker creates an account from the shared message', async ({
   await workerDevice.tap('Criar conta e entrar');
 
   await expect(
-    workerDevice.page.getByRole('button', { name: /Fazenda Teste.*Vaqueiro/ }),
+    workerDevice.page.getByRole('button', { name: 'Fazenda aberta: Fazenda Teste' }),
   ).toBeVisible();
+  await expect(workerDevice.page.getByRole('tab')).toHaveText([/Campo/, /Mais/]);
 });
 
 test('a signed-in user joins a farm with a code', async ({ owner, farm, pool, launchDevice }) => {

@@ -34,6 +34,11 @@ function joinAndSignIn(url: string, data: InviteSignUpRequest | InviteSignInRequ
   return async (dispatch, _getState, { httpClient }) => {
     const response = await httpClient.request({ method: 'POST', url, data }, sessionResponseSchema);
     await dispatch(startSession(response, data.password));
+    // The response does not say which of several farms is the invite's.
+    const [farm, ...otherFarms] = response.farms;
+    if (farm && otherFarms.length === 0) {
+      await dispatch(openFarm(farm.id));
+    }
   };
 }
 
