@@ -54,6 +54,33 @@ describe('gain by lot', () => {
     expect(report.listCells('Lote', 'Ganho', 'Diárias')).toEqual([['Engorda', 45, 30]]);
   });
 
+  it('sums both stays of an animal that returned to a lot', async () => {
+    const farm = await createTestFarm();
+    const lotId = await insertLot(farm.phone, { name: 'Engorda' });
+    const otherLotId = await insertLot(farm.phone, { name: 'Enfermaria' });
+    const animalId = await insertAnimal(farm.phone, { lotId, weightKg: 400 });
+    for (const [date, weightKg, toLotId] of [
+      ['2027-01-11', 410, otherLotId],
+      ['2027-01-21', 405, lotId],
+    ]) {
+      await insertWeighing(farm.phone, animalId, date, weightKg);
+      await recordMovement(farm.phone, {
+        animalIds: [animalId],
+        reason: 'transfer',
+        date,
+        toLotId,
+      });
+    }
+    await insertWeighing(farm.phone, animalId, '2027-01-31', 425);
+
+    const report = await readReport(farm.phone, 'lotGain');
+
+    expect(report.listCells('Lote', 'Ganho', 'Diárias')).toEqual([
+      ['Engorda', 30, 20],
+      ['Enfermaria', -5, 10],
+    ]);
+  });
+
   it('gives the gain from before any lot to the first lot', async () => {
     const report = await readReport((await createFarmWithLateLot()).phone, 'lotGain');
 
