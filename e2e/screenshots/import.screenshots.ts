@@ -117,4 +117,11 @@ test('questions about an irregular sheet', async ({ nodePhone, openDevice }) => 
   await device.tap('Voltar');
   await device.getText('O que é “Descarte”?').scrollIntoViewIfNeeded();
   await device.saveScreenshots('import-category-answer');
+
+  await device.tap('Piquete padrão');
+  await device.saveScreenshots('import-default-paddock');
+  await device.tap('Novo piquete');
+  await device.fill('Nome', 'Várzea');
+  await device.confirm('Salvar');
+  await expect(device.page.getByRole('button', { name: 'Piquete padrão Várzea' })).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup, SectionLabel } from '@/components/ui';
+import { NewNameSheet } from '@/features/herd/components/pickers/NewNameSheet';
 import { useNameOptions } from '@/features/herd/hooks/useNameOptions';
 import { formatDate } from '@/i18n';
 import { usePlatformComponents } from '@/platform/PlatformContext';
@@ -49,13 +50,32 @@ function DefaultNameRow({
 }: SettingsProps & (typeof NAME_DEFAULTS)[number]): ReactNode {
   const { t } = useTranslation();
   const options = useNameOptions(tableName).map(({ label }) => ({ value: label, label }));
+  const [isCreating, setIsCreating] = useState(false);
+
+  function selectName(name: string | null): void {
+    onChange({ ...settings, [setting]: name ?? undefined });
+  }
+
   return (
-    <OptionRow
-      label={t(`herdImport.defaults.${field}`)}
-      options={[{ value: null, label: t('herdImport.defaults.none') }, ...options]}
-      value={settings[setting] ?? null}
-      onSelect={(name) => onChange({ ...settings, [setting]: name ?? undefined })}
-    />
+    <>
+      <OptionRow
+        label={t(`herdImport.defaults.${field}`)}
+        options={[{ value: null, label: t('herdImport.defaults.none') }, ...options]}
+        value={settings[setting] ?? null}
+        onSelect={selectName}
+        createAction={{
+          label: t(`herd.named.${tableName}.create`),
+          onPress: () => setIsCreating(true),
+        }}
+      />
+      {isCreating && (
+        <NewNameSheet
+          tableName={tableName}
+          onCreate={(_rowId, name) => selectName(name)}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
+    </>
   );
 }
 

@@ -3,7 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import {
+  Button,
   Icon,
+  type LabeledAction,
   MAX_COMPACT_FONT_SCALE,
   OptionSheet,
   Text,
@@ -20,6 +22,8 @@ interface OptionRowProps<Value extends OptionValue> {
   options: readonly Option<Value>[];
   value: Value;
   onSelect: (value: Value) => void;
+  /** A button below the options. */
+  createAction?: LabeledAction;
 }
 
 interface ValueRowProps {
@@ -75,10 +79,22 @@ export function OptionRow<Value extends OptionValue>({
   label,
   description,
   hint = description,
+  createAction,
   ...listProps
 }: OptionRowProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const { options, value } = listProps;
+  const footer = createAction && (
+    <Button
+      variant="outline"
+      icon="add"
+      label={createAction.label}
+      onPress={() => {
+        setIsOpen(false);
+        return createAction.onPress();
+      }}
+    />
+  );
   return (
     <>
       <ValueRow
@@ -93,6 +109,7 @@ export function OptionRow<Value extends OptionValue>({
         subtitle={hint}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
+        footer={footer}
         {...listProps}
       />
     </>

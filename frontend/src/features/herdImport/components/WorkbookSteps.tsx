@@ -5,6 +5,7 @@ import {
   type Sheet,
 } from '@aboio/domain/herdImport';
 import { usePreventRemove } from '@react-navigation/native';
+import { without } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 
 import { useActiveFarmId } from '@/store';
@@ -33,6 +34,7 @@ export function WorkbookSteps({ workbook, onChangeFile }: WorkbookStepsProps): R
   const [source, setSource] = useState(() => suggestSource(workbook.sheets));
   // Kept while a changed setting is previewed, so that the columns step does not flash.
   const [plan, setPlan] = useState<ImportPlan>();
+  const [importedSheets, setImportedSheets] = useState<Sheet[]>([]);
   const [progress, setProgress] = useState(0);
   const [previewImport, preview] = usePreviewImportMutation();
   const [importSheet, result] = useImportSheetMutation();
@@ -51,6 +53,11 @@ export function WorkbookSteps({ workbook, onChangeFile }: WorkbookStepsProps): R
     setPlan(data);
   }
 
+  function openNextSheet(remainingSheets: [Sheet, ...Sheet[]]): void {
+    setImportedSheets([...importedSheets, source.sheet]);
+    editSource(suggestSource(remainingSheets));
+  }
+
   function startImport(): void {
     setProgress(0);
     void importSheet({ farmId, ...source, onProgress: setProgress });
@@ -66,14 +73,12 @@ export function WorkbookSteps({ workbook, onChangeFile }: WorkbookStepsProps): R
   });
 
   if (result.isSuccess) {
-    const [nextSheet, ...laterSheets] = workbook.sheets.filter((sheet) => sheet !== source.sheet);
+    const [nextSheet, ...laterSheets] = without(workbook.sheets, source.sheet, ...importedSheets);
     return (
       <ResultStep
         {...stepProps}
         plan={result.data}
-        onImportAnotherSheet={
-          nextSheet && (() => editSource(suggestSource([nextSheet, ...laterSheets])))
-        }
+        onImportAnotherSheet={nextSheet && (() => openNextSheet([nextSheet, ...laterSheets]))}
       />
     );
   }

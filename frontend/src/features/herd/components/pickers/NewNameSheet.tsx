@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
 
 import { ChoiceField, FormSheet, TextField } from '@/components/ui';
 import { useActiveFarmId } from '@/store';
@@ -15,7 +16,7 @@ const formSchema = lotTable.fields.pick({ name: true, purpose: true });
 
 interface NewNameSheetProps {
   tableName: NamedTableName;
-  onCreate: (rowId: string) => void;
+  onCreate: (rowId: string, name: string) => void;
   onClose: () => void;
 }
 
@@ -29,15 +30,16 @@ export function NewNameSheet({ tableName, onCreate, onClose }: NewNameSheetProps
     defaultValues: { name: '', purpose: 'outro' as const },
   });
 
+  async function saveRow(values: z.output<typeof formSchema>): Promise<void> {
+    const rowId = await findOrCreateRow({ farmId, tableName, ...values }).unwrap();
+    onCreate(rowId, values.name);
+  }
+
   return (
     <FormSheet
       form={form}
       title={t(`herd.named.${tableName}.create`)}
-      onSubmit={(values) =>
-        findOrCreateRow({ farmId, tableName, ...values })
-          .unwrap()
-          .then(onCreate)
-      }
+      onSubmit={saveRow}
       onClose={onClose}
     >
       <TextField control={form.control} name="name" label={t('herd.labels.name')} autoFocus />
