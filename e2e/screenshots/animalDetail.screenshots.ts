@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures.ts';
-import { getAnimalRows } from '../support/herdSteps.ts';
+import { getAnimalRows, getValue } from '../support/herdSteps.ts';
 import { saveQueryStates, saveSubmitStates } from '../support/screenshots.ts';
 import { createSeededRanch } from './createSeededRanch.ts';
 
@@ -25,6 +25,7 @@ test('a steer and its weighing', async ({ device }) => {
   await expect(device.getText('Confirmar peso')).toBeVisible();
   await device.saveScreenshots('weighing-confirmation');
   await device.confirm('Confirmar peso');
+  await expect(getValue(device, 'Peso ')).toContainText('812,5');
   await device.saveScreenshots('weighing-saved');
   await device.tap('Pesagem · 812,5');
   await expect(device.getText(/^Pesou/)).toBeVisible();

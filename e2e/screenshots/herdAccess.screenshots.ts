@@ -30,6 +30,7 @@ test('a member who may only view the herd', async ({ openDevice, createMember })
 test('an expired subscription', async ({ device }) => {
   await device.runControl('subscription.expire');
   await device.launch();
+  await device.getText('Assinatura vencida').waitFor();
   await saveHerdScreens(device, 'read-only');
 
   await device.tap('Voltar');

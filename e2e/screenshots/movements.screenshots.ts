@@ -27,9 +27,6 @@ test('movement forms', async ({ nodePhone, openDevice }) => {
   await device.tap('Histórico');
   await device.getText('Nenhuma movimentação').waitFor();
   await device.saveScreenshots('movement-history-empty');
-  await device.select('Lote', 'Cria');
-  await device.getText('com estes filtros').waitFor();
-  await device.saveScreenshots('movement-history-no-results');
 
   for (const [label, name] of [
     ['compra', 'purchase'],
@@ -77,6 +74,9 @@ test('movement forms', async ({ nodePhone, openDevice }) => {
   await device.confirm('Cancelar');
 
   await device.tap('Voltar');
+  await device.select('Motivo', 'Venda');
+  await device.getText('com estes filtros').waitFor();
+  await device.saveScreenshots('movement-history-no-results');
   await device.tap('Nova movimentação');
   await device.tap('Registrar venda');
   await device.openTab('Lote todo');

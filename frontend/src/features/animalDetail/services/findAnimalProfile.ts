@@ -27,10 +27,10 @@ export async function findAnimalProfile(
   if (!animal) {
     return null;
   }
-  return {
-    animal,
-    weights: await listDailyWeights(scope, animal.id),
-    dam: animal.damId === null ? null : await findAnimal(scope, animal.damId),
-    offspring: await listOffspring(scope, animal.id),
-  };
+  const [weights, dam, offspring] = await Promise.all([
+    listDailyWeights(scope, animal.id),
+    animal.damId === null ? null : findAnimal(scope, animal.damId),
+    listOffspring(scope, animal.id),
+  ]);
+  return { animal, weights, dam, offspring };
 }

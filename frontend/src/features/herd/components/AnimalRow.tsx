@@ -9,8 +9,8 @@ import {
   type ListRowProps,
   StatusPill,
   Text,
-  useFontScale,
 } from '@/components/ui';
+import { useIsTallScreen } from '@/hooks/useIsTallScreen';
 import { formatAdg, formatNumber, joinDetails, UNKNOWN_VALUE } from '@/i18n';
 import { useToday } from '@/store';
 
@@ -45,8 +45,8 @@ function AnimalFigures({ animal, showsGain }: AnimalProps & { showsGain: boolean
 export function AnimalRow({ animal, ...rowProps }: AnimalProps & Partial<ListRowProps>): ReactNode {
   const today = useToday();
   const isCheckbox = rowProps.isChecked !== undefined;
-  // With large text, the gain does not fit on the line of a checkbox.
-  const showsGain = useFontScale() <= 1 || !isCheckbox;
+  // On a small phone or with large text, the gain does not fit beside a checkbox.
+  const showsGain = useIsTallScreen() || !isCheckbox;
   const description = joinDetails(formatCategory(animal.category, animal.sex), animal.breedName);
   const identity = joinDetails(!canPrintOnEarTag(animal.tag) && animal.tag, animal.name);
   const details = joinDetails(

@@ -86,13 +86,16 @@ function DuplicatesBody(): ReactNode {
   if (!pairs) return <ListSkeleton />;
   if (pairs.length > 0) return <DuplicateList pairs={pairs} />;
   return (
-    <EmptyView
-      icon="checkmark"
-      title={t('herd.duplicates.emptyTitle')}
-      message={t('herd.duplicates.emptyMessage')}
-    >
-      <Button label={t('herd.duplicates.backToHerd')} onPress={() => navigation.goBack()} />
-    </EmptyView>
+    <>
+      <EmptyView
+        icon="checkmark"
+        title={t('herd.duplicates.emptyTitle')}
+        message={t('herd.duplicates.emptyMessage')}
+      />
+      <ActionBar>
+        <Button label={t('herd.duplicates.backToHerd')} onPress={() => navigation.goBack()} />
+      </ActionBar>
+    </>
   );
 }
 

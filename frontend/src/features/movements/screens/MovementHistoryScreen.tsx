@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -11,6 +11,7 @@ import {
   QueryErrorView,
   Screen,
   ScreenHeader,
+  ScrollBody,
 } from '@/components/ui';
 import { useNameOptions } from '@/features/herd/hooks/useNameOptions';
 import { usePagedItems } from '@/hooks/usePagedItems';
@@ -38,21 +39,6 @@ export function MovementHistoryScreen(): ReactNode {
     setLotId(null);
   }
 
-  function renderEmptyState(): ReactElement {
-    if (query.error) return <QueryErrorView error={query.error} onRetry={query.refetch} />;
-    if (!movements) return <ListSkeleton isPadded={false} />;
-    if (reason ?? lotId) {
-      return <NoResultsView message={t('movements.history.noResults')} onClear={clearFilters} />;
-    }
-    return (
-      <EmptyView
-        icon="swap-horizontal"
-        title={t('movements.history.emptyTitle')}
-        message={t('movements.history.emptyMessage')}
-      />
-    );
-  }
-
   const filters = (
     <ChipRow>
       <FilterChip
@@ -72,19 +58,41 @@ export function MovementHistoryScreen(): ReactNode {
       />
     </ChipRow>
   );
-  return (
-    <Screen>
-      <ScreenHeader title={t('movements.history.title')} />
+
+  function renderBody(): ReactNode {
+    if (query.error) return <QueryErrorView error={query.error} onRetry={query.refetch} />;
+    if (movements?.length === 0 && reason === null && lotId === null) {
+      return (
+        <ScrollBody onRefresh={syncNow}>
+          <EmptyView
+            icon="swap-horizontal"
+            title={t('movements.history.emptyTitle')}
+            message={t('movements.history.emptyMessage')}
+          />
+        </ScrollBody>
+      );
+    }
+    const noResults = (
+      <NoResultsView message={t('movements.history.noResults')} onClear={clearFilters} />
+    );
+    return (
       <CardList
-        items={query.error ? [] : (movements ?? [])}
+        items={movements ?? []}
         getKey={(movement) => movement.id}
         renderItem={(movement) => <MovementRow movement={movement} />}
         getSection={({ date }) => ({ title: formatMonthTitle(date) })}
         header={filters}
-        empty={renderEmptyState()}
+        empty={movements ? noResults : <ListSkeleton isPadded={false} />}
         {...pagingProps}
         onRefresh={syncNow}
       />
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('movements.history.title')} />
+      {renderBody()}
       {canRecord && <NewMovementAction />}
     </Screen>
   );

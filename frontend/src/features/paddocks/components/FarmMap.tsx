@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionBar, IconButton, ListRow, RowGroup, useToast } from '@/components/ui';
+import { useIsTallScreen } from '@/hooks/useIsTallScreen';
 import { useAppNavigation } from '@/navigation/routes';
 import { usePlatformComponents, usePlatformServices } from '@/platform/PlatformContext';
 
@@ -34,6 +35,7 @@ export function FarmMap({
   const { showToast } = useToast();
   const { locationProvider } = usePlatformServices();
   const { SatelliteMap } = usePlatformComponents();
+  const isTall = useIsTallScreen();
   const [selectedId, setSelectedId] = useState(initialPaddockId);
   const [position, setPosition] = useState<Coordinates | null>(null);
   const [showsPoints, setShowsPoints] = useState(true);
@@ -83,7 +85,7 @@ export function FarmMap({
         </MapControls>
         <View className="absolute inset-x-4 bottom-8">
           <RowGroup>
-            {selectedPaddock && <PaddockRow paddock={selectedPaddock} />}
+            {selectedPaddock && <PaddockRow paddock={selectedPaddock} isCompact={!isTall} />}
             {selectedPoint && (
               <ListRow
                 icon={selectedPoint.icon}

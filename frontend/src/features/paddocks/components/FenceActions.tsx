@@ -47,14 +47,12 @@ export function FenceActions({ paddockId, vertexCount }: FenceActionsProps): Rea
         <View className="flex-row gap-2">
           <Button
             variant="outline"
-            icon="arrow-undo-outline"
             label={t('paddocks.fence.removeLast')}
             onPress={() => truncateFenceDraft({ ...ids, vertexCount: vertexCount - 1 }).unwrap()}
             className="flex-1"
           />
           <Button
             variant="outline"
-            icon="checkmark"
             label={t('paddocks.fence.finish')}
             isDisabled={vertexCount < MIN_VERTEX_COUNT}
             onPress={savePolygon}

@@ -25,7 +25,13 @@ function formatStocking(paddock: PaddockSummary): string {
   );
 }
 
-export function PaddockRow({ paddock }: { paddock: PaddockSummary }): ReactNode {
+interface PaddockRowProps {
+  paddock: PaddockSummary;
+  /** Leaves out the stocking and weight lines. */
+  isCompact?: boolean;
+}
+
+export function PaddockRow({ paddock, isCompact }: PaddockRowProps): ReactNode {
   const navigation = useAppNavigation();
   const today = useToday();
   const tone = getOccupancyTone(paddock);
@@ -49,10 +55,14 @@ export function PaddockRow({ paddock }: { paddock: PaddockSummary }): ReactNode 
       trailing={paddock.headCount > 0 ? figures : undefined}
       onPress={() => navigation.navigate('PaddockDetail', { paddockId: paddock.id })}
     >
-      <Text variant="caption" color="muted" className="mt-0.5">
-        {formatStocking(paddock)}
-      </Text>
-      <WeightLine totals={paddock} />
+      {!isCompact && (
+        <>
+          <Text variant="caption" color="muted" className="mt-0.5">
+            {formatStocking(paddock)}
+          </Text>
+          <WeightLine totals={paddock} />
+        </>
+      )}
     </ListRow>
   );
 }

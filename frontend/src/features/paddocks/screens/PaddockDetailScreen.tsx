@@ -71,7 +71,7 @@ export function PaddockDetailScreen(): ReactNode {
           {!isDeleted && (
             <Button
               variant={isOccupied ? 'outline' : 'primary'}
-              icon="enter-outline"
+              icon={isOccupied ? undefined : 'enter-outline'}
               label={t('paddocks.detail.moveIn')}
               onPress={() => navigation.navigate('MovementForm', { toPaddockId: paddockId })}
               className="flex-1"
@@ -79,7 +79,6 @@ export function PaddockDetailScreen(): ReactNode {
           )}
           {isOccupied && (
             <Button
-              icon="exit-outline"
               label={t('paddocks.detail.moveOut')}
               onPress={() => navigation.navigate('MovementForm', { paddockId })}
               className="flex-1"

@@ -65,7 +65,6 @@ export function SelectionBar({ animalIds, onClose }: SelectionBarProps): ReactNo
         onPress={onClose}
       />
       <Button
-        icon="swap-horizontal"
         label={t('herd.selection.move', { count })}
         isDisabled={count === 0}
         onPress={() => openForm(() => navigation.navigate('MovementForm', { animalIds }))}
