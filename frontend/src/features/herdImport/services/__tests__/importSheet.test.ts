@@ -1,4 +1,4 @@
-import { animalTable, lotTable, movementTable } from '@aboio/domain/herd';
+import { animalTable, lotTable } from '@aboio/domain/herd';
 import { countOutcomes } from '@aboio/domain/herdImport';
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
