@@ -26,6 +26,12 @@ it('matches the weights on and between the bounds', async () => {
   expect(await listTags({ minWeightKg: 450, maxWeightKg: 500 })).toEqual(['450', '500']);
 });
 
+it('leaves out an animal with no weight when the lower bound is zero', async () => {
+  await insertAnimal(phone, { tag: 'weighed', weightKg: 300 });
+
+  expect(await listTags({ minWeightKg: 0 })).toEqual(['weighed']);
+});
+
 it('matches the ages from 7 completed months to the day before 9', async () => {
   for (const birthDate of ['2026-06-15', '2026-06-16', '2026-08-15', '2026-08-16']) {
     await insertAnimal(phone, { tag: birthDate, birthDate });
