@@ -70,6 +70,13 @@ test('empty and denied states', async ({ device }) => {
   await saveScreenshotsWithText(device, 'reading-form-new-paddock', 'GPS com precisão');
 });
 
+test('trough round states', async ({ device }) => {
+  await saveQueryStates(device, 'reading-round', () =>
+    device.runControl('navigation.reset', '{"name":"TroughRound"}'),
+  );
+  await device.saveScreenshots('reading-round-empty');
+});
+
 test('draft and failed upload', async ({ nodePhone, openDevice }) => {
   await insertGrazingLot(nodePhone);
   const device = await openDevice();
