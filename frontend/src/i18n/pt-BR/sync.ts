@@ -65,6 +65,7 @@ export const sync = {
     dismissAll: 'Dispensar todos',
   },
   changes: { create: '{{label}}', update: '{{label}} · alteração', delete: '{{label}} · exclusão' },
+  siblings: 'e mais {{count, number}}',
   values: {
     record: 'Registro',
     otherField: 'Outra informação',

@@ -6,7 +6,7 @@ import type { StoredOperation } from '@/database/operationLog';
 import { joinDetails, t } from '@/i18n';
 import type { TableDescriber } from '@/registry/tableDescriber';
 
-import { listFirstOperations } from '../repositories/outboxRepository';
+import { countSiblingRows, listFirstOperations } from '../repositories/outboxRepository';
 import { type RowDescription, RowFormatter } from './RowFormatter';
 
 const MAX_GROUP_COUNT_PER_FARM = 20;
@@ -33,6 +33,7 @@ export async function describeOutbox(
         operation.rowId,
         operation.payload,
       );
+      const siblingCount = await countSiblingRows(farmScope, operation);
       changes.push({
         farmId: farm.id,
         operationGroupId: operation.operationGroupId,
@@ -40,7 +41,11 @@ export async function describeOutbox(
         errorCode: operation.errorCode,
         icon,
         label: t(`sync.changes.${getWriteKind(operation)}`, { label }),
-        summary: joinDetails(summary, farm.id !== scope.farmId && farm.name),
+        summary: joinDetails(
+          summary,
+          siblingCount > 0 && t('sync.siblings', { count: siblingCount }),
+          farm.id !== scope.farmId && farm.name,
+        ),
       });
     }
   }
