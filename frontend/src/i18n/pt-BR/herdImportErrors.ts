@@ -89,8 +89,8 @@ export const rowErrors = {
     title: 'Brinco de animal que já saiu',
     detail: 'ele saiu em {{value}}; se este é outro, cadastre-o com “Reutilizar brinco”',
   },
-  tag_zeros_missing: {
-    title: 'Brinco sem os zeros',
+  tag_reformatted: {
+    title: 'Brinco escrito de outro jeito',
     detail:
       'se é o {{value}} do rebanho, escreva-o assim, como texto; se é outro, cadastre-o no app',
   },

@@ -2,6 +2,7 @@ import { createTagKey } from '../herd/index.ts';
 import type { ParsedRow } from './parseSheet.ts';
 import type { HerdAnimal } from './plan.ts';
 import { RowError } from './RowError.ts';
+import { listTagSpellings } from './tagSpellings.ts';
 
 const PADDED_TAG_PATTERN = /^0+(\d+)$/;
 
@@ -40,12 +41,20 @@ export class HerdIndex {
     if (matches.length > 1) {
       throw new RowError('tag_ambiguous');
     }
-    // A spreadsheet program saves the tag 007 as 7, which would register its animal again.
-    const paddedTag = this.paddedTagsByNumber.get(tag);
-    if (matches.length === 0 && paddedTag !== undefined) {
-      throw new RowError('tag_zeros_missing', { value: paddedTag });
+    if (matches.length === 0) {
+      this.assertNotReformatted(tag);
     }
     return matches[0];
+  }
+
+  /** A spreadsheet saves 007 as 7, or 1234 as 1.234, which would register the animal again. */
+  private assertNotReformatted(tag: string): void {
+    for (const spelling of listTagSpellings(tag)) {
+      const storedTag = this.listByTag(spelling)[0]?.tag ?? this.paddedTagsByNumber.get(spelling);
+      if (storedTag !== undefined) {
+        throw new RowError('tag_reformatted', { value: storedTag });
+      }
+    }
   }
 
   private listByEid(eid: string): HerdAnimal[] {

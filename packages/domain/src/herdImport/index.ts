@@ -9,4 +9,5 @@ export * from './settings.ts';
 export * from './sheet.ts';
 export * from './suggestSettings.ts';
 export * from './table.ts';
+export * from './tagSpellings.ts';
 export * from './unmappedColumns.ts';

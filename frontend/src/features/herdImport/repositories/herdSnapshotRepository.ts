@@ -1,5 +1,10 @@
 import { createTagKey } from '@aboio/domain/herd';
-import type { HerdAnimal, HerdSnapshot, HerdWeighing } from '@aboio/domain/herdImport';
+import {
+  type HerdAnimal,
+  type HerdSnapshot,
+  type HerdWeighing,
+  listTagSpellings,
+} from '@aboio/domain/herdImport';
 
 import type { FarmScope } from '@/database/context';
 import { listSelectableRows } from '@/features/herd/repositories/nameRepository';
@@ -17,6 +22,7 @@ async function listAnimals(
   { database, farmId }: FarmScope,
   { tags, eids }: Identifiers,
 ): Promise<HerdAnimal[]> {
+  const tagKeys = tags.flatMap(listTagSpellings).map(createTagKey);
   // The unary plus stops the planner from choosing an index on farmId, which matches most rows.
   const rows = await database.getAll<AnimalRow>(
     `SELECT id, tag, eid, name, sex, category, birthDate, breedId, origin, damId, sisbov, notes,
@@ -26,7 +32,7 @@ async function listAnimals(
          OR (tagKey GLOB '0*' AND ltrim(tagKey, '0') IN (SELECT value FROM json_each(:tagKeys)))
          OR eid IN (SELECT value FROM json_each(:eids)))
        AND +farmId = :farmId AND status <> 'deleted'`,
-    { farmId, tagKeys: JSON.stringify(tags.map(createTagKey)), eids: JSON.stringify(eids) },
+    { farmId, tagKeys: JSON.stringify(tagKeys), eids: JSON.stringify(eids) },
   );
   return rows.map((row) => ({ ...row, isBirthDateEstimated: row.isBirthDateEstimated === 1 }));
 }

@@ -35,12 +35,17 @@ it('leaves a sold animal unchanged by a row that agrees with it', async () => {
   expect(rows).toMatchObject([{ outcome: 'unchanged' }]);
 });
 
-it('does not register 007 again when its zeros were dropped', async () => {
-  await insertAnimal(phone, { ...STEER, tag: '007' });
+it.each([
+  ['007', '7'],
+  ['1234', '1.234'],
+  ['1234', '1,234'],
+  ['1.234', '1234'],
+])('does not register %s again when the file spells it %s', async (storedTag, fileTag) => {
+  await insertAnimal(phone, { ...STEER, tag: storedTag });
 
-  const { rows } = await importContent(phone, 'brinco;categoria\n7;Boi');
+  const { rows } = await importContent(phone, `brinco;categoria\n${fileTag};Boi`);
 
-  expect(rows).toMatchObject([{ errorCode: 'tag_zeros_missing', parameters: { value: '007' } }]);
+  expect(rows).toMatchObject([{ errorCode: 'tag_reformatted', parameters: { value: storedTag } }]);
 });
 
 it('keeps a known birth date when the sheet has only the year', async () => {
