@@ -1,7 +1,7 @@
 import { utc } from '@date-fns/utc';
 import { addMonths } from 'date-fns/addMonths';
 import { millisecondsInDay } from 'date-fns/constants';
-import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { z } from 'zod';
 
 /** A day as `YYYY-MM-DD`, with no time zone. Text order is chronological order. */
@@ -25,8 +25,14 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
   return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
+/**
+ * A month from 31 January ends on 1 March, so subtracting the count from `endDate` never passes
+ * `startDate`. `differenceInMonths` breaks that at the end of February.
+ */
 export function countCompletedMonths(startDate: CalendarDate, endDate: CalendarDate): number {
-  return differenceInMonths(endDate, startDate, { in: utc });
+  const monthCount = differenceInCalendarMonths(endDate, startDate, { in: utc });
+  const isLastMonthComplete = utc(endDate).getDate() >= utc(startDate).getDate();
+  return Math.max(0, isLastMonthComplete ? monthCount : monthCount - 1);
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {

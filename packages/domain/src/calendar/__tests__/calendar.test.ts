@@ -24,6 +24,13 @@ describe('calendar dates', () => {
     expect(countCompletedMonths('2024-01-15', endDate)).toBe(expected);
   });
 
+  it.each([
+    ['2027-02-28', 12],
+    ['2027-03-01', 13],
+  ])('counts completed months from 2026-01-31 to %s', (endDate, expected) => {
+    expect(countCompletedMonths('2026-01-31', endDate)).toBe(expected);
+  });
+
   it('rejects a day that the month does not have', () => {
     expect(calendarDateSchema.safeParse('2027-02-30').success).toBe(false);
   });
