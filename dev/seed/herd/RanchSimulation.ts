@@ -9,6 +9,7 @@ import type { Random } from '../Random.ts';
 import { COHORT_PLANS, type CohortPlan, HISTORY_DAY_COUNT } from './ranchPlan.ts';
 
 const ROTATION_INTERVAL_DAYS = 70;
+const CAUSES_OF_ANY_CATEGORY = DEATH_CAUSES.filter((cause) => cause !== 'calving');
 const DAILY_DEATH_PROBABILITY = 0.015 / 365;
 const DRY_SEASON_MONTHS = ['06', '07', '08', '09'];
 
@@ -94,7 +95,7 @@ export class RanchSimulation {
     if (this.random.nextBoolean(animals.length * DAILY_DEATH_PROBABILITY)) {
       this.removeAnimals([this.random.pickItem(animals)], {
         reason: 'death',
-        deathCause: this.random.pickItem(DEATH_CAUSES),
+        deathCause: this.random.pickItem(CAUSES_OF_ANY_CATEGORY),
       });
     }
   }
