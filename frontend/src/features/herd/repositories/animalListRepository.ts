@@ -22,6 +22,8 @@ export interface AnimalFilter {
   category?: Category | null;
   sex?: Sex | null;
   birthDate?: typeof UNASSIGNED;
+  /** Matches any of these. Null stands for no origin. */
+  origins?: (string | null)[];
   /** Leaves out the animals that are still calves on this date. */
   breedingAgeDate?: CalendarDate;
   /** This and the following bounds are inclusive. An animal without the value matches none. */
@@ -107,6 +109,10 @@ function buildCondition(
       conditions.push(condition);
       parameters[field] = bound;
     }
+  }
+  if (filter.origins) {
+    conditions.push("ifnull(origin, '') IN (SELECT ifnull(value, '') FROM json_each(:origins))");
+    parameters.origins = JSON.stringify(filter.origins);
   }
   if (filter.breedingAgeDate) {
     conditions.push(IS_OF_BREEDING_AGE_SQL);

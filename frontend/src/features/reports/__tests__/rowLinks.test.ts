@@ -28,6 +28,14 @@ describe.each(['ageBands', 'composition', 'weightDistribution'])('%s', (reportId
   });
 });
 
+it('links each origin and breed to its animals, in or out of the herd', async () => {
+  const report = await readReport(phone, 'breedOriginGain');
+
+  const linkedCounts = await Promise.all(report.table.rows.map(countLinkedAnimals));
+
+  expect(linkedCounts).toEqual([2, 5, 2, 1]);
+});
+
 it('gives no link to a month of herd flow that has only registrations', async () => {
   const period = { startDate: '2027-01-01', endDate: '2027-02-28' };
 

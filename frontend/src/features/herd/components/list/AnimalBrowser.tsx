@@ -96,16 +96,18 @@ export function AnimalBrowser({
       />
       <ChipRow>
         <AnimalFilterChips filter={filter} fixedFilter={fixedFilter} onChange={setFilter} />
-        <FilterChip
-          label={t('herd.list.status')}
-          allLabel={t('herd.list.statuses.active')}
-          options={STATUS_FILTERS.map((value) => ({
-            value,
-            label: t(`herd.list.statuses.${value}`),
-          }))}
-          value={filter.status ?? null}
-          onChange={(status) => setFilter({ ...filter, status })}
-        />
+        {!fixedFilter?.status && (
+          <FilterChip
+            label={t('herd.list.status')}
+            allLabel={t('herd.list.statuses.active')}
+            options={STATUS_FILTERS.map((value) => ({
+              value,
+              label: t(`herd.list.statuses.${value}`),
+            }))}
+            value={filter.status ?? null}
+            onChange={(status) => setFilter({ ...filter, status })}
+          />
+        )}
       </ChipRow>
       {hasResults && isSelecting && (
         <>

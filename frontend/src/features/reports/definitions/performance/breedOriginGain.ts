@@ -1,5 +1,7 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy, uniq } from 'es-toolkit';
 
+import { UNASSIGNED } from '@/features/herd/animalQuery';
+import type { AnimalFilter } from '@/features/herd/repositories/animalListRepository';
 import { t } from '@/i18n';
 
 import {
@@ -7,6 +9,7 @@ import {
   buildTable,
   defineColumn,
   FORMATS,
+  getAnimalListLink,
   type ReportDefinition,
 } from '../../model';
 import {
@@ -34,9 +37,10 @@ function listSectionRows<Gain extends GroupGain>(
   section: string,
   gains: Gain[],
   getName: (gain: Gain) => string,
-): (GroupGain & { section: string; name: string })[] {
+  getFilter: (gains: Gain[]) => AnimalFilter,
+): (GroupGain & { section: string; name: string; filter: AnimalFilter })[] {
   return groupByName(gains, getName)
-    .map(({ name, items }) => ({ section, name, ...sumGains(items) }))
+    .map(({ name, items }) => ({ section, name, filter: getFilter(items), ...sumGains(items) }))
     .sort(compareGains);
 }
 
@@ -51,8 +55,18 @@ export const breedOriginGainReport: ReportDefinition = {
   async build(scope, filters) {
     const gains = await listBreedOriginGains(scope, filters);
     const getBreedName = await loadNameLookup(scope, 'breeds');
-    const breeds = listSectionRows(TEXTS.byBreed, gains, (gain) => getBreedName(gain.breedId));
-    const origins = listSectionRows(TEXTS.byOrigin, gains, (gain) => gain.origin ?? TEXTS.noOrigin);
+    const breeds = listSectionRows(
+      TEXTS.byBreed,
+      gains,
+      (gain) => getBreedName(gain.breedId),
+      ([gain]) => ({ breedId: gain?.breedId ?? UNASSIGNED }),
+    );
+    const origins = listSectionRows(
+      TEXTS.byOrigin,
+      gains,
+      (gain) => gain.origin ?? TEXTS.noOrigin,
+      (items) => ({ origins: uniq(items.map((gain) => gain.origin)) }),
+    );
 
     return {
       ...summarizeGain(sumGains(gains)),
@@ -64,6 +78,9 @@ export const breedOriginGainReport: ReportDefinition = {
       }),
       table: buildTable([...origins, ...breeds], {
         title: TEXTS.table,
+        // Animals that gained in the lot may have moved on or left the herd since.
+        getLink: ({ name, filter }) =>
+          getAnimalListLink(name, filters, { ...filter, lotId: null, status: 'any' }),
         columns: [
           defineColumn('section', TEXTS.grouping, (row) => row.section),
           defineColumn('title', LABELS.name, (row) => row.name),
