@@ -81,14 +81,26 @@ export async function countOpeningHerd(scope: FarmScope, filters: HerdFilters): 
   return headCount;
 }
 
+// In the herd or lot when the period starts, or entering it during the period.
+const SELECT_EXPOSED_IN_HERD = `
+  SELECT animalId
+  FROM ${HERD_CHANGES}
+  WHERE startDate <= :endDate AND farmId = :farmId AND ${CATEGORY_CONDITION}
+  GROUP BY animalId
+  HAVING SUM(IIF(startDate < :startDate, change, change > 0)) > 0`;
+
+const SELECT_EXPOSED_IN_PADDOCK = `
+  SELECT DISTINCT animalId
+  FROM placements INDEXED BY placementsByPaddock
+  WHERE paddockId = :paddockId AND status = 'active' AND farmId = :farmId
+    AND startDate <= :endDate AND (endDate IS NULL OR endDate >= :startDate)
+    AND ${LOCATION_CONDITION} AND ${CATEGORY_CONDITION}`;
+
 /** Counts the animals that were present at any time in the period. */
 export async function countExposedAnimals(scope: FarmScope, filters: HerdFilters): Promise<number> {
   const { headCount } = await scope.database.getOne<{ headCount: number }>(
-    `SELECT COUNT(DISTINCT animalId) AS headCount
-     FROM placements
-     WHERE startDate <= :endDate AND (endDate IS NULL OR endDate >= :startDate)
-       AND +status = 'active' AND farmId = :farmId
-       AND ${LOCATION_CONDITION} AND ${CATEGORY_CONDITION}`,
+    `SELECT COUNT(*) AS headCount
+     FROM (${filters.paddockId ? SELECT_EXPOSED_IN_PADDOCK : SELECT_EXPOSED_IN_HERD})`,
     getFilterParameters(scope, filters),
   );
   return headCount;
