@@ -2,12 +2,13 @@ import { addCalendarDays, type CalendarDate } from '@aboio/domain/calendar';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
 import { difference } from 'es-toolkit';
 
-import type { UserContext } from '@/database/context';
+import type { Clock, UserContext } from '@/database/context';
 import { formatRelativeDate, joinDetails, t } from '@/i18n';
 import type { PlatformServices } from '@/platform';
-import type { LocalNotification, Notifications } from '@/platform/notifications';
+import type { LocalNotification } from '@/platform/notifications';
 
 import { type DueDateCounts, listDueDateCounts } from '../repositories/dueDateRepository';
 import {
@@ -54,6 +55,7 @@ function buildReminder(
   };
 }
 
+/** Includes today's after their time, because Android may deliver an alarm late. */
 async function listReminders({
   database,
   clock,
@@ -67,31 +69,41 @@ async function listReminders({
   const now = clock.now();
   return (await listDueDateCounts(database, getPhoneDate(now)))
     .map((counts) => buildReminder(counts, advanceDayCount))
-    .filter(({ deliveryTime }) => deliveryTime > now)
+    .filter(({ deliveryTime }) => deliveryTime >= startOfDay(now))
     .slice(0, MAX_PENDING_COUNT);
 }
 
-async function replacePending(
-  notifications: Notifications,
-  reminders: LocalNotification[],
-): Promise<void> {
+function filterUpcoming(reminders: LocalNotification[], clock: Clock): LocalNotification[] {
+  return reminders.filter(({ deliveryTime }) => deliveryTime > clock.now());
+}
+
+/** Makes the pending notifications match the settings and the open entries. */
+export async function refreshReminders(context: ReminderContext): Promise<void> {
+  const { notifications } = context.services;
+  const reminders = await listReminders(context);
   const pendingIds = await notifications.listPendingIds();
   const staleIds = difference(
     pendingIds,
     reminders.map(({ id }) => id),
   );
-  const newReminders = reminders.filter(({ id }) => !pendingIds.includes(id));
+  const newReminders = filterUpcoming(reminders, context.clock).filter(
+    ({ id }) => !pendingIds.includes(id),
+  );
   await Promise.all(staleIds.map((id) => notifications.cancel(id)));
   await Promise.all(newReminders.map((reminder) => notifications.schedule(reminder)));
 }
 
-/** Makes the pending notifications match the settings and the open entries. */
-export async function refreshReminders(context: ReminderContext): Promise<void> {
-  await replacePending(context.services.notifications, await listReminders(context));
+/** For each launch: a force stop clears Android's alarms, but their ids are still listed as pending. */
+export async function rescheduleReminders(context: ReminderContext): Promise<void> {
+  const reminders = filterUpcoming(await listReminders(context), context.clock);
+  await Promise.all(reminders.map((reminder) => context.services.notifications.schedule(reminder)));
 }
 
-export function cancelReminders({ notifications }: ReminderContext['services']): Promise<void> {
-  return replacePending(notifications, []);
+export async function cancelReminders({
+  notifications,
+}: ReminderContext['services']): Promise<void> {
+  const pendingIds = await notifications.listPendingIds();
+  await Promise.all(pendingIds.map((id) => notifications.cancel(id)));
 }
 
 /** A denied permission leaves the setting on, so reminders start once the system allows them. */
@@ -109,7 +121,7 @@ export async function changeReminderSettings(
 
 export async function getReminderStatus(context: ReminderContext): Promise<ReminderStatus> {
   const { notifications, preferences } = context.services;
-  const [next] = await listReminders(context);
+  const [next] = filterUpcoming(await listReminders(context), context.clock);
   return {
     settings: await readReminderSettings(preferences, context.userId),
     hasPermission: await notifications.hasPermission(),

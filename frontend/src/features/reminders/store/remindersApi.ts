@@ -6,19 +6,24 @@ import {
   changeReminderSettings,
   getReminderStatus,
   refreshReminders,
+  rescheduleReminders,
 } from '../services/scheduleReminders';
 
-export const { useRefreshRemindersQuery, useChangeReminderSettingsMutation } =
-  appApi.injectEndpoints({
-    endpoints: (build) => ({
-      // A query, so that it runs again after each commit to the tables that it reads.
-      refreshReminders: build.query({
-        ...defineUserEndpoint(async (context) => {
-          await refreshReminders(context);
-          return getReminderStatus(context);
-        }),
-        providesTags: createTableTags([...ENTRY_STATE_TABLES, 'farms']),
+export const {
+  useRefreshRemindersQuery,
+  useRescheduleRemindersMutation,
+  useChangeReminderSettingsMutation,
+} = appApi.injectEndpoints({
+  endpoints: (build) => ({
+    // A query, so that it runs again after each commit to the tables that it reads.
+    refreshReminders: build.query({
+      ...defineUserEndpoint(async (context) => {
+        await refreshReminders(context);
+        return getReminderStatus(context);
       }),
-      changeReminderSettings: build.mutation(defineUserEndpoint(changeReminderSettings)),
+      providesTags: createTableTags([...ENTRY_STATE_TABLES, 'farms']),
     }),
-  });
+    rescheduleReminders: build.mutation(defineUserEndpoint(rescheduleReminders)),
+    changeReminderSettings: build.mutation(defineUserEndpoint(changeReminderSettings)),
+  }),
+});

@@ -8,7 +8,12 @@ import { listFarms } from '@/database/farms';
 import { cancelEntry } from '@/features/finance/services/updateEntries';
 import { storeFarms } from '@/sync/farmAccess';
 
-import { cancelReminders, changeReminderSettings, refreshReminders } from '../scheduleReminders';
+import {
+  cancelReminders,
+  changeReminderSettings,
+  refreshReminders,
+  rescheduleReminders,
+} from '../scheduleReminders';
 
 const ENABLED = { isEnabled: true, advanceDayCount: 0 };
 
@@ -74,6 +79,36 @@ it('schedules no reminder in the past', async () => {
   await changeReminderSettings(context, { isEnabled: true, advanceDayCount: 3 });
 
   expect(notifications.listPending()).toHaveLength(1);
+});
+
+it('keeps a reminder that the system has not yet delivered at 8:10', async () => {
+  await changeReminderSettings(context, ENABLED);
+  context.clock.setTime(new Date(2027, 2, 20, 8, 10));
+
+  await refreshReminders(context);
+
+  expect(notifications.listPending()).toHaveLength(1);
+});
+
+it('does not repeat a reminder that was delivered today', async () => {
+  await changeReminderSettings(context, ENABLED);
+  context.clock.setTime(new Date(2027, 2, 20, 8, 10));
+  await notifications.cancel(notifications.listPending()[0].id);
+
+  await refreshReminders(context);
+
+  expect(notifications.listPending()).toEqual([]);
+});
+
+it('schedules a listed reminder again after a force stop cleared its alarm', async () => {
+  await changeReminderSettings(context, ENABLED);
+  const [{ id }] = notifications.listPending();
+  await notifications.cancel(id);
+  notifications.listPendingIds = async () => [id];
+
+  await rescheduleReminders(context);
+
+  expect(notifications.listPending()).toMatchObject([{ id }]);
 });
 
 it('keeps at most 64 reminders pending', async () => {
