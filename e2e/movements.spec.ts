@@ -48,7 +48,7 @@ test('a calf recorded by a field worker joins its dam on another phone', async (
   await device.choose('Fêmea');
   await device.fill('Brinco da cria', '77');
   await device.tap('Confirmar nascimento');
-  await device.getText('Nascimento registrado').waitFor();
+  await device.getText('Nascimento registrado · Brinco 77').waitFor();
 
   await device.sync();
   await nodePhone.sync();

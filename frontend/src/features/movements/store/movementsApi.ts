@@ -52,6 +52,7 @@ async function reviewDateCorrection(
 export const {
   useListMovementsInfiniteQuery,
   useFindMovementDetailQuery,
+  useLazyFindMovementDetailQuery,
   useListMovableAnimalIdsQuery,
   useLazyListMovableAnimalIdsQuery,
   useSummarizeMovementDraftQuery,
