@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ActionBar, Button, useToast } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
 import { usePlatformServices } from '@/platform/PlatformContext';
-import { useActiveFarmId } from '@/store';
+import { useActiveFarmId, useSeenVersion } from '@/store';
 
 import { requireFreshFix, TARGET_ACCURACY_M } from '../services/location';
 import {
@@ -28,6 +28,7 @@ export function FenceActions({ paddockId, vertexCount }: FenceActionsProps): Rea
   const [addFenceVertex] = useAddFenceVertexMutation();
   const [truncateFenceDraft] = useTruncateFenceDraftMutation();
   const [finishFenceSurvey] = useFinishFenceSurveyMutation();
+  const seenVersion = useSeenVersion();
   const ids = { farmId: useActiveFarmId(), paddockId };
 
   async function markCorner(): Promise<void> {
@@ -36,7 +37,7 @@ export function FenceActions({ paddockId, vertexCount }: FenceActionsProps): Rea
   }
 
   async function savePolygon(): Promise<void> {
-    await finishFenceSurvey(ids).unwrap();
+    await finishFenceSurvey({ ...ids, seenVersion }).unwrap();
     navigation.goBack();
     showToast({ message: t('paddocks.polygon.saved') });
   }
