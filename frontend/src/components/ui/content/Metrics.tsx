@@ -2,8 +2,6 @@ import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import type { ForegroundColor } from '@/theme';
-
 import { Touchable } from '../buttons/Touchable';
 import { Card } from './Card';
 import { FittedLabel } from './FittedLabel';
