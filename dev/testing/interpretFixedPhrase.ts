@@ -3,6 +3,7 @@ import type { InterpretRequest, VoiceAction, VoiceCommand } from '@aboio/domain/
 const COMMANDS: Record<string, VoiceCommand> = {
   'pesar brinco 12 com 380 quilos': { action: 'weigh', tag: '12', weightKg: 380 },
   'pesar brinco 12': { action: 'weigh', tag: '12' },
+  'cadastrar novilha': { action: 'register', sex: 'F', category: 'novilha' },
   'cadastrar novilha 77': { action: 'register', tag: '77', sex: 'F', category: 'novilha' },
 };
 

@@ -22,6 +22,7 @@ const UNDO_PATTERN =
   /^(?:sim,? )?(?:pode )?desfa(?:zer|z|ca)(?: (?:ai|isso|ess[ae]|[oa] ultim[oa]))?[.!]?$/;
 const NO_TAG_PATTERN =
   /^(?:ainda )?(?:(?:(?:es)?ta )?sem brinco|nao tem(?: brinco)?)(?: ainda)?[.!]?$/;
+const NO_TAG_PHRASE_PATTERN = /,? (?:ainda )?sem brinco\b/i;
 const OPENING_REFUSAL_PATTERN = new RegExp(`^(?:${REFUSALS})\\b(?! tem\\b)`);
 const NEGATED_CANCELLATION_PATTERN = new RegExp(
   `\\bnao (?:${CANCEL_VERBS}|(?:es)?ta errado)|(?:${CANCEL_VERBS}) nao\\b`,
@@ -59,4 +60,10 @@ export function isUndoRequest(text: string): boolean {
 /** True for "sem brinco" and "ainda não tem", with no other word. */
 export function isNoTagReply(text: string): boolean {
   return NO_TAG_PATTERN.test(normalizeText(text));
+}
+
+/** Gives "nasceu um macho" for "nasceu um macho sem brinco", and null when it removes nothing or all. */
+export function removeNoTagPhrase(text: string): string | null {
+  const remainder = text.replace(NO_TAG_PHRASE_PATTERN, '');
+  return remainder === text || remainder.trim() === '' ? null : remainder;
 }

@@ -95,6 +95,27 @@ it('gives a provisional tag to an animal that has none', async () => {
   expect(context.spokenTexts.at(-1)).toMatch(/^Cadastrar brinco SB\S+, Boi — confirmar\?$/);
 });
 
+it('gives a provisional tag to a registration that says "sem brinco"', async () => {
+  await sayPhrases('cadastrar novilha sem brinco');
+
+  expect(context.spokenTexts.at(-1)).toMatch(/^Cadastrar brinco SB\S+, Novilha — confirmar\?$/);
+});
+
+it('warns when an untagged registration replaces an unconfirmed one', async () => {
+  await sayPhrases('cadastrar novilha sem brinco', 'cadastrar novilha sem brinco');
+
+  expect(context.spokenTexts.at(-1)).toMatch(/^O comando anterior não foi salvo/);
+});
+
+it.each(['pesar brinco 12 sem brinco', 'cadastrar novilha 77 sem brinco'])(
+  'takes no command from "%s"',
+  async (phrase) => {
+    await sayPhrases(phrase);
+
+    expect(loop.getSnapshot().dialogue.pending).toBeNull();
+  },
+);
+
 it('saves the corrected weight', async () => {
   await sayPhrases(WEIGH_PHRASE, 'não, 421', 'isso');
 

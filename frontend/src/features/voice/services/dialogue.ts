@@ -4,6 +4,7 @@ import {
   isUndoRequest,
   type InterpretRequest,
   parseChoiceIndex,
+  removeNoTagPhrase,
   type VoiceAction,
   type VoiceCommand,
 } from '@aboio/domain/voice';
@@ -150,6 +151,22 @@ export async function handleUndoReply(
   return reply === 'confirm' ? undoLastSave(dialogue) : addFeedback(dialogue, 'kept');
 }
 
+/** The interpreter reads "sem" as a negation, so it gets the phrase again without "sem brinco". */
+async function handleUnknownUtterance(
+  context: DialogueContext,
+  dialogue: Dialogue,
+  text: string,
+): Promise<Dialogue> {
+  const remainder = removeNoTagPhrase(text);
+  const action = remainder === null ? null : await context.interpret({ text: remainder });
+  if (action?.action !== 'register' || action.tag !== undefined) {
+    return addFeedback(dialogue, 'notUnderstood');
+  }
+  const command = { ...action, tag: await getNextProvisionalTag(context) };
+  const nextDialogue = dialogue.pending ? addFeedback(dialogue, 'replaced') : dialogue;
+  return setCommand(context, nextDialogue, command, []);
+}
+
 export async function handleUtterance(
   context: DialogueContext,
   dialogue: Dialogue,
@@ -176,7 +193,7 @@ export async function handleUtterance(
   }
   const action = await context.interpret({ text, pendingAction: pending?.command });
   if (action.action === 'unknown') {
-    return addFeedback(dialogue, 'notUnderstood');
+    return handleUnknownUtterance(context, dialogue, text);
   }
   if (pending && replacesPendingCommand(pending, action, text)) {
     return setCommand(context, addFeedback(dialogue, 'replaced'), action, []);
