@@ -66,7 +66,7 @@ export const herdHelp = {
       keywords: 'pasto lotação área kml contorno capacidade',
       steps: [
         'Na aba *Rebanho*, abra *Piquetes* e toque em *Novo piquete*.',
-        'Informe nome, área e capacidade, ou use *Importar mapa (KML)* para trazer todos.',
+        'Escolha *Cadastrar piquete*, ou *Importar mapa (KML)* para trazer todos.',
         'Sem mapa pronto? Abra o piquete, toque em *Marcar contorno* e percorra a cerca.',
       ],
       tip: 'Passar da capacidade gera um aviso, mas não impede de mover o gado.',
