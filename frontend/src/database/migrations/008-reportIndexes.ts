@@ -20,6 +20,13 @@ export const REPORT_INDEXES_MIGRATION = `
   CREATE INDEX animalsInIdOrder
     ON animals (farmId, id, category, sex, birthDate, tag, breedId, origin);
 
+  -- The herd list also filters by origin.
+  DROP INDEX animalsInTagOrder;
+  CREATE INDEX animalsInTagOrder ON animals (
+    farmId, status, tagSortKey, searchText, lastWeightKg, lastGainKg, lastGainDayCount,
+    birthDate, eid, sex, category, breedId, paddockId, lotId, origin
+  );
+
   DROP INDEX lotChangesByAnimal;
   CREATE INDEX lotChangesByAnimal
     ON placements (
