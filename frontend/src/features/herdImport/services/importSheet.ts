@@ -10,9 +10,10 @@ import {
 import { compact, delay, groupBy } from 'es-toolkit';
 
 import type { Change } from '@/database/changes';
+import { runWithoutCheckpoint } from '@/database/connectionPragmas';
 import type { FarmContext, FarmScope } from '@/database/context';
 import { getFarmToday } from '@/database/farms';
-import { transactFarm } from '@/database/farmTransaction';
+import { type FarmTransaction, transactFarm } from '@/database/farmTransaction';
 import { getNextRecordedAt } from '@/database/recordedAt';
 import { writeChangeGroups } from '@/database/saveChanges';
 import { getLatestMovementTime } from '@/features/herd/repositories/movementRepository';
@@ -68,24 +69,28 @@ export async function previewImport(scope: FarmScope, source: ImportSource): Pro
   return (await compareWithHerd(scope, source)).plan;
 }
 
+async function writeSheet(
+  scope: FarmTransaction,
+  { onProgress, ...source }: ImportRequest,
+): Promise<ImportPlan> {
+  const { plan, snapshot } = await compareWithHerd(scope, source);
+  const groups = buildImportGroups(plan, await getImportTime(scope, snapshot));
+  const batches = splitIntoBatches(groups);
+  for (const [batchIndex, batch] of batches.entries()) {
+    await writeChangeGroups(scope, batch);
+    onProgress?.((batchIndex + 1) / batches.length);
+    // Yields to the event loop, so that the progress is rendered.
+    await delay(0);
+  }
+  return plan;
+}
+
 /**
  * Writes the valid rows in one transaction, so a failure or a killed app leaves nothing. The plan
  * is made again inside it, because a sync may have changed the herd since the preview.
  */
-export function importSheet(
-  context: FarmContext,
-  { onProgress, ...source }: ImportRequest,
-): Promise<ImportPlan> {
-  return transactFarm(context, async (scope) => {
-    const { plan, snapshot } = await compareWithHerd(scope, source);
-    const groups = buildImportGroups(plan, await getImportTime(scope, snapshot));
-    const batches = splitIntoBatches(groups);
-    for (const [batchIndex, batch] of batches.entries()) {
-      await writeChangeGroups(scope, batch);
-      onProgress?.((batchIndex + 1) / batches.length);
-      // Yields to the event loop, so that the progress is rendered.
-      await delay(0);
-    }
-    return plan;
-  });
+export function importSheet(context: FarmContext, request: ImportRequest): Promise<ImportPlan> {
+  return runWithoutCheckpoint(context.database, () =>
+    transactFarm(context, (scope) => writeSheet(scope, request)),
+  );
 }
