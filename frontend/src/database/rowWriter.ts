@@ -1,3 +1,4 @@
+import { animalTable } from '@aboio/domain/herd';
 import { findTable, type RowsByTable } from '@aboio/domain/sync';
 import type { SyncedRow, TableDefinition } from '@aboio/domain/tables';
 import { mergeWith } from 'es-toolkit';
@@ -5,6 +6,8 @@ import { mergeWith } from 'es-toolkit';
 import { insertMany } from './bulkWrite';
 import type { FarmTransaction } from './farmTransaction';
 import { refreshProjections } from './projections';
+import { addAnimalKeys, ANIMAL_KEY_COLUMNS } from './projections/animalKeys';
+import { listChangedRows } from './projections/changedRows';
 import { deleteStateOfRemovedRows } from './projections/removedRows';
 import { listSyncedColumns } from './rowReader';
 
@@ -21,7 +24,10 @@ export async function writeRows(
 ): Promise<void> {
   for (const [tableName, rows] of Object.entries(upserted)) {
     const table = findTable(tableName);
-    if (table) {
+    if (tableName === animalTable.name) {
+      const animals = listChangedRows(upserted, animalTable).map(addAnimalKeys);
+      await upsertRows(scope, animalTable, animals, ANIMAL_KEY_COLUMNS);
+    } else if (table) {
       await upsertRows(scope, table, rows);
     }
   }
@@ -47,13 +53,14 @@ function mergeRowsByTable(left: RowsByTable, right: RowsByTable): RowsByTable {
   );
 }
 
-/** Leaves local columns as they are, and never overwrites a row of another farm. */
+/** Leaves the other local columns as they are, and never overwrites a row of another farm. */
 function upsertRows(
   { database, farmId }: FarmTransaction,
   table: TableDefinition,
   rows: SyncedRow[],
+  localColumns: readonly string[] = [],
 ): Promise<void> {
-  const columns = listSyncedColumns(table);
+  const columns = [...listSyncedColumns(table), ...localColumns];
   const assignments = columns
     .filter((column) => column !== 'id')
     .map((column) => `"${column}" = excluded."${column}"`);

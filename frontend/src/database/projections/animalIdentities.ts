@@ -1,5 +1,3 @@
-import { createTagKey } from '@aboio/domain/herd';
-import { createNaturalSortKey, normalizeText } from '@aboio/domain/text';
 import { compact, uniq } from 'es-toolkit';
 
 import { updateMany } from '../bulkWrite';
@@ -7,16 +5,13 @@ import type { FarmTransaction } from '../farmTransaction';
 
 interface IdentityRow {
   id: string;
-  tag: string;
-  eid: string | null;
-  name: string | null;
   survivorId: string;
   previousSurvivorId: string | null;
 }
 
 /**
- * Refreshes the search keys and `survivorId`: the end of an animal's chain of merges, or its own
- * id. A merge into an animal that another phone deleted has no effect, or both would disappear.
+ * Refreshes `survivorId`: the end of an animal's chain of merges, or its own id. A merge into an
+ * animal that another phone deleted has no effect, or both would disappear.
  * Returns the ids of the animals whose history must be recomputed.
  */
 export async function refreshAnimalIdentities(
@@ -42,24 +37,14 @@ export async function refreshAnimalIdentities(
          WHERE animals.mergedIntoId < animals.id
            AND (target.deletedAt IS NULL OR animals.deletedAt IS NOT NULL)
        )
-     SELECT animals.id, tag, eid, name, MIN(targetId) AS survivorId,
+     SELECT animals.id, MIN(targetId) AS survivorId,
        animals.survivorId AS previousSurvivorId
      FROM chain CROSS JOIN animals ON animals.id = chain.id
      GROUP BY chain.id`,
     { animalIds: JSON.stringify(animalIds) },
   );
 
-  await updateMany(database, {
-    tableName: 'animals',
-    columns: ['survivorId', 'tagKey', 'tagSortKey', 'searchText'],
-    rows: rows.map(({ id, survivorId, tag, eid, name }) => ({
-      id,
-      survivorId,
-      tagKey: createTagKey(tag),
-      tagSortKey: createNaturalSortKey(tag),
-      searchText: normalizeText(compact([tag, name, eid]).join('|')),
-    })),
-  });
+  await updateMany(database, { tableName: 'animals', columns: ['survivorId'], rows });
 
   const relatedIds = rows.flatMap((row) => [row.id, row.survivorId, row.previousSurvivorId]);
   return uniq([...animalIds, ...compact(relatedIds)]);
