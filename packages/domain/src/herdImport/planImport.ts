@@ -1,5 +1,8 @@
+import { groupBy } from 'es-toolkit';
+
 import type { CalendarDate } from '../calendar/index.ts';
 import { createLotKey, createTagKey, findLotPurposeInName } from '../herd/index.ts';
+import { createId } from '../ids/index.ts';
 import { createBreedFinder, createBreedKey } from './breedNames.ts';
 import { HerdIndex } from './HerdIndex.ts';
 import { NameCatalog } from './NameCatalog.ts';
@@ -43,9 +46,21 @@ function claimKey(lineNumbersByKey: Map<string, number>, key: string, lineNumber
   return firstLineNumber;
 }
 
+/** The animals of a lot and paddock get consecutive ids, so that their rows share database pages. */
+function createAnimalIds(rows: SourceRows): Map<ParsedRow, string> {
+  const parsedRows = rows.filter((row) => row.outcome === 'parsed');
+  const rowsByDestination = groupBy(parsedRows, (row) => `${row.lotName}|${row.paddock?.name}`);
+  return new Map(
+    Object.values(rowsByDestination)
+      .flat()
+      .map((row) => [row, createId()]),
+  );
+}
+
 function planRegister(context: PlanContext, herd: HerdIndex, rows: SourceRows): PlannedRow[] {
   const lineNumbersByTagKey = new Map<string, number>();
   const lineNumbersByEid = new Map<string, number>();
+  const newIds = createAnimalIds(rows);
 
   function planRow(row: ParsedRow): AcceptedRow {
     const { lineNumber, eid } = row;
@@ -59,7 +74,7 @@ function planRegister(context: PlanContext, herd: HerdIndex, rows: SourceRows): 
     if (eidLineNumber !== lineNumber) {
       throw new RowError('eid_duplicate', { firstLineNumber: eidLineNumber });
     }
-    return planRegisterRow(context, row, stored);
+    return planRegisterRow(context, row, stored, newIds.get(row) ?? createId());
   }
 
   return rows.map((row) => {

@@ -2,7 +2,6 @@ import { omitBy } from 'es-toolkit';
 
 import { addCalendarMonths, type CalendarDate } from '../calendar/index.ts';
 import type { Category } from '../herd/index.ts';
-import { createId } from '../ids/index.ts';
 import { classifyAnimal } from './classifyAnimal.ts';
 import type { NameCatalog } from './NameCatalog.ts';
 import type { ParsedRow } from './parseSheet.ts';
@@ -103,10 +102,11 @@ export function planRegisterRow(
   context: PlanContext,
   row: ParsedRow,
   stored: HerdAnimal | undefined,
+  newId: string,
 ): AcceptedRow {
   const { today } = context;
   const defaults: Partial<ImportSettings> = stored ? {} : context.settings;
-  const id = stored?.id ?? createId();
+  const id = stored?.id ?? newId;
   const { sex, category } = classifyAnimal(row, stored, defaults.defaultCategory, today);
   assertNotReusedTag(row, category, stored);
   const birthFields = planBirthDate(row, stored, today);

@@ -121,18 +121,26 @@ function countDistinctRows({ rows }: Table, columnIndexes: number[]): number {
   return new Set(keys).size;
 }
 
+/** Counts the rows that repeat an animal with another date. */
+function countReweighedRows(table: Table, columnFields: ColumnFields): number {
+  const identifierIndexes = [columnFields.indexOf('tag'), columnFields.indexOf('eid')];
+  const animalCount = countDistinctRows(table, identifierIndexes);
+  if (animalCount === table.rows.length) {
+    return 0;
+  }
+  const dateIndex = columnFields.indexOf('weighingDate');
+  return countDistinctRows(table, [...identifierIndexes, dateIndex]) - animalCount;
+}
+
 function suggestKind(sheet: Sheet, table: Table, columnFields: ColumnFields): ImportKind {
   if (!columnFields.includes('weightKg')) {
     return 'animals';
   }
-  const identifierIndexes = [columnFields.indexOf('tag'), columnFields.indexOf('eid')];
-  const reweighedRowCount =
-    countDistinctRows(table, [...identifierIndexes, columnFields.indexOf('weighingDate')]) -
-    countDistinctRows(table, identifierIndexes);
   const isHistory =
     !REGISTER_FIELDS.some((field) => columnFields.includes(field)) ||
     WEIGHING_SHEET_PATTERN.test(createKeyword(sheet.name)) ||
-    reweighedRowCount > Math.max(1, table.rows.length * MIN_REWEIGHED_ROW_FRACTION);
+    countReweighedRows(table, columnFields) >
+      Math.max(1, table.rows.length * MIN_REWEIGHED_ROW_FRACTION);
   return isHistory ? 'weighings' : 'animals';
 }
 

@@ -58,7 +58,7 @@ describe('a register', () => {
 
   it('leaves nothing when it fails after its first batch', async () => {
     const { phone } = await createTestFarm();
-    const source = await readSource(['brinco', ...range(600)].join('\n'), {
+    const source = await readSource(['brinco', ...range(2000)].join('\n'), {
       defaultCategory: 'boi',
     });
     function onProgress() {
