@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../buttons/Button';
 import type { LabeledAction } from '../buttons/useGuardedPress';
 import { type Option, OptionSheet, type OptionValue } from '../overlays/OptionSheet';
 import { Field, type FormFieldProps } from './Field';
@@ -56,19 +55,7 @@ export function SelectField<Values extends FieldValues, Output>({
         value={field.value}
         onSelect={field.onChange}
         onClose={() => setIsOpen(false)}
-        footer={
-          createAction && (
-            <Button
-              variant="outline"
-              icon="add"
-              label={createAction.label}
-              onPress={() => {
-                setIsOpen(false);
-                return createAction.onPress();
-              }}
-            />
-          )
-        }
+        createAction={createAction}
       />
     </Field>
   );

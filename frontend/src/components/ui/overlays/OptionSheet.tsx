@@ -5,7 +5,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { Button } from '../buttons/Button';
 import { Touchable } from '../buttons/Touchable';
+import type { LabeledAction } from '../buttons/useGuardedPress';
 import { Icon, type IconName } from '../content/Icon';
 import { IconTile } from '../content/IconTile';
 import { Text } from '../content/Text';
@@ -115,6 +117,9 @@ function SearchableOptionList<Value extends OptionValue>({
 }
 
 interface OptionSheetProps<Value extends OptionValue> extends SheetProps, OptionListProps<Value> {
+  /** A button below the options, such as "Novo lote". */
+  createAction?: LabeledAction;
+  /** Replaces the button of `createAction`. */
   footer?: ReactNode;
 }
 
@@ -123,6 +128,7 @@ export function OptionSheet<Value extends OptionValue>({
   options,
   value,
   onSelect,
+  createAction,
   ...sheetProps
 }: OptionSheetProps<Value>): ReactNode {
   const { t } = useTranslation();
@@ -134,8 +140,20 @@ export function OptionSheet<Value extends OptionValue>({
     onSelect(selectedValue);
   }
 
+  const createButton = createAction && (
+    <Button
+      variant="outline"
+      icon="add"
+      label={createAction.label}
+      onPress={() => {
+        sheetProps.onClose();
+        return createAction.onPress();
+      }}
+    />
+  );
+
   return (
-    <BottomSheet isScrollable={false} {...sheetProps}>
+    <BottomSheet isScrollable={false} footer={createButton} {...sheetProps}>
       {options.length === 0 && (
         <Text color="secondary" className="px-5 py-4">
           {t('common.form.noOptions')}

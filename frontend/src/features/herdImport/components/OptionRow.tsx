@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import {
-  Button,
   Icon,
   type LabeledAction,
   MAX_COMPACT_FONT_SCALE,
@@ -79,22 +78,10 @@ export function OptionRow<Value extends OptionValue>({
   label,
   description,
   hint = description,
-  createAction,
   ...listProps
 }: OptionRowProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const { options, value } = listProps;
-  const footer = createAction && (
-    <Button
-      variant="outline"
-      icon="add"
-      label={createAction.label}
-      onPress={() => {
-        setIsOpen(false);
-        return createAction.onPress();
-      }}
-    />
-  );
   return (
     <>
       <ValueRow
@@ -109,7 +96,6 @@ export function OptionRow<Value extends OptionValue>({
         subtitle={hint}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        footer={footer}
         {...listProps}
       />
     </>
