@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Icon, OptionSheet, Text, Touchable, useToast } from '@/components/ui';
+import { Icon, OptionSheet, Text, Touchable, useToast } from '@/components/ui';
 import { openFarm, useAccount, useActiveFarm, useAppDispatch, useFarms } from '@/store';
 
 import { useAppNavigation } from './routes';
@@ -19,7 +19,6 @@ export function FarmSwitcher({ title }: { title: string }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
 
   function openNewFarm(): void {
-    setIsOpen(false);
     navigation.navigate('NewFarm');
   }
 
@@ -50,10 +49,8 @@ export function FarmSwitcher({ title }: { title: string }): ReactNode {
         value={activeFarm.id}
         onSelect={(farmId) => dispatch(openFarm(farmId)).catch(showError)}
         onClose={() => setIsOpen(false)}
-        footer={
-          subscription.active && (
-            <Button variant="outline" icon="add" label={t('farms.newFarm')} onPress={openNewFarm} />
-          )
+        createAction={
+          subscription.active ? { label: t('farms.newFarm'), onPress: openNewFarm } : undefined
         }
       />
     </View>

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListRow, OptionSheet } from '@/components/ui';
+import { ListRow, OptionSheet } from '@/components/ui';
 import { NewNameSheet } from '@/features/herd/components/pickers/NewNameSheet';
 import { useNameOptions } from '@/features/herd/hooks/useNameOptions';
 import { joinDetails } from '@/i18n';
@@ -40,15 +40,13 @@ export function LinkRow({ tableName, rowId, subtitle, onSelect }: LinkRowProps):
         value={rowId}
         onSelect={onSelect}
         onClose={() => setOpenSheet(null)}
-        footer={
-          canCreate && (
-            <Button
-              variant="outline"
-              icon="add"
-              label={t(`herd.named.${tableName}.create`)}
-              onPress={() => setOpenSheet('creation')}
-            />
-          )
+        createAction={
+          canCreate
+            ? {
+                label: t(`herd.named.${tableName}.create`),
+                onPress: () => setOpenSheet('creation'),
+              }
+            : undefined
         }
       />
       {openSheet === 'creation' && (
